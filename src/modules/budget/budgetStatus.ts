@@ -1,0 +1,48 @@
+import type { MinorAmount } from '../money/types';
+
+export type BudgetLevel = 'within' | 'nearLimit' | 'overLimit';
+
+export interface BudgetUsage {
+  totalMinor: MinorAmount;
+  budgetMinor: MinorAmount;
+}
+
+export interface BudgetStatus extends BudgetUsage {
+  level: BudgetLevel;
+  /** The amount left, or the excess when `level` is `overLimit`. */
+  differenceMinor: MinorAmount;
+  /** min(totalMinor / budgetMinor, 1). */
+  fillRatio: number;
+  /** Rounded, but 100 only when the total equals the budget. */
+  percent: number;
+}
+
+/** `nearLimit` covers ratios from 0.9 to 1 inclusive. */
+export function getBudgetLevel({
+  totalMinor,
+  budgetMinor,
+}: BudgetUsage): BudgetLevel {
+  if (totalMinor > budgetMinor) {
+    return 'overLimit';
+  }
+  return totalMinor * 10 >= budgetMinor * 9 ? 'nearLimit' : 'within';
+}
+
+function calculatePercent({ totalMinor, budgetMinor }: BudgetUsage): number {
+  const percent = Math.round((totalMinor * 100) / budgetMinor);
+  return percent === 100
+    ? percent + Math.sign(totalMinor - budgetMinor)
+    : percent;
+}
+
+export function getBudgetStatus(usage: BudgetUsage): BudgetStatus {
+  const { totalMinor, budgetMinor } = usage;
+  return {
+    totalMinor,
+    budgetMinor,
+    level: getBudgetLevel(usage),
+    differenceMinor: Math.abs(budgetMinor - totalMinor),
+    fillRatio: Math.min(totalMinor / budgetMinor, 1),
+    percent: calculatePercent(usage),
+  };
+}

@@ -1,0 +1,40 @@
+import type { MinorAmount } from '../money/types';
+import type { IsoTimestamp, Trip } from '../trips/types';
+
+/** A calendar month in the device's time zone, as "YYYY-MM". */
+export type MonthKey = string;
+
+export interface MonthSummary {
+  month: MonthKey;
+  totalMinor: MinorAmount;
+  discountMinor: MinorAmount;
+  tripCount: number;
+}
+
+export interface HistoryFilter {
+  /** Matches store and item names; empty text matches every trip. */
+  searchText: string;
+  month: MonthKey | null;
+}
+
+export interface HistoryEntry extends Trip {
+  completedAt: IsoTimestamp;
+  /** The name of an item that matches the filter's `searchText`. */
+  matchedItemName: string | null;
+}
+
+export type HistoryCursor = Pick<HistoryEntry, 'completedAt' | 'id'>;
+
+export interface HistoryPage {
+  /** Newest first. */
+  entries: HistoryEntry[];
+  /** Unfiltered totals of each month that occurs in `entries`. */
+  months: MonthSummary[];
+  nextCursor: HistoryCursor | null;
+}
+
+export interface HistoryOverview {
+  tripCount: number;
+  /** The months that have a completed trip, newest first. */
+  months: MonthKey[];
+}

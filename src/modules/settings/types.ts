@@ -1,0 +1,25 @@
+import type { CurrencyFormat } from '../money/types';
+import type { IndicatorStyle, IsoTimestamp } from '../trips/types';
+
+export const THEME_PREFERENCES = ['light', 'dark', 'auto'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export const MAX_CURRENCY_SYMBOL_LENGTH = 4;
+
+export interface Settings extends CurrencyFormat {
+  theme: ThemePreference;
+  defaultIndicator: IndicatorStyle;
+  onboardingDone: boolean;
+  lastBackupAt: IsoTimestamp | null;
+}
+
+export interface DeviceLocale {
+  /** BCP 47, such as "de-DE". */
+  languageTag: string;
+  /** ISO 3166-1 alpha-2. */
+  region: string;
+  /** ISO 4217. */
+  currencyCode: string;
+  decimalSeparator: string;
+  uses24HourClock: boolean;
+}
