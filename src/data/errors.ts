@@ -1,0 +1,28 @@
+export type StorageErrorCode =
+  | 'activeTripExists'
+  | 'emptyTrip'
+  | 'itemLimitReached'
+  | 'notFound'
+  | 'diskFull'
+  | 'newerDatabase'
+  | 'damagedDatabase'
+  | 'cancelled'
+  | 'notBackup'
+  | 'truncatedBackup'
+  | 'newerBackup'
+  | 'invalidBackupRecord'
+  | 'backupTooLarge';
+
+/** A failure with a cause that the interface can name. */
+export class StorageError extends Error {
+  readonly code: StorageErrorCode;
+  /** For `invalidBackupRecord`: the location of the rejected field. */
+  readonly recordPath: string | undefined;
+
+  constructor(code: StorageErrorCode, message: string, recordPath?: string) {
+    super(message);
+    this.name = 'StorageError';
+    this.code = code;
+    this.recordPath = recordPath;
+  }
+}
