@@ -1,9 +1,13 @@
-/**
- * @format
- */
-
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,59 @@
+import { fromByteArray, toByteArray } from 'base64-js';
+import * as RNFS from 'react-native-fs';
+import type { FileSystem } from '../fileSystem';
+import { DOCUMENT_DIRECTORY } from './dataDirectories';
+import { convertPathToUri } from './fileUri';
+import { assertFreeSpace, getFreeBytes } from './freeSpace';
+import { TEMPORARY_DIRECTORY, makeTemporaryDirectory } from './temporaryFiles';
+
+async function restorePurgedDirectory(path: string): Promise<void> {
+  if (path.startsWith(TEMPORARY_DIRECTORY)) {
+    await makeTemporaryDirectory();
+  }
+}
+
+export function createNativeFileSystem(): FileSystem {
+  return {
+    documentDirectory: DOCUMENT_DIRECTORY,
+    temporaryDirectory: TEMPORARY_DIRECTORY,
+    makeDirectory: path => RNFS.mkdir(path),
+    exists: RNFS.exists,
+    deletePath: RNFS.unlink,
+    getFileSize: async path => (await RNFS.stat(path)).size,
+    getFreeBytes,
+    getImageUri: async (path, revision) =>
+      `${convertPathToUri(path)}?v=${revision}`,
+
+    async listNames(directory) {
+      await restorePurgedDirectory(directory);
+      return RNFS.readdir(directory);
+    },
+
+    async moveFile(sourcePath, destinationPath) {
+      await restorePurgedDirectory(destinationPath);
+      // Android would overwrite the destination.
+      if (await RNFS.exists(destinationPath)) {
+        throw new Error(`EEXIST: destinationPath exists: ${destinationPath}`);
+      }
+      await RNFS.moveFile(sourcePath, destinationPath);
+    },
+
+    async readBytes(path, offset, length) {
+      // With length=0, iOS would read to the end of the file.
+      return length === 0
+        ? new Uint8Array(0)
+        : toByteArray(await RNFS.read(path, length, offset, 'base64'));
+    },
+
+    async appendBytes(path, bytes) {
+      try {
+        await restorePurgedDirectory(path);
+        await RNFS.appendFile(path, fromByteArray(bytes), 'base64');
+      } catch (error) {
+        // iOS reports a full disk as ENOENT, or as an error without a cause.
+        await assertFreeSpace();
+        throw error;
+      }
+    },
+  };
+}
