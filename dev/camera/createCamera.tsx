@@ -1,0 +1,30 @@
+import { flushSync } from 'react-dom';
+import type { Camera, CameraViewProps } from '../../src/services/camera';
+import type { SwitchId } from '../previewOptions';
+import type { PreviewStore } from '../previewStore';
+import type { CameraFeed } from './cameraFeed';
+import { CameraView } from './CameraView';
+
+export function createCamera(feed: CameraFeed, store: PreviewStore): Camera {
+  const hasPermission = () => !store.getState().cameraDenied;
+
+  // A phone's permission changes while the app is in the background.
+  // react-native-web's AppState reports the return on this event.
+  store.subscribe((state, previousState) => {
+    if (state.cameraDenied !== previousState.cameraDenied) {
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+
+  return {
+    hasPermission,
+    requestPermission: async () => hasPermission(),
+    async openSystemSettings() {
+      flushSync(() => store.setState({ isPanelOpen: true }));
+      document.getElementById('cameraDenied' satisfies SwitchId)?.focus();
+    },
+    View: (props: CameraViewProps) => (
+      <CameraView {...props} feed={feed} store={store} />
+    ),
+  };
+}

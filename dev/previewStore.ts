@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { HapticEffect } from '../src/services/device';
+import type {
+  CameraSource,
+  SampleId,
+  SwitchId,
+  TextSize,
+} from './previewOptions';
+
+interface PreviewState extends Record<SwitchId, boolean> {
+  cameraSource: CameraSource;
+  sampleId: SampleId;
+  textSize: TextSize;
+  /** Increases with each chosen camera image; 0 when none was ever chosen. */
+  cameraImageRevision: number;
+  cameraMessage: string | null;
+  isPanelOpen: boolean;
+  engineStatus: 'loading' | 'ready' | 'failed';
+  hapticEffects: HapticEffect[];
+}
+
+export type PreviewStore = StoreApi<PreviewState>;
+
+/** The part of the state that a reload resets. */
+const TRANSIENT_STATE = {
+  cameraMessage: null,
+  isPanelOpen: false,
+  engineStatus: 'loading',
+  hapticEffects: [],
+} satisfies Partial<PreviewState>;
+
+export function createPreviewStore(): PreviewStore {
+  return createStore(
+    persist<PreviewState>(
+      () => ({
+        cameraSource: 'sample',
+        sampleId: 'plainTag',
+        textSize: '100%',
+        cameraImageRevision: 0,
+        cameraDenied: false,
+        cameraMissing: false,
+        photoLibraryDenied: false,
+        diskFull: false,
+        ...TRANSIENT_STATE,
+      }),
+      {
+        name: 'preview',
+        partialize: state => ({ ...state, ...TRANSIENT_STATE }),
+      },
+    ),
+  );
+}

@@ -1,0 +1,77 @@
+import type { TagSampleId } from '../previewOptions';
+import type { Sample, TextElement } from './types';
+
+function createTitle(text: string): TextElement {
+  return { text, x: 16, y: 32, size: 19, weight: 'Bold' };
+}
+
+function createFootnote(text: string): TextElement {
+  return { text, x: 16, y: 165, size: 13 };
+}
+
+function createPrice(
+  text: string,
+  layout: Pick<TextElement, 'x' | 'y' | 'size'>,
+): TextElement {
+  return { text, ...layout, weight: 'ExtraBold', align: 'right' };
+}
+
+export const SAMPLE_TAGS: Record<TagSampleId, Sample | null> = {
+  plainTag: {
+    productColor: '#3b74c4',
+    texts: [
+      createTitle('Greek yogurt 1 kg'),
+      createPrice('€4.99', { x: 284, y: 110, size: 64 }),
+    ],
+    code: {
+      payload: '9520000104993',
+      writerOptions: { format: 'EAN13' },
+      frame: { left: 18, top: 132, width: 142.5, height: 34 },
+    },
+  },
+  raisedCentsTag: {
+    productColor: '#8a4b2d',
+    texts: [
+      createTitle('Ground coffee 500 g'),
+      { text: '7.99', x: 16, y: 84, size: 24, weight: 'Bold', isStruck: true },
+      createPrice('6', { x: 226, y: 156, size: 92 }),
+      createPrice('49', { x: 284, y: 119, size: 42 }),
+      createFootnote('€12.98 / kg'),
+    ],
+  },
+  multiBuyTag: {
+    productColor: '#c8412f',
+    highlight: { left: 0, top: 50, width: 300, height: 88 },
+    texts: [
+      createTitle('Chopped tomatoes 400 g'),
+      createPrice('3 for €5.00', { x: 276, y: 111, size: 46 }),
+      { text: '€1.89 each', x: 16, y: 166, size: 17, weight: 'Bold' },
+    ],
+  },
+  loyaltyTag: {
+    productColor: '#6b8a2f',
+    highlight: { left: 0, top: 46, width: 300, height: 96 },
+    texts: [
+      createTitle('Olive oil 750 ml'),
+      {
+        text: 'Member price',
+        x: 284,
+        y: 68,
+        size: 16,
+        weight: 'Bold',
+        align: 'right',
+      },
+      createPrice('€6.50', { x: 284, y: 128, size: 56 }),
+      { text: 'Regular price €8.25', x: 16, y: 167, size: 17 },
+    ],
+  },
+  weightTag: {
+    productColor: '#d9832b',
+    texts: [
+      createTitle('Loose clementines'),
+      createPrice('€3.20 / kg', { x: 278, y: 114, size: 50 }),
+      createFootnote('Grown in Spain'),
+    ],
+  },
+  emptyShelf: null,
+};

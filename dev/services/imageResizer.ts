@@ -1,0 +1,24 @@
+import type { ImageResizer } from '../../src/services/images';
+import { encodeJpeg, rasterizeBitmap, scaleSize } from '../canvas';
+import type { PreviewFileSystem } from './fileSystem';
+
+export function createImageResizer(
+  fileSystem: PreviewFileSystem,
+): ImageResizer {
+  return {
+    async resizeImage(sourcePath, { maxEdge, quality }) {
+      fileSystem.assertFreeSpace();
+      // Decoding applies the EXIF orientation; a canvas keeps no metadata.
+      const bitmap = await createImageBitmap(
+        await fileSystem.readBlob(sourcePath),
+      );
+      const longEdge = Math.max(bitmap.width, bitmap.height);
+      const size = scaleSize(bitmap, Math.min(1, maxEdge / longEdge));
+      const jpeg = await encodeJpeg(rasterizeBitmap(bitmap, size), quality);
+      return {
+        ...size,
+        path: await fileSystem.writeTemporaryFile(jpeg, 'jpg'),
+      };
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { Mutex } from 'async-mutex';
+import type { SqlDriver } from '../../src/services/sql';
+import { createSqlConnection } from '../sql/createSqlConnection';
+import type { CallWorker } from '../workers/connectWorker';
+import type { SqliteApi } from '../workers/sqlite.worker';
+
+export interface PreviewSqlDriver extends SqlDriver {
+  /** Resolves when the databases that are open at the call have closed. */
+  waitUntilClosed(): Promise<void>;
+}
+
+export function createSqlDriver(
+  callSqlite: CallWorker<SqliteApi>,
+): PreviewSqlDriver {
+  /** A database's lock is held for as long as it is open. */
+  const locksByName = new Map<string, Mutex>();
+
+  return {
+    async openDatabase(name) {
+      if (locksByName.get(name)?.isLocked()) {
+        throw new Error(`Database ${name} is already open`);
+      }
+      const lock = new Mutex();
+      locksByName.set(name, lock);
+      const releaseLock = await lock.acquire();
+      try {
+        await callSqlite(api => api.openDatabase(name));
+      } catch (error) {
+        releaseLock();
+        throw error;
+      }
+      return createSqlConnection({
+        execute: (statement, parameters) =>
+          callSqlite(api => api.execute(name, statement, parameters)),
+        close: () =>
+          callSqlite(api => api.closeDatabase(name)).finally(releaseLock),
+      });
+    },
+    listFileNames: () => callSqlite(api => api.listFileNames()),
+    deleteFile: name => callSqlite(api => api.deleteFile(name)),
+    async waitUntilClosed() {
+      await Promise.all(
+        [...locksByName.values()].map(lock => lock.waitForUnlock()),
+      );
+    },
+  };
+}
