@@ -1,4 +1,4 @@
-import { isCurrencyMarker } from './currencyMarkers';
+import { isCurrencyMarker, isMinorUnitMarker } from './currencyMarkers';
 import {
   AMOUNT_DECIMALS,
   MAX_AMOUNT_MINOR,
@@ -8,7 +8,7 @@ import {
   PERCENT_DECIMALS,
   QUANTITY_DECIMALS,
 } from './limits';
-import { ExactDecimal, toMinorAmount } from './minorUnits';
+import { ExactDecimal, toDecimalText, toMinorAmount } from './minorUnits';
 import { getGroupingMark, normalizeNumerals } from './numerals';
 import type { AmountSyntax, ParsedNumber } from './types';
 
@@ -27,9 +27,10 @@ const GROUPED_INTEGER =
   /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const TRAILING_FRACTION = /^(.*)[.,](\d*)$/;
-/** Marker, number, marker. A dot after letters ends an abbreviation: "Rs.50". */
-const MARKED_NUMBER =
-  /^(\D*[A-Za-z/]\.|[^\d.,-]*?) ?(-? ?[.,]?\d.*?) ?([^\d.,' -]\D*)?$/;
+/** Sign, marker, number, marker. A marker can contain dots: "د.إ", ".د.ب". */
+const MARKED_NUMBER = /^(-?) ?(\D*?) ?(-? ?[.,]?\d(?:.*\d)?[.,]?) ?(\D*)$/;
+/** A dot after letters ends an abbreviation: "Rs.50" is 50 and "$.50" is 0.50. */
+const ABBREVIATION_DOT = /^(\D*[A-Za-z\u00c0-\u04ff\u0620-\u06ff/]\.)(?=\d)/;
 
 function readInteger(text: string): string | null {
   return /^\d*$/.test(text) || GROUPED_INTEGER.test(text)
@@ -83,14 +84,25 @@ function parseNumber(text: string, rules: NumberRules): ParsedNumber {
     : { value: value.toNumber() };
 }
 
-/** Returns `text` unchanged when it has an affix that is not a currency marker. */
+/**
+ * Returns the number in major units, or `text` unchanged when it has an affix
+ * that is not a currency marker.
+ */
 function removeCurrencyMarkers(text: string, currencySymbol: string): string {
-  const match = text.length > MAX_TEXT_LENGTH ? null : MARKED_NUMBER.exec(text);
-  const [, prefix, number = text, suffix] = match ?? [];
+  const match =
+    text.length > MAX_TEXT_LENGTH
+      ? null
+      : MARKED_NUMBER.exec(text.replace(ABBREVIATION_DOT, '$1 '));
+  const [, sign = '', prefix = '', number = text, suffix = ''] = match ?? [];
+  if (isMinorUnitMarker(suffix, currencySymbol)) {
+    return prefix === '' && /^\d+$/.test(number)
+      ? sign + toDecimalText(Number(number))
+      : text;
+  }
   const hasOnlyMarkers = [prefix, suffix].every(
     affix => !affix || isCurrencyMarker(affix, currencySymbol),
   );
-  return hasOnlyMarkers ? number : text;
+  return hasOnlyMarkers ? sign + number : text;
 }
 
 /**
@@ -99,11 +111,13 @@ function removeCurrencyMarkers(text: string, currencySymbol: string): string {
  */
 export function parseAmount(text: string, syntax: AmountSyntax): ParsedNumber {
   const number = removeCurrencyMarkers(
-    normalizeText(text),
+    // "25,-" has zero cents; "25:-" and "25/-" end a whole amount.
+    normalizeText(text)
+      .replace(/(\d[.,])-{1,2}(?![\d-])/, (_, digits) => `${digits}00`)
+      .replace(/(\d)[:/]-$/, '$1'),
     syntax.currencySymbol,
   );
-  // "25,-" is a whole amount.
-  const result = parseNumber(number.replace(/(\d)[.,]-{1,2}$/, '$1'), {
+  const result = parseNumber(number, {
     min: 0,
     max: MAX_AMOUNT_MINOR / 100,
     maxDecimals: AMOUNT_DECIMALS,

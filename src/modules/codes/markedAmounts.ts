@@ -1,0 +1,135 @@
+import {
+  CURRENCY_SIGNS,
+  isCurrencyMarker,
+  isLocalCurrencyMarker,
+} from '../money/currencyMarkers';
+import { LETTERS, type AmountContext } from './amountContext';
+
+interface MarkedAmount extends AmountContext {
+  /** The number with its currency marker. */
+  text: string;
+  isLocalCurrency: boolean;
+}
+
+interface Candidate extends MarkedAmount {
+  markerIndex: number;
+  /** Decides which of two numbers owns the marker between them: "2 $4.99". */
+  score: number;
+}
+
+interface NumberToken extends AmountContext {
+  digits: string;
+  index: number;
+}
+
+const CONTEXT_LENGTH = 40;
+const NUMBER = /(?:\d{1,3}(?: \d{3}(?!\d))+|\d+)(?:[.,']\d+)*(?:[.,]-{1,2})?/g;
+const CENTS = /[.,](\d\d|-+)$/;
+const CENTS_OR_GROUPING = /[.,](\d{2,3}|-+)$/;
+/** "3€49". */
+const INFIX_EURO_SIGN = /(^|[^\d.,])(\d+)€(\d\d)(?![.,]?\d)/g;
+
+const SIGN = `[${CURRENCY_SIGNS}]`;
+const WORD = `[${LETTERS}]+(?:\\.[${LETTERS}]+)?`;
+/** Each pattern captures the marker and the gap between it and the number. */
+const PREFIX_PATTERNS = [
+  new RegExp(`((?:\\b[A-Z]{1,3})?${SIGN})( ?|\\.)$`),
+  new RegExp(`(?:^|[^\\d${LETTERS}-])(${WORD}/?\\.?)( ?)$`),
+];
+const SUFFIX_PATTERNS = [
+  new RegExp(`^( ?)((?:[A-Z]{1,3})?${SIGN})`),
+  new RegExp(`^( ?)(${WORD})(?![\\d${LETTERS}])`),
+];
+/** These signs never precede their number, and they also end words: "공원 3". */
+const SUFFIX_ONLY_SIGN = /[元円원]/;
+
+function matchFirst(patterns: RegExp[], text: string): string[] {
+  return patterns.map(pattern => pattern.exec(text)).find(Boolean) ?? [];
+}
+
+/** A foreign abbreviation beside a plain integer is usually a model name: "KES 200". */
+function isMarkerOf(digits: string, marker: string, currencySymbol: string) {
+  return (
+    marker !== '' &&
+    isCurrencyMarker(marker, currencySymbol) &&
+    (isLocalCurrencyMarker(marker, currencySymbol) ||
+      /[^A-Za-z./]/.test(marker) ||
+      CENTS_OR_GROUPING.test(digits))
+  );
+}
+
+function calculateScore(digits: string, gap: string): number {
+  return (gap === ' ' ? 0 : 2) + (CENTS.test(digits) ? 1 : 0);
+}
+
+function readPrefixed(
+  { digits, index, before, after }: NumberToken,
+  currencySymbol: string,
+): Candidate | null {
+  const [, marker = '', gap = ''] = matchFirst(PREFIX_PATTERNS, before);
+  const prefixLength = marker.length + gap.length;
+  return isMarkerOf(digits, marker, currencySymbol) &&
+    !SUFFIX_ONLY_SIGN.test(marker)
+    ? {
+        text: marker + gap + digits,
+        before: before.slice(0, -prefixLength),
+        after,
+        isLocalCurrency: isLocalCurrencyMarker(marker, currencySymbol),
+        markerIndex: index - prefixLength,
+        score: calculateScore(digits, gap),
+      }
+    : null;
+}
+
+function readSuffixed(
+  { digits, index, before, after }: NumberToken,
+  currencySymbol: string,
+): Candidate | null {
+  const [, gap = '', marker = ''] = matchFirst(SUFFIX_PATTERNS, after);
+  // One Latin letter after a number is a unit ("2 L"); before it, a model ("B12").
+  return isMarkerOf(digits, marker, currencySymbol) &&
+    !/^[a-z]$/i.test(marker) &&
+    !/([a-z]|(^|\s)[.,])$/i.test(before)
+    ? {
+        text: digits + gap + marker,
+        before,
+        after: after.slice(gap.length + marker.length),
+        isLocalCurrency: isLocalCurrencyMarker(marker, currencySymbol),
+        markerIndex: index + digits.length + gap.length,
+        score: calculateScore(digits, gap),
+      }
+    : null;
+}
+
+function findNumbers(text: string): NumberToken[] {
+  return Array.from(text.matchAll(NUMBER), ({ 0: digits, index = 0 }) => {
+    const endIndex = index + digits.length;
+    return {
+      digits,
+      index,
+      before: text.slice(Math.max(0, index - CONTEXT_LENGTH), index),
+      after: text.slice(endIndex, endIndex + CONTEXT_LENGTH),
+    };
+  });
+}
+
+/** Returns the numbers in `text` that are adjacent to a currency marker. */
+export function findMarkedAmounts(
+  text: string,
+  currencySymbol: string,
+): MarkedAmount[] {
+  const candidates = findNumbers(
+    text.replace(/(?:[^\S\n]|_)+/g, ' ').replace(INFIX_EURO_SIGN, '$1$2,$3€'),
+  )
+    .flatMap(token => [
+      readPrefixed(token, currencySymbol),
+      readSuffixed(token, currencySymbol),
+    ])
+    .filter(candidate => candidate !== null);
+  return candidates.filter(
+    ({ markerIndex, score }, index) =>
+      ![candidates[index - 1], candidates[index + 1]].some(
+        other => other?.markerIndex === markerIndex && other.score > score,
+      ),
+  );
+}

@@ -1,0 +1,64 @@
+import type { AmountSyntax } from '../money/types';
+import { countCharacters, MAX_CODE_LENGTH } from '../trips/limits';
+import { readElementStringPayload } from './elementStringPayload';
+import { shortenGtin } from './gtin';
+import { readJsonPayload } from './jsonPayload';
+import { containsSecret, isUnpricedPayload } from './nonProductPayload';
+import { extractPayload, formatItemName, hasGs1Prefix } from './payloadText';
+import { NO_DETAILS } from './productDetails';
+import { readRetailPayload } from './retailPayload';
+import { readTextPayload } from './textPayload';
+import type { ParsedCode, ScannedCode } from './types';
+import { readUrlPayload } from './urlPayload';
+import { readWeighedLabel } from './weighedGoods';
+
+interface CodeContext {
+  /** The device's ISO 3166-1 alpha-2 country code. */
+  region: string;
+  syntax: AmountSyntax;
+}
+
+/**
+ * Reads the product key, name and price of `code`, and never throws. A result
+ * with a `priceMinor` has `isWeighedGoods` false and no suggested price.
+ */
+export function parseCode(
+  { format, value }: ScannedCode,
+  { region, syntax }: CodeContext,
+): ParsedCode {
+  if (countCharacters(value) > MAX_CODE_LENGTH) {
+    return { status: 'rejected', reason: 'tooLong' };
+  }
+  const payload = extractPayload(value);
+  if (payload === '') {
+    return { status: 'rejected', reason: 'empty' };
+  }
+  if (containsSecret(payload)) {
+    return { status: 'rejected', reason: 'notProduct' };
+  }
+
+  const { gtin, name, priceMinor, isVariableMeasure } =
+    readRetailPayload(payload, format) ??
+    (isUnpricedPayload(payload) ? NO_DETAILS : null) ??
+    readElementStringPayload(payload, { hasGs1Prefix: hasGs1Prefix(value) }) ??
+    readJsonPayload(payload, syntax) ??
+    readUrlPayload(payload, syntax) ??
+    readTextPayload(payload, syntax);
+  const label = gtin === null ? null : readWeighedLabel(gtin, region);
+  const isWeighedGoods =
+    priceMinor === null && (label !== null || isVariableMeasure);
+
+  return {
+    status: 'product',
+    productKey: label?.productKey ?? gtin ?? payload,
+    gtin,
+    explicitName: formatItemName(name ?? '') || null,
+    fallbackName:
+      gtin === null
+        ? { kind: 'text', value: formatItemName(payload) }
+        : { kind: 'code', value: shortenGtin(gtin) },
+    priceMinor,
+    isWeighedGoods,
+    suggestedPriceMinor: isWeighedGoods ? (label?.priceMinor ?? null) : null,
+  };
+}
