@@ -26,3 +26,6 @@ export class StorageError extends Error {
     this.recordPath = recordPath;
   }
 }
+
+/** For clean-up whose failure must not change the result of a finished operation. */
+export function ignoreError(): void {}

@@ -57,6 +57,12 @@ export interface TripRepository {
   suggestStoreNames(searchText: string, limit: number): Promise<string[]>;
 }
 
+export interface PurchaseQuery {
+  productKey: string;
+  storeName: string | null;
+  excludedItemId?: string;
+}
+
 /** Writes apply only to items of the active trip. */
 export interface ItemRepository {
   addItem(
@@ -77,11 +83,7 @@ export interface ItemRepository {
    * The latest priced purchase of a product in any trip, preferring `storeName`
    * and ignoring `excludedItemId`.
    */
-  findLastPurchase(query: {
-    productKey: string;
-    storeName: string | null;
-    excludedItemId?: string;
-  }): Promise<ProductPurchase | null>;
+  findLastPurchase(query: PurchaseQuery): Promise<ProductPurchase | null>;
 }
 
 /** Reads only completed trips. */

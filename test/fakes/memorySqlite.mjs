@@ -114,6 +114,8 @@ function installMemoryVfs({ capi, wasm, vfs }, mountedDisks) {
  * Jest's sandbox: sqlite-wasm is ESM-only and rejects another realm's functions.
  */
 export async function loadMemorySqlite() {
+  // A failed statement throws; without this it is also logged.
+  globalThis.sqlite3ApiConfig = { warn() {} };
   const sqlite3 = await loadSqlite();
   const mountedDisks = new Map();
   let mountCount = 0;

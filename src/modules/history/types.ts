@@ -4,6 +4,9 @@ import type { IsoTimestamp, Trip } from '../trips/types';
 /** A calendar month in the device's time zone, as "YYYY-MM". */
 export type MonthKey = string;
 
+/** Includes both ends. */
+export type MonthSpan = [firstMonth: MonthKey, lastMonth: MonthKey];
+
 export interface MonthSummary {
   month: MonthKey;
   totalMinor: MinorAmount;

@@ -1,0 +1,74 @@
+import type { SqlConnection } from '../../services/sql';
+import { ignoreError, StorageError } from '../errors';
+import { listPhotoFileNames } from '../files/photoFiles';
+import { selectValue } from '../rows/statements';
+import { getDatabaseName, type GenerationServices } from './generations';
+import { migrateDatabase, MIGRATIONS } from './migrations';
+import { wrapConnection } from './wrapConnection';
+
+const CONNECTION_PRAGMAS = [
+  // Also syncs the journal's directory, so a commit survives a power loss.
+  'synchronous = EXTRA',
+  'secure_delete = ON',
+  // SQLite finds no writable temporary directory on Android.
+  'temp_store = MEMORY',
+];
+
+/** Parses the schema and reads the root page of each table, in constant time. */
+const PROBE_STATEMENT = `SELECT
+  (SELECT theme FROM settings), (SELECT name FROM stores),
+  (SELECT indicatorStyle FROM trips), (SELECT source FROM items)`;
+
+/** Rejects for a database that this release must not write to. */
+async function readSchemaVersion(
+  database: SqlConnection,
+  listPhotos: () => Promise<string[]>,
+): Promise<number> {
+  const version = Number(await selectValue(database, 'PRAGMA user_version'));
+  if (version > MIGRATIONS.length) {
+    throw new StorageError(
+      'newerDatabase',
+      `user_version must be at most ${MIGRATIONS.length}, received ${version}`,
+    );
+  }
+  if (version > 0) {
+    return version;
+  }
+  // A file truncated to nothing looks new; only its photos show otherwise.
+  const hasTables = await selectValue(database, 'SELECT 1 FROM sqlite_schema');
+  if (hasTables || (await listPhotos()).length > 0) {
+    throw new StorageError(
+      'damagedDatabase',
+      `user_version is ${version}, but tables or photos exist`,
+    );
+  }
+  return 0;
+}
+
+/** Opens and migrates a generation's database. Closes it again on any failure. */
+export async function openDatabase(
+  { sqlDriver, fileSystem }: GenerationServices,
+  generation: number,
+): Promise<SqlConnection> {
+  const database = wrapConnection(
+    await sqlDriver.openDatabase(getDatabaseName(generation)),
+  );
+  try {
+    const version = await readSchemaVersion(database, () =>
+      listPhotoFileNames(fileSystem, generation),
+    );
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await database.execute(`PRAGMA ${pragma}`);
+    }
+    if (version < MIGRATIONS.length) {
+      await migrateDatabase(database, version);
+    }
+    // Set after migrating, so that rebuilding a table cascades no deletion.
+    await database.execute('PRAGMA foreign_keys = ON');
+    await database.execute(PROBE_STATEMENT);
+    return database;
+  } catch (error) {
+    await database.close().catch(ignoreError);
+    throw error;
+  }
+}

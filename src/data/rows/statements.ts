@@ -1,0 +1,75 @@
+import { splitSearchWords } from '../../modules/text/textKeys';
+import { MAX_ITEM_NAME_LENGTH } from '../../modules/trips/limits';
+import type { SqlExecutor, SqlValue } from '../../services/sql';
+
+type Table = 'settings' | 'stores' | 'trips' | 'items';
+
+/** Keys are column names from this layer's code, never from input. */
+export type ColumnValues = Record<string, SqlValue>;
+
+/** `Entity` as SQLite returns it, with 0 or 1 for each boolean. */
+export type RowOf<Entity> = {
+  [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key];
+};
+
+/** Resolves the values of a statement that has one result column. */
+export async function selectValues<Value extends SqlValue>(
+  sql: SqlExecutor,
+  statement: string,
+  parameters?: SqlValue[],
+): Promise<Value[]> {
+  const rows = await sql.execute<Record<string, Value>>(statement, parameters);
+  return rows.flatMap(row => Object.values(row));
+}
+
+export async function selectValue<Value extends SqlValue>(
+  ...query: Parameters<typeof selectValues>
+): Promise<Value | null> {
+  return (await selectValues<Value>(...query))[0] ?? null;
+}
+
+/** Sends any number of rows as one JSON parameter, in one call to the driver. */
+export async function insertRows(
+  tx: SqlExecutor,
+  table: Table,
+  rows: ColumnValues[],
+  conflictClause = '',
+): Promise<void> {
+  if (rows[0] === undefined) {
+    return;
+  }
+  const columns = Object.keys(rows[0]);
+  await tx.execute(
+    `INSERT INTO ${table} (${columns})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`)}
+     FROM json_each(?) WHERE true ${conflictClause}`,
+    [JSON.stringify(rows.map(row => columns.map(column => row[column])))],
+  );
+}
+
+export async function updateRow(
+  tx: SqlExecutor,
+  table: Table,
+  id: string,
+  changes: ColumnValues,
+): Promise<void> {
+  const assignments = Object.keys(changes).map(column => `${column} = ?`);
+  await tx.execute(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [
+    ...Object.values(changes),
+    id,
+  ]);
+}
+
+/**
+ * Builds the condition that a search key contains every word of `searchText`.
+ * Bind `words` as the statement's last parameters, from `firstParameterNumber`.
+ */
+export function buildSearch(searchText: string, firstParameterNumber: number) {
+  // No name has more words, and the bound keeps the statement small.
+  const words = splitSearchWords(searchText).slice(0, MAX_ITEM_NAME_LENGTH);
+  const buildCondition = (column: string) =>
+    words
+      .map((_, index) => `instr(${column}, ?${firstParameterNumber + index})`)
+      .join(' AND ') || 'true';
+  return { words, buildCondition };
+}

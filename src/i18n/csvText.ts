@@ -1,0 +1,20 @@
+/** The words of the CSV export. `columns` is in column order. */
+export const csvText = {
+  columns: {
+    date: 'Date',
+    time: 'Time',
+    store: 'Store',
+    item: 'Item',
+    quantity: 'Quantity',
+    unitPrice: 'Unit price',
+    discount: 'Discount',
+    netPrice: 'Net price',
+    currency: 'Currency',
+    code: 'Code',
+    notes: 'Notes',
+    tripLimit: 'Trip limit',
+    tripStatus: 'Trip status',
+  },
+  tripStates: { active: 'In progress', completed: 'Finished' },
+  formatUnnamedItem: (itemNumber: number) => `Item ${itemNumber}`,
+};

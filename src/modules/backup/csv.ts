@@ -1,0 +1,62 @@
+import dayjs from 'dayjs';
+import Papa from 'papaparse';
+import { csvText } from '../../i18n/csvText';
+import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
+import { calculateDiscountMinor } from '../money/pricing';
+import type { AmountSyntax } from '../money/types';
+import type { TripWithItems } from '../trips/types';
+
+type CsvRow = Record<keyof typeof csvText.columns, string | null>;
+
+const BYTE_ORDER_MARK = '\ufeff';
+const LINE_END = '\r\n';
+/** Papa prefixes a matching field with an apostrophe, which marks it as text. */
+const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
+
+function formatRows(rows: CsvRow[], syntax: AmountSyntax): string {
+  const text = Papa.unparse(rows, {
+    columns: Object.keys(csvText.columns),
+    header: false,
+    delimiter: syntax.decimalDelimiter === ',' ? ';' : ',',
+    newline: LINE_END,
+    escapeFormulae: FORMULA_START,
+    // An import that also splits at another separator must not start a formula.
+    quotes: (field: string) => /[,;\t]\D/.test(field),
+  });
+  return text && text + LINE_END;
+}
+
+export function formatCsvHeader(syntax: AmountSyntax): string {
+  return BYTE_ORDER_MARK + formatRows([csvText.columns], syntax);
+}
+
+/** One line per item, in the order in which the items were added. */
+export function formatCsvTrip(
+  { trip, items }: TripWithItems,
+  syntax: AmountSyntax,
+): string {
+  const localTime = dayjs(trip.completedAt ?? trip.startedAt);
+  const tripFields = {
+    date: localTime.format('YYYY-MM-DD'),
+    time: localTime.format('HH:mm'),
+    store: trip.storeName,
+    currency: syntax.currencySymbol,
+    tripLimit: formatPlainAmount(trip.budgetMinor, syntax),
+    tripStatus: csvText.tripStates[trip.state],
+  };
+  const rows = items.map(item => {
+    const formatPrice = (amountMinor: number) =>
+      item.needsPrice ? null : formatPlainAmount(amountMinor, syntax);
+    return {
+      ...tripFields,
+      item: item.name ?? csvText.formatUnnamedItem(item.itemNumber),
+      quantity: formatDecimal(item.quantity, syntax.decimalDelimiter),
+      unitPrice: formatPrice(item.unitPriceMinor),
+      discount: formatPrice(calculateDiscountMinor(item)),
+      netPrice: formatPrice(item.netMinor),
+      code: item.codeValue,
+      notes: item.notes,
+    };
+  });
+  return formatRows(rows.reverse(), syntax);
+}

@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import { z } from 'zod';
+import { DECIMAL_DELIMITERS, SYMBOL_POSITIONS } from '../money/types';
+import {
+  MAX_CURRENCY_SYMBOL_LENGTH,
+  THEME_PREFERENCES,
+} from '../settings/types';
+import { toStorableText } from '../text/storableText';
+import { INDICATOR_STYLES } from '../trips/types';
+import { createTextSchema, timestampSchema, tripRecordSchema } from './records';
+
+export const BACKUP_HEADER = { format: 'tagtally-backup', version: 1 } as const;
+export const MANIFEST_ENTRY_NAME = 'manifest.json';
+
+/** The part of the manifest that every version shares. */
+export const headerSchema = z.object({
+  format: z.literal(BACKUP_HEADER.format),
+  version: z.int().positive(),
+});
+
+export const preferencesSchema = z.object({
+  theme: z.enum(THEME_PREFERENCES),
+  currencySymbol: createTextSchema(MAX_CURRENCY_SYMBOL_LENGTH).refine(
+    symbol => toStorableText(symbol) === symbol,
+  ),
+  symbolPosition: z.enum(SYMBOL_POSITIONS),
+  decimalDelimiter: z.enum(DECIMAL_DELIMITERS),
+  fractionDigits: z.literal([0, 2]),
+  defaultIndicator: z.enum(INDICATOR_STYLES),
+});
+
+export const manifestSchema = headerSchema.extend({
+  createdAt: timestampSchema,
+  tripFileCount: z.int().nonnegative(),
+  settings: preferencesSchema,
+});
+
+export type BackupManifest = z.infer<typeof manifestSchema>;
+
+export const tripFileSchema = z.array(tripRecordSchema);
+
+/** `fileNumber` starts at 1. */
+export function getTripEntryName(fileNumber: number): string {
+  return `trips/${fileNumber}.json`;
+}
+
+export function getPhotoEntryName(photoFileName: string): string {
+  return `photos/${photoFileName}`;
+}
+
+export function getBackupFileName(time: Date): string {
+  return dayjs(time).format('[TagTally-backup-]YYYY-MM-DD[.zip]');
+}
+
+export function getCsvFileName(time: Date): string {
+  return dayjs(time).format('[TagTally-items-]YYYY-MM-DD[.csv]');
+}
