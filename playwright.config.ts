@@ -4,7 +4,7 @@ import {
   PHONE_CONTEXT_OPTIONS,
 } from './test/e2e/support/chromium';
 
-/** Runs with different `E2E_PORT` values share no port and no directory. */
+/** Also names the build and result directories. */
 const port = process.env.E2E_PORT ?? '4173';
 const runningServerUrl = process.env.E2E_BASE_URL;
 const baseURL = runningServerUrl ?? `http://127.0.0.1:${port}`;

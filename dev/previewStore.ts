@@ -12,8 +12,8 @@ interface PreviewState extends Record<SwitchId, boolean> {
   cameraSource: CameraSource;
   sampleId: SampleId;
   textSize: TextSize;
-  /** Increases with each chosen camera image; 0 when none was ever chosen. */
-  cameraImageRevision: number;
+  /** A new object for each chosen file, even one with the same name. */
+  cameraImage: { name: string } | null;
   cameraMessage: string | null;
   isPanelOpen: boolean;
   engineStatus: 'loading' | 'ready' | 'failed';
@@ -37,7 +37,7 @@ export function createPreviewStore(): PreviewStore {
         cameraSource: 'sample',
         sampleId: 'plainTag',
         textSize: '100%',
-        cameraImageRevision: 0,
+        cameraImage: null,
         cameraDenied: false,
         cameraMissing: false,
         photoLibraryDenied: false,

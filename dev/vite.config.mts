@@ -71,7 +71,10 @@ export default defineConfig(({ mode }) => {
       // One chunk, so that a loaded preview needs no further request.
       chunkSizeWarningLimit: 4096,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        checks: { bundlerTimings: false },
+      },
     },
   };
 });

@@ -40,14 +40,12 @@ export function CameraView({
   const viewfinderRef = useRef<Promise<Viewfinder | null>>(null);
   const selection = useStore(
     store,
-    useShallow(
-      ({ cameraSource, sampleId, cameraMissing, cameraImageRevision }) => ({
-        cameraSource,
-        sampleId,
-        cameraMissing,
-        cameraImageRevision,
-      }),
-    ),
+    useShallow(({ cameraSource, sampleId, cameraMissing, cameraImage }) => ({
+      cameraSource,
+      sampleId,
+      cameraMissing,
+      cameraImage,
+    })),
   );
   const reportReady = useEffectEvent(() => onReady({ hasTorch: true }));
   const reportUnavailable = useEffectEvent(onUnavailable);

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import type { ScannedCode } from '../../src/modules/codes/types';
 import type { Size } from '../../src/modules/geometry/types';
 import { encodeJpeg, readPixels, type DrawingContext } from '../canvas';
@@ -30,6 +31,8 @@ interface CameraSelection {
 export interface CameraSession {
   /** Whether the picture changes between calls of `drawScene`. */
   isLive: boolean;
+  /** A view size that the picture fills without a letterbox. */
+  naturalViewSize: Size;
   drawScene(viewSize: Size): DrawingContext;
   close(): void;
 }
@@ -46,7 +49,8 @@ export interface CameraFeed {
 
 async function openWebcamSession(): Promise<CameraSession> {
   const stream = await navigator.mediaDevices.getUserMedia({
-    video: { facingMode: 'environment', width: { ideal: 1280 } },
+    // A square picture at the view's width covers the framing box.
+    video: { facingMode: 'environment', width: 720, height: 720 },
   });
   const close = () => stream.getTracks().forEach(track => track.stop());
   const video = document.createElement('video');
@@ -59,13 +63,14 @@ async function openWebcamSession(): Promise<CameraSession> {
     close();
     throw error;
   }
+  const getVideoSize = () => ({
+    width: video.videoWidth,
+    height: video.videoHeight,
+  });
   return {
     isLive: true,
-    drawScene: viewSize =>
-      drawPictureScene(viewSize, video, {
-        width: video.videoWidth,
-        height: video.videoHeight,
-      }),
+    naturalViewSize: getVideoSize(),
+    drawScene: viewSize => drawPictureScene(viewSize, video, getVideoSize()),
     close,
   };
 }
@@ -75,6 +80,8 @@ export function createCameraFeed(
   fileSystem: PreviewFileSystem,
   store: PreviewStore,
 ): CameraFeed {
+  /** Held while a chosen image is stored, so that no session reads its predecessor. */
+  const imageLock = new Mutex();
   const sessionOpeners: Record<
     CameraSource,
     (sampleId: SampleId) => Promise<CameraSession>
@@ -87,16 +94,19 @@ export function createCameraFeed(
       };
       return {
         isLive: false,
+        naturalViewSize: { width: 390, height: 520 },
         drawScene: viewSize => drawSampleScene(viewSize, stock),
         close: () => stock?.label.close(),
       };
     },
     async file() {
+      await imageLock.waitForUnlock();
       const bitmap = await createImageBitmap(
         await fileSystem.readBlob(CAMERA_IMAGE_PATH),
       );
       return {
         isLive: false,
+        naturalViewSize: bitmap,
         drawScene: viewSize => drawPictureScene(viewSize, bitmap, bitmap),
         close: () => bitmap.close(),
       };
@@ -112,7 +122,9 @@ export function createCameraFeed(
       try {
         return await sessionOpeners[cameraSource](sampleId);
       } catch {
-        store.setState({ cameraMessage: FAILURE_MESSAGES[cameraSource] });
+        if (store.getState().cameraSource === cameraSource) {
+          store.setState({ cameraMessage: FAILURE_MESSAGES[cameraSource] });
+        }
         return null;
       }
     },
@@ -122,22 +134,25 @@ export function createCameraFeed(
         'jpg',
       ),
     decodeScene: scene => callBarcode(api => api.decodeCode(readPixels(scene))),
-    async setCameraImage(file) {
-      try {
-        (await createImageBitmap(file)).close();
-      } catch {
+    setCameraImage: file =>
+      imageLock.runExclusive(async () => {
+        const { cameraSource, cameraImage } = store.getState();
         store.setState({
-          cameraMessage: `${file.name} is not a picture that this browser can open.`,
-          isPanelOpen: true,
+          cameraSource: 'file',
+          cameraImage: { name: file.name },
+          cameraMessage: null,
         });
-        return;
-      }
-      await fileSystem.writeBlob(CAMERA_IMAGE_PATH, file);
-      store.setState(state => ({
-        cameraSource: 'file',
-        cameraImageRevision: state.cameraImageRevision + 1,
-        cameraMessage: null,
-      }));
-    },
+        try {
+          (await createImageBitmap(file)).close();
+          await fileSystem.writeBlob(CAMERA_IMAGE_PATH, file);
+        } catch {
+          store.setState({
+            cameraSource,
+            cameraImage,
+            cameraMessage: `${file.name} could not be opened as a picture. Try a JPEG or PNG.`,
+            isPanelOpen: true,
+          });
+        }
+      }),
   };
 }

@@ -1,13 +1,15 @@
 import type { Frame, Size } from '../../src/modules/geometry/types';
 import {
   createDrawingContext,
+  getLongEdge,
   scaleSize,
   type DrawingContext,
 } from '../canvas';
 import { drawShelf, type ShelfStock } from '../samples/drawShelf';
 
-/** A scene has its view's aspect ratio, so `cover` crops nothing. */
-const SCENE_LONG_EDGE = 2048;
+// A scene has its view's aspect ratio, so `cover` crops nothing.
+const SAMPLE_SCENE_EDGE = 2048;
+const MAX_PICTURE_SCENE_EDGE = 2560;
 
 /** The scanners' framing box, in view coordinates. */
 function getFramingBox(viewSize: Size): Frame {
@@ -21,42 +23,44 @@ function getFramingBox(viewSize: Size): Frame {
   };
 }
 
-/** A black scene whose drawing coordinates are those of the view. */
-function createScene(viewSize: Size): DrawingContext {
-  const scale = SCENE_LONG_EDGE / Math.max(viewSize.width, viewSize.height);
-  const { width, height } = scaleSize(viewSize, scale);
-  const scene = createDrawingContext({ width, height });
-  scene.fillRect(0, 0, width, height);
-  scene.scale(width / viewSize.width, height / viewSize.height);
-  return scene;
-}
-
 export function drawSampleScene(
   viewSize: Size,
   stock: ShelfStock | null,
 ): DrawingContext {
-  const scene = createScene(viewSize);
+  const scale = SAMPLE_SCENE_EDGE / getLongEdge(viewSize);
+  const scene = createDrawingContext(scaleSize(viewSize, scale));
+  scene.scale(scale, scale);
   drawShelf(scene, { viewSize, framingBox: getFramingBox(viewSize), stock });
   return scene;
 }
 
-/** Shows the whole picture, centred on the framing box as far as it fits. */
+/**
+ * Shows the whole picture on black, centred on the framing box as far as it
+ * fits. The picture keeps its own pixels unless the scene would be too large.
+ */
 export function drawPictureScene(
   viewSize: Size,
   picture: CanvasImageSource,
   pictureSize: Size,
 ): DrawingContext {
-  const scene = createScene(viewSize);
-  const box = getFramingBox(viewSize);
-  const { width, height } = scaleSize(
-    pictureSize,
-    Math.min(
-      viewSize.width / pictureSize.width,
-      viewSize.height / pictureSize.height,
-    ),
+  const nativeScale = Math.max(
+    pictureSize.width / viewSize.width,
+    pictureSize.height / viewSize.height,
   );
-  const left = (viewSize.width - width) / 2;
-  const top = Math.max(0, box.top + (box.height - height) / 2);
+  const scale = Math.min(
+    nativeScale,
+    MAX_PICTURE_SCENE_EDGE / getLongEdge(viewSize),
+  );
+  const sceneSize = scaleSize(viewSize, scale);
+  const { width, height } = scaleSize(pictureSize, scale / nativeScale);
+  const box = getFramingBox(viewSize);
+  const centerY = (box.top + box.height / 2) * scale;
+  const left = Math.round((sceneSize.width - width) / 2);
+  const top = Math.max(0, Math.round(centerY - height / 2));
+
+  const scene = createDrawingContext(sceneSize);
+  scene.fillRect(0, 0, sceneSize.width, sceneSize.height);
+  // A code with a transparent background needs white behind it.
   scene.fillStyle = 'white';
   scene.fillRect(left, top, width, height);
   scene.drawImage(picture, left, top, width, height);

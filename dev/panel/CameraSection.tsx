@@ -18,14 +18,15 @@ function renderOptions(labels: Record<string, string>) {
   ));
 }
 
-export function CameraSection({ store, cameraFeed }: PreviewDevice) {
-  const { cameraSource, sampleId, cameraImageRevision, cameraMessage } =
+export function CameraSection({ device }: { device: PreviewDevice }) {
+  const { store, cameraFeed } = device;
+  const { cameraSource, sampleId, cameraImage, cameraMessage } =
     useStore(store);
   const selectId = useId();
   const fileInputRef = useRef<HTMLInputElement>(null);
 
   async function selectSource(source: CameraSource) {
-    if (source === 'file' && cameraImageRevision === 0) {
+    if (source === 'file' && !cameraImage) {
       fileInputRef.current?.click();
       return;
     }
@@ -65,7 +66,7 @@ export function CameraSection({ store, cameraFeed }: PreviewDevice) {
           <optgroup label="Codes">{renderOptions(CODE_SAMPLE_LABELS)}</optgroup>
         </select>
       </div>
-      <CameraImageField cameraFeed={cameraFeed} inputRef={fileInputRef} />
+      <CameraImageField device={device} inputRef={fileInputRef} />
       {cameraMessage && (
         <p className="hint" role="alert">
           {cameraMessage}

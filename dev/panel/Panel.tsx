@@ -39,7 +39,7 @@ function showInTopLayer(panel: HTMLElement) {
 }
 
 export function Panel({ device, historyLoader }: Props) {
-  const { store, cameraFeed } = device;
+  const { store } = device;
   const toggleRef = useRef<HTMLButtonElement>(null);
   const isWide = useSyncExternalStore(
     subscribeToResize,
@@ -80,7 +80,7 @@ export function Panel({ device, historyLoader }: Props) {
             onClick={togglePanel}
           />
           <div hidden>
-            <CameraImageField cameraFeed={cameraFeed} />
+            <CameraImageField device={device} />
             <DeviceStatus store={store} />
           </div>
         </>
@@ -104,7 +104,7 @@ export function Panel({ device, historyLoader }: Props) {
               </button>
             )}
           </div>
-          <CameraSection {...device} />
+          <CameraSection device={device} />
           <HistorySection {...historyLoader} />
           <ConditionsSection store={store} />
           <DeviceStatus store={store} />

@@ -41,7 +41,7 @@ function createMatrixLabel(
 export const SAMPLE_CODES: Record<CodeSampleId, Sample> = {
   ean13: {
     productColor: '#c79a3c',
-    ...createLinearLabel('Oat drink 1 l', '4006381333931', 'EAN13'),
+    ...createLinearLabel('Oat drink', '4006381333931', 'EAN13'),
   },
   secondEan13: {
     productColor: '#2f7f8a',

@@ -1,5 +1,5 @@
 import type { ImageResizer } from '../../src/services/images';
-import { encodeJpeg, rasterizeBitmap, scaleSize } from '../canvas';
+import { encodeJpeg, getLongEdge, rasterizeBitmap, scaleSize } from '../canvas';
 import type { PreviewFileSystem } from './fileSystem';
 
 export function createImageResizer(
@@ -12,8 +12,10 @@ export function createImageResizer(
       const bitmap = await createImageBitmap(
         await fileSystem.readBlob(sourcePath),
       );
-      const longEdge = Math.max(bitmap.width, bitmap.height);
-      const size = scaleSize(bitmap, Math.min(1, maxEdge / longEdge));
+      const size = scaleSize(
+        bitmap,
+        Math.min(1, maxEdge / getLongEdge(bitmap)),
+      );
       const jpeg = await encodeJpeg(rasterizeBitmap(bitmap, size), quality);
       return {
         ...size,

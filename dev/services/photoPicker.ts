@@ -4,9 +4,6 @@ import type { PreviewStore } from '../previewStore';
 import { chooseFile } from './chooseFile';
 import type { PreviewFileSystem } from './fileSystem';
 
-/** The system camera takes 3:4 photos. */
-const VIEWFINDER_SIZE = { width: 390, height: 520 };
-
 export function createPhotoPicker(
   feed: CameraFeed,
   fileSystem: PreviewFileSystem,
@@ -20,7 +17,7 @@ export function createPhotoPicker(
     if (!session) {
       return { status: 'unavailable' };
     }
-    const scene = session.drawScene(VIEWFINDER_SIZE);
+    const scene = session.drawScene(session.naturalViewSize);
     session.close();
     return { status: 'picked', path: await feed.saveScene(scene) };
   }

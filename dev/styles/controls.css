@@ -1,11 +1,10 @@
 .panel :focus-visible,
-.segments label:has(:focus-visible) {
+:is(.segments label, .file-control):has(:focus-visible) {
   outline: 2px solid var(--brand-text);
   outline-offset: 2px;
 }
 
 .control,
-.file-input::file-selector-button,
 .segments label {
   height: var(--control-height);
   padding: 0 10px;
@@ -20,8 +19,7 @@
   cursor: pointer;
 }
 
-.control:enabled:hover,
-.file-input::file-selector-button:hover,
+.control:not(:disabled):hover,
 .segments label:hover {
   border-color: var(--brand-text);
 }
@@ -54,17 +52,36 @@ button.control:enabled:active {
 
 .field {
   display: grid;
-  grid-template-columns: 100px minmax(0, 1fr);
+  grid-template-columns: 108px minmax(0, 1fr);
   align-items: center;
 }
 
-.file-input {
+select.control {
+  padding-right: 32px;
+  background: var(--field)
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='m4 6 4 4 4-4' fill='none' stroke='%237c86a0' stroke-width='2' stroke-linecap='round'/%3E%3C/svg%3E")
+    right 10px center / 16px no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
+.file-control {
+  position: relative;
+  align-content: center;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+/* The native input takes the clicks and the focus of the control that it covers. */
+:is(.file-control, .segments) input {
+  position: absolute;
+  inset: 0;
   width: 100%;
-  border-radius: 12px;
-  color: var(--text-muted);
-  font:
-    12px Inter-Regular,
-    sans-serif;
+  height: 100%;
+  margin: 0;
+  opacity: 0;
+  font-size: 0;
+  cursor: inherit;
 }
 
 .segments {
@@ -77,15 +94,6 @@ button.control:enabled:active {
     flex: 1;
     place-items: center;
     border-radius: 999px;
-  }
-
-  input {
-    position: absolute;
-    width: 100%;
-    height: 100%;
-    margin: 0;
-    opacity: 0;
-    cursor: inherit;
   }
 }
 

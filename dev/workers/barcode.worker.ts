@@ -21,7 +21,15 @@ const CODE_FORMATS_BY_ZXING_NAME = [
 
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
+/** zxing expands UPC payloads to 13 digits; Android reports them as printed. */
 function toScannedCode(result: ReadResult): ScannedCode | null {
+  if (result.format === 'UPCE') {
+    const extra: { UPCE: string } = JSON.parse(result.extra);
+    return { format: 'upc-e', value: extra.UPCE };
+  }
+  if (result.symbology === 'EANUPC' && /^0\d{12}$/.test(result.text)) {
+    return { format: 'upc-a', value: result.text.slice(1) };
+  }
   const format = CODE_FORMATS_BY_ZXING_NAME.find(
     ([name]) => name === result.format,
   )?.[1];
