@@ -7,12 +7,11 @@ import { createPreviewStore, type PreviewStore } from '../previewStore';
 import { createWorkerClients } from '../workers/createWorkerClients';
 import { createDocumentPicker } from './documentPicker';
 import { createFileSystem } from './fileSystem';
+import { createFlagStorage } from './flagStorage';
 import { createImageResizer } from './imageResizer';
 import { getBrowserLocale } from './locale';
 import { createPhotoPicker } from './photoPicker';
 import { createSqlDriver, type PreviewSqlDriver } from './sqlDriver';
-
-const FLAG_KEY_PREFIX = 'flag:';
 
 /** The simulated phone: the app's services and the controls behind the panel. */
 export interface PreviewDevice {
@@ -45,12 +44,7 @@ export function createPreviewDevice(): PreviewDevice {
           return callOcr(api => api.readLines(image));
         },
       },
-      flagStorage: {
-        getString: key =>
-          localStorage.getItem(FLAG_KEY_PREFIX + key) ?? undefined,
-        setString: (key, value) =>
-          localStorage.setItem(FLAG_KEY_PREFIX + key, value),
-      },
+      flagStorage: createFlagStorage(),
       haptics: {
         triggerEffect: effect =>
           store.setState(state => ({

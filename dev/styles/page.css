@@ -23,6 +23,15 @@
   height: 100%;
   overflow: hidden;
   background: var(--page);
+  color-scheme: light dark;
+
+  &[data-theme='light'] {
+    color-scheme: light;
+  }
+
+  &[data-theme='dark'] {
+    color-scheme: dark;
+  }
 }
 
 /* Containment makes body the containing block of the modals portalled to it. */
