@@ -52,6 +52,7 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['build', 'coverage', 'test-results', '!.*.js'],
   env: { es2022: true },
+  settings: { 'import/ignore': ['node_modules'] },
   overrides: [
     {
       files: ['*.mts'],

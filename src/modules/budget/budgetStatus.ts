@@ -1,4 +1,6 @@
-import type { MinorAmount } from '../money/types';
+import { messages } from '../../i18n/messages';
+import { formatAmount } from '../money/formatNumber';
+import type { CurrencyFormat, MinorAmount } from '../money/types';
 
 export type BudgetLevel = 'within' | 'nearLimit' | 'overLimit';
 
@@ -45,4 +47,15 @@ export function getBudgetStatus(usage: BudgetUsage): BudgetStatus {
     fillRatio: Math.min(totalMinor / budgetMinor, 1),
     percent: calculatePercent(usage),
   };
+}
+
+/** "€7.60 left" or "Over by €3.15". */
+export function describeBalance(
+  status: BudgetStatus,
+  format: CurrencyFormat,
+): string {
+  const { overBy, left } = messages.budget;
+  return (status.level === 'overLimit' ? overBy : left)(
+    formatAmount(status.differenceMinor, format),
+  );
 }

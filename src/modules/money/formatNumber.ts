@@ -56,3 +56,20 @@ export function formatAmount(
   const gap = ABBREVIATION_END.test(currencySymbol) ? NO_BREAK_SPACE : '';
   return `${currencySymbol}${gap}${digits}`;
 }
+
+const MAGNITUDE_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
+
+/** At most three digits and no symbol, for chart labels: "214", "1.3k", "25M". */
+export function formatCompactAmount(
+  amountMinor: MinorAmount,
+  delimiter: DecimalDelimiter,
+): string {
+  let value = amountMinor / 100;
+  let magnitude = 0;
+  while (value >= 999.5 && magnitude < MAGNITUDE_SUFFIXES.length - 1) {
+    value /= 1000;
+    magnitude += 1;
+  }
+  const digits = Number(value.toFixed(value < 10 ? 1 : 0));
+  return formatDecimal(digits, delimiter) + MAGNITUDE_SUFFIXES[magnitude];
+}

@@ -1,0 +1,68 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { AppFrame } from './components/ui/layout/AppFrame';
+import { LoadingState } from './components/ui/layout/QueryFallback';
+import { DialogHost } from './components/ui/overlays/DialogHost';
+import { ToastHost } from './components/ui/overlays/ToastHost';
+import {
+  DialogContext,
+  RuntimeContext,
+  ServicesContext,
+} from './hooks/shared/contexts';
+import { useStartup, type Startup } from './hooks/shared/useStartup';
+import { AppNavigator } from './navigation/AppNavigator';
+import { CrashBoundary } from './screens/recovery/CrashBoundary';
+import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
+import type { Services } from './services/services';
+import { createDialogStore } from './store/dialogStore';
+
+function AppContent({ startup }: { startup: Startup }) {
+  const { state, retryStartup, startWithEmptyStorage } = startup;
+  switch (state.status) {
+    case 'loading':
+      return <LoadingState />;
+    case 'failed':
+      return (
+        <RecoveryScreen
+          error={state.error}
+          onRetry={retryStartup}
+          onReset={startWithEmptyStorage}
+        />
+      );
+    case 'ready':
+      return (
+        <RuntimeContext value={state.runtime}>
+          <QueryClientProvider client={state.runtime.queryClient}>
+            <AppNavigator />
+          </QueryClientProvider>
+        </RuntimeContext>
+      );
+  }
+}
+
+export function App({ services }: { services: Services }) {
+  const startup = useStartup(services);
+  const [dialogStore] = useState(createDialogStore);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <DialogContext value={dialogStore}>
+            <AppFrame preference={startup.theme}>
+              <CrashBoundary>
+                <AppContent startup={startup} />
+              </CrashBoundary>
+              <ToastHost />
+              <DialogHost />
+            </AppFrame>
+          </DialogContext>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,78 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { CameraSession } from '../../hooks/scanning/useCameraSession';
+import { useServices } from '../../hooks/shared/contexts';
+import type { CameraViewProps } from '../../services/camera';
+import { createStyleHook } from '../../theme/appTheme';
+import { space } from '../../theme/tokens';
+import { CameraProblem } from './CameraProblem';
+import { FramingOverlay } from './FramingOverlay';
+import { ScannerTopBar } from './ScannerTopBar';
+
+interface ScannerLayoutProps
+  extends PropsWithChildren, Pick<CameraViewProps, 'onCodeScanned'> {
+  session: CameraSession;
+  /** Covers the live picture and its framing box. */
+  cover?: ReactNode;
+  onTypePrice(): void;
+}
+
+/** The camera with the running total above it. `children` is a `ScannerPanel`. */
+export function ScannerLayout({
+  session,
+  cover,
+  onTypePrice,
+  onCodeScanned,
+  children,
+}: ScannerLayoutProps) {
+  const styles = useStyles();
+  const { camera } = useServices();
+  const paddingTop = useSafeAreaInsets().top + space.lg;
+  const { status, geometry } = session;
+
+  if (status === 'denied' || status === 'unavailable') {
+    return <CameraProblem session={session} onTypePrice={onTypePrice} />;
+  }
+  return (
+    <View onLayout={session.handleLayout} style={styles.screen}>
+      {session.isFocused && <StatusBar barStyle="light-content" />}
+      <View style={StyleSheet.absoluteFill}>
+        {status !== 'requesting' && (
+          <camera.View {...session.viewProps} onCodeScanned={onCodeScanned} />
+        )}
+      </View>
+      {cover ||
+        (geometry && (
+          <FramingOverlay box={geometry.framingBox} onFocus={session.focusAt} />
+        ))}
+      <KeyboardAvoidingView behavior="padding" style={styles.controls}>
+        <View style={[styles.topBar, { paddingTop }]}>
+          <ScannerTopBar session={session} />
+        </View>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ palette, contentWidth }) => ({
+  screen: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: palette.cameraBackground,
+  },
+  controls: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.lg,
+    pointerEvents: 'box-none',
+  },
+  topBar: { width: contentWidth },
+}));

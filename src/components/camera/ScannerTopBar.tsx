@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import type { CameraSession } from '../../hooks/scanning/useCameraSession';
+import { hideNotices } from '../../hooks/shared/notices';
+import { useAmountFormatter } from '../../hooks/shared/usePreferences';
+import { useActiveTrip } from '../../hooks/trips/useActiveTrip';
+import { messages } from '../../i18n/messages';
+import { useStackNavigation } from '../../navigation/routes';
+import { space } from '../../theme/tokens';
+import { BudgetIndicator } from '../budget/BudgetIndicator';
+import { AppText } from '../ui/primitives/AppText';
+import { Card } from '../ui/primitives/Card';
+import { IconButton } from '../ui/primitives/IconButton';
+
+export function ScannerTopBar({ session }: { session: CameraSession }) {
+  const navigation = useStackNavigation();
+  const formatAmount = useAmountFormatter();
+  const { trip, budgetStatus } = useActiveTrip();
+  const { isTorchOn } = session.viewProps;
+
+  function closeScanner() {
+    hideNotices();
+    navigation.goBack();
+  }
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="close"
+        label={messages.common.close}
+        onPress={closeScanner}
+      />
+      <Card
+        tone={budgetStatus.level === 'overLimit' ? 'danger' : 'plain'}
+        style={styles.total}
+      >
+        <AppText variant="label" maxScale={1.3} isCentered>
+          {messages.budget.totalOfLimit(
+            formatAmount(trip.totalMinor),
+            formatAmount(trip.budgetMinor),
+          )}
+        </AppText>
+        <BudgetIndicator
+          status={budgetStatus}
+          indicatorStyle={trip.indicatorStyle}
+        />
+      </Card>
+      <IconButton
+        icon="flashlight"
+        label={messages.scanner.torch}
+        role="switch"
+        aria-checked={isTorchOn}
+        variant={isTorchOn ? 'filled' : 'outlined'}
+        disabled={!session.hasTorch}
+        onPress={session.toggleTorch}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  total: {
+    flex: 1,
+    gap: 0,
+    paddingTop: 6,
+    paddingBottom: space.xs,
+    paddingHorizontal: space.md,
+  },
+});

@@ -1,0 +1,97 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useFinalAction } from '../../hooks/shared/useExclusiveAction';
+import { useSheet } from '../../hooks/shared/useSheet';
+import { useTripForm } from '../../hooks/trips/useTripForm';
+import { messages } from '../../i18n/messages';
+import type { TripFormValues } from '../../modules/forms/tripForm';
+import type { TripDraft } from '../../modules/trips/types';
+import { space } from '../../theme/tokens';
+import { AmountField } from '../ui/fields/AmountField';
+import { FormField } from '../ui/fields/FormField';
+import { LabeledTextField } from '../ui/fields/LabeledTextField';
+import { BottomSheet } from '../ui/overlays/BottomSheet';
+import { ActionButton } from '../ui/primitives/ActionButton';
+import { Chip } from '../ui/primitives/Chip';
+import { IndicatorPicker } from './IndicatorPicker';
+
+interface TripSheetProps {
+  title: string;
+  submitLabel: string;
+  initialValues: TripFormValues;
+  /** Resolves whether the trip was saved. */
+  onSubmit(draft: TripDraft): Promise<boolean>;
+  /** `unsavedValues` is null after a successful submit. */
+  onClosed(unsavedValues: TripFormValues | null): void;
+}
+
+const text = messages.tripForm;
+
+/** The form that starts or edits a trip. */
+export function TripSheet({
+  title,
+  submitLabel,
+  initialValues,
+  onSubmit,
+  onClosed,
+}: TripSheetProps) {
+  const { form, budget, storeName, storeSuggestions, indicatorStyle } =
+    useTripForm(initialValues);
+  const sheet = useSheet(() => onClosed(form.getValues()));
+  const saveTrip = useFinalAction(async (draft: TripDraft) => {
+    const isSaved = await onSubmit(draft);
+    if (isSaved) {
+      sheet.closeSheet(() => onClosed(null));
+    }
+    return isSaved;
+  });
+  const submitForm = () => form.handleSubmit(saveTrip)();
+
+  return (
+    <BottomSheet
+      controller={sheet}
+      title={title}
+      footer={<ActionButton label={submitLabel} onPress={submitForm} />}
+    >
+      <AmountField
+        label={text.budget}
+        input={budget}
+        autoFocus={initialValues.budget === ''}
+        onSubmitEditing={submitForm}
+      />
+      <LabeledTextField
+        label={text.store}
+        input={storeName}
+        placeholder={text.storePlaceholder}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {storeSuggestions.length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.suggestions}
+        >
+          {storeSuggestions.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              icon={name === storeName.inputProps.value ? 'check' : 'history'}
+              onPress={() => storeName.inputProps.onChangeText(name)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      <FormField label={text.indicator}>
+        <IndicatorPicker
+          value={indicatorStyle.value}
+          onChange={indicatorStyle.onChange}
+        />
+      </FormField>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { gap: space.sm },
+});

@@ -1,0 +1,141 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import type { NumberInput } from '../../../hooks/shared/formInputs';
+import { usePreferences } from '../../../hooks/shared/usePreferences';
+import { formatGroupedAmount } from '../../../modules/money/formatNumber';
+import { parseAmount } from '../../../modules/money/parseNumber';
+import { createStyleHook, useAppTheme } from '../../../theme/appTheme';
+import { radius, size, space } from '../../../theme/tokens';
+import { calculateFittingScale } from '../../../theme/useTextStyle';
+import { AppText, Caption } from '../primitives/AppText';
+import { BareInput, type BareInputProps } from './BareInput';
+import { FormField } from './FormField';
+
+interface AmountFieldProps extends Pick<
+  BareInputProps,
+  'label' | 'autoFocus' | 'onSubmitEditing'
+> {
+  input: NumberInput;
+}
+
+/** The large amount entry at the top of a form. */
+export function AmountField({
+  input: { inputProps, error, isFocused },
+  ...props
+}: AmountFieldProps) {
+  const styles = useStyles();
+  const { cardContentWidth } = useAppTheme();
+  const settings = usePreferences();
+  const textInput = useRef<TextInput | null>(null);
+
+  // The input keeps ungrouped text for editing; without focus the grouped amount covers it.
+  const amountMinor = isFocused
+    ? undefined
+    : parseAmount(inputProps.value, settings).value;
+  const isGrouped = amountMinor !== undefined;
+  const placeholder = formatGroupedAmount(0, settings);
+  const text = isGrouped
+    ? formatGroupedAmount(amountMinor, settings)
+    : inputProps.value || placeholder;
+  const fittingScale = calculateFittingScale(
+    `${settings.currencySymbol} ${text}`,
+    'amountEntry',
+    cardContentWidth,
+  );
+  const font = {
+    variant: 'amountEntry',
+    maxScale: Math.max(fittingScale, 0.3),
+  } as const;
+
+  return (
+    <FormField error={error}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => textInput.current?.focus()}
+        style={[
+          styles.card,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      >
+        <Caption>{props.label}</Caption>
+        <View
+          style={[
+            styles.line,
+            settings.symbolPosition === 'after' && styles.symbolAfter,
+          ]}
+        >
+          <AppText
+            aria-hidden
+            {...font}
+            color={inputProps.value ? 'text' : 'mutedText'}
+          >
+            {settings.currencySymbol}
+          </AppText>
+          <View style={styles.inputBox}>
+            <AppText
+              aria-hidden
+              {...font}
+              numberOfLines={1}
+              style={[styles.display, !isGrouped && styles.invisible]}
+            >
+              {text}
+            </AppText>
+            <BareInput
+              {...inputProps}
+              {...font}
+              {...props}
+              ref={instance => {
+                textInput.current = instance;
+                inputProps.ref(instance);
+              }}
+              placeholder={placeholder}
+              style={[styles.input, isGrouped && styles.transparentText]}
+            />
+          </View>
+        </View>
+      </Pressable>
+    </FormField>
+  );
+}
+
+/** Room for the next character and the caret until the box is measured again. */
+const TYPING_MARGIN = 36;
+
+const useStyles = createStyleHook(({ palette }) => ({
+  card: {
+    alignItems: 'center',
+    padding: space.md,
+    paddingTop: space.lg,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.field,
+  },
+  focused: { borderColor: palette.brandText },
+  invalid: { borderColor: palette.dangerFill },
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+  symbolAfter: { flexDirection: 'row-reverse', gap: space.sm },
+  inputBox: {
+    flexShrink: 1,
+    minHeight: size.control,
+    justifyContent: 'center',
+  },
+  display: { fontVariant: ['tabular-nums'] },
+  invisible: { opacity: 0 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    boxSizing: 'content-box',
+    paddingRight: TYPING_MARGIN,
+    fontVariant: ['tabular-nums'],
+  },
+  transparentText: { color: palette.transparent },
+}));

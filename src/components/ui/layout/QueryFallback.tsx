@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { messages } from '../../../i18n/messages';
+import { space } from '../../../theme/tokens';
+import { ActionButton } from '../primitives/ActionButton';
+import { Spinner } from '../primitives/Spinner';
+import { StatusMessage } from './StatusMessage';
+
+interface QueryFallbackProps {
+  query: { isError: boolean; refetch(): unknown };
+}
+
+export function LoadingState() {
+  return <Spinner size="large" style={styles.spinner} />;
+}
+
+/** The loading or error state of a query that has no data. */
+export function QueryFallback({ query }: QueryFallbackProps) {
+  if (!query.isError) {
+    return <LoadingState />;
+  }
+  return (
+    <StatusMessage
+      icon="alert-circle-outline"
+      title={messages.common.loadFailed}
+      body={messages.common.loadFailedHint}
+    >
+      <ActionButton
+        label={messages.common.retry}
+        variant="secondary"
+        onPress={query.refetch}
+      />
+    </StatusMessage>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: space.xxl },
+});

@@ -1,0 +1,63 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { messages } from '../../../i18n/messages';
+import { space } from '../../../theme/tokens';
+import { AppText } from '../primitives/AppText';
+import { IconButton } from '../primitives/IconButton';
+
+/** The bar does not scroll, so its text grows less than content. */
+const MAX_TEXT_SCALE = 1.25;
+
+interface TitleBarProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  maxLines?: number;
+  onBack?(): void;
+}
+
+/** `children` are the trailing actions. */
+export function TitleBar({
+  title,
+  subtitle,
+  maxLines = 1,
+  onBack,
+  children,
+}: TitleBarProps) {
+  return (
+    <View style={styles.bar}>
+      {onBack && (
+        <IconButton
+          icon="chevron-left"
+          label={messages.common.back}
+          onPress={onBack}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'heading' : 'title'}
+          maxScale={MAX_TEXT_SCALE}
+          numberOfLines={maxLines}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText
+            variant="detail"
+            color="mutedText"
+            maxScale={MAX_TEXT_SCALE}
+            numberOfLines={maxLines}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  titles: { flex: 1, paddingLeft: 2 },
+});

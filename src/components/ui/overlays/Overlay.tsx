@@ -1,0 +1,75 @@
+import { useState, type PropsWithChildren } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { createStyleHook } from '../../../theme/appTheme';
+import { ANIMATION_DURATION_MS } from '../../../theme/tokens';
+import { ToastHost } from './ToastHost';
+
+const TRANSITIONS = {
+  slide: {
+    animationIn: 'slideInUp',
+    animationOut: 'slideOutDown',
+    animationInTiming: ANIMATION_DURATION_MS,
+    animationOutTiming: 200,
+  },
+  fade: {
+    animationIn: 'fadeIn',
+    animationOut: 'fadeOut',
+    animationInTiming: 120,
+    animationOutTiming: 100,
+  },
+} as const;
+
+interface OverlayProps extends PropsWithChildren {
+  label: string;
+  transition: keyof typeof TRANSITIONS;
+  isOpen: boolean;
+  /** Called for Android's back button and a tap outside the content. */
+  onDismiss(): void;
+  onHidden(): void;
+}
+
+/** A modal that opens on mount and always calls `onHidden` after `isOpen` becomes false. */
+export function Overlay({
+  label,
+  transition,
+  isOpen,
+  onDismiss,
+  onHidden,
+  children,
+}: OverlayProps) {
+  const styles = useStyles();
+  const [hasShown, setHasShown] = useState(false);
+  const animation = TRANSITIONS[useReducedMotion() ? 'fade' : transition];
+  return (
+    <Modal
+      {...animation}
+      aria-label={label}
+      isVisible={isOpen || !hasShown}
+      backdropOpacity={1}
+      backdropTransitionInTiming={animation.animationInTiming}
+      backdropTransitionOutTiming={animation.animationOutTiming}
+      customBackdrop={<View style={styles.backdrop} />}
+      onBackButtonPress={onDismiss}
+      onModalShow={() => setHasShown(true)}
+      onModalHide={onHidden}
+      style={styles.modal}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+      {isOpen && <ToastHost />}
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(({ palette }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: palette.backdrop },
+}));

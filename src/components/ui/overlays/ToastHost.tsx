@@ -1,0 +1,120 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+  type ToastShowParams,
+} from 'react-native-toast-message';
+import { hideNotices, type Notice } from '../../../hooks/shared/notices';
+import { messages } from '../../../i18n/messages';
+import { createStyleHook, DarkThemeScope } from '../../../theme/appTheme';
+import { radius, size, space } from '../../../theme/tokens';
+import { useBottomMargin } from '../layout/Screen';
+import { ActionButton } from '../primitives/ActionButton';
+import { AppText } from '../primitives/AppText';
+import { Icon } from '../primitives/Icon';
+
+const TONE_ICONS = {
+  neutral: { name: 'information-outline', color: 'secondaryText' },
+  success: { name: 'check-circle', color: 'withinText' },
+  warning: { name: 'alert', color: 'warningText' },
+  danger: { name: 'alert-octagon', color: 'dangerText' },
+} as const;
+
+/** Clears the tab bar, a screen's footer and the scanners' top bar. */
+const BAR_CLEARANCE = size.tabBar + space.md;
+
+function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={[styles.notice, !onUndo && styles.passThrough]}>
+      <Icon {...TONE_ICONS[tone]} size={20} />
+      <AppText
+        variant="detail"
+        maxScale={1.5}
+        numberOfLines={onUndo ? 2 : undefined}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      {onUndo && (
+        <ActionButton
+          label={messages.common.undo}
+          variant="link"
+          onPress={() => {
+            hideNotices();
+            onUndo();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  notices: ({
+    isVisible,
+    props,
+  }: ToastConfigParams<{ notices?: Notice[] }>) => (
+    <DarkThemeScope>
+      {isVisible &&
+        props.notices?.map(notice => (
+          <NoticeRow key={notice.text} notice={notice} />
+        ))}
+    </DarkThemeScope>
+  ),
+};
+
+/** Each modal needs its own host. When one unmounts, the host below continues its toast. */
+export function ToastHost() {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomMargin = useBottomMargin();
+  const visibleToast = useRef<ToastShowParams | undefined>(undefined);
+  const trackToast = (toast?: ToastShowParams) => {
+    visibleToast.current = toast;
+  };
+  useEffect(
+    () => () => visibleToast.current && Toast.show(visibleToast.current),
+    [],
+  );
+
+  return (
+    <View style={styles.host}>
+      <Toast
+        type="notices"
+        config={TOAST_CONFIG}
+        topOffset={top + BAR_CLEARANCE}
+        bottomOffset={bottomMargin + BAR_CLEARANCE - space.sm}
+        keyboardOffset={bottomMargin + BAR_CLEARANCE}
+        onShow={trackToast}
+        onHide={trackToast}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ palette, contentWidth }) => ({
+  host: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    width: contentWidth,
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginBottom: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.neutralOutline,
+    backgroundColor: palette.field,
+    boxShadow: `0 8px 24px ${palette.shadow}`,
+  },
+  passThrough: { pointerEvents: 'none' },
+  text: { flex: 1, marginVertical: space.sm },
+}));

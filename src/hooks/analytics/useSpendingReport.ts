@@ -1,0 +1,16 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { AnalyticsRange } from '../../modules/analytics/types';
+import { HISTORY_QUERY_KEY } from '../../store/appRuntime';
+import { useRuntime } from '../shared/contexts';
+
+export function useSpendingReport() {
+  const { analytics } = useRuntime().storage;
+  const [range, setRange] = useState<AnalyticsRange>(6);
+  const reportQuery = useQuery({
+    queryKey: [HISTORY_QUERY_KEY, 'analytics', range],
+    queryFn: () => analytics.getReport(range),
+    placeholderData: keepPreviousData,
+  });
+  return { range, setRange, reportQuery };
+}

@@ -1,0 +1,89 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { useDeferredValue, useMemo, useState } from 'react';
+import type {
+  HistoryCursor,
+  HistoryEntry,
+  HistoryPage,
+  MonthKey,
+  MonthSummary,
+} from '../../modules/history/types';
+import { getMonthKey } from '../../modules/history/months';
+import { HISTORY_QUERY_KEY } from '../../store/appRuntime';
+import { useRuntime } from '../shared/contexts';
+
+const PAGE_SIZE = 30;
+
+export type TripHistory = ReturnType<typeof useTripHistory>;
+
+export interface HistoryRow {
+  entry: HistoryEntry;
+  /** Set on the first row of each month. */
+  monthSummary: MonthSummary | undefined;
+}
+
+function toHistoryRows(pages: HistoryPage[]): HistoryRow[] {
+  let previousMonth: MonthKey | undefined;
+  return pages.flatMap(({ entries, months }) =>
+    entries.map(entry => {
+      const month = getMonthKey(entry.completedAt);
+      const monthSummary =
+        month === previousMonth
+          ? undefined
+          : months.find(summary => summary.month === month);
+      previousMonth = month;
+      return { entry, monthSummary };
+    }),
+  );
+}
+
+export function useHistoryOverview() {
+  const { history } = useRuntime().storage;
+  return useQuery({
+    queryKey: [HISTORY_QUERY_KEY, 'overview'],
+    queryFn: () => history.getOverview(),
+  }).data;
+}
+
+export function useTripHistory() {
+  const { history } = useRuntime().storage;
+  const overview = useHistoryOverview();
+  const [searchText, setSearchText] = useState('');
+  const [selectedMonth, selectMonth] = useState<MonthKey | null>(null);
+  // The selected month's last trip can be deleted or reopened.
+  const month =
+    overview?.months.find(candidate => candidate === selectedMonth) ?? null;
+  const filter = { searchText: useDeferredValue(searchText), month };
+
+  const tripsQuery = useInfiniteQuery({
+    queryKey: [HISTORY_QUERY_KEY, 'trips', filter],
+    queryFn: ({ pageParam }) =>
+      history.listTrips(filter, { cursor: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: null as HistoryCursor | null,
+    getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+  });
+  const pages = tripsQuery.data?.pages;
+
+  return {
+    overview,
+    tripsQuery,
+    rows: useMemo(() => pages && toHistoryRows(pages), [pages]),
+    searchText,
+    month,
+    setSearchText,
+    selectMonth,
+    loadNextPage() {
+      if (tripsQuery.hasNextPage && !tripsQuery.isFetching) {
+        tripsQuery.fetchNextPage();
+      }
+    },
+    clearFilters() {
+      setSearchText('');
+      selectMonth(null);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  toPricingFormValues,
+  type ItemFormOutput,
+  type ItemFormValues,
+} from '../../modules/forms/itemForm';
+import { getFallbackName } from '../../modules/trips/codeItems';
+import { createItemDraft } from '../../modules/trips/items';
+import type { ScannedTag, StackRoutes } from '../../navigation/routes';
+import { useFinalAction } from '../shared/useExclusiveAction';
+import { usePreferences } from '../shared/usePreferences';
+import { useActiveTrip } from '../trips/useActiveTrip';
+import { useTripWriter } from '../trips/useTripWriter';
+import { useDeleteItem } from './useDeleteItem';
+import { useItemForm } from './useItemForm';
+import { usePhotoDraft } from './usePhotoDraft';
+import { useProductHistory } from './useProductHistory';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+
+export function useItemEditor({
+  itemId,
+  newItem,
+  scannedTag,
+}: StackRoutes['ItemEditor']) {
+  const settings = usePreferences();
+  const { trip, items } = useActiveTrip();
+  // A snapshot keeps the screen unchanged while it closes after Save or Delete.
+  const [item] = useState(() => items.find(({ id }) => id === itemId));
+  const draft = item ?? createItemDraft(newItem);
+  const { form, fields, pricing } = useItemForm(draft, {
+    isPriceOptional: item?.needsPrice ?? false,
+  });
+  const photo = usePhotoDraft(item);
+  const { product, lastPurchase } = useProductHistory(draft, trip.storeName);
+  const closeEditor = useUnsavedChangesGuard({
+    hasChanges: form.formState.isDirty || photo.change.type !== 'keep',
+  });
+  const writeTrip = useTripWriter();
+  const deleteItem = useDeleteItem();
+
+  /** Keeps a name that the user knows, and the quantity and discount unless the tag is a multi-buy. */
+  const applyScannedTag = useEffectEvent((tag: ScannedTag) => {
+    const values: ItemFormValues = form.getValues();
+    const tagValues = toPricingFormValues(tag.pricing, settings);
+    const hasName =
+      values.name !== '' &&
+      !(product && values.name === getFallbackName(product));
+    form.reset(
+      {
+        ...values,
+        ...(tag.pricing.quantity === 1
+          ? { unitPrice: tagValues.unitPrice }
+          : tagValues),
+        name: hasName ? values.name : (tag.name ?? values.name),
+      },
+      { keepDefaultValues: true, keepFieldsRef: true },
+    );
+    if (tag.weightUnit !== undefined) {
+      form.setFocus('quantity');
+    }
+  });
+  useEffect(() => scannedTag && applyScannedTag(scannedTag), [scannedTag]);
+
+  const closeAfterWrite = useFinalAction(
+    async (write: () => Promise<unknown>) => {
+      const hasSucceeded = Boolean(await write());
+      if (hasSucceeded) {
+        closeEditor();
+      }
+      return hasSucceeded;
+    },
+  );
+
+  function writeItem(output: ItemFormOutput) {
+    return writeTrip(actions =>
+      item
+        ? actions.updateItem(item.id, output, photo.change)
+        : actions.addItem(trip.id, { ...draft, ...output }, photo.change),
+    );
+  }
+
+  return {
+    trip,
+    fields,
+    pricing,
+    photo,
+    lastPurchase,
+    suggestedPriceMinor: product?.suggestedPriceMinor ?? null,
+    /** A product that is already listed without a price leads with "Scan price" instead of the keyboard. */
+    shouldFocusPrice: !item && !scannedTag,
+    saveItem: form.handleSubmit(output =>
+      closeAfterWrite(() => writeItem(output)),
+    ),
+    deleteItem: item && (() => closeAfterWrite(() => deleteItem(item.id))),
+  };
+}

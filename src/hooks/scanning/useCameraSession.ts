@@ -1,0 +1,87 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import type { Frame, Point, Size } from '../../modules/geometry/types';
+import type { CameraHandle } from '../../services/camera';
+import { useServices } from '../shared/contexts';
+import { useMeasuredSize } from '../shared/useMeasuredSize';
+
+export type CameraSession = ReturnType<typeof useCameraSession>;
+
+type CameraStatus =
+  'requesting' | 'denied' | 'starting' | 'ready' | 'unavailable';
+
+const MAX_BOX_WIDTH = 420;
+
+/** Sits above the centre, clear of the result panel. */
+function calculateFramingBox(viewSize: Size): Frame {
+  const width = Math.min(viewSize.width * 0.86, MAX_BOX_WIDTH);
+  const height = width * 0.7;
+  return {
+    width,
+    height,
+    left: (viewSize.width - width) / 2,
+    top: viewSize.height * 0.36 - height / 2,
+  };
+}
+
+/** The camera's permission, life cycle, torch and geometry, for both scanners. */
+export function useCameraSession() {
+  const { camera } = useServices();
+  const handle = useRef<CameraHandle>(null);
+  const isFocused = useIsFocused();
+  const [status, setStatus] = useState<CameraStatus>(() =>
+    camera.hasPermission() ? 'starting' : 'requesting',
+  );
+  const [isInForeground, setIsInForeground] = useState(true);
+  const [hasTorch, setHasTorch] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [viewSize, handleLayout] = useMeasuredSize();
+
+  useEffect(() => {
+    const applyPermission = (isGranted: boolean) =>
+      setStatus(current =>
+        isGranted ? (current === 'ready' ? current : 'starting') : 'denied',
+      );
+    if (!camera.hasPermission()) {
+      camera
+        .requestPermission()
+        .then(applyPermission, () => setStatus('unavailable'));
+    }
+    const subscription = AppState.addEventListener('change', appState => {
+      setIsInForeground(appState === 'active');
+      if (appState === 'active') {
+        applyPermission(camera.hasPermission());
+      }
+    });
+    return () => subscription.remove();
+  }, [camera]);
+
+  return {
+    status,
+    isFocused,
+    hasTorch,
+    geometry: viewSize && {
+      viewSize,
+      framingBox: calculateFramingBox(viewSize),
+    },
+    handleLayout,
+    viewProps: {
+      ref: handle,
+      isActive: isFocused && isInForeground,
+      isTorchOn,
+      onReady: useCallback((capabilities: { hasTorch: boolean }) => {
+        setHasTorch(capabilities.hasTorch);
+        setStatus('ready');
+      }, []),
+      onUnavailable: useCallback(() => setStatus('unavailable'), []),
+    },
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    restartCamera: () => setStatus('starting'),
+    openSystemSettings: () => camera.openSystemSettings(),
+    focusAt: (point: Point) => handle.current?.focusAt(point),
+    capturePhoto: () =>
+      handle.current?.capturePhoto() ??
+      Promise.reject(new Error('capturePhoto requires a mounted camera view')),
+  };
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { currencySymbolSchema } from '../../modules/settings/currencySymbol';
+import { usePreferences } from '../shared/usePreferences';
+import { useUpdatePreferences } from './useUpdatePreferences';
+
+export type CurrencySymbolInput = ReturnType<typeof useCurrencySymbolInput>;
+
+/** Saves each valid symbol as it is typed. Invalid text restores the symbol from before the edit. */
+export function useCurrencySymbolInput() {
+  const { currencySymbol } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const [edit, setEdit] = useState<{
+    text: string;
+    previousSymbol: string;
+    error?: string;
+  } | null>(null);
+
+  return {
+    error: edit?.error,
+    inputProps: {
+      value: edit?.text ?? currencySymbol,
+      onChangeText(text: string) {
+        const previousSymbol = edit?.previousSymbol ?? currencySymbol;
+        const { data, error } = currencySymbolSchema.safeParse(text);
+        setEdit({ text, previousSymbol, error: error?.issues[0]?.message });
+        updatePreferences({ currencySymbol: data ?? previousSymbol });
+      },
+      onBlur: () => setEdit(current => (current?.error ? current : null)),
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { messages } from '../../i18n/messages';
+import { normalizeNumerals } from '../money/numerals';
+import { countCharacters } from '../trips/limits';
+import { MAX_CURRENCY_SYMBOL_LENGTH } from './types';
+
+/** Rejects symbols that would read as part of the amount beside them. */
+export const currencySymbolSchema = z
+  .string()
+  .trim()
+  .refine(
+    symbol =>
+      symbol !== '' && countCharacters(symbol) <= MAX_CURRENCY_SYMBOL_LENGTH,
+    messages.validation.symbolLength(MAX_CURRENCY_SYMBOL_LENGTH),
+  )
+  .refine(
+    symbol => !/\d|^[-.,'\s]+$/.test(normalizeNumerals(symbol)),
+    messages.validation.symbolCharacters,
+  );

@@ -1,0 +1,44 @@
+import { messages } from '../../i18n/messages';
+import type { ProductCode, ScannedCode } from '../codes/types';
+import { createItemDraft } from './items';
+import type { Item, ItemDraft, ProductPurchase } from './types';
+
+export function getFallbackName({ fallbackName }: ProductCode): string {
+  return fallbackName.kind === 'code'
+    ? messages.item.fallbackName(fallbackName.value)
+    : fallbackName.value;
+}
+
+/** The payload's own name and price take precedence over `lastPurchase`. */
+export function createCodeDraft(
+  code: ScannedCode,
+  product: ProductCode,
+  lastPurchase: ProductPurchase | null,
+): ItemDraft {
+  const recalledPriceMinor = product.isWeighedGoods
+    ? undefined
+    : lastPurchase?.unitPriceMinor;
+  return createItemDraft({
+    name:
+      product.explicitName ?? lastPurchase?.name ?? getFallbackName(product),
+    unitPriceMinor: product.priceMinor ?? recalledPriceMinor,
+    codeValue: code.value,
+    codeFormat: code.format,
+    productKey: product.productKey,
+    source: 'code',
+  });
+}
+
+/** The item whose quantity rises instead of adding `draft`: the same product at the same price. */
+export function findMatchingItem(
+  items: Item[],
+  draft: ItemDraft,
+): Item | undefined {
+  return items.find(
+    item =>
+      !draft.needsPrice &&
+      !item.needsPrice &&
+      item.productKey === draft.productKey &&
+      item.unitPriceMinor === draft.unitPriceMinor,
+  );
+}

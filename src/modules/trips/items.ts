@@ -1,0 +1,28 @@
+import { messages } from '../../i18n/messages';
+import { NO_DISCOUNT } from '../money/pricing';
+import type { Item, ItemDraft } from './types';
+
+/** A draft without `unitPriceMinor` needs a price. */
+export function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
+  return {
+    name: null,
+    notes: null,
+    quantity: 1,
+    ...NO_DISCOUNT,
+    codeValue: null,
+    codeFormat: null,
+    productKey: null,
+    source: 'manual',
+    needsPrice: fields.unitPriceMinor === undefined,
+    ...fields,
+    unitPriceMinor: fields.unitPriceMinor ?? 0,
+  };
+}
+
+export function getItemTitle(item: Pick<Item, 'name' | 'itemNumber'>): string {
+  return item.name ?? messages.item.fallbackName(item.itemNumber);
+}
+
+export function countUnpricedItems(items: Item[]): number {
+  return items.filter(item => item.needsPrice).length;
+}

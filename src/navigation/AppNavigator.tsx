@@ -1,0 +1,69 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../hooks/shared/contexts';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { ActiveTripScreen } from '../screens/activeTrip/ActiveTripScreen';
+import { CodeScannerScreen } from '../screens/codeScanner/CodeScannerScreen';
+import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
+import { FirstLaunchScreen } from '../screens/onboarding/FirstLaunchScreen';
+import { PriceScannerScreen } from '../screens/priceScanner/PriceScannerScreen';
+import { TripDetailScreen } from '../screens/tripDetail/TripDetailScreen';
+import { useAppTheme } from '../theme/appTheme';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const ACTIVE_TRIP_STATE = {
+  routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }],
+};
+
+export function AppNavigator() {
+  const { isDark, palette } = useAppTheme();
+  const { settingsStore, activeTripStore } = useRuntime();
+  const onboardingDone = useStore(
+    settingsStore,
+    state => state.settings.onboardingDone,
+  );
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: palette.page },
+    }),
+    [isDark, palette],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={
+        activeTripStore.getState().activeTrip ? ACTIVE_TRIP_STATE : undefined
+      }
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboardingDone ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
+            <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+            <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Group screenOptions={{ animation: 'fade' }}>
+              <Stack.Screen
+                name="PriceScanner"
+                component={PriceScannerScreen}
+              />
+              <Stack.Screen name="CodeScanner" component={CodeScannerScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={FirstLaunchScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

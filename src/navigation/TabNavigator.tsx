@@ -1,0 +1,46 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { NewTripProvider } from '../components/trips/NewTripProvider';
+import { useHasActiveTrip } from '../hooks/trips/useActiveTrip';
+import { SpendingAnalyticsScreen } from '../screens/analytics/SpendingAnalyticsScreen';
+import { TripHistoryScreen } from '../screens/history/TripHistoryScreen';
+import { ShopScreen } from '../screens/home/ShopScreen';
+import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { ScreenProps, TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
+export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
+  const hasActiveTrip = useHasActiveTrip();
+
+  function openActiveTrip() {
+    if (hasActiveTrip) {
+      navigation.navigate('ActiveTrip');
+    }
+  }
+
+  return (
+    <NewTripProvider>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tabs.Screen
+          name="Shop"
+          component={ShopScreen}
+          listeners={{ tabPress: openActiveTrip }}
+        />
+        <Tabs.Screen name="History" component={TripHistoryScreen} />
+        <Tabs.Screen name="Analytics" component={SpendingAnalyticsScreen} />
+        <Tabs.Screen name="Settings" component={PreferencesScreen} />
+      </Tabs.Navigator>
+    </NewTripProvider>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { BudgetCard } from '../../components/budget/BudgetCard';
+import { TripSheet } from '../../components/trips/TripSheet';
+import { Screen } from '../../components/ui/layout/Screen';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { ActionButton } from '../../components/ui/primitives/ActionButton';
+import { AppText } from '../../components/ui/primitives/AppText';
+import { IconButton } from '../../components/ui/primitives/IconButton';
+import { useActiveTripScreen } from '../../hooks/trips/useActiveTripScreen';
+import { usePreferences } from '../../hooks/shared/usePreferences';
+import { messages } from '../../i18n/messages';
+import { toTripFormValues } from '../../modules/forms/tripForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppTheme } from '../../theme/appTheme';
+import { AddItemBar } from './AddItemBar';
+import { ItemList } from './ItemList';
+import { TripMenu } from './TripMenu';
+
+const text = messages.trip;
+
+export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
+  const { trip, items, budgetStatus, unpricedCount, ...actions } =
+    useActiveTripScreen();
+  const { isShort } = useAppTheme();
+  const settings = usePreferences();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | null>(null);
+  const unmountSheet = () => setOpenSheet(null);
+
+  const budgetCard = (
+    <BudgetCard status={budgetStatus} indicatorStyle={trip.indicatorStyle}>
+      {unpricedCount > 0 && (
+        <AppText variant="detail" color="warningText">
+          {text.unpricedWarning(unpricedCount)}
+        </AppText>
+      )}
+    </BudgetCard>
+  );
+  const header = (
+    <>
+      <TitleBar
+        title={trip.storeName ?? text.untitled}
+        subtitle={messages.common.items(items.length)}
+        onBack={navigation.goBack}
+      >
+        <ActionButton
+          isCompact
+          variant="accent"
+          label={text.finish}
+          onPress={actions.requestFinish}
+        />
+        <IconButton
+          icon="dots-vertical"
+          label={text.menu}
+          onPress={() => setOpenSheet('menu')}
+        />
+      </TitleBar>
+      {!isShort && budgetCard}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={<AddItemBar {...actions.addActions} />}>
+      <ItemList
+        items={items}
+        header={isShort ? budgetCard : null}
+        onEdit={actions.editItem}
+        onDelete={actions.deleteItem}
+      />
+      {openSheet === 'menu' && (
+        <TripMenu
+          title={trip.storeName ?? text.untitled}
+          onEdit={() => setOpenSheet('edit')}
+          onDiscard={actions.requestDiscard}
+          onClosed={unmountSheet}
+        />
+      )}
+      {openSheet === 'edit' && (
+        <TripSheet
+          title={messages.tripForm.editTitle}
+          submitLabel={messages.common.save}
+          initialValues={toTripFormValues(trip, settings)}
+          onSubmit={actions.updateTrip}
+          onClosed={unmountSheet}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { ListCell } from '../../components/ui/layout/ListRow';
+import { useListProps } from '../../components/ui/layout/Screen';
+import { StatusMessage } from '../../components/ui/layout/StatusMessage';
+import { messages } from '../../i18n/messages';
+import type { Item } from '../../modules/trips/types';
+import { SwipeableItemRow, type ItemRowActions } from './SwipeableItemRow';
+
+interface ItemListProps extends ItemRowActions {
+  items: Item[];
+  header: ReactElement | null;
+}
+
+export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
+  const list = useRef<FlatList<Item>>(null);
+  const newestItemNumber = items[0]?.itemNumber ?? 0;
+  const highestShownNumber = useRef(newestItemNumber);
+
+  useEffect(() => {
+    if (newestItemNumber > highestShownNumber.current) {
+      highestShownNumber.current = newestItemNumber;
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [newestItemNumber]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <ListCell>
+        <SwipeableItemRow
+          item={item}
+          isNew={item.itemNumber > highestShownNumber.current}
+          onEdit={onEdit}
+          onDelete={onDelete}
+        />
+      </ListCell>
+    ),
+    [onEdit, onDelete],
+  );
+
+  return (
+    <FlatList
+      {...useListProps()}
+      ref={list}
+      data={items}
+      renderItem={renderItem}
+      ListHeaderComponent={header && <ListCell>{header}</ListCell>}
+      ListEmptyComponent={
+        <StatusMessage
+          icon="line-scan"
+          title={messages.trip.emptyTitle}
+          body={messages.trip.emptyHint}
+        />
+      }
+    />
+  );
+}

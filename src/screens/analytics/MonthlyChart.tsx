@@ -1,0 +1,148 @@
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { AppText } from '../../components/ui/primitives/AppText';
+import {
+  useDateFormatter,
+  usePreferences,
+} from '../../hooks/shared/usePreferences';
+import { selectAxisTicks } from '../../modules/charts/axisTicks';
+import type { MonthSummary } from '../../modules/history/types';
+import {
+  formatAmount,
+  formatCompactAmount,
+} from '../../modules/money/formatNumber';
+import { useAppTheme } from '../../theme/appTheme';
+import { space } from '../../theme/tokens';
+
+const PLOT_HEIGHT = 112;
+const LABEL_HEIGHT = 22;
+const LABEL_WIDTH = 56;
+const MAX_LABEL_SCALE = 1.25;
+const MAX_BAR_WIDTH = 28;
+/** The narrowest column that can carry its own label. */
+const MIN_LABEL_SPACING = 42;
+
+interface ChartLabelProps {
+  text: string;
+  centerX: number;
+  top: number;
+  isSelected: boolean;
+}
+
+function ChartLabel({ text, centerX, top, isSelected }: ChartLabelProps) {
+  return (
+    <AppText
+      variant="small"
+      color={isSelected ? 'text' : 'mutedText'}
+      maxScale={MAX_LABEL_SCALE}
+      isCentered
+      numberOfLines={1}
+      selectable={false}
+      style={[styles.label, { top, left: centerX - LABEL_WIDTH / 2 }]}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+interface MonthlyChartProps {
+  months: MonthSummary[];
+  selectedIndex: number;
+  onSelect(index: number): void;
+}
+
+/** Fits every month into the card. The whole chart is one touch target that selects the nearest bar. */
+export function MonthlyChart({
+  months,
+  selectedIndex,
+  onSelect,
+}: MonthlyChartProps) {
+  const { palette, cardContentWidth: width } = useAppTheme();
+  const format = usePreferences();
+  const { formatMonth, formatShortMonthName } = useDateFormatter();
+  const columnWidth = width / months.length;
+  const barWidth = Math.min(columnWidth * 0.66, MAX_BAR_WIDTH);
+  const highestMinor = Math.max(
+    1,
+    ...months.map(summary => summary.totalMinor),
+  );
+  const ticks = selectAxisTicks(
+    months.map(summary => summary.month),
+    Math.floor(width / MIN_LABEL_SPACING),
+  );
+  const getLabelProps = (index: number) => ({
+    centerX: (index + 0.5) * columnWidth,
+    isSelected: index === selectedIndex,
+  });
+
+  function selectTouchedBar({ nativeEvent }: GestureResponderEvent) {
+    const index = Math.floor(nativeEvent.locationX / columnWidth);
+    onSelect(Math.max(0, Math.min(index, months.length - 1)));
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={months
+        .map(
+          ({ month, totalMinor }) =>
+            `${formatMonth(month)}: ${formatAmount(totalMinor, format)}`,
+        )
+        .join('; ')}
+      testID="monthly-chart"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={selectTouchedBar}
+      style={styles.chart}
+    >
+      <View aria-hidden style={styles.plot}>
+        <BarChart
+          data={months.map(({ totalMinor }, index) => ({
+            value: totalMinor / highestMinor,
+            frontColor:
+              index === selectedIndex ? palette.selectedBar : palette.bar,
+          }))}
+          maxValue={1}
+          noOfSections={1}
+          width={width}
+          height={PLOT_HEIGHT}
+          barWidth={barWidth}
+          spacing={columnWidth - barWidth}
+          initialSpacing={(columnWidth - barWidth) / 2}
+          endSpacing={0}
+          barBorderRadius={Math.min(barWidth / 2, space.sm)}
+          yAxisLabelWidth={0}
+          yAxisExtraHeight={0}
+          yAxisThickness={0}
+          xAxisThickness={0}
+          hideAxesAndRules
+          disableScroll
+          disablePress
+        />
+      </View>
+      {columnWidth >= MIN_LABEL_SPACING &&
+        months.map(({ month, totalMinor }, index) => (
+          <ChartLabel
+            key={month}
+            text={formatCompactAmount(totalMinor, format.decimalDelimiter)}
+            top={PLOT_HEIGHT * (1 - totalMinor / highestMinor)}
+            {...getLabelProps(index)}
+          />
+        ))}
+      {ticks.map(({ index, month, year }) => (
+        <ChartLabel
+          key={month}
+          text={year ?? formatShortMonthName(month)}
+          top={LABEL_HEIGHT + PLOT_HEIGHT + space.xs}
+          {...getLabelProps(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingVertical: LABEL_HEIGHT, pointerEvents: 'box-only' },
+  plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
+  label: { position: 'absolute', width: LABEL_WIDTH },
+});

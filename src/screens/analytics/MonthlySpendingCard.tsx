@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  AmountText,
+  AppText,
+  Caption,
+} from '../../components/ui/primitives/AppText';
+import { Card } from '../../components/ui/primitives/Card';
+import { IconButton } from '../../components/ui/primitives/IconButton';
+import {
+  useAmountFormatter,
+  useDateFormatter,
+} from '../../hooks/shared/usePreferences';
+import { messages } from '../../i18n/messages';
+import type { AnalyticsReport } from '../../modules/analytics/types';
+import type { MonthKey } from '../../modules/history/types';
+import { createStyleHook, useAppTheme } from '../../theme/appTheme';
+import { radius, size, space } from '../../theme/tokens';
+import { MonthlyChart } from './MonthlyChart';
+
+const text = messages.analytics;
+
+export function MonthlySpendingCard({
+  months,
+  totalMinor,
+}: Pick<AnalyticsReport, 'months' | 'totalMinor'>) {
+  const styles = useStyles();
+  const { cardContentWidth } = useAppTheme();
+  const formatAmount = useAmountFormatter();
+  const { formatMonth } = useDateFormatter();
+  const [selectedMonth, setSelectedMonth] = useState<MonthKey>();
+  const matchIndex = months.findIndex(({ month }) => month === selectedMonth);
+  const selectedIndex = matchIndex === -1 ? months.length - 1 : matchIndex;
+  const selection = months[selectedIndex];
+  const selectIndex = (index: number) => setSelectedMonth(months[index]?.month);
+
+  function getStepProps(step: number) {
+    return {
+      disabled: !months[selectedIndex + step],
+      onPress: () => selectIndex(selectedIndex + step),
+    };
+  }
+
+  return (
+    <Card>
+      <View accessible>
+        <Caption>{text.monthlySpending}</Caption>
+        <AmountText testID="range-total" variant="display">
+          {formatAmount(totalMinor)}
+        </AmountText>
+      </View>
+      <MonthlyChart
+        months={months}
+        selectedIndex={selectedIndex}
+        onSelect={selectIndex}
+      />
+      {selection && (
+        <View style={styles.selection}>
+          <IconButton
+            variant="plain"
+            icon="chevron-left"
+            label={text.previousMonth}
+            {...getStepProps(-1)}
+          />
+          <View
+            accessible
+            aria-live="polite"
+            testID="selected-month"
+            style={styles.selectionText}
+          >
+            <AmountText maxWidth={cardContentWidth - 2 * size.touchTarget}>
+              {formatAmount(selection.totalMinor)}
+            </AmountText>
+            <AppText variant="detail" color="mutedText" isCentered>
+              {`${formatMonth(selection.month)} · ${messages.common.trips(selection.tripCount)}`}
+            </AppText>
+          </View>
+          <IconButton
+            variant="plain"
+            icon="chevron-right"
+            label={text.nextMonth}
+            {...getStepProps(1)}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ palette }) => ({
+  selection: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    backgroundColor: palette.page,
+  },
+  selectionText: { flex: 1, alignItems: 'center' },
+}));

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../components/ui/layout/Row';
+import {
+  AmountText,
+  AppText,
+  Caption,
+} from '../../components/ui/primitives/AppText';
+import { Card } from '../../components/ui/primitives/Card';
+import { ProgressBar } from '../../components/ui/primitives/ProgressBar';
+import { useAmountFormatter } from '../../hooks/shared/usePreferences';
+import { messages } from '../../i18n/messages';
+import type { StoreSpending } from '../../modules/analytics/types';
+
+export function TopStoresCard({ stores }: { stores: StoreSpending[] }) {
+  const formatAmount = useAmountFormatter();
+  const highestMinor = Math.max(1, ...stores.map(store => store.totalMinor));
+  return (
+    <Card>
+      <Caption role="heading">{messages.analytics.topStores}</Caption>
+      {stores.map(({ storeName, totalMinor }) => (
+        <View
+          key={storeName ?? ''}
+          accessible
+          testID="top-store"
+          style={styles.store}
+        >
+          <Row>
+            <AppText variant="detail" style={styles.name}>
+              {storeName ?? messages.trip.unknownStore}
+            </AppText>
+            <AmountText variant="label">{formatAmount(totalMinor)}</AmountText>
+          </Row>
+          <ProgressBar ratio={totalMinor / highestMinor} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  store: { gap: 6 },
+  name: { flexGrow: 1, flexBasis: '50%' },
+});

@@ -1,0 +1,71 @@
+import { ScannerLayout } from '../../components/camera/ScannerLayout';
+import { ScannerPanel } from '../../components/camera/ScannerPanel';
+import { rowItem } from '../../components/ui/layout/Row';
+import { ActionButton } from '../../components/ui/primitives/ActionButton';
+import { AppText } from '../../components/ui/primitives/AppText';
+import { useCameraSession } from '../../hooks/scanning/useCameraSession';
+import { useCodeScanning } from '../../hooks/scanning/useCodeScanning';
+import { messages } from '../../i18n/messages';
+import type { RejectedCode } from '../../modules/codes/types';
+import { MAX_CODE_LENGTH } from '../../modules/trips/limits';
+import { ProductPanel } from './ProductPanel';
+
+const text = messages.codeScanner;
+
+interface HintPanelProps {
+  /** Undefined until a code is seen. */
+  rejection: RejectedCode['reason'] | undefined;
+  onTypePrice(): void;
+}
+
+/** Never displays a rejected payload, which can hold a password. */
+function HintPanel({ rejection, onTypePrice }: HintPanelProps) {
+  const title = rejection ? text.rejections[rejection] : text.hint;
+  const rejectionHint =
+    rejection === 'tooLong'
+      ? text.lengthLimit(MAX_CODE_LENGTH)
+      : text.rejectedHint;
+  return (
+    <ScannerPanel
+      announcement={title}
+      actions={
+        <ActionButton
+          variant="secondary"
+          label={messages.scanner.typePrice}
+          onPress={onTypePrice}
+          style={rowItem.grow}
+        />
+      }
+    >
+      <AppText
+        role="heading"
+        variant="strong"
+        color={rejection ? 'warningText' : 'text'}
+        isCentered
+      >
+        {title}
+      </AppText>
+      <AppText variant="detail" color="secondaryText" isCentered>
+        {rejection ? rejectionHint : text.hintDetail}
+      </AppText>
+    </ScannerPanel>
+  );
+}
+
+export function CodeScannerScreen() {
+  const session = useCameraSession();
+  const { offer, rejection, handleCode, typePrice } = useCodeScanning();
+  return (
+    <ScannerLayout
+      session={session}
+      onCodeScanned={handleCode}
+      onTypePrice={typePrice}
+    >
+      {offer ? (
+        <ProductPanel offer={offer} onNewPrice={typePrice} />
+      ) : (
+        <HintPanel rejection={rejection} onTypePrice={typePrice} />
+      )}
+    </ScannerLayout>
+  );
+}

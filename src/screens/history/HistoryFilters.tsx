@@ -1,0 +1,71 @@
+import { FlatList } from 'react-native';
+import { TextField } from '../../components/ui/fields/TextField';
+import { Chip } from '../../components/ui/primitives/Chip';
+import { Icon } from '../../components/ui/primitives/Icon';
+import { IconButton } from '../../components/ui/primitives/IconButton';
+import type { TripHistory } from '../../hooks/history/useTripHistory';
+import { useDateFormatter } from '../../hooks/shared/usePreferences';
+import { messages } from '../../i18n/messages';
+import { createStyleHook } from '../../theme/appTheme';
+import { space } from '../../theme/tokens';
+
+const text = messages.history;
+
+export function HistoryFilters({ history }: { history: TripHistory }) {
+  const styles = useStyles();
+  const { formatShortMonth } = useDateFormatter();
+  const { searchText, setSearchText } = history;
+  return (
+    <>
+      <TextField
+        label={text.search}
+        placeholder={text.search}
+        value={searchText}
+        onChangeText={setSearchText}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        leading={<Icon name="magnify" color="mutedText" size={20} />}
+        trailing={
+          searchText !== '' && (
+            <IconButton
+              variant="plain"
+              icon="close"
+              label={text.clearSearch}
+              onPress={() => setSearchText('')}
+            />
+          )
+        }
+        frameStyle={styles.searchField}
+      />
+      <FlatList
+        horizontal
+        role="radiogroup"
+        aria-label={text.monthFilter}
+        data={[null, ...(history.overview?.months ?? [])]}
+        keyExtractor={String}
+        renderItem={({ item: month }) => (
+          <Chip
+            label={month ? formatShortMonth(month) : text.allMonths}
+            isSelected={month === history.month}
+            onPress={() => history.selectMonth(month)}
+            style={styles.month}
+          />
+        )}
+        initialNumToRender={4}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.months}
+        contentContainerStyle={styles.monthsContent}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ pageMargin }) => ({
+  searchField: { paddingRight: 2 },
+  months: { flexGrow: 0, marginHorizontal: -pageMargin },
+  monthsContent: { paddingHorizontal: pageMargin },
+  month: { marginRight: space.sm },
+}));

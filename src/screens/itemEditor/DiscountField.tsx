@@ -1,0 +1,50 @@
+import { FormField } from '../../components/ui/fields/FormField';
+import { TextField } from '../../components/ui/fields/TextField';
+import { Row } from '../../components/ui/layout/Row';
+import { AppText } from '../../components/ui/primitives/AppText';
+import { ChoiceGroup } from '../../components/ui/primitives/ChoiceGroup';
+import type { ItemFields } from '../../hooks/items/useItemForm';
+import { usePreferences } from '../../hooks/shared/usePreferences';
+import { messages } from '../../i18n/messages';
+import { DISCOUNT_TYPES } from '../../modules/money/types';
+import { createStyleHook } from '../../theme/appTheme';
+
+export function DiscountField({ fields }: { fields: ItemFields }) {
+  const styles = useStyles();
+  const { currencySymbol } = usePreferences();
+  const { discountType, setDiscountType } = fields;
+  const { inputProps, error } = fields.discountValue;
+  return (
+    <FormField label={messages.item.discount} error={error}>
+      <Row>
+        <ChoiceGroup
+          label={messages.item.discount}
+          options={DISCOUNT_TYPES}
+          value={discountType}
+          getOptionLabel={type => messages.itemEditor.discountTypes[type]}
+          onChange={setDiscountType}
+        />
+        {discountType !== 'none' && (
+          <TextField
+            {...inputProps}
+            label={messages.itemEditor.discountValue}
+            placeholder="0"
+            autoFocus={inputProps.value === ''}
+            hasError={error !== undefined}
+            textAlign="right"
+            trailing={
+              <AppText color="mutedText">
+                {discountType === 'percent' ? '%' : currencySymbol}
+              </AppText>
+            }
+            frameStyle={styles.field}
+          />
+        )}
+      </Row>
+    </FormField>
+  );
+}
+
+const useStyles = createStyleHook(({ fontScale }) => ({
+  field: { flexGrow: 1, flexBasis: 104 * fontScale },
+}));

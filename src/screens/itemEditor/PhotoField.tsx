@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { ItemPhoto } from '../../components/trips/ItemPhoto';
+import { FormField } from '../../components/ui/fields/FormField';
+import { Row, rowItem } from '../../components/ui/layout/Row';
+import { ActionButton } from '../../components/ui/primitives/ActionButton';
+import { IconButton } from '../../components/ui/primitives/IconButton';
+import type { PhotoDraft } from '../../hooks/items/usePhotoDraft';
+import { messages } from '../../i18n/messages';
+import { space } from '../../theme/tokens';
+
+const SOURCE_ICONS = {
+  camera: 'camera-outline',
+  gallery: 'image-outline',
+} as const;
+
+export function PhotoField({ photo }: { photo: PhotoDraft }) {
+  return (
+    <FormField label={messages.item.photo} error={photo.error}>
+      {photo.file && (
+        <View>
+          <ItemPhoto file={photo.file} style={styles.photo} />
+          <View style={styles.removeButton}>
+            <IconButton
+              icon="trash-can-outline"
+              label={messages.itemEditor.removePhoto}
+              onPress={photo.removePhoto}
+            />
+          </View>
+        </View>
+      )}
+      <Row>
+        {photo.sources.map(source => (
+          <ActionButton
+            key={source}
+            variant="secondary"
+            icon={SOURCE_ICONS[source]}
+            label={messages.itemEditor.photoSources[source]}
+            onPress={() => photo.pickPhoto(source)}
+            style={rowItem.grow}
+          />
+        ))}
+      </Row>
+    </FormField>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 2 },
+  removeButton: { position: 'absolute', top: space.sm, right: space.sm },
+});

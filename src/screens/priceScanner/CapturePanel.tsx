@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { ScannerPanel } from '../../components/camera/ScannerPanel';
+import { rowItem } from '../../components/ui/layout/Row';
+import { ActionButton } from '../../components/ui/primitives/ActionButton';
+import { AppText } from '../../components/ui/primitives/AppText';
+import { Spinner } from '../../components/ui/primitives/Spinner';
+import type { PriceScanner } from '../../hooks/scanning/usePriceScanner';
+import { messages } from '../../i18n/messages';
+import { space } from '../../theme/tokens';
+
+const text = messages.priceScanner;
+
+/** The panel of the live camera, and of a capture that is being read. */
+export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
+  const isReading = scanner.capture !== null;
+  const actions = (
+    <>
+      <ActionButton
+        variant="secondary"
+        label={messages.scanner.typePrice}
+        onPress={scanner.typePrice}
+      />
+      <ActionButton
+        icon="camera"
+        label={text.capture}
+        disabled={isReading || scanner.session.status !== 'ready'}
+        onPress={scanner.startCapture}
+        style={rowItem.grow}
+      />
+    </>
+  );
+  return (
+    <ScannerPanel
+      announcement={isReading ? text.reading : undefined}
+      actions={actions}
+    >
+      <View style={styles.status}>
+        {isReading && <Spinner />}
+        <AppText color="secondaryText" isCentered style={styles.text}>
+          {isReading ? text.reading : text.hint}
+        </AppText>
+      </View>
+    </ScannerPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  text: { flexShrink: 1 },
+});

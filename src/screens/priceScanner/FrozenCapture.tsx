@@ -1,0 +1,80 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { Touchable } from '../../components/ui/primitives/Touchable';
+import { messages } from '../../i18n/messages';
+import type { Frame } from '../../modules/geometry/types';
+import type { PriceCandidate } from '../../modules/priceTags/types';
+import { createStyleHook } from '../../theme/appTheme';
+import { radius, size, space } from '../../theme/tokens';
+import { useCandidateLabel } from './useCandidateLabel';
+
+/** Pads `frame` around its centre, to at least the size of a touch target. */
+function padFrame(frame: Frame): Frame {
+  const width = Math.max(frame.width + space.sm, size.touchTarget);
+  const height = Math.max(frame.height + space.sm, size.touchTarget);
+  return {
+    width,
+    height,
+    left: frame.left - (width - frame.width) / 2,
+    top: frame.top - (height - frame.height) / 2,
+  };
+}
+
+interface FrozenCaptureProps {
+  imageUri: string;
+  candidates: PriceCandidate[];
+  selectedIndex: number;
+  onSelect(index: number): void;
+}
+
+export function FrozenCapture({
+  imageUri,
+  candidates,
+  selectedIndex,
+  onSelect,
+}: FrozenCaptureProps) {
+  const styles = useStyles();
+  const getLabel = useCandidateLabel();
+  const outlines = candidates.map(
+    (candidate, index) =>
+      candidate.frame && (
+        <Touchable
+          key={index}
+          aria-label={messages.priceScanner.outline(getLabel(candidate))}
+          onPress={() => onSelect(index)}
+          style={[
+            styles.outline,
+            padFrame(candidate.frame),
+            index === selectedIndex && styles.selected,
+          ]}
+        />
+      ),
+  );
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Image
+        aria-hidden
+        source={{ uri: imageUri }}
+        resizeMode="cover"
+        fadeDuration={0}
+        style={StyleSheet.absoluteFill}
+      />
+      {outlines.reverse()}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ palette }) => ({
+  outline: {
+    position: 'absolute',
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: palette.neutralOutline,
+    boxShadow: `0 0 0 1.5px ${palette.cameraOutline}`,
+  },
+  selected: {
+    zIndex: 1,
+    borderWidth: 3,
+    borderColor: palette.selectionOutline,
+    backgroundColor: palette.selectionFill,
+  },
+}));

@@ -1,0 +1,49 @@
+import { ScannerLayout } from '../../components/camera/ScannerLayout';
+import {
+  usePriceScanner,
+  type PriceScanner,
+} from '../../hooks/scanning/usePriceScanner';
+import type { ScreenProps } from '../../navigation/routes';
+import { CandidatePanel } from './CandidatePanel';
+import { CapturePanel } from './CapturePanel';
+import { FrozenCapture } from './FrozenCapture';
+import { NoPricePanel } from './NoPricePanel';
+
+function CurrentPanel({ scanner }: { scanner: PriceScanner }) {
+  const reading = scanner.capture?.reading;
+  if (!reading) {
+    return <CapturePanel scanner={scanner} />;
+  }
+  const candidate = reading.candidates[scanner.selectedIndex];
+  return candidate ? (
+    <CandidatePanel
+      scanner={scanner}
+      reading={reading}
+      selectedCandidate={candidate}
+    />
+  ) : (
+    <NoPricePanel scanner={scanner} reading={reading} />
+  );
+}
+
+export function PriceScannerScreen({ route }: ScreenProps<'PriceScanner'>) {
+  const scanner = usePriceScanner(route.params);
+  const { imageUri, reading } = scanner.capture ?? {};
+  const frozenCapture = imageUri !== undefined && (
+    <FrozenCapture
+      imageUri={imageUri}
+      candidates={reading?.candidates ?? []}
+      selectedIndex={scanner.selectedIndex}
+      onSelect={scanner.selectCandidate}
+    />
+  );
+  return (
+    <ScannerLayout
+      session={scanner.session}
+      cover={frozenCapture}
+      onTypePrice={scanner.typePrice}
+    >
+      <CurrentPanel scanner={scanner} />
+    </ScannerLayout>
+  );
+}

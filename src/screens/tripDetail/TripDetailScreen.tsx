@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { BudgetCard } from '../../components/budget/BudgetCard';
+import { useItemRow } from '../../components/trips/useItemRow';
+import { ListCell, ListRowButton } from '../../components/ui/layout/ListRow';
+import { QueryFallback } from '../../components/ui/layout/QueryFallback';
+import { Row, rowItem } from '../../components/ui/layout/Row';
+import {
+  Screen,
+  ScreenScrollView,
+  useListProps,
+} from '../../components/ui/layout/Screen';
+import { StatusMessage } from '../../components/ui/layout/StatusMessage';
+import { TitleBar } from '../../components/ui/layout/TitleBar';
+import { ActionButton } from '../../components/ui/primitives/ActionButton';
+import { Figure } from '../../components/ui/primitives/Figure';
+import {
+  useAmountFormatter,
+  useDateFormatter,
+} from '../../hooks/shared/usePreferences';
+import { useTripDetail } from '../../hooks/trips/useTripDetail';
+import { messages } from '../../i18n/messages';
+import { getBudgetStatus } from '../../modules/budget/budgetStatus';
+import type { Item, Trip } from '../../modules/trips/types';
+import type { ScreenProps } from '../../navigation/routes';
+import { ItemDetailSheet } from './ItemDetailSheet';
+
+const text = messages.tripDetail;
+
+function TripSummary({ trip }: { trip: Trip }) {
+  const formatAmount = useAmountFormatter();
+  return (
+    <ListCell>
+      <BudgetCard
+        status={getBudgetStatus(trip)}
+        indicatorStyle={trip.indicatorStyle}
+      >
+        <Row>
+          <Figure label={text.saved} value={formatAmount(trip.discountMinor)} />
+          <Figure label={text.items} value={String(trip.itemCount)} />
+        </Row>
+      </BudgetCard>
+    </ListCell>
+  );
+}
+
+function PurchasedItemRow({
+  item,
+  onOpen,
+}: {
+  item: Item;
+  onOpen(item: Item): void;
+}) {
+  return (
+    <ListCell>
+      <ListRowButton {...useItemRow(item)} onPress={() => onOpen(item)} />
+    </ListCell>
+  );
+}
+
+export function TripDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TripDetail'>) {
+  const { tripQuery, requestReopen, requestDelete } = useTripDetail(
+    route.params.tripId,
+  );
+  const { formatTimeRange } = useDateFormatter();
+  const listProps = useListProps();
+  const [openItem, setOpenItem] = useState<Item | null>(null);
+
+  if (!tripQuery.data) {
+    return (
+      <Screen
+        header={<TitleBar title={text.title} onBack={navigation.goBack} />}
+      >
+        <ScreenScrollView>
+          {tripQuery.data === null ? (
+            <StatusMessage
+              icon="cart-off"
+              title={text.missingTitle}
+              body={text.missingHint}
+            />
+          ) : (
+            <QueryFallback query={tripQuery} />
+          )}
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+
+  const { trip, items } = tripQuery.data;
+  const header = (
+    <TitleBar
+      title={trip.storeName ?? messages.trip.unknownStore}
+      subtitle={formatTimeRange(
+        trip.startedAt,
+        trip.completedAt ?? trip.startedAt,
+      )}
+      maxLines={3}
+      onBack={navigation.goBack}
+    />
+  );
+  const footer = (
+    <Row>
+      <ActionButton
+        variant="danger"
+        label={text.delete}
+        onPress={requestDelete}
+        style={rowItem.grow}
+      />
+      <ActionButton
+        variant="secondary"
+        icon="cart-arrow-up"
+        label={text.reopen}
+        onPress={requestReopen}
+        style={rowItem.grow}
+      />
+    </Row>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <FlatList
+        {...listProps}
+        data={items}
+        renderItem={({ item }) => (
+          <PurchasedItemRow item={item} onOpen={setOpenItem} />
+        )}
+        ListHeaderComponent={<TripSummary trip={trip} />}
+      />
+      {openItem && (
+        <ItemDetailSheet item={openItem} onClosed={() => setOpenItem(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { StorageError } from '../data/errors';
+import { openStorage } from '../data/openStorage';
+import type { Storage } from '../data/repositories';
+import { createDefaultSettings } from '../modules/settings/defaultSettings';
+import type { Services } from '../services/services';
+import { createActiveTripStore } from './activeTripStore';
+import { createSettingsStore } from './settingsStore';
+import { readStartupFlags } from './startupFlags';
+
+/** The key prefix of every query over completed trips. */
+export const HISTORY_QUERY_KEY = 'history';
+
+/** The open storage and the in-memory state that is derived from it. */
+export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
+
+function createQueryClient(onError: (error: unknown) => void): QueryClient {
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    // The default network mode pauses queries while the device is offline.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        gcTime: 0,
+        refetchOnWindowFocus: false,
+      },
+    },
+  });
+  queryClient.setQueryDefaults([HISTORY_QUERY_KEY], { staleTime: Infinity });
+  return queryClient;
+}
+
+async function createAppRuntime(
+  services: Services,
+  storage: Storage,
+  onDamage: (error: StorageError) => void,
+) {
+  /** SQLite detects a damaged page only when a statement reads it, which can be long after start-up. */
+  function checkForDamage(error: unknown) {
+    if (error instanceof StorageError && error.code === 'damagedDatabase') {
+      onDamage(error);
+    }
+  }
+  const startupFlags = readStartupFlags(services.flagStorage);
+  const queryClient = createQueryClient(checkForDamage);
+  const reloadHistory = () =>
+    queryClient.invalidateQueries({ queryKey: [HISTORY_QUERY_KEY] });
+  const [settingsStore, activeTripStore] = await Promise.all([
+    createSettingsStore(storage.settings, services),
+    createActiveTripStore(storage, reloadHistory),
+  ]);
+
+  return {
+    storage,
+    startupFlags,
+    queryClient,
+    settingsStore,
+    activeTripStore,
+    checkForDamage,
+    /** Follows a write that bypasses the stores: a restore or "Delete all data". */
+    async reloadState() {
+      await Promise.all([
+        settingsStore.getState().reloadSettings(),
+        activeTripStore.getState().reloadActiveTrip(),
+        reloadHistory(),
+      ]);
+    },
+    /** The month, time zone or clock format can change while the app is in the background. */
+    reloadCalendar() {
+      settingsStore.getState().reloadLocale();
+      reloadHistory();
+    },
+  };
+}
+
+export async function openAppRuntime(
+  services: Services,
+  onDamage: (error: StorageError) => void,
+): Promise<AppRuntime> {
+  const defaultSettings = createDefaultSettings(
+    services.systemPreferences.getLocale(),
+  );
+  const storage = await openStorage(services, { defaultSettings });
+  try {
+    return await createAppRuntime(services, storage, onDamage);
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
+}
