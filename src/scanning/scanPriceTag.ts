@@ -4,16 +4,14 @@ import {
 } from '../modules/geometry/coverMapping';
 import type { Frame, Size } from '../modules/geometry/types';
 import type { AmountSyntax } from '../modules/money/types';
-import { parsePriceTag } from '../modules/priceTags/parsePriceTag';
 import type { PriceTagReading } from '../modules/priceTags/types';
 import { deleteTemporaryFile } from '../services/deleteTemporaryFile';
 import type { ImageFile } from '../services/images';
-import type { Services } from '../services/services';
-
-type ScanServices = Pick<
-  Services,
-  'fileSystem' | 'imageResizer' | 'priceReader'
->;
+import {
+  readPriceTag,
+  SCAN_JPEG_QUALITY,
+  type ScanServices,
+} from './readPriceTag';
 
 interface ScanRequest {
   /** Resolves to the path of a temporary file, which the scan deletes. */
@@ -28,7 +26,7 @@ interface ScanRequest {
   onImageReady(imageUri: string): void;
 }
 
-const UPRIGHT_IMAGE = { maxEdge: 1280, quality: 92 };
+const UPRIGHT_IMAGE = { maxEdge: 1600, quality: SCAN_JPEG_QUALITY };
 const EMPTY_READING: PriceTagReading = {
   candidates: [],
   weightPrice: null,
@@ -65,13 +63,11 @@ export async function scanPriceTag(
       return EMPTY_READING;
     }
     request.onImageReady(imageUri);
-    const reading = parsePriceTag(
-      await services.priceReader.readLines(image.path),
-      {
-        syntax,
-        framingBox: mapViewFrameToImage(request.framingBox, image, viewSize),
-      },
-    );
+    const reading = await readPriceTag(services, image, {
+      signal,
+      syntax,
+      framingBox: mapViewFrameToImage(request.framingBox, image, viewSize),
+    });
     return {
       ...reading,
       candidates: reading.candidates.map(({ frame, ...candidate }) => ({

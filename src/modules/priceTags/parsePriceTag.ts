@@ -1,20 +1,69 @@
 import type { Frame } from '../geometry/types';
 import type { AmountSyntax } from '../money/types';
+import { applyCaptions } from './applyCaptions';
+import { classifyAmounts, type Amount } from './classifyAmounts';
+import { extractTokens } from './extractTokens';
+import { inferUnitPrices } from './inferUnitPrices';
+import { joinSplitAmounts } from './joinSplitAmounts';
+import { joinSplitCounts } from './joinSplitCounts';
+import { foldCurrencySymbol, normalizeLines } from './normalizeLines';
+import { findWeightPrice, rankCandidates } from './rankCandidates';
+import { scoreAmounts } from './scoreAmounts';
+import { suggestName } from './suggestName';
 import type { PriceTagReading, RecognizedLine } from './types';
 
+export interface ParseOptions {
+  syntax: AmountSyntax;
+  /** In the coordinates of the lines. A preference, never a filter. */
+  framingBox?: Frame;
+}
+
+interface ParsedPriceTag {
+  reading: PriceTagReading;
+  /** False when the engine may have missed the price or a part of it. */
+  isConfident: boolean;
+}
+
+const MIN_CONFIDENT_WEIGHT = 0.8;
+const MIN_CONFIDENT_PROMINENCE = { marked: 0.85, unmarked: 1.1 };
+
+function isConfidentAmount({ form, token }: Amount): boolean {
+  return (
+    form.weight >= MIN_CONFIDENT_WEIGHT &&
+    token.prominence >=
+      MIN_CONFIDENT_PROMINENCE[token.marker ? 'marked' : 'unmarked']
+  );
+}
+
 export function parsePriceTag(
-  lines: RecognizedLine[],
-  _options: { syntax: AmountSyntax; framingBox?: Frame },
-): PriceTagReading {
-  const candidates = [...lines]
-    .sort((first, second) => second.height - first.height)
-    .flatMap(({ text, frame = null }) => {
-      const match = /(\d{1,5})[.,](\d\d)(?!\d| ?\/)/.exec(text);
-      const amountMinor = match ? Number(`${match[1]}${match[2]}`) : 0;
-      return amountMinor > 0
-        ? [{ amountMinor, quantity: 1, label: null, frame }]
-        : [];
-    })
-    .slice(0, 4);
-  return { candidates, weightPrice: null, suggestedName: null };
+  recognizedLines: RecognizedLine[],
+  options: ParseOptions,
+): ParsedPriceTag {
+  const currencySymbol = foldCurrencySymbol(options.syntax.currencySymbol);
+  const syntax = { ...options.syntax, currencySymbol };
+
+  const lines = joinSplitCounts(
+    normalizeLines(recognizedLines, currencySymbol),
+  );
+  const tokens = joinSplitAmounts(extractTokens(lines), lines, syntax);
+  const amounts = applyCaptions(classifyAmounts(tokens, syntax), lines);
+  const scoredAmounts = scoreAmounts(
+    inferUnitPrices(amounts, lines),
+    options.framingBox,
+  );
+  const ranked = rankCandidates(scoredAmounts, syntax);
+  const weightPrice = findWeightPrice(scoredAmounts, ranked);
+
+  const unit = weightPrice?.context?.unit;
+  const price = weightPrice ?? ranked[0]?.amount;
+  return {
+    reading: {
+      candidates: unit ? [] : ranked.map(({ candidate }) => candidate),
+      weightPrice: unit ? { amountMinor: weightPrice.amountMinor, unit } : null,
+      suggestedName: price
+        ? suggestName(lines, price.token, currencySymbol)
+        : null,
+    },
+    isConfident: price !== undefined && isConfidentAmount(price),
+  };
 }

@@ -1,0 +1,76 @@
+import type { AmountSyntax, MinorAmount } from '../money/types';
+import { readAmount, type AmountForm } from './amountForms';
+import type { AmountRole } from './contextRules';
+import type { Token } from './extractTokens';
+import { matchInlineContext, type AmountContext } from './matchContext';
+
+/** A token that reads as money. */
+export interface Amount {
+  token: Token;
+  form: AmountForm;
+  /** Its plausible values, most likely first. */
+  valuesMinor: MinorAmount[];
+  context: AmountContext | null;
+}
+
+const NON_PRICE_ROLES: AmountRole[] = [
+  'unitPrice',
+  'saving',
+  'surcharge',
+  'instalment',
+];
+
+/** More than the stray characters that an engine makes of a small sign or a border. */
+const UNKNOWN_WORDS = /(?:[a-z\u0370-\u1fff\u3040-\ud7ff].*){3}|\d.*\d/;
+
+export function isPriceRole(role: AmountRole | undefined): boolean {
+  return role === undefined || !NON_PRICE_ROLES.includes(role);
+}
+
+/** True when a decimal mark or a currency marker shows that `amount` is money. */
+export function isExplicitAmount({ form }: Amount): boolean {
+  return form.minProminence === undefined;
+}
+
+function isMoney(amount: Amount): boolean {
+  const { token, context } = amount;
+  const hasAdjacentPhrase = context !== null && context.side !== 'nearby';
+  // "3 for 2" counts items.
+  const isItemCount =
+    !token.marker && Number(token.text) < (context?.quantity ?? 0);
+  return (
+    context?.role !== 'notMoney' &&
+    (isExplicitAmount(amount) ||
+      (hasAdjacentPhrase && !isItemCount) ||
+      !UNKNOWN_WORDS.test(token.before + token.after))
+  );
+}
+
+/** One or two bare digits are a count or a barcode fragment beside a price half their height. */
+function isStrayNumber({ form, token }: Amount, amounts: Amount[]): boolean {
+  return (
+    form.maxProminence !== undefined &&
+    amounts.some(
+      other =>
+        other.form.maxProminence === undefined &&
+        !other.context &&
+        other.token.height > token.height / 2,
+    )
+  );
+}
+
+/** Keeps the tokens that are money, each with the role that its own line gives it. */
+export function classifyAmounts(
+  tokens: Token[],
+  syntax: AmountSyntax,
+): Amount[] {
+  const amounts = tokens
+    .flatMap(token => {
+      const reading = readAmount(token, syntax);
+      return reading && token.prominence >= (reading.form.minProminence ?? 0)
+        ? { token, ...reading, context: matchInlineContext(token) }
+        : [];
+    })
+    .filter(isMoney);
+  return amounts.filter(amount => !isStrayNumber(amount, amounts));
+}

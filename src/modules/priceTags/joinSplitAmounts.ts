@@ -1,0 +1,129 @@
+import {
+  getBottom,
+  getCenter,
+  getDistance,
+  getGaps,
+  getRight,
+  mergeFrames,
+} from '../geometry/frames';
+import type { AmountSyntax } from '../money/types';
+import { getDigits, type Token } from './extractTokens';
+import type { TagLine } from './normalizeLines';
+
+/** The last group is a raised digit that the engine also read with the integer. */
+const INTEGER_PART = /^(\d{1,5}|\d{1,3}[.,']\d{3})([.,]\d)?$/;
+/** Raised cents, or raised thousands in a currency without cents. */
+const RAISED_PARTS = { 2: /^[.,]?\d\d$/, 0: /^[.,]?\d{3}$/ };
+/** The rest of a percentage, a measure or a date. */
+const NON_PRICE_SUFFIX = /^ ?(?:%|[gx]\b|[cm]l|oz|ct|\/?\d+(?:$|\/))/;
+
+/** Multiples of the integer's height. */
+const MIN_RAISED_HEIGHT = 0.22;
+const MAX_RAISED_HEIGHT = 1.25;
+const MAX_GAP = 0.75;
+/** The share of a digit's width that padding around adjacent frames can cover. */
+const MAX_PADDING_OVERLAP = 0.6;
+
+function isRaisedPartOf(integer: Token, raised: Token): boolean {
+  const heightRatio = raised.height / integer.height;
+  if (heightRatio < MIN_RAISED_HEIGHT || heightRatio > MAX_RAISED_HEIGHT) {
+    return false;
+  }
+  if (!integer.frame || !raised.frame) {
+    return raised.lineIndex === integer.lineIndex + 1;
+  }
+  const { y } = getCenter(raised.frame);
+  return (
+    raised.frame.left > getCenter(integer.frame).x &&
+    getGaps(integer.frame, raised.frame).x <= integer.height * MAX_GAP &&
+    y >= integer.frame.top &&
+    y <= getBottom(integer.frame)
+  );
+}
+
+/** Removes the digits that an engine read twice where the two frames overlap. */
+function removeRepeatedDigits(integer: Token, raised: Token): string {
+  const [, integerText = '', fraction] = INTEGER_PART.exec(integer.text) ?? [];
+  const digits = getDigits(integerText);
+  if (fraction || !integer.frame || !raised.frame) {
+    return digits;
+  }
+  const characterCount = digits.length + (integer.marker ? 1 : 0);
+  const overlap = getRight(integer.frame) - raised.frame.left;
+  if (overlap < (integer.frame.width / characterCount) * MAX_PADDING_OVERLAP) {
+    return digits;
+  }
+  const repeatedCount = digits.slice(1).endsWith(raised.text)
+    ? raised.text.length
+    : 1;
+  return digits.slice(0, -repeatedCount) || digits;
+}
+
+function joinTokens(integer: Token, raised: Token): Token {
+  const raisedDigits = getDigits(raised.text);
+  const hasMark = /^[.,]/.test(raised.text) || /^[.,]/.test(integer.after);
+  const mark = hasMark || raisedDigits.length === 3 ? '.' : ':';
+  return {
+    ...integer,
+    text: `${removeRepeatedDigits(integer, raised)}${mark}${raisedDigits}`,
+    marker: integer.marker || raised.marker ? 'currency' : null,
+    after: raised.after,
+    frame:
+      integer.frame && raised.frame && mergeFrames(integer.frame, raised.frame),
+  };
+}
+
+/** Applies a "¤", "¢" or "%" that the engine returned as a line of its own. */
+function attachSign(token: Token, signLines: TagLine[]): Token {
+  if (token.marker || /[a-z\d]/.test(token.before + token.after)) {
+    return token;
+  }
+  const sign = signLines.find(({ frame, height, lineIndex }) =>
+    frame && token.frame
+      ? height <= token.height * MAX_RAISED_HEIGHT &&
+        getGaps(frame, token.frame).y < 0 &&
+        getDistance(frame, token.frame) <= token.height * MAX_GAP
+      : Math.abs(lineIndex - token.lineIndex) === 1,
+  )?.text;
+  if (sign === '¤') {
+    return { ...token, marker: 'currency' };
+  }
+  if (!sign || !/^\d\d?$/.test(token.text)) {
+    return token;
+  }
+  return sign === '¢'
+    ? { ...token, marker: 'subunit' }
+    : { ...token, after: sign };
+}
+
+/** Reassembles amounts that an engine split into lines because their parts differ in size. */
+export function joinSplitAmounts(
+  tokens: Token[],
+  lines: TagLine[],
+  { fractionDigits }: AmountSyntax,
+): Token[] {
+  const integers = tokens.filter(
+    ({ text, after }) => INTEGER_PART.test(text) && !/[a-z\d%/]/.test(after),
+  );
+  const raisedParts = tokens.filter(
+    ({ text, before, after }) =>
+      RAISED_PARTS[fractionDigits].test(text) &&
+      !/[a-z\d-]/.test(before) &&
+      !NON_PRICE_SUFFIX.test(after),
+  );
+
+  const replacements = new Map<Token, Token[]>();
+  for (const integer of integers) {
+    const raised = raisedParts.find(
+      part => !replacements.has(part) && isRaisedPartOf(integer, part),
+    );
+    if (raised && !replacements.has(integer)) {
+      replacements.set(integer, [joinTokens(integer, raised)]).set(raised, []);
+    }
+  }
+
+  const signLines = lines.filter(({ text }) => /^[¤¢%]$/.test(text));
+  return tokens
+    .flatMap(token => replacements.get(token) ?? token)
+    .map(token => attachSign(token, signLines));
+}

@@ -1,0 +1,27 @@
+import type { TagLine } from './normalizeLines';
+import { getTextDistance, isBefore } from './textLayout';
+
+const COUNT_LINE = /^(?:[2-9]|1[02])$/;
+const CONNECTOR_LINE = /^(?:for|fur|voor|pour) ?(?:$|[¤\d])/;
+const MAX_DISTANCE = 0.75;
+/** More than the tags in one photo; keeps the pairwise search linear. */
+const MAX_CONNECTOR_COUNT = 10;
+
+/** Joins the large "2" and the small "FOR" of a multi-buy into one line. */
+export function joinSplitCounts(lines: TagLine[]): TagLine[] {
+  const counts = lines.filter(({ text }) => COUNT_LINE.test(text));
+  const connectors = lines.filter(({ text }) => CONNECTOR_LINE.test(text));
+  const replacements = new Map<TagLine, TagLine[]>();
+  for (const connector of connectors.slice(0, MAX_CONNECTOR_COUNT)) {
+    const count = counts.find(
+      line =>
+        isBefore(line, connector) &&
+        getTextDistance(line, connector) <= MAX_DISTANCE,
+    );
+    if (count) {
+      const text = `${count.text} ${connector.text}`;
+      replacements.set(count, []).set(connector, [{ ...connector, text }]);
+    }
+  }
+  return lines.flatMap(line => replacements.get(line) ?? line);
+}

@@ -1,0 +1,82 @@
+import { getGaps, getOverlapRatio } from '../geometry/frames';
+import type { Frame } from '../geometry/types';
+import type { MinorAmount } from '../money/types';
+import { isExplicitAmount, isPriceRole, type Amount } from './classifyAmounts';
+import type { Token } from './extractTokens';
+
+/** One value of an amount. */
+export interface ScoredAmount extends Amount {
+  amountMinor: MinorAmount;
+  score: number;
+}
+
+/** Factors of an amount's prominence, besides the weight of its form. */
+const WEIGHTS = {
+  secondValue: 0.45,
+  /** A second value that the tag prints again, explicitly, is the right one. */
+  confirmedSecondValue: 1.05,
+  outsideFramingBox: 0.35,
+  /** North American tags print the unit price on the left, as large as the price. */
+  leftOfEqualAmount: 0.8,
+};
+
+function isLeftOfEqualToken({ frame, height }: Token, other: Token): boolean {
+  if (!frame || !other.frame || frame.left >= other.frame.left) {
+    return false;
+  }
+  const gaps = getGaps(frame, other.frame);
+  return (
+    Math.abs(gaps.x) < height * 0.6 &&
+    -gaps.y > height * WEIGHTS.leftOfEqualAmount
+  );
+}
+
+function getLayoutWeight({ token, context }: Amount, amounts: Amount[]) {
+  const isLeftOfPrice =
+    !context &&
+    amounts.some(
+      other =>
+        other.token.lineIndex !== token.lineIndex &&
+        isPriceRole(other.context?.role) &&
+        isLeftOfEqualToken(token, other.token),
+    );
+  return isLeftOfPrice ? WEIGHTS.leftOfEqualAmount : 1;
+}
+
+function getFramingWeight({ frame }: Token, framingBox?: Frame): number {
+  const outsideRatio =
+    frame && framingBox ? 1 - getOverlapRatio(frame, framingBox) : 0;
+  return 1 - outsideRatio ** 2 * (1 - WEIGHTS.outsideFramingBox);
+}
+
+function getSecondValueWeight(valueMinor: MinorAmount, amounts: Amount[]) {
+  const isConfirmed = amounts.some(
+    amount => isExplicitAmount(amount) && amount.valuesMinor[0] === valueMinor,
+  );
+  return isConfirmed ? WEIGHTS.confirmedSecondValue : WEIGHTS.secondValue;
+}
+
+/** Returns every value of every amount, highest score first. */
+export function scoreAmounts(
+  amounts: Amount[],
+  framingBox?: Frame,
+): ScoredAmount[] {
+  return amounts
+    .flatMap(amount => {
+      const { token, form } = amount;
+      const score =
+        Math.min(token.prominence, form.maxProminence ?? Infinity) *
+        form.weight *
+        getLayoutWeight(amount, amounts) *
+        getFramingWeight(token, framingBox);
+      return amount.valuesMinor.map((amountMinor, index) => ({
+        ...amount,
+        amountMinor,
+        score:
+          index === 0
+            ? score
+            : score * getSecondValueWeight(amountMinor, amounts),
+      }));
+    })
+    .sort((first, second) => second.score - first.score);
+}
