@@ -19,6 +19,7 @@ import {
   readScaledPrice,
 } from './prices';
 import { getUniqueValue, type ProductDetails } from './productDetails';
+import { findTextPrice } from './textPrice';
 
 /** Only JSON has numeric values. */
 export type Field = [name: string, value: string | number];
@@ -63,7 +64,7 @@ function readPrice(fields: Field[], syntax: AmountSyntax): MinorAmount | null {
   const readMajorPrice = ([, value]: Field) =>
     typeof value === 'number'
       ? readNumericPrice(value)
-      : readFormattedPrice(value, syntax);
+      : (readFormattedPrice(value, syntax) ?? findTextPrice(value, syntax));
   const readMinorPrice = ([, value]: Field) =>
     readScaledPrice(String(value), AMOUNT_DECIMALS);
   return (

@@ -39,7 +39,8 @@ function parseJson(payload: string): unknown {
   try {
     return JSON.parse(payload);
   } catch {
-    return null;
+    // Truncated JSON must not be read as key-value pairs: "price":2 may be 2.99.
+    return /^[[\s]*\{\s*"/.test(payload) ? {} : null;
   }
 }
 

@@ -5,7 +5,7 @@ const QUERY = /^\??\w+=[^\s;|&]*(?:&\w+=[^\s;|&]*)+$/;
 /** "&" and "," also occur in values ("M&M", "3,49"), so a key must follow them. */
 const PAIR_SEPARATOR =
   /[;|\r\n\t]|[&,](?= ?[^\d\s&,;|=:][^&,;|=:\n]{0,30}[=:])/;
-const PAIR = /^([^=:]+)[=:](.*)$/;
+const PAIR = /^([^=:：]+)[=:：](.*)$/;
 
 function removeQuotes(text: string): string {
   return text.trim().replace(/^(["'])(.*)\1$/, '$2');

@@ -2,6 +2,7 @@ import {
   CURRENCY_SIGNS,
   isCurrencyMarker,
   isLocalCurrencyMarker,
+  isMinorUnitMarker,
 } from '../money/currencyMarkers';
 import { LETTERS, type AmountContext } from './amountContext';
 
@@ -25,9 +26,6 @@ interface NumberToken extends AmountContext {
 const CONTEXT_LENGTH = 40;
 const NUMBER = /(?:\d{1,3}(?: \d{3}(?!\d))+|\d+)(?:[.,']\d+)*(?:[.,]-{1,2})?/g;
 const CENTS = /[.,](\d\d|-+)$/;
-const CENTS_OR_GROUPING = /[.,](\d{2,3}|-+)$/;
-/** "3€49". */
-const INFIX_EURO_SIGN = /(^|[^\d.,])(\d+)€(\d\d)(?![.,]?\d)/g;
 
 const SIGN = `[${CURRENCY_SIGNS}]`;
 const WORD = `[${LETTERS}]+(?:\\.[${LETTERS}]+)?`;
@@ -42,20 +40,22 @@ const SUFFIX_PATTERNS = [
 ];
 /** These signs never precede their number, and they also end words: "공원 3". */
 const SUFFIX_ONLY_SIGN = /[元円원]/;
+/** Text that makes the digits after it the end of a longer token: "B12", ".50". */
+const TOKEN_START = /([a-z]|(^|\s)[.,])$/i;
 
 function matchFirst(patterns: RegExp[], text: string): string[] {
   return patterns.map(pattern => pattern.exec(text)).find(Boolean) ?? [];
 }
 
-/** A foreign abbreviation beside a plain integer is usually a model name: "KES 200". */
-function isMarkerOf(digits: string, marker: string, currencySymbol: string) {
-  return (
-    marker !== '' &&
-    isCurrencyMarker(marker, currencySymbol) &&
-    (isLocalCurrencyMarker(marker, currencySymbol) ||
-      /[^A-Za-z./]/.test(marker) ||
-      CENTS_OR_GROUPING.test(digits))
-  );
+function isSuffixMarker(
+  digits: string,
+  marker: string,
+  currencySymbol: string,
+): boolean {
+  // Except in "85p", one Latin letter after a number is a unit: "2 L", "1080p".
+  return /^[a-z]?$/i.test(marker)
+    ? digits.length <= 2 && isMinorUnitMarker(marker, currencySymbol)
+    : isCurrencyMarker(marker, currencySymbol);
 }
 
 function calculateScore(digits: string, gap: string): number {
@@ -68,7 +68,8 @@ function readPrefixed(
 ): Candidate | null {
   const [, marker = '', gap = ''] = matchFirst(PREFIX_PATTERNS, before);
   const prefixLength = marker.length + gap.length;
-  return isMarkerOf(digits, marker, currencySymbol) &&
+  return marker !== '' &&
+    isCurrencyMarker(marker, currencySymbol) &&
     !SUFFIX_ONLY_SIGN.test(marker)
     ? {
         text: marker + gap + digits,
@@ -86,10 +87,8 @@ function readSuffixed(
   currencySymbol: string,
 ): Candidate | null {
   const [, gap = '', marker = ''] = matchFirst(SUFFIX_PATTERNS, after);
-  // One Latin letter after a number is a unit ("2 L"); before it, a model ("B12").
-  return isMarkerOf(digits, marker, currencySymbol) &&
-    !/^[a-z]$/i.test(marker) &&
-    !/([a-z]|(^|\s)[.,])$/i.test(before)
+  return isSuffixMarker(digits, marker, currencySymbol) &&
+    !TOKEN_START.test(before)
     ? {
         text: digits + gap + marker,
         before,
@@ -118,9 +117,7 @@ export function findMarkedAmounts(
   text: string,
   currencySymbol: string,
 ): MarkedAmount[] {
-  const candidates = findNumbers(
-    text.replace(/(?:[^\S\n]|_)+/g, ' ').replace(INFIX_EURO_SIGN, '$1$2,$3€'),
-  )
+  const candidates = findNumbers(text)
     .flatMap(token => [
       readPrefixed(token, currencySymbol),
       readSuffixed(token, currencySymbol),

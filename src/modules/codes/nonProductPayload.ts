@@ -6,7 +6,7 @@ const SECRET_PATTERNS = [
   /-----BEGIN [A-Z ]{0,20}PRIVATE KEY/,
   // A URL with user:password@.
   /:\/\/[^\s/?#:@]*:[^\s/?#@]+@/,
-  /(^|[^a-z])(pass(word|wort|wd|phrase|code)|pwd|psk|(private|api|secret)[_-]?key|(access|auth|refresh)[_-]?token)"? ?[=:]/i,
+  /(pass(word|wort|wd|phrase|code)|pwd|psk|(private|api|secret)[_-]?key|(access|auth|refresh)[_-]?token)"? ?[=:]/i,
   // "Secret:" alone also ends brand names.
   /(^|[^a-z ])secret(=|" ?:)/i,
 ];

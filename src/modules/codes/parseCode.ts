@@ -45,18 +45,19 @@ export function parseCode(
     readUrlPayload(payload, syntax) ??
     readTextPayload(payload, syntax);
   const label = gtin === null ? null : readWeighedLabel(gtin, region);
+  const productKey = label?.productKey ?? gtin ?? payload;
   const isWeighedGoods =
     priceMinor === null && (label !== null || isVariableMeasure);
 
   return {
     status: 'product',
-    productKey: label?.productKey ?? gtin ?? payload,
+    productKey,
     gtin,
     explicitName: formatItemName(name ?? '') || null,
     fallbackName:
       gtin === null
         ? { kind: 'text', value: formatItemName(payload) }
-        : { kind: 'code', value: shortenGtin(gtin) },
+        : { kind: 'code', value: shortenGtin(productKey) },
     priceMinor,
     isWeighedGoods,
     suggestedPriceMinor: isWeighedGoods ? (label?.priceMinor ?? null) : null,

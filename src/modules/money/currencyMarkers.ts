@@ -25,9 +25,11 @@ const LOCAL_SPELLINGS: Record<string, string[]> = {
   VND: ['đ'],
 };
 
-/** ISO codes and abbreviations that are also words, units or common acronyms. */
-const AMBIGUOUS_MARKER =
-  /^([a-z]|all|amd|bam|bob|che|cop|cup|gel|mad|mop|pen|php|ron|rub|sos|std|top|try|sucre|ar|db|fc|ft|km|le|lt|mk|mt|nu|sm|um)$/;
+/** Normalized markers that are also words, units, acronyms or model names. */
+const AMBIGUOUS_CODE =
+  /^(all|amd|ang|bam|bob|btn|che|cop|cup|cve|gel|mad|mop|pen|php|ron|rub|sos|std|svc|top|try)$/;
+const AMBIGUOUS_SYMBOL =
+  /^([a-z]|ar|br|bs|cf|db|fc|fg|fr|ft|gs|jd|km|kn|ld|le|ls|lt|mk|mt|nu|rf|sm|sucre|um|vt)$/;
 
 /** The markers of each currency. */
 const MARKER_GROUPS = Object.entries(currencySymbolMap).map(([code, symbol]) =>
@@ -50,7 +52,7 @@ export function isLocalCurrencyMarker(
     marker === symbol ||
     (KNOWN_MARKERS.has(marker) &&
       // "TRY" is a currency code; "Try" is a word.
-      (!AMBIGUOUS_MARKER.test(marker) || text === text.toUpperCase()) &&
+      (!AMBIGUOUS_CODE.test(marker) || text === text.toUpperCase()) &&
       MARKER_GROUPS.some(
         group => group.includes(marker) && group.includes(symbol),
       ))
@@ -68,7 +70,9 @@ export function isCurrencyMarker(
   const marker = normalizeMarker(text);
   return (
     SIGN_MARKER.test(text) ||
-    (KNOWN_MARKERS.has(marker) && !AMBIGUOUS_MARKER.test(marker)) ||
+    (KNOWN_MARKERS.has(marker) &&
+      !AMBIGUOUS_CODE.test(marker) &&
+      !AMBIGUOUS_SYMBOL.test(marker)) ||
     isLocalCurrencyMarker(text, currencySymbol)
   );
 }

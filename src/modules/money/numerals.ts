@@ -11,14 +11,16 @@ const PUNCTUATION: Record<string, string> = {
   '’': "'",
   '−': '-',
   '–': '-',
-  '\u200b': '',
-  '\u200e': '',
-  '\u200f': '',
+  '٪': '%',
+  '％': '%',
 };
+
+/** Zero-width spaces and the direction marks that surround copied amounts. */
+const INVISIBLE_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Replaces the digits and number punctuation of other scripts with ASCII. */
 export function normalizeNumerals(text: string): string {
-  return text.replace(/[^ -~]/g, character => {
+  return text.replace(INVISIBLE_MARKS, '').replace(/[^ -~]/g, character => {
     const codePoint = character.charCodeAt(0);
     const zero = ZERO_CODE_POINTS.find(
       candidate => codePoint >= candidate && codePoint <= candidate + 9,

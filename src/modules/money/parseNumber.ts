@@ -84,6 +84,15 @@ function parseNumber(text: string, rules: NumberRules): ParsedNumber {
     : { value: value.toNumber() };
 }
 
+/** Removes the symbol as `formatAmount` writes it, even one such as ",-" or "/=". */
+function removeCurrencySymbol(text: string, currencySymbol: string): string {
+  if (text.endsWith(` ${currencySymbol}`)) {
+    return text.slice(0, -currencySymbol.length - 1);
+  }
+  const [, prefix, number = text] = /^(\D*[^\d ]) ?(\d.*)$/.exec(text) ?? [];
+  return prefix === currencySymbol && !/^[.,-]$/.test(prefix) ? number : text;
+}
+
 /**
  * Returns the number in major units, or `text` unchanged when it has an affix
  * that is not a currency marker.
@@ -112,7 +121,7 @@ function removeCurrencyMarkers(text: string, currencySymbol: string): string {
 export function parseAmount(text: string, syntax: AmountSyntax): ParsedNumber {
   const number = removeCurrencyMarkers(
     // "25,-" has zero cents; "25:-" and "25/-" end a whole amount.
-    normalizeText(text)
+    removeCurrencySymbol(normalizeText(text), syntax.currencySymbol)
       .replace(/(\d[.,])-{1,2}(?![\d-])/, (_, digits) => `${digits}00`)
       .replace(/(\d)[:/]-$/, '$1'),
     syntax.currencySymbol,
@@ -140,7 +149,7 @@ export function parseQuantity(text: string): ParsedNumber {
 }
 
 export function parsePercent(text: string): ParsedNumber {
-  return parseNumber(normalizeText(text).replace(/ ?%$/, ''), {
+  return parseNumber(normalizeText(text).replace(/^% ?| ?%$/, ''), {
     min: 0,
     max: MAX_PERCENT,
     maxDecimals: PERCENT_DECIMALS,

@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import {
+  parseAmount,
+  parseQuantity,
+} from '../../../src/modules/money/parseNumber';
+import { normalizeTypedMarks } from '../../../src/modules/money/typedNumber';
+import type { DecimalDelimiter } from '../../../src/modules/money/types';
+import { DOLLAR, EURO, PROPERTY_OPTIONS, SYNTAXES } from './fixtures';
+
+function typeKeys(keys: string, delimiter: DecimalDelimiter, maxDecimals = 2) {
+  return [...keys].reduce(
+    (text, key) => normalizeTypedMarks(text + key, delimiter, maxDecimals),
+    '',
+  );
+}
+
+test.each([
+  ['3,49', '.', '3.49'],
+  ['3.49', ',', '3,49'],
+  [',5', '.', '.5'],
+  ['150,000,000', '.', '150,000,000'],
+  ['1.250.000', ',', '1.250.000'],
+  ['3x,5', '.', '3x,5'],
+] as const)(
+  'typing %j with delimiter %j displays %j',
+  (keys, delimiter, expected) => {
+    expect(typeKeys(keys, delimiter)).toBe(expected);
+  },
+);
+
+test('only marks change, so the result aligns with the typed text', () => {
+  const hideMarks = (text: string) => text.replace(/[.,]/g, '_');
+  fc.assert(
+    fc.property(
+      fc.string({ unit: fc.constantFrom(...'0159.,. x٣٫\u200f') }),
+      text => {
+        expect(hideMarks(normalizeTypedMarks(text, ',', 2))).toBe(
+          hideMarks(text),
+        );
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+describe.each(SYNTAXES)('with %j', syntax => {
+  test.each([
+    ['20', 2000],
+    ['3,5', 350],
+    ['٣٫٥', 350],
+    ['3,49', 349],
+    ['1,234.56', 123456],
+    ['1.234,56', 123456],
+    ['1 234,56', 123456],
+    ['1250000', 125000000],
+    ['150,000,000', 15000000000],
+    ['1.250.000', 125000000],
+    ['1,25,000', 12500000],
+    ['1,25,000.50', 12500050],
+  ])('typing or pasting %j gives %i', (keys, value) => {
+    const { decimalDelimiter } = syntax;
+    expect(parseAmount(typeKeys(keys, decimalDelimiter), syntax)).toEqual({
+      value,
+    });
+    expect(
+      parseAmount(normalizeTypedMarks(keys, decimalDelimiter, 2), syntax),
+    ).toEqual({ value });
+  });
+
+  test('typing an amount in any locale never gives another number', () => {
+    fc.assert(
+      fc.property(
+        fc.stringMatching(/^\d{1,9}$/).map(BigInt),
+        fc.stringMatching(/^\d{0,2}$/),
+        fc.constantFrom(
+          ['en-US', '.'],
+          ['en-IN', '.'],
+          ['de-CH', '.'],
+          ['de-DE', ','],
+          ['fr-FR', ','],
+        ),
+        (integer, fraction, [locale, mark]) => {
+          const keys =
+            integer.toLocaleString(locale) + (fraction && mark + fraction);
+          // With cents, one mark before three digits could be either kind of mark.
+          const isAmbiguous =
+            syntax.fractionDigits === 2 && /^\d+[.,]\d{3}$/.test(keys);
+          expect(
+            parseAmount(typeKeys(keys, syntax.decimalDelimiter), syntax),
+          ).toEqual(
+            isAmbiguous
+              ? { error: 'tooManyDecimals' }
+              : {
+                  value: Number(
+                    integer * 100n + BigInt(fraction.padEnd(2, '0')),
+                  ),
+                },
+          );
+        },
+      ),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+test.each(['3,499', '3.499', '3,,5', '3,4,9', '3.49.', '0,750,5'])(
+  'the typing error %j is reported',
+  keys => {
+    for (const syntax of [DOLLAR, EURO]) {
+      expect(
+        parseAmount(typeKeys(keys, syntax.decimalDelimiter), syntax).error,
+      ).toBeDefined();
+    }
+  },
+);
+
+test('typing the quantity 0.750 with delimiter "," gives 0.75', () => {
+  const text = typeKeys('0.750', ',', 3);
+  expect(text).toBe('0,750');
+  expect(parseQuantity(text)).toEqual({ value: 0.75 });
+});
