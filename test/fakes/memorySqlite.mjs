@@ -44,7 +44,7 @@ function installMemoryVfs({ capi, wasm, vfs }, mountedDisks) {
       return 0;
     },
     xFileSize(pointer, output) {
-      wasm.poke64(output, BigInt(handles.get(pointer).file.size));
+      wasm.poke64(output, handles.get(pointer).file.size);
       return 0;
     },
     xCheckReservedLock(_pointer, output) {
@@ -78,7 +78,7 @@ function installMemoryVfs({ capi, wasm, vfs }, mountedDisks) {
   const vfsMethods = {
     xOpen(_vfs, path, pointer) {
       const { disk, name } = resolvePath(path);
-      const file = disk.files.get(name) ?? {
+      const file = disk.files.get(name) || {
         buffer: new Uint8Array(),
         size: 0,
       };
@@ -115,7 +115,7 @@ function installMemoryVfs({ capi, wasm, vfs }, mountedDisks) {
  */
 export async function loadMemorySqlite() {
   // A failed statement throws; without this it is also logged.
-  globalThis.sqlite3ApiConfig = { warn() {} };
+  global.sqlite3ApiConfig = { warn() {} };
   const sqlite3 = await loadSqlite();
   const mountedDisks = new Map();
   let mountCount = 0;

@@ -6,10 +6,11 @@ import type { SqlDriver } from '../../src/services/sql';
 interface MemoryDisk {
   /** A file's content is the first `size` bytes of its `buffer`. */
   files: Map<string, { buffer: Uint8Array; size: number }>;
+  /** While true, every write fails with SQLITE_FULL. */
   isFull: boolean;
 }
 
-type OpenMemoryDatabase = (disk: MemoryDisk, name: string) => Database;
+export type OpenMemoryDatabase = (disk: MemoryDisk, name: string) => Database;
 
 /** Set by test/setup/sqliteEnvironment.js. */
 declare const openMemoryDatabase: OpenMemoryDatabase;
@@ -20,8 +21,7 @@ export interface FakeSqlDriver extends SqlDriver {
   /** Copies the database and journal files as a kill would leave them. */
   copyFiles(): Map<string, Uint8Array>;
   writeFile(name: string, bytes: Uint8Array): void;
-  /** While `isFull` is true, every write fails with SQLITE_FULL. */
-  disk: Pick<MemoryDisk, 'isFull'>;
+  disk: MemoryDisk;
 }
 
 /** Real SQLite on in-memory files that outlive their connections. */

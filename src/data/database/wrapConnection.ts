@@ -1,17 +1,31 @@
 import type { SqlConnection } from '../../services/sql';
-import { ignoreError } from '../errors';
 
 /**
  * Corrects two behaviours of the driver's `transaction`: it replaces the
- * callback's error with a copy or with the error of its ROLLBACK, and it leaves
- * the transaction open after a failed COMMIT.
+ * callback's error with a copy or with the error of its ROLLBACK, and it can
+ * leave the transaction open after a failed COMMIT or ROLLBACK.
  */
 export function wrapConnection(connection: SqlConnection): SqlConnection {
+  let needsRollback = false;
+
+  async function ensureRolledBack() {
+    if (needsRollback) {
+      await connection.execute('ROLLBACK').catch(error => {
+        if (!String(error).includes('no transaction is active')) {
+          throw error;
+        }
+      });
+      needsRollback = false;
+    }
+  }
+
   return {
-    execute: (statement, parameters) =>
-      connection.execute(statement, parameters),
-    close: () => connection.close(),
+    async execute(statement, parameters) {
+      await ensureRolledBack();
+      return connection.execute(statement, parameters);
+    },
     async transaction(callback) {
+      await ensureRolledBack();
       let callbackError: unknown;
       try {
         return await connection.transaction(tx =>
@@ -21,9 +35,10 @@ export function wrapConnection(connection: SqlConnection): SqlConnection {
           }),
         );
       } catch (driverError) {
-        await connection.execute('ROLLBACK').catch(ignoreError);
+        needsRollback = true;
         throw callbackError ?? driverError;
       }
     },
+    close: () => connection.close(),
   };
 }

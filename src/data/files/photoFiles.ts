@@ -60,20 +60,15 @@ export function createPhotoFiles(
     return path;
   }
 
-  /**
-   * The `names` that are not the `nameExpression` of an item with a photo.
-   * BEGIN fails inside an open transaction, so only committed rows count.
-   */
+  /** The `names` that are not the `nameExpression` of an item with a photo. */
   function findUnreferencedNames(names: string[], nameExpression: string) {
-    return database.transaction(tx =>
-      selectValues<string>(
-        tx,
-        `SELECT value FROM json_each(?) WHERE NOT EXISTS (
-           SELECT 1 FROM items
-           WHERE id = substr(value, 1, instr(value, '.') - 1)
-             AND photoFileName IS NOT NULL AND value = ${nameExpression})`,
-        [JSON.stringify(names)],
-      ),
+    return selectValues<string>(
+      database,
+      `SELECT value FROM json_each(?) WHERE NOT EXISTS (
+         SELECT 1 FROM items
+         WHERE id = substr(value, 1, instr(value, '.') - 1)
+           AND photoFileName IS NOT NULL AND value = ${nameExpression})`,
+      [JSON.stringify(names)],
     );
   }
 

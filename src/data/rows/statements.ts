@@ -40,9 +40,10 @@ export async function insertRows(
   }
   const columns = Object.keys(rows[0]);
   await tx.execute(
-    `INSERT INTO ${table} (${columns})
+    `WITH parsedRows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${columns})
      SELECT ${columns.map((_, index) => `value ->> ${index}`)}
-     FROM json_each(?) WHERE true ${conflictClause}`,
+     FROM parsedRows WHERE true ${conflictClause}`,
     [JSON.stringify(rows.map(row => columns.map(column => row[column])))],
   );
 }

@@ -1,0 +1,152 @@
+import { Buffer } from 'node:buffer';
+import { openStorage } from '../../../src/data/openStorage';
+import type { PhotoChange, Storage } from '../../../src/data/repositories';
+import { NO_DISCOUNT } from '../../../src/modules/money/pricing';
+import type { Settings } from '../../../src/modules/settings/types';
+import type { ItemDraft, TripDraft } from '../../../src/modules/trips/types';
+import type { SqlConnection } from '../../../src/services/sql';
+import { createFakeFileSystem } from '../../fakes/fileSystem';
+import { createFakeImageResizer } from '../../fakes/imageResizer';
+import { createFakeSqlDriver } from '../../fakes/sqlDriver';
+
+export const DATABASE_NAME = 'tagtally-1.db';
+
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'auto',
+  currencySymbol: '$',
+  symbolPosition: 'before',
+  decimalDelimiter: '.',
+  fractionDigits: 2,
+  defaultIndicator: 'bar',
+  onboardingDone: false,
+  lastBackupAt: null,
+};
+
+export const TRANSFER_OPTIONS = {
+  signal: new AbortController().signal,
+  onProgress() {},
+};
+
+export function createTripDraft(fields: Partial<TripDraft> = {}): TripDraft {
+  return {
+    storeName: 'Corner Market',
+    budgetMinor: 2000,
+    indicatorStyle: 'bar',
+    ...fields,
+  };
+}
+
+export function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
+  return {
+    name: null,
+    unitPriceMinor: 100,
+    quantity: 1,
+    ...NO_DISCOUNT,
+    notes: null,
+    codeValue: null,
+    codeFormat: null,
+    productKey: null,
+    source: 'manual',
+    needsPrice: false,
+    ...fields,
+  };
+}
+
+export function createStorageServices(
+  sqlDriver = createFakeSqlDriver(),
+  fileSystem = createFakeFileSystem(),
+) {
+  const imageResizer = createFakeImageResizer(fileSystem);
+  return { sqlDriver, fileSystem, imageResizer };
+}
+
+export type StorageServices = ReturnType<typeof createStorageServices>;
+
+/** Copies every file as it is now, which is what a kill would leave. */
+export function copyServices(
+  source: StorageServices,
+  rootDirectory = '/app',
+): StorageServices {
+  const sqlDriver = createFakeSqlDriver();
+  const fileSystem = createFakeFileSystem({ rootDirectory });
+  const movePath = (path: string) => path.replace('/app', rootDirectory);
+  for (const [name, bytes] of source.sqlDriver.copyFiles()) {
+    sqlDriver.writeFile(name, bytes);
+  }
+  for (const [path, bytes] of source.fileSystem.files) {
+    fileSystem.files.set(movePath(path), bytes);
+  }
+  for (const path of source.fileSystem.directories) {
+    fileSystem.directories.add(movePath(path));
+  }
+  return createStorageServices(sqlDriver, fileSystem);
+}
+
+/** An open `Storage` with its services and a clock that advances 1 ms per reading. */
+export async function openTestDevice(services = createStorageServices()) {
+  let currentTimeMs = Date.parse('2027-01-07T12:00Z');
+
+  async function launch() {
+    const openDatabase = async (name: string) =>
+      (device.connection = await services.sqlDriver.openDatabase(name));
+    device.storage = await openStorage(
+      { ...services, sqlDriver: { ...services.sqlDriver, openDatabase } },
+      {
+        defaultSettings: DEFAULT_SETTINGS,
+        getCurrentTime: () => new Date(currentTimeMs++),
+      },
+    );
+  }
+
+  const device = {
+    ...services,
+    storage: {} as Storage,
+    connection: {} as SqlConnection,
+    setTime(time: string | number) {
+      currentTimeMs = new Date(time).getTime();
+    },
+    async restart() {
+      await device.storage.close();
+      await launch();
+    },
+    /** The photo's bytes are `content` in Latin-1. */
+    createPhoto(content: string): PhotoChange {
+      const sourcePath = '/gallery.jpg';
+      services.fileSystem.files.set(sourcePath, Buffer.from(content, 'latin1'));
+      return { type: 'replace', sourcePath };
+    },
+    readPhoto({ photoFileName }: { photoFileName: string | null }) {
+      const path = device.storage.getPhotoPath(photoFileName ?? '');
+      const bytes = services.fileSystem.files.get(path);
+      return bytes ? Buffer.from(bytes).toString('latin1') : null;
+    },
+    listAppFiles: () =>
+      [...services.fileSystem.files.keys()].filter(path =>
+        path.startsWith('/app/'),
+      ),
+    startTrip: (fields?: Partial<TripDraft>) =>
+      device.storage.trips.startTrip(createTripDraft(fields)),
+    addItem: (tripId: string, fields?: Partial<ItemDraft>, photo?: string) =>
+      device.storage.items.addItem(
+        tripId,
+        createItemDraft(fields),
+        photo ? device.createPhoto(photo) : undefined,
+      ),
+    async completeTrip(
+      { time, ...fields }: Partial<TripDraft> & { time?: string | number } = {},
+      items: (Partial<ItemDraft> & { photo?: string })[] = [{}],
+    ) {
+      device.setTime(time ?? currentTimeMs);
+      const trip = await device.startTrip(fields);
+      for (const { photo, ...item } of items) {
+        await device.addItem(trip.id, item, photo);
+      }
+      device.setTime(time ?? currentTimeMs);
+      return device.storage.trips.finishTrip(trip.id);
+    },
+  };
+  await launch();
+  return device;
+}
+
+export type TestDevice = Awaited<ReturnType<typeof openTestDevice>>;

@@ -1,0 +1,3 @@
+import type { OpenMemoryDatabase } from './sqlDriver';
+
+export function loadMemorySqlite(): Promise<OpenMemoryDatabase>;
