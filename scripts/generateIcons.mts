@@ -1,4 +1,5 @@
 /** Renders every launcher and launch-screen image from assets/icon.svg. */
+import { Buffer } from 'node:buffer';
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp, { type Sharp } from 'sharp';
