@@ -1,8 +1,8 @@
 import type { AmountSyntax, MinorAmount } from '../money/types';
 import { getDigits, type Token } from './extractTokens';
 import {
-  DEFAULT_RAISED_CENTS_THRESHOLD,
-  RAISED_CENTS_THRESHOLDS,
+  DEFAULT_RAISED_CENTS_PATTERN,
+  RAISED_CENTS_PATTERNS,
 } from './vocabulary';
 
 /** Returns the plausible values of a token's text, most likely first. */
@@ -35,12 +35,12 @@ const readTenths = (text: string) => [Number(getDigits(text)) * 10];
 const readWhole = (text: string) => [Number(getDigits(text)) * 100];
 
 const readCentsOrWhole: AmountReader = (text, { currencySymbol }) => {
-  const threshold =
-    RAISED_CENTS_THRESHOLDS.find(({ symbols }) =>
+  const centsPattern =
+    RAISED_CENTS_PATTERNS.find(({ symbols }) =>
       symbols.includes(currencySymbol),
-    )?.minDigitsValue ?? DEFAULT_RAISED_CENTS_THRESHOLD;
+    )?.pattern ?? DEFAULT_RAISED_CENTS_PATTERN;
   const values = [...readCents(text), ...readWhole(text)];
-  return Number(text) >= threshold ? values : values.reverse();
+  return centsPattern.test(text) ? values : values.reverse();
 };
 
 /** After the decimal mark, a third digit is a misread "€" or "*", or a tenth of a cent. */
@@ -106,7 +106,19 @@ const AMOUNT_FORMS = [
   }),
   // "1,980"
   createForm(GROUPED, readWhole, { fractionDigits: 0, weight: 1 }),
-  // "298", "12500"
+  // "1,9802": the last digit is a misread "円" or "원".
+  createForm(`${GROUPED}\\d`, text => readWhole(text.slice(0, -1)), {
+    fractionDigits: 0,
+    weight: 0.7,
+    minProminence: 1,
+  }),
+  // "298", "12500": a typical price ending needs less prominence.
+  createForm('[1-9]\\d80?|[1-9]\\d{1,3}00', readWhole, {
+    fractionDigits: 0,
+    weight: 0.8,
+    minProminence: 1,
+  }),
+  // "231"
   createForm('[1-9]\\d{2,3}|[1-9]\\d{3,4}0', readWhole, {
     fractionDigits: 0,
     weight: 0.75,
@@ -118,6 +130,7 @@ const AMOUNT_FORMS = [
     weight: 0.6,
     minProminence: 1.8,
   }),
+  // The remaining forms need a currency with cents.
   createForm('.*', () => [], { fractionDigits: 0, weight: 0 }),
 
   // "$1,299"
@@ -143,6 +156,11 @@ const AMOUNT_FORMS = [
   createForm('[1-9]\\d{2,5}', readCentsOrWhole, {
     marker: 'currency',
     weight: 0.95,
+  }),
+  // "349": a typical price ending needs less prominence.
+  createForm('[1-9]\\d?(?:\\d9|9[578])', readCentsOrWhole, {
+    weight: 0.85,
+    minProminence: 0.8,
   }),
   // "3440". Five digits need a price ending, as item numbers have five too.
   createForm('[1-9]\\d{2,3}|[1-9]\\d{3}[05789]', readCentsOrWhole, {

@@ -2,7 +2,7 @@ import { isExplicitAmount, isPriceRole, type Amount } from './classifyAmounts';
 import type { AmountRole } from './contextRules';
 import { matchCaption, type AmountContext } from './matchContext';
 import type { TagLine } from './normalizeLines';
-import { getTextDistance, isBefore } from './textLayout';
+import { getTextDistance, isBefore, isOnAnotherTag } from './textLayout';
 
 interface Caption {
   line: TagLine;
@@ -22,12 +22,13 @@ const MAX_DISTANCE = 1.5;
 const MAX_HEADLINE_DISTANCE = 0.8;
 /** Breaks near ties: most captions stand before their amount. */
 const TRAILING_CAPTION_PENALTY = 0.3;
-/** The headline amount is this many times taller than any other. */
+/** A headline amount is this many times taller than any other on its tag. */
 const MIN_HEADLINE_RATIO = 1.25;
+
 const MAX_HEADLINE_CAPTION_LENGTH = 12;
 const MIN_HEADLINE_CAPTION_HEIGHT = 0.35;
 
-/** The amounts that `caption` can describe, nearest first. */
+/** The amounts that `caption` can describe: nearest first, then smallest. */
 function findTargets({ line, context }: Caption, amounts: Amount[]): Amount[] {
   const getCost = ({ token }: Amount) =>
     getTextDistance(line, token) +
@@ -45,7 +46,11 @@ function findTargets({ line, context }: Caption, amounts: Amount[]): Amount[] {
         isBefore(line, token) === (context.side === 'before');
       return isCompatible && isOnExpectedSide;
     })
-    .sort((first, second) => getCost(first) - getCost(second));
+    .sort(
+      (first, second) =>
+        getCost(first) - getCost(second) ||
+        first.token.height - second.token.height,
+    );
 }
 
 /**
@@ -79,9 +84,29 @@ function canDemoteHeadline(
         line.height >= headline.token.height * MIN_HEADLINE_CAPTION_HEIGHT;
 }
 
-function findHeadline([tallest, next]: Amount[]): Amount | undefined {
-  const minHeight = (next?.token.height ?? 0) * MIN_HEADLINE_RATIO;
-  return tallest && tallest.token.height >= minHeight ? tallest : undefined;
+/** An excluded amount stays excluded, but "PER LB" adds the unit to "UNIT PRICE". */
+function canReplace(
+  existing: AmountContext | null,
+  context: AmountContext,
+): boolean {
+  return (
+    isPriceRole(existing?.role) || (context.unit !== null && !existing?.unit)
+  );
+}
+
+/** The dominant amount of each tag in the photo. */
+function findHeadlines(amounts: Amount[]): Amount[] {
+  const minHeight = (amounts[0]?.token.height ?? 0) / MIN_HEADLINE_RATIO;
+  return amounts.filter(
+    ({ token }) =>
+      token.height >= minHeight &&
+      amounts.every(
+        ({ token: other }) =>
+          other === token ||
+          other.height * MIN_HEADLINE_RATIO <= token.height ||
+          isOnAnotherTag(token, other),
+      ),
+  );
 }
 
 /**
@@ -92,7 +117,7 @@ export function applyCaptions(amounts: Amount[], lines: TagLine[]): Amount[] {
   const amountLineIndexes = new Set(
     amounts.map(({ token }) => token.lineIndex),
   );
-  const headline = findHeadline(amounts);
+  const headlines = findHeadlines(amounts);
   const contexts = new Map<Amount, AmountContext>();
 
   for (const line of lines) {
@@ -108,15 +133,11 @@ export function applyCaptions(amounts: Amount[], lines: TagLine[]): Amount[] {
     const caption = { line, context };
     const target = findTargets(caption, adjacentAmounts).find(
       amount =>
-        amount !== headline ||
+        !headlines.includes(amount) ||
         LABEL_ROLES.includes(context.role) ||
         canDemoteHeadline(caption, amount, amounts),
     );
-    const existing = target && (contexts.get(target) ?? target.context);
-    if (
-      target &&
-      (isPriceRole(existing?.role) || (context.unit && !existing?.unit))
-    ) {
+    if (target && canReplace(contexts.get(target) ?? target.context, context)) {
       contexts.set(target, context);
     }
   }

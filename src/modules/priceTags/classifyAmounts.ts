@@ -23,6 +23,10 @@ const NON_PRICE_ROLES: AmountRole[] = [
 /** More than the stray characters that an engine makes of a small sign or a border. */
 const UNKNOWN_WORDS = /(?:[a-z\u0370-\u1fff\u3040-\ud7ff].*){3}|\d.*\d/;
 
+/** A large "349" is a price even where the engine merged other text into its line. */
+const PRICE_ENDING = /\d:?(?:\d9|9\d)$/;
+const MIN_EMBEDDED_PROMINENCE = 1.8;
+
 export function isPriceRole(role: AmountRole | undefined): boolean {
   return role === undefined || !NON_PRICE_ROLES.includes(role);
 }
@@ -38,10 +42,15 @@ function isMoney(amount: Amount): boolean {
   // "3 for 2" counts items.
   const isItemCount =
     !token.marker && Number(token.text) < (context?.quantity ?? 0);
+  const isEmbeddedPrice =
+    token.prominence >= MIN_EMBEDDED_PROMINENCE &&
+    PRICE_ENDING.test(token.text) &&
+    !/\S$/.test(token.before);
   return (
     context?.role !== 'notMoney' &&
     (isExplicitAmount(amount) ||
       (hasAdjacentPhrase && !isItemCount) ||
+      isEmbeddedPrice ||
       !UNKNOWN_WORDS.test(token.before + token.after))
   );
 }

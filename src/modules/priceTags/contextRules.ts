@@ -34,14 +34,16 @@ export interface ContextRule {
   number?: RegExp;
 }
 
-const UNIT = `(?:${MEASURE_UNITS})`;
+/** Spaces are optional, yet "all" and "parm" are not "al l" and "par m". */
+const NO_WORD_ENDING = '(?!(?<=[a-z])(?:[glm]|lt)\\b)';
+const UNIT = `${NO_WORD_ENDING}(?:${MEASURE_UNITS})`;
 const ITEM = `(?:${ITEM_UNITS})`;
 const BASE_MEASURE = `(?:1[0o]{0,3} )?${UNIT}`;
-const MAIN_MEASURE = `(?:(?:1 )?(?:${SALE_UNITS.kg}|${SALE_UNITS.lb}|${SALE_UNITS.l}|${SALE_UNITS.hg})|1[0o]{2} ${UNIT})`;
+const MAIN_MEASURE = `(?:(?:1 )?${NO_WORD_ENDING}(?:${SALE_UNITS.kg}|${SALE_UNITS.lb}|${SALE_UNITS.l}|${SALE_UNITS.hg})|1[0o]{2} ${UNIT})`;
 const PER = '(?:/|per|pr|pro|je|por|par|za|за|ved|pe)';
 const ARTICLE = '(?:les?|la|au|all?|el|il|l|o|a|the|das|x)';
 const COUNT = '(?<![\\d.,/])([2-9]|1\\d|2[04])';
-const DAY_AND_MONTH = /^(?:[0-2]?\d|3[01])[.:](?:0\d|1[0-2])$/;
+const DAY_AND_MONTH = /^(?:[0-2]\d|3[01])[.:](?:0\d|1[0-2])$/;
 
 /** The first rule that matches decides the role of an amount. */
 export const CONTEXT_RULES: ContextRule[] = [
@@ -49,7 +51,7 @@ export const CONTEXT_RULES: ContextRule[] = [
     role: 'notMoney',
     number: /^[^¤]/,
     before: [
-      '#, art, art nr, nr, no, item, sku, plu, upc, ean, ref, cod, code, lot, tel',
+      '#, art, art nr, nr, no, item, sku, plu, upc, ean, ref, cod, code, tel',
       'net wt, net weight, alc, aisle, size, model, version',
     ],
     after: ['%, °[cf], x \\d, [ap]m, uhr, points, pts, punkte, punti'],
@@ -65,6 +67,8 @@ export const CONTEXT_RULES: ContextRule[] = [
   },
   // The count of "2/", whose amount is on another line.
   { role: 'notMoney', number: /^(?:\d|10)$/, after: ['/, for'] },
+  // "1/2 price"
+  { role: 'notMoney', number: /^[2-4]$/, before: ['(?<!\\d)1/'] },
   // "$2.50 lb" and "1.99 kg" are prices, whereas "2.50 kg" is a weight.
   {
     role: 'unitPrice',
@@ -115,7 +119,8 @@ export const CONTEXT_RULES: ContextRule[] = [
       `per\\s(?!${ITEM}\\b)[a-z]+, (?:kg|kilo|[li1]b)\\W*$`,
     ],
     nearby: [
-      'unit price, grundpreis, kg preis, kilopreis, literpreis, kiloprijs, literprijs',
+      'unit price(?!.*(?:price|pay)), unit cost',
+      'grundpreis, kg preis, kilopreis, literpreis, kiloprijs, literprijs',
       'jmf, jfr, jamforpris, enhetspris, kilopris, kg pris, literpris, vertailuhinta',
       'cena jednostkowa, merna cena, jednotkova cena, egysegar, 100 g (?:当|あ|당)',
     ],
@@ -125,29 +130,30 @@ export const CONTEXT_RULES: ContextRule[] = [
   {
     role: 'surcharge',
     before: [
-      'deposit, dep, crv, plus tax, fee, [a-z]*pfand, zzgl, pant, pantti, statiegeld',
+      'deposit, dep, crv, plus tax, fee, [a-z]*pfand, zzgl, (?<![a-z]\\s)pant, pantti, statiegeld',
       'consigne, kaucja, zaloha, garantie, (?<!\\w)\\+',
     ],
     after: [
       '(?:deposit|crv|[a-z]*pfand|pant|statiegeld|(?:de )?consigne)(?![\\s:¤]*\\d)',
     ],
   },
+  // "3x R$ 19,90" is an instalment, whereas "2 x $25" is a multi-buy.
+  { role: 'instalment', number: /^[^¤]|,\d\d$/, before: ['\\d x'] },
   {
     role: 'multiBuy',
     before: [
       `${COUNT} (?:${ITEM} )?(?:for|fur|pour|voor|por|per|za|で)`,
       `${COUNT} /, (?:lot de|les|any) ${COUNT};?, ${COUNT} (?:kpl|[個点]で?)`,
+      '^([2-5]) x',
     ],
     after: [`(?:for|les|le lot de) ${COUNT}$`],
   },
-  // "2 x $25" is a multi-buy in Spanish-speaking countries; "10x 19,90" is an instalment.
-  { role: 'multiBuy', number: /^¤\d+(?:\.\d+)?$/, before: ['^([2-5]) x'] },
-  { role: 'instalment', number: /./, before: ['\\d x'] },
+
   {
     role: 'previous',
     before: [
       'was, were, before, previously, orig, originally, old price, rrp, msrp',
-      'list price, compare at, statt, uvp, vorher, bisher, alter preis, avant',
+      'list price, compare at, elsewhere, statt, uvp, vorher, bisher, alter preis, avant',
       'au lieu de, ancien prix, antes, era, anterior, prima, anziche, invece di',
       '^van, forpris, tidigare, ennen, przed obnizka, stara cena, puvodni cena',
       'pret vechi, старая цена, ctapa[a-z\\d] [a-z]+',

@@ -20,13 +20,19 @@ const NON_PRICE_SUFFIX = /^ ?(?:%|[gx]\b|[cm]l|oz|ct|\/?\d+(?:$|\/))/;
 /** Multiples of the integer's height. */
 const MIN_RAISED_HEIGHT = 0.22;
 const MAX_RAISED_HEIGHT = 1.25;
+/** A marked number as tall as the integer is an amount itself: "2", "$10". */
+const MAX_MARKED_RAISED_HEIGHT = 0.85;
 const MAX_GAP = 0.75;
 /** The share of a digit's width that padding around adjacent frames can cover. */
-const MAX_PADDING_OVERLAP = 0.6;
+const MAX_PADDING_OVERLAP = 0.55;
 
 function isRaisedPartOf(integer: Token, raised: Token): boolean {
   const heightRatio = raised.height / integer.height;
-  if (heightRatio < MIN_RAISED_HEIGHT || heightRatio > MAX_RAISED_HEIGHT) {
+  const maxRatio =
+    raised.marker === 'currency' && /^\d/.test(raised.text)
+      ? MAX_MARKED_RAISED_HEIGHT
+      : MAX_RAISED_HEIGHT;
+  if (heightRatio < MIN_RAISED_HEIGHT || heightRatio > maxRatio) {
     return false;
   }
   if (!integer.frame || !raised.frame) {

@@ -37,7 +37,7 @@ const UNIT_PATTERNS = Object.entries(SALE_UNITS).map(([name, spellings]) => ({
   ),
 }));
 
-const OTHER_AMOUNT = /\d[.,:]\d\d|¤ ?\d/;
+const OTHER_AMOUNT = /\d[.,:]\d|¤ ?\d|\d¢/;
 const EACH = /^ ?(?:ea|each|cada|c\/u)\b/;
 
 function findUnit(phrase: string): string | null {
@@ -90,5 +90,8 @@ export function matchInlineContext(token: Token): AmountContext | null {
 
 /** Reads a line that has no amount, such as "UNIT PRICE" or "2 FOR". */
 export function matchCaption(text: string): AmountContext | null {
-  return matchRules({ before: text, after: text, nearby: text }, '');
+  const context = matchRules({ before: text, after: text, nearby: text }, '');
+  // "25% discount" is complete without an amount, and a lone "-" is noise.
+  const isComplete = context?.role === 'saving' && text.includes('%');
+  return isComplete || text.length === 1 ? null : context;
 }

@@ -23,9 +23,17 @@ function isCoveredBy(line: RecognizedLine, other: RecognizedLine): boolean {
     : line.text === other.text;
 }
 
-/** Engines drop characters far more often than they invent them. */
+/** A decimal mark counts as much as the two digits that it identifies as cents. */
 function getCompleteness({ text }: RecognizedLine): number {
-  return getDigits(text).length + (/\d[.,]\d\d/.test(text) ? 1.5 : 0);
+  return getDigits(text).length + (/\d[.,]\d\d/.test(text) ? 2 : 0);
+}
+
+/** A single extra digit is as often a misread "¢" or "€" as a recovered digit. */
+function isMoreComplete(line: RecognizedLine, other: RecognizedLine): boolean {
+  const otherCompleteness = getCompleteness(other);
+  return (
+    getCompleteness(line) > otherCompleteness + Math.sign(otherCompleteness)
+  );
 }
 
 /**
@@ -43,9 +51,7 @@ export function mergePasses(
     .filter(
       line =>
         !firstLines.some(
-          other =>
-            isCoveredBy(line, other) &&
-            getCompleteness(other) >= getCompleteness(line),
+          other => isCoveredBy(line, other) && !isMoreComplete(line, other),
         ),
     );
   const keptLines = firstLines.filter(
@@ -54,7 +60,7 @@ export function mergePasses(
         other =>
           isCoveredBy(line, other) &&
           /\d/.test(line.text) &&
-          getCompleteness(other) > getCompleteness(line),
+          isMoreComplete(other, line),
       ),
   );
   return [...keptLines, ...addedLines];

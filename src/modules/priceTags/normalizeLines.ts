@@ -22,6 +22,9 @@ export interface TagLine extends TextRegion {
 const MAX_LINE_LENGTH = 200;
 /** No upright character is this many times taller than wide. */
 const MAX_CHARACTER_ASPECT_RATIO = 6;
+/** Tilt inflates the frame of a long line, but not the width of its characters. */
+const MIN_LONG_LINE_LENGTH = 20;
+const MAX_LONG_LINE_ASPECT_RATIO = 2.8;
 const UNKNOWN_HEIGHT = 1;
 const MIN_MEDIAN_SAMPLE_SIZE = 3;
 
@@ -88,9 +91,15 @@ function getTextHeight(line: RecognizedLine, frame: Frame | null): number {
   if (isVertical) {
     return frame.width;
   }
-  return isPositive(line.height)
+  const height = isPositive(line.height)
     ? line.height
     : (frame?.height ?? UNKNOWN_HEIGHT);
+  return frame && line.text.length >= MIN_LONG_LINE_LENGTH
+    ? Math.min(
+        height,
+        (frame.width / line.text.length) * MAX_LONG_LINE_ASPECT_RATIO,
+      )
+    : height;
 }
 
 /** `symbol` is the folded currency symbol. Drops blank and overlong lines. */

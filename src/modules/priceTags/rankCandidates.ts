@@ -1,6 +1,7 @@
 import type { AmountSyntax } from '../money/types';
 import { isExplicitAmount, isPriceRole } from './classifyAmounts';
 import type { ScoredAmount } from './scoreAmounts';
+import { isOnAnotherTag } from './textLayout';
 import type { PriceCandidate, PriceLabel } from './types';
 import { YEN_TAX_PERCENTAGES } from './vocabulary';
 
@@ -10,7 +11,7 @@ export interface RankedCandidate {
 }
 
 const MAX_CANDIDATE_COUNT = 4;
-/** An inexplicit number is noise below this share of the best score. */
+/** Below this share of another amount's score, an amount is no rival to it. */
 const MIN_RELATIVE_SCORE = 0.4;
 
 function getOfferLabel({ context }: ScoredAmount): PriceLabel {
@@ -31,7 +32,11 @@ function getLabel(amount: ScoredAmount, prices: ScoredAmount[]): PriceLabel {
   if (role === 'previous' || role === 'regular') {
     return role;
   }
-  if (role === 'reference' && plainPrice) {
+  if (
+    role === 'reference' &&
+    plainPrice &&
+    plainPrice.score >= amount.score * MIN_RELATIVE_SCORE
+  ) {
     return 'previous';
   }
   const isRegular = hasOffer && (role === 'reference' || amount === plainPrice);
@@ -58,17 +63,46 @@ function isTaxIncludedPrice(gross: ScoredAmount, net: ScoredAmount): boolean {
   });
 }
 
-/** Japanese tags print the price before tax largest, but the till charges the other. */
-function preferTaxIncludedPrice(prices: ScoredAmount[]): ScoredAmount[] {
-  const [net, ...others] = prices;
-  const gross = net && others.find(price => isTaxIncludedPrice(price, net));
-  return gross ? [gross, ...prices.filter(price => price !== gross)] : prices;
+/** True when the till more likely charges `price` than the taller `leader`. */
+function isChargedInstead(
+  price: ScoredAmount,
+  leader: ScoredAmount,
+  { currencySymbol, fractionDigits }: AmountSyntax,
+): boolean {
+  // Japanese tags print the price before tax largest.
+  if (fractionDigits === 0 && /[¥円]/.test(currencySymbol)) {
+    return isTaxIncludedPrice(price, leader);
+  }
+  // A tier below half price is that of a second unit only, or has lost a digit.
+  return (
+    leader.context?.role === 'quantityTier' &&
+    price.context !== null &&
+    ['regular', 'reference', 'current'].includes(price.context.role) &&
+    leader.amountMinor * 2 < price.amountMinor
+  );
+}
+
+function preferChargedPrice(
+  prices: ScoredAmount[],
+  syntax: AmountSyntax,
+): ScoredAmount[] {
+  const [leader, ...others] = prices;
+  const charged =
+    leader &&
+    others.find(
+      price =>
+        price.amountMinor === price.valuesMinor[0] &&
+        isChargedInstead(price, leader, syntax),
+    );
+  return charged
+    ? [charged, ...prices.filter(price => price !== charged)]
+    : prices;
 }
 
 /** Selects, labels and orders the chips. `amounts` are sorted by score. */
 export function rankCandidates(
   amounts: ScoredAmount[],
-  { currencySymbol, fractionDigits }: AmountSyntax,
+  syntax: AmountSyntax,
 ): RankedCandidate[] {
   const bestScore =
     amounts.find(({ context }) => isPriceRole(context?.role) || context?.unit)
@@ -81,18 +115,15 @@ export function rankCandidates(
           amount.score >= bestScore * MIN_RELATIVE_SCORE),
     ),
   );
-  const isYen = fractionDigits === 0 && /[¥円]/.test(currencySymbol);
-  const ranked = (isYen ? preferTaxIncludedPrice(prices) : prices).map(
-    amount => ({
-      amount,
-      candidate: {
-        amountMinor: amount.amountMinor,
-        quantity: getQuantity(amount),
-        label: getLabel(amount, prices),
-        frame: amount.token.frame,
-      },
-    }),
-  );
+  const ranked = preferChargedPrice(prices, syntax).map(amount => ({
+    amount,
+    candidate: {
+      amountMinor: amount.amountMinor,
+      quantity: getQuantity(amount),
+      label: getLabel(amount, prices),
+      frame: amount.token.frame,
+    },
+  }));
   return [
     ...ranked.filter(({ candidate }) => candidate.label !== 'previous'),
     ...ranked.filter(({ candidate }) => candidate.label === 'previous'),
@@ -101,19 +132,27 @@ export function rankCandidates(
 
 /**
  * Returns the per-weight price of a tag whose `candidates` are only previous
- * prices and less prominent, inexplicit numbers.
+ * prices, smaller inexplicit numbers and prices on neighbouring tags.
  */
 export function findWeightPrice(
   amounts: ScoredAmount[],
   candidates: RankedCandidate[],
 ): ScoredAmount | undefined {
   const weightPrice = amounts.find(({ context }) => context?.unit);
-  const hasItemPrice = candidates.some(
-    ({ amount, candidate }) =>
-      amount.token.height >= (weightPrice?.token.height ?? 0) ||
-      (isExplicitAmount(amount) &&
-        candidate.label !== 'previous' &&
-        amount.context?.role !== 'reference'),
-  );
+  if (!weightPrice) {
+    return undefined;
+  }
+  const hasItemPrice = candidates.some(({ amount }) => {
+    const role = amount.context?.role;
+    const isNeighbour =
+      isOnAnotherTag(weightPrice.token, amount.token) &&
+      amount.score < weightPrice.score * MIN_RELATIVE_SCORE;
+    const isCurrentPrice =
+      isExplicitAmount(amount) && role !== 'previous' && role !== 'reference';
+    return (
+      !isNeighbour &&
+      (isCurrentPrice || amount.token.height >= weightPrice.token.height)
+    );
+  });
   return hasItemPrice ? undefined : weightPrice;
 }

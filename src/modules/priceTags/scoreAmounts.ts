@@ -20,14 +20,18 @@ const WEIGHTS = {
   leftOfEqualAmount: 0.8,
 };
 
+/** Multiples of the left amount's height. */
+const MAX_ROW_GAP = 0.6;
+const MIN_ROW_OVERLAP = 0.8;
+
 function isLeftOfEqualToken({ frame, height }: Token, other: Token): boolean {
   if (!frame || !other.frame || frame.left >= other.frame.left) {
     return false;
   }
   const gaps = getGaps(frame, other.frame);
   return (
-    Math.abs(gaps.x) < height * 0.6 &&
-    -gaps.y > height * WEIGHTS.leftOfEqualAmount
+    Math.abs(gaps.x) < height * MAX_ROW_GAP &&
+    -gaps.y > height * MIN_ROW_OVERLAP
   );
 }
 

@@ -10,6 +10,7 @@ const NON_NAME_PHRASES = new RegExp(
     '[a-z]*prices?, sale, specials?\\W*$, offer, deal, save, ^new\\W*$, now, only, clearance, each',
     'rollback, reduced, dropped, everyday, every day, always$, value$, advertised, buy',
     'weekly, limit, valid, ends, until, expires, purchase, product of, produce of',
+    '^for, mix (?:&|and) match, combina[a-z]*, como quieras, [a-z]utri score, abcde',
     'made in, assorted, varieties, selected, while, thank, per, www, code, gift card',
     '[a-z]*preis, angebot, aktion, billiger, gultig, herkunft, [a-z]*pfand, mwst',
     'prix, promo[a-z]*, offre, soldes, origine, ofertas?, offerta, precio, preco, prezzo',

@@ -1,5 +1,5 @@
+import { CURRENCY_SIGNS } from '../money/currencyMarkers';
 import {
-  CURRENCY_SIGNS,
   CURRENCY_WORDS,
   CYRILLIC_CURRENCIES,
   LEADING_CURRENCY_MARKERS,
@@ -24,17 +24,19 @@ function createRewrite(
 const MISREAD_CHARACTERS = [
   // Currency markers: "RS 6,90", "S2.99", "E2", "Ro 8.500", "W1,500", "94月", "25.000d".
   createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|^de)rs\b/, ' r$', ['r$']),
-  createRewrite(/(?<![a-z\d.,])s(?=\d)/, '$', ['$']),
+  createRewrite(/(?<=^|[^a-z\d.,]|\dx|for)s(?=\d)/, '$', ['$']),
   createRewrite(/^[ef](?=\d[\d.]*$)/, '£', ['£']),
-  createRewrite(/(?<=^[\d.,]+)e(?=(\d\d)?$)/, '€', ['€']),
+  createRewrite(/(?:(?<=^[\d.,]+)e|(?<=^\d)c)(?=(?:\d\d)?$)/, '€', ['€']),
   createRewrite(/\br[od]?(?=\.? ?\d)/, 'rp', ['rp']),
   createRewrite(/\bw(?= ?\d)/, '₩', ['₩']),
   createRewrite(/\by(?=\d)|(?<=\d\d)[月丹内門](?!\d)/, '¥', ['¥', '円']),
+  createRewrite(/(?<=^[\d,]{2,5})[mp]$/, '', ['¥', '円']),
   createRewrite(/(?<=\d{3} ?)d\b/, '₫', ['₫']),
-  // Cyrillic in Latin letters: "85р", "кг", "450г", "за".
-  createRewrite(/(?<=\d ?)[pр](?![a-zа-я])/, '₽', CYRILLIC_CURRENCIES),
+  // Cyrillic in Latin letters: "85р", "кг", "450г", "0,9л", "за".
+  createRewrite(/(?<=\b\d+ ?)[pр](?![a-zа-я])/, '₽', CYRILLIC_CURRENCIES),
   createRewrite(/k[rt]\b/, 'kg', CYRILLIC_CURRENCIES),
   createRewrite(/(?<=\d ?)rp?\b/, 'g', CYRILLIC_CURRENCIES),
+  createRewrite(/(?<=\d[.,]\d+)n/, 'l ', CYRILLIC_CURRENCIES),
   createRewrite(/(?<!\d)3a(?= ?(1|kg))/, ' za', CYRILLIC_CURRENCIES),
   // The litre of "1 l = 5,98" and "5,98/l".
   createRewrite(
@@ -43,7 +45,7 @@ const MISREAD_CHARACTERS = [
   ),
   // Digits: "1O,90", "2.5O", "S.99", "l.99", "B.49". The "l" of "1.5l" stays a unit.
   createRewrite(/(?<=\b[\do]*)o(?=[\do]*[.,]\d)/, '0'),
-  createRewrite(/(?<=\d[.,][\do]{0,2})o(?=[\do]*\b)/, '0'),
+  createRewrite(/(?<=\d[.,][\do]{0,2}|^\W?\d[\do]*)o(?=[\do]*\b)/, '0'),
   createRewrite(/(?<![a-z'])s(?=\d*[.,]\d\d)|(?<=\d[.,]\d?)s(?=\d?\b)/, '5'),
   createRewrite(/\b[il](?=[.,]\d\d)|(?<=\d[.,])[il](?=\d\b)/, '1'),
   createRewrite(/\bb(?=[.,]\d\d)|(?<=\d[.,]\d?)b(?=\d?\b)/, '8'),
@@ -54,7 +56,10 @@ const MARKERS = [
   // In "any 2 £ 5" the marker does not belong to the 2.
   createRewrite(`(?<=[a-z] ?\\d{1,2}) (?=${LEADING_CURRENCY_MARKERS})`, '; '),
   createRewrite(`(?<![a-zа-я])(?:${CURRENCY_WORDS})(?![a-zа-я])\\.?`, '¤'),
-  createRewrite(CURRENCY_SIGNS, '¤'),
+  createRewrite(
+    `(?:\\b(?:us|hk|nz|nt|mx|[acrs])(?=\\$))?(?!¢)[${CURRENCY_SIGNS}]`,
+    '¤',
+  ),
   createRewrite(/(?<=\d)(?:[pc]| ?cents?)(?![a-z\d]|\/u\b)/, '¢'),
   createRewrite(/(?<=\d)p(?=per|each)/, '¢'),
   createRewrite(/(?<=\d) ?cts?\b/, '¢', ['€']),
@@ -76,6 +81,8 @@ const NOTATIONS = [
   createRewrite(/(?<=\d) ?[.,:/] ?-{1,2}(?! ?\d)/, '.00'),
   // The colon of "29:90" is the Swedish decimal mark.
   createRewrite(/(?<=\d):(?=\d\d)/, '.', ['kr', 'sek']),
+  // The peso offer "2 x $150" has no raised cents.
+  createRewrite(/^\d ?x ?¤ ?\d{3}$/, '$&.00', ['$']),
   // "-.99"
   createRewrite(/(?<!\d)-{1,2}(?=[.,]\d\d(?!\d))/, '0'),
   // "1 299,00", "12 990", "12. 990"
@@ -85,7 +92,7 @@ const NOTATIONS = [
   ),
   // "2 99", "129-90", "2'99"
   createRewrite(
-    /(?<=(?:^|[ ¤/])\d{1,4})[ '"=°*-](?=\d\d ?(?:$|[¤*]|\/ ?[a-z]|ea|lb))/,
+    /(?<=(?:^\D?|[ ¤/])\d{1,4})[ '"=°*-](?=\d\d ?(?:$|[¤*]|\/ ?[a-z]|ea|lb))/,
     ':',
   ),
 ];

@@ -31,9 +31,6 @@ export const ITEM_UNITS = [
 /** Markers that are printed only before the number. */
 export const LEADING_CURRENCY_MARKERS = 'r\\$|[£¥₹₩]';
 
-export const CURRENCY_SIGNS =
-  '(?:\\b(?:us|hk|nz|nt|[acrs]))?\\$|[£¥฿円元원\\u20a0-\\u20c0]';
-
 /** Most ISO codes are left out, because "ALL", "CUP" and "TOP" are words on tags. */
 export const CURRENCY_WORDS = [
   'eur|euros?|usd|gbp|chf|s?fr|kr|[dn][ko]k|sek|zl|pln|kc|czk|huf|lei|ron',
@@ -50,18 +47,21 @@ export const NON_LATIN_CURRENCIES = [
 ];
 
 /**
- * A run of digits is a whole amount below `minDigitsValue` and has raised cents
- * from there on: "199" is $1.99 but 199 kr. The values are about ten times a
- * typical grocery price, where both readings are equally far from it.
+ * The runs of digits that more likely have raised cents than not, by currency:
+ * "199" is $1.99 but 199 kr. They start at about ten times a typical grocery
+ * price, where both readings are equally far from it.
  */
-export const RAISED_CENTS_THRESHOLDS = [
-  { minDigitsValue: 100, symbols: ['r$', 'zl', 'lei', 'rm', 'aed', '₪', 'лв'] },
-  { minDigitsValue: 500, symbols: ['kr', 'nok', 'sek', 'dkk', 'r', 'hk$'] },
-  { minDigitsValue: 1000, symbols: ['kc', '₺', 'tl', '₴', 'грн', '₱', '¥'] },
-  { minDigitsValue: 1500, symbols: ['₽', 'руб', 'р'] },
-  { minDigitsValue: Infinity, symbols: ['₹', 'rs', '₨', '৳', '฿', 'nt$', '₦'] },
+export const RAISED_CENTS_PATTERNS = [
+  { pattern: /\d{3}/, symbols: ['r$', 'zl', 'lei', 'rm', 'aed', '₪', 'лв'] },
+  // Öre are multiples of five, whereas whole prices end in 9.
+  { pattern: /[3-9]\d[05]$|\d{3}[0-8]$/, symbols: ['kr', 'nok', 'sek', 'dkk'] },
+  { pattern: /[5-9]\d\d|\d{4}/, symbols: ['r', 'hk$', 'mx$'] },
+  { pattern: /\d{4}/, symbols: ['kc', '₺', 'tl', '₴', 'грн', '₱', '¥'] },
+  { pattern: /[2-9]\d{3}|\d{5}/, symbols: ['₽', 'руб', 'р'] },
+  // These tags print no cents other than "00".
+  { pattern: /\d{3}00$/, symbols: ['₹', 'rs', '₨', '৳', '฿', 'nt$', '₦'] },
 ];
-export const DEFAULT_RAISED_CENTS_THRESHOLD = 45;
+export const DEFAULT_RAISED_CENTS_PATTERN = /[2-4]9|[5-9]\d|\d{3}/;
 
 /** Japanese consumption tax on food and on other goods. */
 export const YEN_TAX_PERCENTAGES = [8, 10];

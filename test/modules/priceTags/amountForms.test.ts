@@ -80,6 +80,11 @@ describe('misread characters', () => {
     ['€', '1e99', 199],
     ['₩', 'W1,500', 150000],
     ['¥', '98月', 9800],
+    ['¥', '298m', 29800],
+    ['₩', '1,9802', 198000],
+    ['€', '2c', 200],
+    ['$', '$1O', 1000],
+    ['zł', 'C12 49', 1249],
   ])('%s: %s', (symbol, text, expectedMinor) => {
     expect(readPrice(symbol, text)).toEqual([expectedMinor]);
   });
@@ -92,6 +97,9 @@ describe('forms with two readings', () => {
     ['$', '12', [1200, 12]],
     ['kr', '3440', [3440, 344000]],
     ['kr', '199', [19900, 199]],
+    ['kr', '490', [490, 49000]],
+    ['kr', '1299', [129900, 1299]],
+    ['$', 'Bread 349', [349, 34900]],
     ['₹', '₹1299', [129900, 1299]],
     ['€', '1,496', [149, 149600]],
     ['$', '$1,299', [129900, 129]],
@@ -125,6 +133,7 @@ describe('numbers that are no price', () => {
     'PLU 4011',
     'XBOX 360',
     '3 for 2',
+    '1/2',
     'Leve 3 pague 2',
     '0.00',
     '100000.00',
@@ -133,7 +142,7 @@ describe('numbers that are no price', () => {
   });
 
   test('bare digits in ordinary print', () => {
-    expect(readAmounts('$', 'Bird food | 1090 | Aisle four')).toEqual([]);
+    expect(readAmounts('$', 'Rolled oats | 4210 | Aisle four')).toEqual([]);
   });
 
   test('the scan range without cents ends at 9,999,999', () => {
@@ -165,6 +174,7 @@ describe('amounts split into lines', () => {
     ['on the left', createLine('09', 50, 40)],
     ['below', createLine('09', 50, 155, 110)],
     ['far away', createLine('09', 50, 400)],
+    ['a marked amount of equal size', createLine('$09', 100, 155)],
     ['a percentage', createLine('09%', 50, 155)],
   ])('does not join digits that are %s', (_, digits) => {
     expect(readAmounts('$', [integer, digits])).not.toContain(209);

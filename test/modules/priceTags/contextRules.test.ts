@@ -32,14 +32,14 @@ describe('unit prices', () => {
     ['zł', '5,98 zł za 1 kg'],
     ['Kč', '100 g = 5,98 Kč'],
     ['₽', '3a 1 kr 59,80'],
-    ['R$', 'NESTAEMBALAGEM1KGRS5,98'],
+    ['R$', 'PRECOPORKGRS5,98'],
     ['£', '59.8p per 100g'],
     ['£', '60p/100ml'],
     ['$', '$5.98 per lb'],
     ['$', '$5.98/1b'],
     ['$', '37.4¢ per oz'],
     ['$', 'UNIT PRICE $5.98'],
-    ['$', '$0.25/100 Sheets'],
+    ['$', '$0.31/100 sheets'],
     ['$', '$0.25 per tablet'],
   ])('%s: a taller "%s" is no chip', (symbol, text) => {
     expect(readTag(symbol, `2.99@40 | ${text}@50`)).toMatchObject({
@@ -54,6 +54,10 @@ describe('unit prices', () => {
     'Super 2.99',
     'Pepper 100g 2.99',
     '2.99 Persil',
+    '$2.99 ALL VARIETIES',
+    '$2.99 XL',
+    'Mens pant 2.99',
+    '2.99 unit price 37.4¢',
     'Sugar 1kg €2.99',
     '2.99 per pack',
     '2,99 per stuk',
@@ -78,8 +82,8 @@ describe('unit prices', () => {
   });
 
   test('prefers the right one of two equal amounts side by side', () => {
-    const lines = [createLine('35.88', 52), createLine('2.99', 50, 140)];
-    expect(readAmounts('$', lines)).toEqual([299, 3588]);
+    const lines = [createLine('11.96', 52), createLine('2.99', 50, 140)];
+    expect(readAmounts('$', lines)).toEqual([299, 1196]);
   });
 });
 
@@ -98,6 +102,11 @@ describe('tags for loose goods', () => {
       candidates: [],
       weightPrice: { amountMinor, unit },
     });
+  });
+
+  test('a small price on a neighbouring tag leaves the offer', () => {
+    const lines = [createLine('$1.99/lb', 90), createLine('$4.50', 30, 700)];
+    expect(readTag('$', lines).weightPrice?.amountMinor).toBe(199);
   });
 
   test.each(['Flour | 1 kg | 0,89@60', 'Flour | 0,89@60 | 1 kg'])(
@@ -138,6 +147,7 @@ describe('savings, deposits and instalments', () => {
     'SAVE@40 | $2@90 | 2.99@40',
     'SAVE@40 | 2.99@90',
     '2.99@90 | Save | $1.50',
+    '25% korting | 2.99@40 | 2.99@40',
   ])('"%s" costs 2.99', layout => {
     expect(readAmounts('€', layout)).toEqual([299]);
   });
@@ -146,7 +156,7 @@ describe('savings, deposits and instalments', () => {
 describe('previous prices', () => {
   test.each([
     'Was £3.99',
-    'RangeWas$3.99',
+    'PriceWas$3.99',
     'Reg. 3.99',
     'statt 3,99',
     'UVP 3.99',
@@ -170,6 +180,10 @@ describe('previous prices', () => {
     expect(readAmounts('£', 'Was £3.99 Now £2.99')).toEqual([299, 399]);
   });
 
+  test('a large regular price outranks unlabelled small print', () => {
+    expect(readAmounts('$', 'Regular price 3.99@80 | 0.25')).toEqual([399, 25]);
+  });
+
   test('a lone maximum retail price is the price', () => {
     expect(readLabels('₹', 'MRP Rs. 45.00')).toEqual(['4500 null']);
   });
@@ -187,6 +201,8 @@ describe('multi-buys', () => {
     ['$', '2@50 | FOR | $7@60', 2, 700],
     ['$', '$5 for 3@60', 3, 500],
     ['$', '2 x $25@60', 2, 2500],
+    ['$', '3xS150@60', 3, 15000],
+    ['$', '2x@50 | $45@60', 2, 4500],
     ['£', 'Any 2 for £3@60', 2, 300],
     ['€', '2 voor 3.50@60', 2, 350],
     ['€', '3 für 2 €@60', 3, 200],
@@ -222,6 +238,12 @@ describe('conditional prices', () => {
   ])('%s: %s', (symbol, layout, label) => {
     expect(readLabels(symbol, layout)).toEqual([`250 ${label}`, '300 regular']);
   });
+});
+
+test('the regular price precedes a tier of less than half of it', () => {
+  expect(
+    readAmounts('€', '2ª unidad | 0,90@60 | Yogur natural | 3,00 € la unidad'),
+  ).toEqual([300, 90]);
 });
 
 describe('Japanese consumption tax', () => {
