@@ -11,12 +11,12 @@ const APP_MODULES = /^(?!.*\/node_modules\/).*\.tsx?$/;
 const GESTURE_HANDLER_MODULES = /\/react-native-gesture-handler\/lib\/.*\.js$/;
 
 /** Reanimated finds a worklet's dependencies in the closure that Babel records. */
-function compileWorklets(): Plugin {
+function compileWorklets(modulePatterns: RegExp[]): Plugin {
   return {
     name: 'compile-worklets',
     transform: {
       filter: {
-        id: [APP_MODULES, GESTURE_HANDLER_MODULES],
+        id: modulePatterns,
         code: /worklet|react-native-(reanimated|gesture-handler)/,
       },
       async handler(code, filename) {
@@ -44,7 +44,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: fileURLToPath(new URL('.', import.meta.url)),
     clearScreen: false,
-    plugins: [react(), compileWorklets()],
+    plugins: [react(), compileWorklets([APP_MODULES, GESTURE_HANDLER_MODULES])],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -60,7 +60,7 @@ export default defineConfig(({ mode }) => {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: MODULE_TYPES,
         transform: { define },
-        plugins: [compileWorklets()],
+        plugins: [compileWorklets([GESTURE_HANDLER_MODULES])],
       },
     },
     worker: { format: 'es' },
