@@ -8,10 +8,13 @@ import { CameraView } from './CameraView';
 export function createCamera(feed: CameraFeed, store: PreviewStore): Camera {
   const hasPermission = () => !store.getState().cameraDenied;
 
-  // A phone's permission changes while the app is in the background.
-  // react-native-web's AppState reports the return on this event.
+  // The app rechecks the camera when it returns to the foreground, which
+  // react-native-web's AppState reports on this event.
   store.subscribe((state, previousState) => {
-    if (state.cameraDenied !== previousState.cameraDenied) {
+    if (
+      state.cameraDenied !== previousState.cameraDenied ||
+      state.cameraSource !== previousState.cameraSource
+    ) {
       document.dispatchEvent(new Event('visibilitychange'));
     }
   });
