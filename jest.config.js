@@ -11,7 +11,7 @@ module.exports = {
   ],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@bam.tech|gifted-charts-core|nanoid))',
-    // Babel would turn the environment's import() into require().
-    '<rootDir>/test/setup/sqliteEnvironment.js',
+    // Babel would turn this file's import() into require().
+    '<rootDir>/test/setup/memorySqlite.js',
   ],
 };

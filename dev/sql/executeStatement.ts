@@ -31,9 +31,10 @@ export function executeStatement(
     let columnNames: string[] | undefined;
     while (prepared.step()) {
       columnNames ??= prepared.getColumnNames();
+      const values = prepared.get([]);
       const row: Record<string, unknown> = {};
       columnNames.forEach((name, index) => {
-        row[name] = convertColumnValue(prepared.get(index));
+        row[name] = convertColumnValue(values[index]);
       });
       rows.push(row);
     }

@@ -1,4 +1,5 @@
 const { testEnvironment } = require('@react-native/jest-preset');
+const { loadMemorySqlite } = require('./memorySqlite');
 
 const ReactNativeEnvironment = require(testEnvironment);
 
@@ -8,7 +9,6 @@ module.exports = class SqliteEnvironment extends ReactNativeEnvironment {
 
   async setup() {
     await super.setup();
-    const { loadMemorySqlite } = await import('../fakes/memorySqlite.mjs');
     this.global.openMemoryDatabase = await loadMemorySqlite();
     this.global.setTimeZone = timeZone => {
       process.env.TZ = timeZone;

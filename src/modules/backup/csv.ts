@@ -2,9 +2,9 @@ import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { csvText } from '../../i18n/csvText';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
-import { calculateDiscountMinor } from '../money/pricing';
-import type { AmountSyntax } from '../money/types';
-import type { TripWithItems } from '../trips/types';
+import { calculateGrossMinor } from '../money/pricing';
+import type { AmountSyntax, MinorAmount } from '../money/types';
+import type { Item, TripWithItems } from '../trips/types';
 
 type CsvRow = Record<keyof typeof csvText.columns, string | null>;
 
@@ -44,19 +44,17 @@ export function formatCsvTrip(
     tripLimit: formatPlainAmount(trip.budgetMinor, syntax),
     tripStatus: csvText.tripStates[trip.state],
   };
-  const rows = items.map(item => {
-    const formatPrice = (amountMinor: number) =>
-      item.needsPrice ? null : formatPlainAmount(amountMinor, syntax);
-    return {
-      ...tripFields,
-      item: item.name ?? csvText.formatUnnamedItem(item.itemNumber),
-      quantity: formatDecimal(item.quantity, syntax.decimalDelimiter),
-      unitPrice: formatPrice(item.unitPriceMinor),
-      discount: formatPrice(calculateDiscountMinor(item)),
-      netPrice: formatPrice(item.netMinor),
-      code: item.codeValue,
-      notes: item.notes,
-    };
-  });
+  const formatPrice = (item: Item, amountMinor: MinorAmount) =>
+    item.needsPrice ? null : formatPlainAmount(amountMinor, syntax);
+  const rows = items.map(item => ({
+    item: item.name ?? csvText.formatUnnamedItem(item.itemNumber),
+    quantity: formatDecimal(item.quantity, syntax.decimalDelimiter),
+    unitPrice: formatPrice(item, item.unitPriceMinor),
+    discount: formatPrice(item, calculateGrossMinor(item) - item.netMinor),
+    netPrice: formatPrice(item, item.netMinor),
+    code: item.codeValue,
+    notes: item.notes,
+    ...tripFields,
+  }));
   return formatRows(rows.reverse(), syntax);
 }

@@ -1,5 +1,3 @@
-import loadSqlite from '@sqlite.org/sqlite-wasm';
-
 const VFS_NAME = 'memory-files';
 
 /** Installs a SQLite VFS whose database and journal bytes tests can read. */
@@ -110,10 +108,11 @@ function installMemoryVfs({ capi, wasm, vfs }, mountedDisks) {
 }
 
 /**
- * Resolves the `OpenMemoryDatabase` function of sqlDriver.ts. Runs outside
+ * Resolves the `OpenMemoryDatabase` function of the fake driver. Runs outside
  * Jest's sandbox: sqlite-wasm is ESM-only and rejects another realm's functions.
  */
-export async function loadMemorySqlite() {
+async function loadMemorySqlite() {
+  const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
   // A failed statement throws; without this it is also logged.
   global.sqlite3ApiConfig = { warn() {} };
   const sqlite3 = await loadSqlite();
@@ -129,3 +128,5 @@ export async function loadMemorySqlite() {
     return database;
   };
 }
+
+module.exports = { loadMemorySqlite };

@@ -1,3 +1,3 @@
-import type { OpenMemoryDatabase } from './sqlDriver';
+import type { OpenMemoryDatabase } from '../fakes/sqlDriver';
 
 export function loadMemorySqlite(): Promise<OpenMemoryDatabase>;
