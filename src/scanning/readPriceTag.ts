@@ -19,7 +19,6 @@ export type ScanServices = Pick<
 export const SCAN_JPEG_QUALITY = 92;
 /** Text detectors miss very large digits, and find them in a smaller image. */
 const SECOND_PASS_SCALE = 0.5;
-const SECOND_PASS_MAX_EDGE = 512;
 
 async function addSecondPass(
   { fileSystem, imageResizer, priceReader }: ScanServices,
@@ -28,7 +27,7 @@ async function addSecondPass(
 ): Promise<RecognizedLine[]> {
   const scaledEdge = Math.max(image.width, image.height) * SECOND_PASS_SCALE;
   const smallImage = await imageResizer.resizeImage(image.path, {
-    maxEdge: Math.min(Math.round(scaledEdge), SECOND_PASS_MAX_EDGE),
+    maxEdge: Math.round(scaledEdge),
     quality: SCAN_JPEG_QUALITY,
   });
   try {

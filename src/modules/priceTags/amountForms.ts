@@ -53,6 +53,8 @@ const readThousandsOrCents: AmountReader = (text, { decimalDelimiter }) => {
 const GROUPED = "[1-9]\\d{0,2}(?:(?:,\\d\\d)+,\\d{3}|(?:[.,']\\d{3})+)";
 const INTEGER = `(?:0|[1-9]\\d{0,6}|${GROUPED})`;
 
+const SHORT_NUMBER = { weight: 0.45, maxProminence: 3 };
+
 function createForm(
   source: string,
   readValues: AmountReader,
@@ -167,17 +169,13 @@ const AMOUNT_FORMS = [
     weight: 0.8,
     minProminence: 1.2,
   }),
-  // "99" and "3", where the engine dropped a small "¢" or "£"
-  createForm('[1-9]\\d', readCentsOrWhole, {
-    weight: 0.45,
+  // "99", "12" and "3", where the engine dropped a small "¢" or "£"
+  createForm('[2-9]\\d', readCentsOrWhole, {
+    ...SHORT_NUMBER,
     minProminence: 1.15,
-    maxProminence: 3,
   }),
-  createForm('[1-9]', readWhole, {
-    weight: 0.4,
-    minProminence: 2,
-    maxProminence: 3,
-  }),
+  createForm('1\\d', readWhole, { ...SHORT_NUMBER, minProminence: 1.5 }),
+  createForm('[1-9]', readWhole, { ...SHORT_NUMBER, minProminence: 2 }),
 ];
 
 /** Returns null when `token` has no value within the scan range. */

@@ -36,22 +36,33 @@ export function isExplicitAmount({ form }: Amount): boolean {
   return form.minProminence === undefined;
 }
 
-function isMoney(amount: Amount): boolean {
-  const { token, context } = amount;
-  const hasAdjacentPhrase = context !== null && context.side !== 'nearby';
-  // "3 for 2" counts items.
-  const isItemCount =
-    !token.marker && Number(token.text) < (context?.quantity ?? 0);
+function isProminentEnough({ form, token, context }: Amount): boolean {
+  const minProminence = form.minProminence ?? 0;
+  // "2 for" announces a price even where the engine dropped the currency sign.
+  return (
+    token.prominence >=
+    (context?.role === 'multiBuy' ? Math.min(1, minProminence) : minProminence)
+  );
+}
+
+/** False for a number that is part of a product name, a code or a sentence. */
+function isStandalone({ token, context }: Amount): boolean {
+  if (context && context.side !== 'nearby') {
+    // "3 for 2" counts items.
+    return !(Number(token.text) < context.quantity && context.quantity > 1);
+  }
   const isEmbeddedPrice =
     token.prominence >= MIN_EMBEDDED_PROMINENCE &&
     PRICE_ENDING.test(token.text) &&
     !/\S$/.test(token.before);
+  return isEmbeddedPrice || !UNKNOWN_WORDS.test(token.before + token.after);
+}
+
+function isMoney(amount: Amount): boolean {
   return (
-    context?.role !== 'notMoney' &&
+    amount.context?.role !== 'notMoney' &&
     (isExplicitAmount(amount) ||
-      (hasAdjacentPhrase && !isItemCount) ||
-      isEmbeddedPrice ||
-      !UNKNOWN_WORDS.test(token.before + token.after))
+      (isProminentEnough(amount) && isStandalone(amount)))
   );
 }
 
@@ -76,7 +87,7 @@ export function classifyAmounts(
   const amounts = tokens
     .flatMap(token => {
       const reading = readAmount(token, syntax);
-      return reading && token.prominence >= (reading.form.minProminence ?? 0)
+      return reading
         ? { token, ...reading, context: matchInlineContext(token) }
         : [];
     })

@@ -67,8 +67,8 @@ export const CONTEXT_RULES: ContextRule[] = [
   },
   // The count of "2/", whose amount is on another line.
   { role: 'notMoney', number: /^(?:\d|10)$/, after: ['/, for'] },
-  // "1/2 price"
-  { role: 'notMoney', number: /^[2-4]$/, before: ['(?<!\\d)1/'] },
+  // "1/2 price", and the date "3/14". A multi-buy has a marker or cents after its slash.
+  { role: 'notMoney', number: /^(?:\d\d?|20\d\d)$/, before: ['\\d/'] },
   // "$2.50 lb" and "1.99 kg" are prices, whereas "2.50 kg" is a weight.
   {
     role: 'unitPrice',
@@ -125,8 +125,13 @@ export const CONTEXT_RULES: ContextRule[] = [
       'cena jednostkowa, merna cena, jednotkova cena, egysegar, 100 g (?:当|あ|당)',
     ],
   },
-  // "1 kg 5,98". On a line of its own, "1 kg" is the pack size.
-  { role: 'unitPrice', number: /./, before: ['(?:^|\\()(?:1 kg|kg|1 l)'] },
+  // On a line of their own, "1 kg" is the pack size and "per" names no unit.
+  {
+    role: 'unitPrice',
+    number: /./,
+    before: ['(?:^|\\()(?:1 kg|kg|1 l)'],
+    after: ['per$'],
+  },
   {
     role: 'surcharge',
     before: [

@@ -56,7 +56,10 @@ function removeRepeatedDigits(integer: Token, raised: Token): string {
   }
   const characterCount = digits.length + (integer.marker ? 1 : 0);
   const overlap = getRight(integer.frame) - raised.frame.left;
-  if (overlap < (integer.frame.width / characterCount) * MAX_PADDING_OVERLAP) {
+  if (
+    overlap < (integer.frame.width / characterCount) * MAX_PADDING_OVERLAP ||
+    !raised.text.includes(digits.slice(-1))
+  ) {
     return digits;
   }
   const repeatedCount = digits.slice(1).endsWith(raised.text)

@@ -92,6 +92,6 @@ export function matchInlineContext(token: Token): AmountContext | null {
 export function matchCaption(text: string): AmountContext | null {
   const context = matchRules({ before: text, after: text, nearby: text }, '');
   // "25% discount" is complete without an amount, and a lone "-" is noise.
-  const isComplete = context?.role === 'saving' && text.includes('%');
+  const isComplete = context?.role !== 'loyalty' && text.includes('%');
   return isComplete || text.length === 1 ? null : context;
 }

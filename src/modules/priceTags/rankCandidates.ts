@@ -48,10 +48,15 @@ function getQuantity({ context }: ScoredAmount): number {
 }
 
 function removeDuplicates(prices: ScoredAmount[]): ScoredAmount[] {
-  const keys = prices.map(
-    price => `${getQuantity(price)}/${price.amountMinor}`,
+  return prices.filter(
+    (price, index) =>
+      index ===
+      prices.findIndex(
+        other =>
+          other.amountMinor === price.amountMinor &&
+          getQuantity(other) === getQuantity(price),
+      ),
   );
-  return prices.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
 }
 
 /** Shops print the exact product, or round it to a whole yen in either direction. */

@@ -8,6 +8,7 @@ import { NON_LATIN_CURRENCIES } from './vocabulary';
 const NON_NAME_PHRASES = new RegExp(
   compilePhrases([
     '[a-z]*prices?, sale, specials?\\W*$, offer, deal, save, ^new\\W*$, now, only, clearance, each',
+    'off, discount, rabatt?, korting, remise, descuento, desconto, unidade?',
     'rollback, reduced, dropped, everyday, every day, always$, value$, advertised, buy',
     'weekly, limit, valid, ends, until, expires, purchase, product of, produce of',
     '^for, mix (?:&|and) match, combina[a-z]*, como quieras, [a-z]utri score, abcde',
@@ -29,6 +30,8 @@ const NOISE_PATTERNS = [
   /\b[A-Za-z]?[a-z][A-Z]{2}|[A-Z]{2}[a-z]+[A-Z]|[A-Z]{2}[a-z]{3}|[a-z][A-Z][a-z]?[A-Z]/,
   // A digit inside a word, or an item number.
   /(?:^|[A-Za-z])\d[A-Za-z]{3}|\d{5}/,
+  // The cut-off end of a word, or a sentence.
+  /^[a-z]+$|(?: [a-z]+){3} .* /,
   // Words that ran together, or an unpronounceable run.
   /[a-z\d]{22}|[bcdfgjklmnpqvwxz]{5}|([a-z])\1\1/i,
 ];
@@ -39,12 +42,13 @@ const MAX_NAME_LENGTH = 60;
 
 /** Multiples of the price's height. */
 const MAX_DISTANCE = 3;
+const MAX_SHORT_TEXT_DISTANCE = 1.5;
 const MAX_HORIZONTAL_GAP = 1.5;
 const MIN_HEIGHT = 0.12;
 /** Most tags print the name above the price. */
 const BELOW_PRICE_WEIGHT = 0.6;
-/** Shorter text below the price is usually a misread barcode or caption. */
-const MIN_LENGTH_BELOW_PRICE = 10;
+/** Short text is a logo when far from the price, and a misread barcode when below it. */
+const MAX_SHORT_TEXT_LENGTH = 9;
 /** Length adds no evidence beyond that of a typical name. */
 const TYPICAL_NAME_LENGTH = 25;
 /** Lines of one name have similar heights and less than this share of a line between them. */
@@ -74,11 +78,12 @@ function scoreLine(line: TagLine, price: TextRegion): number {
           line.frame.top > getCenter(price.frame).y,
         ]
       : [0, 0, line.lineIndex > price.lineIndex];
+  const isShort = line.text.length <= MAX_SHORT_TEXT_LENGTH;
   const isOnTag =
-    distance <= MAX_DISTANCE &&
+    distance <= (isShort ? MAX_SHORT_TEXT_DISTANCE : MAX_DISTANCE) &&
     horizontalGap <= MAX_HORIZONTAL_GAP &&
     line.height >= price.height * MIN_HEIGHT &&
-    (!isBelow || line.text.length >= MIN_LENGTH_BELOW_PRICE);
+    (!isBelow || !isShort);
   const size = Math.sqrt(
     line.height * Math.min(line.text.length, TYPICAL_NAME_LENGTH),
   );

@@ -25,8 +25,16 @@ const MISREAD_CHARACTERS = [
   // Currency markers: "RS 6,90", "S2.99", "E2", "Ro 8.500", "W1,500", "94月", "25.000d".
   createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|^de)rs\b/, ' r$', ['r$']),
   createRewrite(/(?<=^|[^a-z\d.,]|\dx|for)s(?=\d)/, '$', ['$']),
-  createRewrite(/^[ef](?=\d[\d.]*$)/, '£', ['£']),
-  createRewrite(/(?:(?<=^[\d.,]+)e|(?<=^\d)c)(?=(?:\d\d)?$)/, '€', ['€']),
+  // PP-OCR has no "£", "€" or "₹", and returns a similar character, "?" or nothing.
+  createRewrite(/\b[ef](?=\d{1,2}(?!\d))|^e$/, '£', ['£']),
+  createRewrite(
+    /^e(?=$|\d{1,2}$)|\be(?=\d+[.,]\d\d)|(?:(?<=^\d+|[.,]\d\d ?)e|(?<=^\d)c)(?=(?:\d\d)?$|\/)/,
+    '€',
+    ['€'],
+  ),
+  createRewrite(/\?(?=\d)/, '₹', ['₹']),
+  createRewrite(/^c$/, '¢', ['$']),
+  createRewrite(/(?<![a-z])z[t1i]\b/, 'zl', ['zl']),
   createRewrite(/\br[od]?(?=\.? ?\d)/, 'rp', ['rp']),
   createRewrite(/\bw(?= ?\d)/, '₩', ['₩']),
   createRewrite(/\by(?=\d)|(?<=\d\d)[月丹内門](?!\d)/, '¥', ['¥', '円']),

@@ -24,6 +24,8 @@ describe('printed forms', () => {
     ['€', '79 ct', 79],
     ['£', '85p', 85],
     ['£', '£3', 300],
+    ['£', '3', 300],
+    ['£', '12', 1200],
     ['£', '£1·25', 125],
     ['$', '99¢', 99],
     ['$', '99c', 99],
@@ -83,6 +85,9 @@ describe('misread characters', () => {
     ['¥', '298m', 29800],
     ['₩', '1,9802', 198000],
     ['€', '2c', 200],
+    ['€', 'E3', 300],
+    ['₹', '?45', 4500],
+    ['zł', '12 zt', 1200],
     ['$', '$1O', 1000],
     ['zł', 'C12 49', 1249],
   ])('%s: %s', (symbol, text, expectedMinor) => {
@@ -94,7 +99,7 @@ describe('forms with two readings', () => {
   test.each([
     ['$', '$297', [297, 29700]],
     ['$', '99', [99, 9900]],
-    ['$', '12', [1200, 12]],
+    ['$', '25', [2500, 25]],
     ['kr', '3440', [3440, 344000]],
     ['kr', '199', [19900, 199]],
     ['kr', '490', [490, 49000]],
@@ -134,6 +139,7 @@ describe('numbers that are no price', () => {
     'XBOX 360',
     '3 for 2',
     '1/2',
+    '3/14',
     'Leve 3 pague 2',
     '0.00',
     '100000.00',
@@ -191,6 +197,11 @@ describe('amounts split into lines', () => {
   test('drops a raised digit that was also read with the integer', () => {
     const lines = [createLine('149', 100), createLine('95', 50, 105)];
     expect(readAmounts('$', lines)).toEqual([1495]);
+  });
+
+  test('keeps an overlapped digit that the cents do not repeat', () => {
+    const lines = [createLine('147', 100), createLine('95', 50, 105)];
+    expect(readAmounts('$', lines)).toEqual([14795]);
   });
 
   test('joins raised thousands in a currency without cents', () => {

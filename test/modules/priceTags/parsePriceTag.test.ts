@@ -92,6 +92,7 @@ describe('suggested name', () => {
     ['$', 'Product of Mexico | 2.99@60 | EACH', null],
     ['$', 'ToMpTO | 2.99@60 | IIlllIIl', null],
     ['$', 'SKU 4006381333931 | 2.99@60', null],
+    ['€', '25% korting | 2,99@60', null],
     ['$', 'Whole Milk', null],
   ])('%s: %s', (symbol, layout, expectedName) => {
     expect(readTag(symbol, layout).suggestedName).toBe(expectedName);
