@@ -169,6 +169,11 @@ const AMOUNT_FORMS = [
     weight: 0.8,
     minProminence: 1.2,
   }),
+  // "129999"
+  createForm('[1-9]\\d{3}(?:9[09]|00)', readCents, {
+    weight: 0.8,
+    minProminence: 1.8,
+  }),
   // "99", "12" and "3", where the engine dropped a small "¢" or "£"
   createForm('[2-9]\\d', readCentsOrWhole, {
     ...SHORT_NUMBER,

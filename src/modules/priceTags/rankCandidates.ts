@@ -11,7 +11,7 @@ export interface RankedCandidate {
 }
 
 const MAX_CANDIDATE_COUNT = 4;
-/** Below this share of another amount's score, an amount is no rival to it. */
+/** Below this share of another amount's score, an amount is negligible. */
 const MIN_RELATIVE_SCORE = 0.4;
 
 function getOfferLabel({ context }: ScoredAmount): PriceLabel {

@@ -5,7 +5,7 @@ import {
   LEADING_CURRENCY_MARKERS,
 } from './vocabulary';
 
-export interface TextRewrite {
+interface TextRewrite {
   pattern: RegExp;
   replacement: string;
   /** Restricts the rewrite to these folded currency symbols. */
@@ -22,10 +22,11 @@ function createRewrite(
 
 /** Restores characters that the engines confuse. Applied in order to folded text. */
 const MISREAD_CHARACTERS = [
-  // Currency markers: "RS 6,90", "S2.99", "E2", "Ro 8.500", "W1,500", "94月", "25.000d".
+  // "RS 6,90"
   createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|^de)rs\b/, ' r$', ['r$']),
+  // "S2.99"
   createRewrite(/(?<=^|[^a-z\d.,]|\dx|for)s(?=\d)/, '$', ['$']),
-  // PP-OCR has no "£", "€" or "₹", and returns a similar character, "?" or nothing.
+  // "E2", "1e99", "?45": PP-OCR has no "£", "€" or "₹".
   createRewrite(/\b[ef](?=\d{1,2}(?!\d))|^e$/, '£', ['£']),
   createRewrite(
     /^e(?=$|\d{1,2}$)|\be(?=\d+[.,]\d\d)|(?:(?<=^\d+|[.,]\d\d ?)e|(?<=^\d)c)(?=(?:\d\d)?$|\/)/,
@@ -33,12 +34,18 @@ const MISREAD_CHARACTERS = [
     ['€'],
   ),
   createRewrite(/\?(?=\d)/, '₹', ['₹']),
+  // A raised "¢" on a line of its own
   createRewrite(/^c$/, '¢', ['$']),
+  // "12 zt"
   createRewrite(/(?<![a-z])z[t1i]\b/, 'zl', ['zl']),
+  // "Ro 7.900"
   createRewrite(/\br[od]?(?=\.? ?\d)/, 'rp', ['rp']),
+  // "W1,500"
   createRewrite(/\bw(?= ?\d)/, '₩', ['₩']),
+  // "Y298", "98月", "298m"
   createRewrite(/\by(?=\d)|(?<=\d\d)[月丹内門](?!\d)/, '¥', ['¥', '円']),
   createRewrite(/(?<=^[\d,]{2,5})[mp]$/, '', ['¥', '円']),
+  // "25.000d"
   createRewrite(/(?<=\d{3} ?)d\b/, '₫', ['₫']),
   // Cyrillic in Latin letters: "85р", "кг", "450г", "0,9л", "за".
   createRewrite(/(?<=\b\d+ ?)[pр](?![a-zа-я])/, '₽', CYRILLIC_CURRENCIES),
