@@ -7,6 +7,7 @@ import { defineConfig, type Plugin } from 'vite';
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 /** React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = { '.js': 'jsx' } as const;
+const BUNDLER_CHECKS = { bundlerTimings: false };
 const APP_MODULES = /^(?!.*\/node_modules\/).*\.tsx?$/;
 const GESTURE_HANDLER_MODULES = /\/react-native-gesture-handler\/lib\/.*\.js$/;
 
@@ -63,7 +64,7 @@ export default defineConfig(({ mode }) => {
         plugins: [compileWorklets([GESTURE_HANDLER_MODULES])],
       },
     },
-    worker: { format: 'es' },
+    worker: { format: 'es', rolldownOptions: { checks: BUNDLER_CHECKS } },
     server: { host: '127.0.0.1' },
     build: {
       outDir: '../build/preview',
@@ -73,7 +74,7 @@ export default defineConfig(({ mode }) => {
       reportCompressedSize: false,
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
-        checks: { bundlerTimings: false },
+        checks: BUNDLER_CHECKS,
       },
     },
   };

@@ -13,7 +13,7 @@ export interface TextElement extends Point {
   isStruck?: boolean;
 }
 
-export interface CodeElement {
+interface CodeElement {
   payload: string;
   writerOptions: WriterOptions;
   frame: Frame;

@@ -62,6 +62,7 @@ body {
   padding: 32px;
   max-width: 320px;
   text-align: center;
+  text-wrap: balance;
 
   h1 {
     margin: 20px 0 8px;

@@ -75,7 +75,7 @@ export class Preview {
 
   /**
    * The sorted entry names of `directory`, such as `/temporary` or
-   * `/documents/photos`; empty when it does not exist.
+   * `/documents/photos-1`; empty when it does not exist.
    */
   listFiles(directory: string): Promise<string[]> {
     return this.page.evaluate(async path => {
