@@ -106,8 +106,8 @@ export const messages = {
     keepShopping: 'Keep shopping',
     unpricedWarning: (count: number) =>
       count === 1
-        ? '1 item still needs a price and counts as 0.'
-        : `${count} items still need a price and count as 0.`,
+        ? '1 item needs a price and counts as zero.'
+        : `${count} items need a price and count as zero.`,
     emptyFinishTitle: 'Nothing to finish yet',
     emptyFinishBody:
       'A trip needs at least one item. Add one, or discard the trip.',
@@ -199,7 +199,8 @@ export const messages = {
     unreadable: (example: string) =>
       `That is not a number. Type it like ${example}.`,
     negative: 'This cannot be negative.',
-    tooManyDecimals: (count: number) => `Use at most ${count} decimals.`,
+    tooManyDecimals: (count: number) =>
+      `Use at most ${count} decimals, and leave out the thousands mark.`,
     amountTooLarge: (maximum: string) =>
       `The most you can enter is ${maximum}.`,
     lineTotalTooLarge: (maximum: string) =>
@@ -293,6 +294,7 @@ export const messages = {
     subtitle: 'Where your money goes',
     range: 'Range',
     rangeMonths: (count: number) => `${count} months`,
+    shortRangeMonths: (count: number) => `${count} mo`,
     rangeAll: 'All',
     monthlySpending: 'Monthly spending',
     previousMonth: 'Previous month',

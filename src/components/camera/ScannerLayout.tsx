@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import {
+  Image,
   KeyboardAvoidingView,
   StatusBar,
   StyleSheet,
@@ -18,15 +19,18 @@ import { ScannerTopBar } from './ScannerTopBar';
 interface ScannerLayoutProps
   extends PropsWithChildren, Pick<CameraViewProps, 'onCodeScanned'> {
   session: CameraSession;
-  /** Covers the live picture and its framing box. */
-  cover?: ReactNode;
+  /** A still image that covers the live picture. */
+  frozenImageUri?: string;
+  /** Drawn over the picture, in view coordinates. */
+  annotations?: ReactNode;
   onTypePrice(): void;
 }
 
 /** The camera with the running total above it. `children` is a `ScannerPanel`. */
 export function ScannerLayout({
   session,
-  cover,
+  frozenImageUri,
+  annotations,
   onTypePrice,
   onCodeScanned,
   children,
@@ -46,11 +50,17 @@ export function ScannerLayout({
         {status !== 'requesting' && (
           <camera.View {...session.viewProps} onCodeScanned={onCodeScanned} />
         )}
+        {frozenImageUri !== undefined && (
+          <Image
+            aria-hidden
+            source={{ uri: frozenImageUri }}
+            fadeDuration={0}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
-      {cover ||
-        (geometry && (
-          <FramingOverlay box={geometry.framingBox} onFocus={session.focusAt} />
-        ))}
+      <FramingOverlay box={geometry.framingBox} onFocus={session.focusAt} />
+      {annotations}
       <KeyboardAvoidingView behavior="padding" style={styles.controls}>
         <View style={[styles.topBar, { paddingTop }]}>
           <ScannerTopBar session={session} />

@@ -18,13 +18,13 @@ import { Icon } from '../ui/primitives/Icon';
 export const TripRow = memo(({ trip }: { trip: HistoryEntry }) => {
   const navigation = useStackNavigation();
   const format = usePreferences();
-  const { formatWeekdayDate } = useDateFormatter();
+  const { formatDayAndMonth } = useDateFormatter();
   const status = getBudgetStatus(trip);
   return (
     <ListRowButton
       leading={<Icon name="storefront-outline" color="brandText" />}
       title={trip.storeName ?? messages.trip.unknownStore}
-      subtitle={`${formatWeekdayDate(trip.completedAt)} · ${messages.trip.limitOf(formatAmount(trip.budgetMinor, format))}`}
+      subtitle={`${formatDayAndMonth(trip.completedAt)} · ${messages.trip.limitOf(formatAmount(trip.budgetMinor, format))}`}
       amount={formatAmount(trip.totalMinor, format)}
       badge={{
         label: describeBalance(status, format),

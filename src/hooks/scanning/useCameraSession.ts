@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, useWindowDimensions } from 'react-native';
 import type { Frame, Point, Size } from '../../modules/geometry/types';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../shared/contexts';
@@ -36,7 +36,9 @@ export function useCameraSession() {
   const [isInForeground, setIsInForeground] = useState(true);
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [viewSize, handleLayout] = useMeasuredSize();
+  const windowSize = useWindowDimensions();
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  const viewSize = measuredSize ?? windowSize;
 
   useEffect(() => {
     const applyPermission = (isGranted: boolean) =>
@@ -61,7 +63,7 @@ export function useCameraSession() {
     status,
     isFocused,
     hasTorch,
-    geometry: viewSize && {
+    geometry: {
       viewSize,
       framingBox: calculateFramingBox(viewSize),
     },

@@ -27,7 +27,7 @@ export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
   useEffect(() => () => controller.current?.abort(), []);
 
   async function startCapture() {
-    if (controller.current || !geometry) {
+    if (controller.current) {
       return;
     }
     controller.current = new AbortController();

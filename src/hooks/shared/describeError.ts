@@ -6,7 +6,7 @@ import {
 } from '../../modules/backup/limits';
 import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
 
-const BYTES_PER_GIGABYTE = 2 ** 30;
+const BYTES_PER_GIGABYTE = 1e9;
 
 /** Returns the user-visible cause of `error`, or null when the cause is unknown. */
 export function describeError(error: unknown): string | null {
@@ -22,7 +22,7 @@ export function describeError(error: unknown): string | null {
     case 'backupTooLarge':
       return errors.backupTooLarge(
         MAX_BACKUP_ENTRY_COUNT,
-        Math.round(MAX_BACKUP_UNPACKED_BYTES / BYTES_PER_GIGABYTE),
+        MAX_BACKUP_UNPACKED_BYTES / BYTES_PER_GIGABYTE,
       );
     default:
       return errors[error.code];

@@ -40,7 +40,7 @@ export function createDateFormatter({
 
   return {
     formatDateTime,
-    formatWeekdayDate: createFormat({ ...dayAndMonth, weekday: 'short' }),
+    formatDayAndMonth,
     /** Omits the current year. */
     formatDate: (timestamp: IsoTimestamp) =>
       dayjs().isSame(timestamp, 'year')

@@ -42,6 +42,7 @@ export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
     <FlatList
       {...useListProps()}
       ref={list}
+      testID="item-list"
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={header && <ListCell>{header}</ListCell>}

@@ -95,7 +95,10 @@ export function MonthlyChart({
       onResponderRelease={selectTouchedBar}
       style={styles.chart}
     >
-      <View aria-hidden style={styles.plot}>
+      <View
+        aria-hidden
+        style={[styles.plot, { marginLeft: (columnWidth - barWidth) / 2 }]}
+      >
         <BarChart
           data={months.map(({ totalMinor }, index) => ({
             value: totalMinor / highestMinor,
@@ -108,7 +111,7 @@ export function MonthlyChart({
           height={PLOT_HEIGHT}
           barWidth={barWidth}
           spacing={columnWidth - barWidth}
-          initialSpacing={(columnWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderRadius={Math.min(barWidth / 2, space.sm)}
           yAxisLabelWidth={0}

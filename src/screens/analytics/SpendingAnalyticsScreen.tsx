@@ -18,11 +18,13 @@ import {
   ANALYTICS_RANGES,
   type AnalyticsReport,
 } from '../../modules/analytics/types';
+import { useAppTheme } from '../../theme/appTheme';
 import { ExpensiveItems } from './ExpensiveItems';
 import { MonthlySpendingCard } from './MonthlySpendingCard';
 import { TopStoresCard } from './TopStoresCard';
 
 const text = messages.analytics;
+const MIN_WIDTH_FOR_FULL_LABELS = 335;
 
 function EmptyReport() {
   return useHistoryOverview()?.tripCount ? (
@@ -77,6 +79,11 @@ function Report({ report }: { report: AnalyticsReport }) {
 export function SpendingAnalyticsScreen() {
   const { range, setRange, reportQuery } = useSpendingReport();
   const { formatShortMonth } = useDateFormatter();
+  const { contentWidth, fontScale } = useAppTheme();
+  const formatMonthCount =
+    contentWidth / fontScale < MIN_WIDTH_FOR_FULL_LABELS
+      ? text.shortRangeMonths
+      : text.rangeMonths;
   const report = reportQuery.data;
   const period = report?.months
     .filter(
@@ -100,7 +107,7 @@ export function SpendingAnalyticsScreen() {
           options={ANALYTICS_RANGES}
           value={range}
           getOptionLabel={option =>
-            option === 'all' ? text.rangeAll : text.rangeMonths(option)
+            option === 'all' ? text.rangeAll : formatMonthCount(option)
           }
           onChange={setRange}
         />

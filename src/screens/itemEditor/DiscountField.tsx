@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { FormField } from '../../components/ui/fields/FormField';
 import { TextField } from '../../components/ui/fields/TextField';
 import { Row } from '../../components/ui/layout/Row';
@@ -17,13 +18,15 @@ export function DiscountField({ fields }: { fields: ItemFields }) {
   return (
     <FormField label={messages.item.discount} error={error}>
       <Row>
-        <ChoiceGroup
-          label={messages.item.discount}
-          options={DISCOUNT_TYPES}
-          value={discountType}
-          getOptionLabel={type => messages.itemEditor.discountTypes[type]}
-          onChange={setDiscountType}
-        />
+        <View style={styles.types}>
+          <ChoiceGroup
+            label={messages.item.discount}
+            options={DISCOUNT_TYPES}
+            value={discountType}
+            getOptionLabel={type => messages.itemEditor.discountTypes[type]}
+            onChange={setDiscountType}
+          />
+        </View>
         {discountType !== 'none' && (
           <TextField
             {...inputProps}
@@ -46,5 +49,6 @@ export function DiscountField({ fields }: { fields: ItemFields }) {
 }
 
 const useStyles = createStyleHook(({ fontScale }) => ({
+  types: { flexGrow: 1, maxWidth: '100%' },
   field: { flexGrow: 1, flexBasis: 104 * fontScale },
 }));

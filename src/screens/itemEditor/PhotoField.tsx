@@ -18,7 +18,11 @@ export function PhotoField({ photo }: { photo: PhotoDraft }) {
     <FormField label={messages.item.photo} error={photo.error}>
       {photo.file && (
         <View>
-          <ItemPhoto file={photo.file} style={styles.photo} />
+          <ItemPhoto
+            file={photo.file}
+            resizeMode="contain"
+            style={styles.photo}
+          />
           <View style={styles.removeButton}>
             <IconButton
               icon="trash-can-outline"

@@ -10,6 +10,7 @@ import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { useCurrencySymbolInput } from '../../hooks/settings/useCurrencySymbolInput';
 import { useUpdatePreferences } from '../../hooks/settings/useUpdatePreferences';
 import { useRuntime } from '../../hooks/shared/contexts';
+import { useMeasuredSize } from '../../hooks/shared/useMeasuredSize';
 import { messages } from '../../i18n/messages';
 import { useAppTheme } from '../../theme/appTheme';
 import { BudgetIllustration } from './BudgetIllustration';
@@ -25,6 +26,7 @@ export function FirstLaunchScreen() {
   const { contentWidth, pageMargin } = useAppTheme();
   const updatePreferences = useUpdatePreferences();
   const symbolInput = useCurrencySymbolInput();
+  const [pagerSize, handleLayout] = useMeasuredSize();
   const pager = useRef<ScrollView>(null);
   // After "Start afresh" the introduction is known, and only the price settings are missing.
   const { onboardingDone } = useRuntime().startupFlags;
@@ -82,11 +84,16 @@ export function FirstLaunchScreen() {
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onLayout={handleLayout}
         onScroll={handleScroll}
         onContentSizeChange={() => scrollToStep(stepIndex)}
       >
         {panels.map((panel, index) => (
-          <View key={index} aria-hidden={index !== stepIndex} style={{ width }}>
+          <View
+            key={index}
+            aria-hidden={index !== stepIndex}
+            style={{ width, height: pagerSize?.height }}
+          >
             {/* The form is mounted only on its own step, so that its controls cannot take the focus earlier. */}
             {(index < LAST_STEP_INDEX || isLastStep) && (
               <ScreenScrollView>{panel}</ScreenScrollView>

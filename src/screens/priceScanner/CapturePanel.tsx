@@ -17,8 +17,9 @@ export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
     <>
       <ActionButton
         variant="secondary"
-        label={messages.scanner.typePrice}
-        onPress={scanner.typePrice}
+        label={isReading ? messages.common.cancel : messages.scanner.typePrice}
+        onPress={isReading ? scanner.resumeCamera : scanner.typePrice}
+        style={styles.secondaryButton}
       />
       <ActionButton
         icon="camera"
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   text: { flexShrink: 1 },
+  secondaryButton: { minWidth: 120 },
 });

@@ -4,9 +4,9 @@ import {
   type PriceScanner,
 } from '../../hooks/scanning/usePriceScanner';
 import type { ScreenProps } from '../../navigation/routes';
+import { CandidateOutlines } from './CandidateOutlines';
 import { CandidatePanel } from './CandidatePanel';
 import { CapturePanel } from './CapturePanel';
-import { FrozenCapture } from './FrozenCapture';
 import { NoPricePanel } from './NoPricePanel';
 
 function CurrentPanel({ scanner }: { scanner: PriceScanner }) {
@@ -29,10 +29,9 @@ function CurrentPanel({ scanner }: { scanner: PriceScanner }) {
 export function PriceScannerScreen({ route }: ScreenProps<'PriceScanner'>) {
   const scanner = usePriceScanner(route.params);
   const { imageUri, reading } = scanner.capture ?? {};
-  const frozenCapture = imageUri !== undefined && (
-    <FrozenCapture
-      imageUri={imageUri}
-      candidates={reading?.candidates ?? []}
+  const outlines = reading && (
+    <CandidateOutlines
+      candidates={reading.candidates}
       selectedIndex={scanner.selectedIndex}
       onSelect={scanner.selectCandidate}
     />
@@ -40,7 +39,8 @@ export function PriceScannerScreen({ route }: ScreenProps<'PriceScanner'>) {
   return (
     <ScannerLayout
       session={scanner.session}
-      cover={frozenCapture}
+      frozenImageUri={imageUri}
+      annotations={outlines}
       onTypePrice={scanner.typePrice}
     >
       <CurrentPanel scanner={scanner} />

@@ -35,10 +35,11 @@ export function ChoiceGroup<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: {
+    minWidth: 164,
     maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.sm,
   },
-  option: { flexGrow: 1 },
+  option: { flexGrow: 1, paddingHorizontal: 10 },
 });

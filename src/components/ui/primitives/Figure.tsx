@@ -21,5 +21,5 @@ export function Figure({ label, value, color }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', gap: 2 },
+  figure: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: 2 },
 });

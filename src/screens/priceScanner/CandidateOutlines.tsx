@@ -1,4 +1,3 @@
-import { Image, StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/ui/primitives/Touchable';
 import { messages } from '../../i18n/messages';
 import type { Frame } from '../../modules/geometry/types';
@@ -19,19 +18,17 @@ function padFrame(frame: Frame): Frame {
   };
 }
 
-interface FrozenCaptureProps {
-  imageUri: string;
+interface CandidateOutlinesProps {
   candidates: PriceCandidate[];
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
-export function FrozenCapture({
-  imageUri,
+export function CandidateOutlines({
   candidates,
   selectedIndex,
   onSelect,
-}: FrozenCaptureProps) {
+}: CandidateOutlinesProps) {
   const styles = useStyles();
   const getLabel = useCandidateLabel();
   const outlines = candidates.map(
@@ -49,18 +46,11 @@ export function FrozenCapture({
         />
       ),
   );
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <Image
-        aria-hidden
-        source={{ uri: imageUri }}
-        resizeMode="cover"
-        fadeDuration={0}
-        style={StyleSheet.absoluteFill}
-      />
-      {outlines.reverse()}
-    </View>
-  );
+  // Two readings can share one frame, so the selected outline is drawn last.
+  return [
+    ...outlines.filter((_outline, index) => index !== selectedIndex).reverse(),
+    outlines[selectedIndex],
+  ];
 }
 
 const useStyles = createStyleHook(({ palette }) => ({
@@ -72,7 +62,6 @@ const useStyles = createStyleHook(({ palette }) => ({
     boxShadow: `0 0 0 1.5px ${palette.cameraOutline}`,
   },
   selected: {
-    zIndex: 1,
     borderWidth: 3,
     borderColor: palette.selectionOutline,
     backgroundColor: palette.selectionFill,
