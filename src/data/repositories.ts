@@ -87,7 +87,7 @@ export interface ItemRepository {
 }
 
 /** Reads only completed trips. */
-export interface HistoryRepository {
+interface HistoryRepository {
   listTrips(
     filter: HistoryFilter,
     page: { cursor: HistoryCursor | null; limit: number },
@@ -96,7 +96,7 @@ export interface HistoryRepository {
   getMonthSummary(month: MonthKey): Promise<MonthSummary>;
 }
 
-export interface AnalyticsRepository {
+interface AnalyticsRepository {
   getReport(range: AnalyticsRange): Promise<AnalyticsReport>;
 }
 
@@ -119,7 +119,7 @@ export interface BackupSummary {
 }
 
 /** A resolved path is a temporary file that the caller deletes. */
-export interface BackupRepository {
+interface BackupRepository {
   createBackup(options: TransferOptions): Promise<string>;
   createCsvExport(options: TransferOptions): Promise<string>;
   /** Validates the file and changes nothing. */
@@ -138,7 +138,7 @@ export interface Storage {
   getPhotoPath(photoFileName: string): string;
   /** Deletes unreferenced photos and earlier launches' temporary files. */
   deleteOrphanFiles(): Promise<void>;
-  /** Keeps the settings. */
+  /** Keeps the settings. Also rejects when the rows are gone but a photo remains. */
   deleteAllData(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,16 +1,7 @@
-import type { Database } from '@sqlite.org/sqlite-wasm';
 import { createSqlConnection } from '../../dev/sql/createSqlConnection';
 import { executeStatement } from '../../dev/sql/executeStatement';
 import type { SqlDriver } from '../../src/services/sql';
-
-interface MemoryDisk {
-  /** A file's content is the first `size` bytes of its `buffer`. */
-  files: Map<string, { buffer: Uint8Array; size: number }>;
-  /** While true, every write fails with SQLITE_FULL. */
-  isFull: boolean;
-}
-
-export type OpenMemoryDatabase = (disk: MemoryDisk, name: string) => Database;
+import type { MemoryDisk, OpenMemoryDatabase } from '../setup/memorySqlite';
 
 /** Set by test/setup/sqliteEnvironment.js. */
 declare const openMemoryDatabase: OpenMemoryDatabase;

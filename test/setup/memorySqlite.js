@@ -107,10 +107,7 @@ function installMemoryVfs({ capi, wasm, vfs }, mountedDisks) {
   });
 }
 
-/**
- * Resolves the `OpenMemoryDatabase` function of the fake driver. Runs outside
- * Jest's sandbox: sqlite-wasm is ESM-only and rejects another realm's functions.
- */
+/** Runs outside Jest's sandbox: sqlite-wasm is ESM-only and rejects another realm's functions. */
 async function loadMemorySqlite() {
   const { default: loadSqlite } = await import('@sqlite.org/sqlite-wasm');
   // A failed statement throws; without this it is also logged.

@@ -24,7 +24,7 @@ import { createZipWriter, type ZipWriter } from './zipWriter';
 
 type StoredTrip = Trip & { lastItemNumber: number };
 
-const TRIPS_PER_QUERY = 100;
+const TRIPS_PER_QUERY = 10;
 const CHUNK_TEXT_LENGTH = 128_000;
 
 interface TripExporter {
@@ -49,9 +49,14 @@ async function exportTrips(
       [trips[trips.length - 1]?.id ?? ''],
       'lastItemNumber',
     );
+    const pageItems = await selectItems(
+      sql,
+      'tripId IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(trips.map(trip => trip.id))],
+    );
     for (const trip of trips) {
       await reportProgress(exportedCount++ / Number(tripCount));
-      const items = await selectItems(sql, 'tripId = ?', [trip.id]);
+      const items = pageItems.filter(item => item.tripId === trip.id);
       const text = await serializeTrip(trip, items);
       chunk.texts.push(text);
       chunk.textLength += text.length;

@@ -12,11 +12,11 @@ export async function deleteOrphanFiles({
 
 export async function deleteAllData(context: StorageContext): Promise<void> {
   const { database, generation, photoFiles, temporaryFiles } = context;
-  // Nothing sweeps set-aside data, so it goes while a failure is still reported.
+  // Nothing sweeps set-aside data, so it must be gone before the rows are.
   await deleteEarlierGenerations(context, generation);
   await temporaryFiles.deleteAllFiles();
   // Items and stores follow by cascade and trigger; secure_delete zeroes them.
   await database.execute('DELETE FROM trips');
-  await photoFiles.deleteAllFiles().catch(ignoreError);
+  await photoFiles.deleteAllFiles();
   await database.execute('VACUUM').catch(ignoreError);
 }

@@ -14,7 +14,7 @@ export function getMonthKey(time: Date | IsoTimestamp): MonthKey {
 }
 
 /** The first local instant of the month that is `monthOffset` after `month`. */
-export function getMonthStart(month: MonthKey, monthOffset = 0): Date {
+function getMonthStart(month: MonthKey, monthOffset = 0): Date {
   const year = Number(month.slice(0, 4));
   return new Date(year, Number(month.slice(5)) - 1 + monthOffset);
 }

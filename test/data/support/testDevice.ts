@@ -36,7 +36,7 @@ export function createTripDraft(fields: Partial<TripDraft> = {}): TripDraft {
   };
 }
 
-export function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
+function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
   return {
     name: null,
     unitPriceMinor: 100,
