@@ -1,8 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { openStorage } from '../../../src/data/openStorage';
 import type { PhotoChange, Storage } from '../../../src/data/repositories';
-import { NO_DISCOUNT } from '../../../src/modules/money/pricing';
 import type { Settings } from '../../../src/modules/settings/types';
+import { createItemDraft } from '../../../src/modules/trips/items';
 import type { ItemDraft, TripDraft } from '../../../src/modules/trips/types';
 import type { SqlConnection } from '../../../src/services/sql';
 import { createFakeFileSystem } from '../../fakes/fileSystem';
@@ -32,22 +32,6 @@ export function createTripDraft(fields: Partial<TripDraft> = {}): TripDraft {
     storeName: 'Corner Market',
     budgetMinor: 2000,
     indicatorStyle: 'bar',
-    ...fields,
-  };
-}
-
-function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
-  return {
-    name: null,
-    unitPriceMinor: 100,
-    quantity: 1,
-    ...NO_DISCOUNT,
-    notes: null,
-    codeValue: null,
-    codeFormat: null,
-    productKey: null,
-    source: 'manual',
-    needsPrice: false,
     ...fields,
   };
 }
@@ -129,7 +113,7 @@ export async function openTestDevice(services = createStorageServices()) {
     addItem: (tripId: string, fields?: Partial<ItemDraft>, photo?: string) =>
       device.storage.items.addItem(
         tripId,
-        createItemDraft(fields),
+        createItemDraft({ source: 'manual', unitPriceMinor: 100, ...fields }),
         photo ? device.createPhoto(photo) : undefined,
       ),
     async completeTrip(
