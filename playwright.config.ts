@@ -4,17 +4,15 @@ import {
   PHONE_CONTEXT_OPTIONS,
 } from './test/e2e/support/chromium';
 
-/** Also names the build and result directories. */
 const port = process.env.E2E_PORT ?? '4173';
 const runningServerUrl = process.env.E2E_BASE_URL;
 const baseURL = runningServerUrl ?? `http://127.0.0.1:${port}`;
-/** Vite resolves `--outDir` against its root, dev/. */
-const viteArguments = `--config dev/vite.config.mts --outDir ../build/e2e-${port}`;
+const viteArguments = '--config dev/vite.config.mts --logLevel error';
 
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
-  outputDir: `test-results/${port}`,
+
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -1,4 +1,5 @@
-import type { Frame, Size } from '../../src/modules/geometry/types';
+import { calculateFramingBox } from '../../src/modules/geometry/framingBox';
+import type { Size } from '../../src/modules/geometry/types';
 import {
   createDrawingContext,
   getLongEdge,
@@ -11,18 +12,6 @@ import { drawShelf, type ShelfStock } from '../samples/drawShelf';
 const SAMPLE_SCENE_EDGE = 2048;
 const MAX_PICTURE_SCENE_EDGE = 2560;
 
-/** The scanners' framing box, in view coordinates. */
-function getFramingBox(viewSize: Size): Frame {
-  const width = Math.min(0.86 * viewSize.width, 420);
-  const height = 0.7 * width;
-  return {
-    left: (viewSize.width - width) / 2,
-    top: 0.36 * viewSize.height - height / 2,
-    width,
-    height,
-  };
-}
-
 export function drawSampleScene(
   viewSize: Size,
   stock: ShelfStock | null,
@@ -30,7 +19,11 @@ export function drawSampleScene(
   const scale = SAMPLE_SCENE_EDGE / getLongEdge(viewSize);
   const scene = createDrawingContext(scaleSize(viewSize, scale));
   scene.scale(scale, scale);
-  drawShelf(scene, { viewSize, framingBox: getFramingBox(viewSize), stock });
+  drawShelf(scene, {
+    viewSize,
+    framingBox: calculateFramingBox(viewSize),
+    stock,
+  });
   return scene;
 }
 
@@ -53,7 +46,7 @@ export function drawPictureScene(
   );
   const sceneSize = scaleSize(viewSize, scale);
   const { width, height } = scaleSize(pictureSize, scale / nativeScale);
-  const box = getFramingBox(viewSize);
+  const box = calculateFramingBox(viewSize);
   const centerY = (box.top + box.height / 2) * scale;
   const left = Math.round((sceneSize.width - width) / 2);
   const top = Math.max(0, Math.round(centerY - height / 2));

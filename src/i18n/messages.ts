@@ -90,7 +90,7 @@ export const messages = {
     editTitle: 'Edit trip',
     budget: 'Budget limit',
     store: 'Store (optional)',
-    storePlaceholder: 'Where are you shopping?',
+    storePlaceholder: 'Store name',
     indicator: 'Indicator',
   },
   trip: {
@@ -162,7 +162,7 @@ export const messages = {
   itemEditor: {
     newTitle: 'New item',
     editTitle: 'Edit item',
-    namePlaceholder: 'What is it? (optional)',
+    namePlaceholder: 'Optional',
     notesPlaceholder: 'Anything to remember',
     discountTypes: { none: 'None', percent: 'Percent', fixed: 'Fixed' },
     discountValue: 'Discount value',
@@ -248,6 +248,8 @@ export const messages = {
     usePrice: 'Use this price',
     noPrice: 'No price found – retake or type',
     noPriceHint: 'Move closer, hold steady and avoid glare.',
+    diskFullHint:
+      'Storage is full, so the picture could not be read. Free some space to scan again.',
     weightPriceHint: (amount: string, unit: string) =>
       `This tag shows ${amount} per ${unit}.`,
     soldByWeight: 'Sold by weight',

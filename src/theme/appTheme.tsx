@@ -4,10 +4,13 @@ import type { Size } from '../modules/geometry/types';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 import { size, space } from './tokens';
 
-export interface AppTheme {
+interface ThemeOptions extends Size {
   isDark: boolean;
-  palette: Palette;
   fontScale: number;
+}
+
+interface AppTheme extends ThemeOptions {
+  palette: Palette;
   pageMargin: number;
   /** The width between the page margins. */
   contentWidth: number;
@@ -19,16 +22,13 @@ export interface AppTheme {
   isShort: boolean;
 }
 
-export function createAppTheme(
-  options: { isDark: boolean; fontScale: number } & Size,
-): AppTheme {
+export function createAppTheme(options: ThemeOptions): AppTheme {
   const { isDark, fontScale, width, height } = options;
   const pageMargin = width < 360 ? space.lg : space.xl;
   const contentWidth = Math.min(width, size.maxContentWidth) - 2 * pageMargin;
   return {
-    isDark,
+    ...options,
     palette: isDark ? darkPalette : lightPalette,
-    fontScale,
     pageMargin,
     contentWidth,
     cardContentWidth: contentWidth - 2 * (space.lg + 1),
@@ -47,14 +47,33 @@ export function useAppTheme(): AppTheme {
   return theme;
 }
 
-/** Renders `children` with the dark palette in either theme. */
-export function DarkThemeScope({ children }: PropsWithChildren) {
+/** The area that bars and camera panels need at the default text size. */
+const MIN_PINNED_SIZE: Size = { width: 280, height: 500 };
+
+/**
+ * Limits the system text size in bars, panels and toasts, which do not scroll, so
+ * that they leave room for the content. `isDark` overrides the palette.
+ */
+export function PinnedScope({
+  isDark,
+  children,
+}: PropsWithChildren<{ isDark?: boolean }>) {
   const theme = useAppTheme();
-  const darkTheme = useMemo(
-    () => ({ ...theme, isDark: true, palette: darkPalette }),
-    [theme],
-  );
-  return <AppThemeContext value={darkTheme}>{children}</AppThemeContext>;
+  const scopedTheme = useMemo(() => {
+    const fittingScale = Math.min(
+      theme.width / MIN_PINNED_SIZE.width,
+      theme.height / MIN_PINNED_SIZE.height,
+    );
+    const options = {
+      isDark: isDark ?? theme.isDark,
+      fontScale: Math.min(theme.fontScale, Math.max(fittingScale, 1)),
+    };
+    // Style sheets are cached by theme identity.
+    const isUnchanged =
+      options.isDark === theme.isDark && options.fontScale === theme.fontScale;
+    return isUnchanged ? theme : createAppTheme({ ...theme, ...options });
+  }, [theme, isDark]);
+  return <AppThemeContext value={scopedTheme}>{children}</AppThemeContext>;
 }
 
 /** Returns a hook whose style sheet is built once per theme and shared by all callers. */

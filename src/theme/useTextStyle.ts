@@ -5,15 +5,14 @@ import { textVariants, type TextVariant } from './tokens';
 /** An upper bound of Inter's mean advance in amounts, in em. */
 const CHARACTER_WIDTH_EM = 0.66;
 
-/** The largest scale of `variant` at which `text` fits on one line of `width`. */
+/** The largest scale of `variant` at which no word of `text` breaks within `width`. */
 export function calculateFittingScale(
   text: string,
   variant: TextVariant,
   width: number,
 ): number {
-  return (
-    width / (text.length * CHARACTER_WIDTH_EM * textVariants[variant].fontSize)
-  );
+  const length = Math.max(...text.split(' ').map(word => word.length));
+  return width / (length * CHARACTER_WIDTH_EM * textVariants[variant].fontSize);
 }
 
 /**

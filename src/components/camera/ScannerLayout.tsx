@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
 import { useServices } from '../../hooks/shared/contexts';
 import type { CameraViewProps } from '../../services/camera';
-import { createStyleHook } from '../../theme/appTheme';
+import { createStyleHook, PinnedScope } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 import { CameraProblem } from './CameraProblem';
 import { FramingOverlay } from './FramingOverlay';
@@ -65,7 +65,7 @@ export function ScannerLayout({
         <View style={[styles.topBar, { paddingTop }]}>
           <ScannerTopBar session={session} />
         </View>
-        {children}
+        <PinnedScope>{children}</PinnedScope>
       </KeyboardAvoidingView>
     </View>
   );

@@ -5,6 +5,7 @@ import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useActiveTrip } from '../../hooks/trips/useActiveTrip';
 import { messages } from '../../i18n/messages';
 import { useStackNavigation } from '../../navigation/routes';
+import { PinnedScope } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 import { BudgetIndicator } from '../budget/BudgetIndicator';
 import { AppText } from '../ui/primitives/AppText';
@@ -23,37 +24,39 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
   }
 
   return (
-    <View style={styles.bar}>
-      <IconButton
-        icon="close"
-        label={messages.common.close}
-        onPress={closeScanner}
-      />
-      <Card
-        tone={budgetStatus.level === 'overLimit' ? 'danger' : 'plain'}
-        style={styles.total}
-      >
-        <AppText variant="label" maxScale={1.3} isCentered>
-          {messages.budget.totalOfLimit(
-            formatAmount(trip.totalMinor),
-            formatAmount(trip.budgetMinor),
-          )}
-        </AppText>
-        <BudgetIndicator
-          status={budgetStatus}
-          indicatorStyle={trip.indicatorStyle}
+    <PinnedScope>
+      <View style={styles.bar}>
+        <IconButton
+          icon="close"
+          label={messages.common.close}
+          onPress={closeScanner}
         />
-      </Card>
-      <IconButton
-        icon="flashlight"
-        label={messages.scanner.torch}
-        role="switch"
-        aria-checked={isTorchOn}
-        variant={isTorchOn ? 'filled' : 'outlined'}
-        disabled={!session.hasTorch}
-        onPress={session.toggleTorch}
-      />
-    </View>
+        <Card
+          tone={budgetStatus.level === 'overLimit' ? 'danger' : 'plain'}
+          style={styles.total}
+        >
+          <AppText variant="label" isCentered>
+            {messages.budget.totalOfLimit(
+              formatAmount(trip.totalMinor),
+              formatAmount(trip.budgetMinor),
+            )}
+          </AppText>
+          <BudgetIndicator
+            status={budgetStatus}
+            indicatorStyle={trip.indicatorStyle}
+          />
+        </Card>
+        <IconButton
+          icon="flashlight"
+          label={messages.scanner.torch}
+          role="switch"
+          aria-checked={isTorchOn}
+          variant={isTorchOn ? 'filled' : 'outlined'}
+          disabled={session.status !== 'ready' || !session.hasTorch}
+          onPress={session.toggleTorch}
+        />
+      </View>
+    </PinnedScope>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState, useWindowDimensions } from 'react-native';
-import type { Frame, Point, Size } from '../../modules/geometry/types';
+import { calculateFramingBox } from '../../modules/geometry/framingBox';
+import type { Point } from '../../modules/geometry/types';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../shared/contexts';
 import { useMeasuredSize } from '../shared/useMeasuredSize';
@@ -10,20 +11,6 @@ export type CameraSession = ReturnType<typeof useCameraSession>;
 
 type CameraStatus =
   'requesting' | 'denied' | 'starting' | 'ready' | 'unavailable';
-
-const MAX_BOX_WIDTH = 420;
-
-/** Sits above the centre, clear of the result panel. */
-function calculateFramingBox(viewSize: Size): Frame {
-  const width = Math.min(viewSize.width * 0.86, MAX_BOX_WIDTH);
-  const height = width * 0.7;
-  return {
-    width,
-    height,
-    left: (viewSize.width - width) / 2,
-    top: viewSize.height * 0.36 - height / 2,
-  };
-}
 
 /** The camera's permission, life cycle, torch and geometry, for both scanners. */
 export function useCameraSession() {

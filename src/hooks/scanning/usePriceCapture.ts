@@ -1,4 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
+import { StorageError } from '../../data/errors';
+import { identifyError } from '../../data/identifyError';
 import type { PriceTagReading } from '../../modules/priceTags/types';
 import { scanPriceTag } from '../../scanning/scanPriceTag';
 import { useServices } from '../shared/contexts';
@@ -9,6 +11,8 @@ import type { CameraSession } from './useCameraSession';
 interface Capture {
   imageUri?: string;
   reading?: PriceTagReading;
+  /** The capture could not be written, so `reading` is empty. */
+  isDiskFull?: boolean;
 }
 
 const EMPTY_READING: PriceTagReading = {
@@ -44,7 +48,13 @@ export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
       syntax,
       signal,
       onImageReady: imageUri => updateCapture({ imageUri }),
-    }).catch(() => EMPTY_READING);
+    }).catch(async error => {
+      const cause = await identifyError(error, services.fileSystem);
+      updateCapture({
+        isDiskFull: cause instanceof StorageError && cause.code === 'diskFull',
+      });
+      return EMPTY_READING;
+    });
     updateCapture({ reading });
   }
 

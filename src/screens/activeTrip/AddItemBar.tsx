@@ -23,7 +23,7 @@ function SideButton({
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.sideButton}>
       <Icon name={icon} />
-      <AppText variant="small" maxScale={1.3} isCentered>
+      <AppText variant="small" isCentered>
         {label}
       </AppText>
     </Touchable>

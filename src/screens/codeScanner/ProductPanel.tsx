@@ -77,6 +77,7 @@ export function ProductPanel({
           variant="secondary"
           label={text.newPrice}
           onPress={onNewPrice}
+          style={rowItem.growLeast}
         />
       )}
       <ActionButton

@@ -19,7 +19,7 @@ export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
         variant="secondary"
         label={isReading ? messages.common.cancel : messages.scanner.typePrice}
         onPress={isReading ? scanner.resumeCamera : scanner.typePrice}
-        style={styles.secondaryButton}
+        style={[rowItem.growLeast, styles.secondaryButton]}
       />
       <ActionButton
         icon="camera"

@@ -19,12 +19,16 @@ export function NoPricePanel({
 }) {
   const formatAmount = useAmountFormatter();
   const { weightPrice, suggestedName: name } = reading;
+  const hint = scanner.capture?.isDiskFull
+    ? text.diskFullHint
+    : text.noPriceHint;
   const actions = (
     <>
       <ActionButton
         variant="secondary"
         label={messages.scanner.typePrice}
         onPress={() => scanner.typePrice(name)}
+        style={rowItem.growLeast}
       />
       <ActionButton
         variant={weightPrice ? 'secondary' : 'primary'}
@@ -46,7 +50,7 @@ export function NoPricePanel({
               formatAmount(weightPrice.amountMinor),
               weightPrice.unit,
             )
-          : text.noPriceHint}
+          : hint}
       </AppText>
       {weightPrice && (
         <ActionButton

@@ -38,7 +38,7 @@ export function AmountField({
     ? formatGroupedAmount(amountMinor, settings)
     : inputProps.value || placeholder;
   const fittingScale = calculateFittingScale(
-    `${settings.currencySymbol} ${text}`,
+    `${settings.currencySymbol} ${text}`.replaceAll(' ', '0'),
     'amountEntry',
     cardContentWidth,
   );
@@ -63,6 +63,7 @@ export function AmountField({
         <View
           style={[
             styles.line,
+            settings.currencySymbol.length > 1 && styles.spaced,
             settings.symbolPosition === 'after' && styles.symbolAfter,
           ]}
         >
@@ -120,8 +121,8 @@ const useStyles = createStyleHook(({ palette }) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
   },
+  spaced: { gap: space.sm },
   symbolAfter: { flexDirection: 'row-reverse', gap: space.sm },
   inputBox: {
     flexShrink: 1,

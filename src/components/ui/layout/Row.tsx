@@ -6,9 +6,11 @@ export function Row({ style, ...props }: ViewProps) {
   return <View style={[styles.row, style]} {...props} />;
 }
 
-/** `grow` gives a child a share of its `Row`'s free width. */
+/** A child's share of its `Row`'s free width. */
 export const rowItem = StyleSheet.create({
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 10 },
+  /** For a secondary button, which should widen only when it is alone on its line. */
+  growLeast: { flexGrow: 1 },
 });
 
 const styles = StyleSheet.create({

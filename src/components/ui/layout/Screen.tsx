@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyleHook } from '../../../theme/appTheme';
+import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 
 interface ScreenProps extends PropsWithChildren {
@@ -40,7 +40,9 @@ export function Screen({ header, footer, children }: ScreenProps) {
         {header && <View style={styles.header}>{header}</View>}
         <View style={styles.body}>{children}</View>
         {footer && (
-          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+          <View style={[styles.footer, { paddingBottom }]}>
+            <PinnedScope>{footer}</PinnedScope>
+          </View>
         )}
       </View>
     </KeyboardAvoidingView>

@@ -1,12 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { messages } from '../../../i18n/messages';
+import { PinnedScope } from '../../../theme/appTheme';
 import { space } from '../../../theme/tokens';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
-
-/** The bar does not scroll, so its text grows less than content. */
-const MAX_TEXT_SCALE = 1.25;
 
 interface TitleBarProps extends PropsWithChildren {
   title: string;
@@ -24,36 +22,38 @@ export function TitleBar({
   children,
 }: TitleBarProps) {
   return (
-    <View style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon="chevron-left"
-          label={messages.common.back}
-          onPress={onBack}
-        />
-      )}
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant={onBack ? 'heading' : 'title'}
-          maxScale={MAX_TEXT_SCALE}
-          numberOfLines={maxLines}
-        >
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
+    <PinnedScope>
+      <View style={styles.bar}>
+        {onBack && (
+          <IconButton
+            icon="chevron-left"
+            label={messages.common.back}
+            onPress={onBack}
+          />
+        )}
+        <View style={styles.titles}>
           <AppText
-            variant="detail"
-            color="mutedText"
-            maxScale={MAX_TEXT_SCALE}
+            role="heading"
+            variant={onBack ? 'heading' : 'title'}
+
             numberOfLines={maxLines}
           >
-            {subtitle}
+            {title}
           </AppText>
-        )}
+          {subtitle !== undefined && (
+            <AppText
+              variant="detail"
+              color="mutedText"
+
+              numberOfLines={maxLines}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </PinnedScope>
   );
 }
 

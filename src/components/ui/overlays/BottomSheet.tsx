@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetController } from '../../../hooks/shared/useSheet';
 import { messages } from '../../../i18n/messages';
-import { createStyleHook } from '../../../theme/appTheme';
+import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 import { useBottomMargin } from '../layout/Screen';
 import { AppText } from '../primitives/AppText';
@@ -69,15 +69,17 @@ export function BottomSheet({
           <View {...panHandlers}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <AppText
-                role="heading"
-                variant="heading"
-                numberOfLines={3}
-                selectable={false}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
+              <PinnedScope>
+                <AppText
+                  role="heading"
+                  variant="heading"
+
+                  selectable={false}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+              </PinnedScope>
               <IconButton
                 icon="close"
                 variant="plain"
@@ -124,7 +126,7 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     paddingLeft: pageMargin,
     paddingRight: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   content: {
     paddingHorizontal: pageMargin,
     paddingVertical: space.sm,

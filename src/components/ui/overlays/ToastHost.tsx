@@ -8,7 +8,7 @@ import Toast, {
 } from 'react-native-toast-message';
 import { hideNotices, type Notice } from '../../../hooks/shared/notices';
 import { messages } from '../../../i18n/messages';
-import { createStyleHook, DarkThemeScope } from '../../../theme/appTheme';
+import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 import { useBottomMargin } from '../layout/Screen';
 import { ActionButton } from '../primitives/ActionButton';
@@ -32,7 +32,7 @@ function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
       <Icon {...TONE_ICONS[tone]} size={20} />
       <AppText
         variant="detail"
-        maxScale={1.5}
+
         numberOfLines={onUndo ? 2 : undefined}
         style={styles.text}
       >
@@ -57,12 +57,12 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible,
     props,
   }: ToastConfigParams<{ notices?: Notice[] }>) => (
-    <DarkThemeScope>
+    <PinnedScope isDark>
       {isVisible &&
         props.notices?.map(notice => (
           <NoticeRow key={notice.text} notice={notice} />
         ))}
-    </DarkThemeScope>
+    </PinnedScope>
   ),
 };
 

@@ -55,7 +55,7 @@ export function Caption(
 
 interface AmountTextProps extends AppTextProps {
   children: string;
-  /** The font shrinks until the text fits this width on one line. */
+  /** The font shrinks until each word fits this width. */
   maxWidth?: number;
 }
 
