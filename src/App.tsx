@@ -8,7 +8,7 @@ import {
 import { AppFrame } from './components/ui/layout/AppFrame';
 import { LoadingState } from './components/ui/layout/QueryFallback';
 import { DialogHost } from './components/ui/overlays/DialogHost';
-import { ToastHost } from './components/ui/overlays/ToastHost';
+import { ToastLayer } from './components/ui/overlays/ToastLayer';
 import {
   DialogContext,
   RuntimeContext,
@@ -54,11 +54,12 @@ export function App({ services }: { services: Services }) {
         <ServicesContext value={services}>
           <DialogContext value={dialogStore}>
             <AppFrame preference={startup.theme}>
-              <CrashBoundary>
-                <AppContent startup={startup} />
-              </CrashBoundary>
-              <ToastHost />
-              <DialogHost />
+              <ToastLayer>
+                <CrashBoundary>
+                  <AppContent startup={startup} />
+                </CrashBoundary>
+                <DialogHost />
+              </ToastLayer>
             </AppFrame>
           </DialogContext>
         </ServicesContext>

@@ -187,9 +187,11 @@ export const messages = {
         gallery: 'That photo could not be opened.',
       },
     },
-    unsavedTitle: 'Discard your changes?',
-    unsavedBody: 'Your changes to this item have not been saved.',
-    keepEditing: 'Keep editing',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    body: 'What you changed has not been saved.',
+    dismissLabel: 'Keep editing',
   },
   validation: {
     priceRequired: 'Enter a price.',

@@ -1,6 +1,7 @@
 /** Colours that do not depend on the theme: paper tags, the camera and toasts. */
 const fixedColors = {
-  transparent: 'transparent',
+  // Android treats transparent black, the colour value 0, as unset.
+  transparent: 'rgba(255, 255, 255, 0)',
   onBrand: '#FFFFFF',
   paper: '#FCFBF3',
   ink: '#111318',

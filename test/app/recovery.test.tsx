@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import {
+  advanceTime,
   createServicesWithTrip,
   expectText,
   performRowAction,
@@ -35,6 +37,8 @@ test('starting afresh keeps a newer database unchanged', async () => {
   await pressButton('Start afresh');
   await expectText('Start with no trips?');
   await pressButton('Start afresh');
+  await advanceTime(1000);
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
   await expectText('Step 4 of 4');
   expect(services.sqlDriver.copyFiles().get(DATABASE_NAME)).toEqual(
     expectedBytes,

@@ -43,6 +43,23 @@ describe('price scanner', () => {
     expect(screen.queryByLabelText('$1.11')).toBeNull();
   });
 
+  test('a second scan in the editor replaces a multi-buy whole', async () => {
+    const { priceReader } = await renderActiveTrip();
+    await pressButton('Add manually');
+    for (const [text, expectedNet] of [
+      ['3 for $5.00', '$5.00'],
+      ['$2.00', '$2.00'],
+    ]) {
+      priceReader.readLines = async () => [{ text, height: 80 }];
+      await pressButton('Scan price');
+      await pressButton('Capture');
+      await pressButton('Use this price');
+      expect(await screen.findByTestId('net-price')).toHaveTextContent(
+        expectedNet,
+      );
+    }
+  });
+
   test('an engine error offers typing and leaves no file', async () => {
     const { priceReader, fileSystem } = await renderActiveTrip();
     priceReader.readLines = () =>

@@ -78,6 +78,19 @@ test('editing the limit warns, and raising it re-arms the warning', async ({
   await expect(app.getAlert('€0.00 left')).toBeVisible();
 });
 
+test('a dismissed Edit trip sheet asks before it drops changes', async ({
+  app,
+}) => {
+  await app.startTrip('50');
+  await app.pressButton('Trip menu');
+  await app.answerDialog('Edit trip');
+  await app.getField('Store (optional)').fill('Green Grocer');
+  await app.answerDialog('Close');
+  await app.answerDialog('Keep editing');
+  await app.answerDialog('Save');
+  await expect(app.getHeading('Green Grocer')).toBeVisible();
+});
+
 test('the editor asks before it drops changes', async ({ app }) => {
   await app.startTrip('50');
   await app.addItem({ price: '2', name: 'Eggs' });

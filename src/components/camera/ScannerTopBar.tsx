@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
-import { hideNotices } from '../../hooks/shared/notices';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useActiveTrip } from '../../hooks/trips/useActiveTrip';
 import { messages } from '../../i18n/messages';
@@ -18,18 +17,13 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
   const { trip, budgetStatus } = useActiveTrip();
   const { isTorchOn } = session.viewProps;
 
-  function closeScanner() {
-    hideNotices();
-    navigation.goBack();
-  }
-
   return (
     <PinnedScope>
       <View style={styles.bar}>
         <IconButton
           icon="close"
           label={messages.common.close}
-          onPress={closeScanner}
+          onPress={navigation.goBack}
         />
         <Card
           tone={budgetStatus.level === 'overLimit' ? 'danger' : 'plain'}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useFinalAction } from '../../hooks/shared/useExclusiveAction';
 import { useSheet } from '../../hooks/shared/useSheet';
 import { useTripForm } from '../../hooks/trips/useTripForm';
@@ -26,6 +26,9 @@ interface TripSheetProps {
 
 const text = messages.tripForm;
 
+/** Android opens no keyboard for a field that takes the focus before its modal window does. */
+const FOCUSES_AFTER_OPENING = Platform.OS === 'android';
+
 /** The form that starts or edits a trip. */
 export function TripSheet({
   title,
@@ -44,18 +47,24 @@ export function TripSheet({
     }
     return isSaved;
   });
+  const isBudgetEmpty = initialValues.budget === '';
   const submitForm = () => form.handleSubmit(saveTrip)();
 
   return (
     <BottomSheet
       controller={sheet}
       title={title}
+      onShown={
+        isBudgetEmpty && FOCUSES_AFTER_OPENING
+          ? () => form.setFocus('budget')
+          : undefined
+      }
       footer={<ActionButton label={submitLabel} onPress={submitForm} />}
     >
       <AmountField
         label={text.budget}
         input={budget}
-        autoFocus={initialValues.budget === ''}
+        autoFocus={isBudgetEmpty && !FOCUSES_AFTER_OPENING}
         onSubmitEditing={submitForm}
       />
       <LabeledTextField

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   toPricingFormValues,
   type ItemFormOutput,
   type ItemFormValues,
+  type PricingFormValues,
 } from '../../modules/forms/itemForm';
 import { getFallbackName } from '../../modules/trips/codeItems';
 import { createItemDraft } from '../../modules/trips/items';
@@ -38,19 +39,25 @@ export function useItemEditor({
   const writeTrip = useTripWriter();
   const deleteItem = useDeleteItem();
 
-  /** Keeps a name that the user knows, and the quantity and discount unless the tag is a multi-buy. */
+  const scannedBundle = useRef<PricingFormValues | null>(null);
+
+  /** Keeps the user's name, quantity and discount; those of a multi-buy belong to its tag. */
   const applyScannedTag = useEffectEvent((tag: ScannedTag) => {
     const values: ItemFormValues = form.getValues();
     const tagValues = toPricingFormValues(tag.pricing, settings);
+    const isBundle = tag.pricing.quantity > 1;
+    const holdsScannedBundle =
+      scannedBundle.current?.discountValue === values.discountValue;
+    scannedBundle.current = isBundle ? tagValues : null;
     const hasName =
       values.name !== '' &&
       !(product && values.name === getFallbackName(product));
     form.reset(
       {
         ...values,
-        ...(tag.pricing.quantity === 1
-          ? { unitPrice: tagValues.unitPrice }
-          : tagValues),
+        ...(isBundle || holdsScannedBundle
+          ? tagValues
+          : { unitPrice: tagValues.unitPrice }),
         name: hasName ? values.name : (tag.name ?? values.name),
       },
       { keepDefaultValues: true, keepFieldsRef: true },

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { messages } from '../../i18n/messages';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
 import { getItemTitle } from '../../modules/trips/items';
@@ -12,6 +13,18 @@ export function useScannedItemWriter(tripId: string) {
   const navigation = useStackNavigation();
   const settings = usePreferences();
   const writeTrip = useTripWriter();
+
+  // Undo must not outlive the scanner, after which its item can be edited. A
+  // replacing screen is exempt, because the write before it can show a warning.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (data.action.type !== 'REPLACE') {
+          hideNotices();
+        }
+      }),
+    [navigation],
+  );
 
   return {
     async addAndEdit(draft: ItemDraft) {

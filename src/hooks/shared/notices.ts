@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast, { type ToastPosition } from 'react-native-toast-message';
 
 export interface Notice {
@@ -19,7 +19,10 @@ interface NoticeOptions {
 /** One toast holds all the notices of an action, so that Undo never replaces a budget warning. */
 export function showNotices(
   notices: Notice[],
-  { position = 'bottom', announcement = '' }: NoticeOptions = {},
+  {
+    position = Keyboard.isVisible() ? 'top' : 'bottom',
+    announcement = '',
+  }: NoticeOptions = {},
 ): void {
   if (notices.length > 0) {
     Toast.show({

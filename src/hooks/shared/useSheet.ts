@@ -10,7 +10,10 @@ export function useSheet(onClosed: () => void) {
   return {
     isOpen: closeRequest === null,
     /** `afterClose` runs once the sheet is hidden, when iOS can present another modal. */
-    closeSheet: (afterClose?: () => void) => setCloseRequest({ afterClose }),
+    closeSheet: (afterClose?: () => void) =>
+      setCloseRequest(current =>
+        current?.afterClose ? current : { afterClose },
+      ),
     handleHidden() {
       onClosed();
       closeRequest?.afterClose?.();

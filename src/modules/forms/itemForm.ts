@@ -18,7 +18,7 @@ import {
   createQuantitySchema,
 } from './fieldSchemas';
 
-interface PricingFormValues {
+export interface PricingFormValues {
   unitPrice: string;
   quantity: string;
   discountType: DiscountType;

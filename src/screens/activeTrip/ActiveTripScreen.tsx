@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { BudgetCard } from '../../components/budget/BudgetCard';
-import { TripSheet } from '../../components/trips/TripSheet';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { IconButton } from '../../components/ui/primitives/IconButton';
 import { useActiveTripScreen } from '../../hooks/trips/useActiveTripScreen';
-import { usePreferences } from '../../hooks/shared/usePreferences';
 import { messages } from '../../i18n/messages';
-import { toTripFormValues } from '../../modules/forms/tripForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppTheme } from '../../theme/appTheme';
 import { AddItemBar } from './AddItemBar';
+import { EditTripSheet } from './EditTripSheet';
 import { ItemList } from './ItemList';
 import { TripMenu } from './TripMenu';
 
@@ -22,7 +20,6 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   const { trip, items, budgetStatus, unpricedCount, ...actions } =
     useActiveTripScreen();
   const { isShort } = useAppTheme();
-  const settings = usePreferences();
   const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | null>(null);
   const unmountSheet = () => setOpenSheet(null);
 
@@ -75,10 +72,8 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
         />
       )}
       {openSheet === 'edit' && (
-        <TripSheet
-          title={messages.tripForm.editTitle}
-          submitLabel={messages.common.save}
-          initialValues={toTripFormValues(trip, settings)}
+        <EditTripSheet
+          trip={trip}
           onSubmit={actions.updateTrip}
           onClosed={unmountSheet}
         />

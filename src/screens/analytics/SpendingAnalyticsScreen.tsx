@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { QueryFallback } from '../../components/ui/layout/QueryFallback';
 import { Row } from '../../components/ui/layout/Row';
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
@@ -18,13 +17,15 @@ import {
   ANALYTICS_RANGES,
   type AnalyticsReport,
 } from '../../modules/analytics/types';
-import { useAppTheme } from '../../theme/appTheme';
+import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { ExpensiveItems } from './ExpensiveItems';
 import { MonthlySpendingCard } from './MonthlySpendingCard';
 import { TopStoresCard } from './TopStoresCard';
 
 const text = messages.analytics;
 const MIN_WIDTH_FOR_FULL_LABELS = 335;
+/** The longest amount that fits a half-width card. */
+const MAX_HALF_WIDTH_LENGTH = 10;
 
 function EmptyReport() {
   return useHistoryOverview()?.tripCount ? (
@@ -43,10 +44,12 @@ function EmptyReport() {
 }
 
 function Report({ report }: { report: AnalyticsReport }) {
+  const styles = useStyles();
   const formatAmount = useAmountFormatter();
   if (report.tripCount === 0) {
     return <EmptyReport />;
   }
+  const average = formatAmount(report.averageTripMinor);
   const overBudgetPercent = Math.round(
     (100 * report.overBudgetTripCount) / report.tripCount,
   );
@@ -57,11 +60,13 @@ function Report({ report }: { report: AnalyticsReport }) {
         totalMinor={report.totalMinor}
       />
       <Row>
-        <Card style={styles.statistic}>
-          <Figure
-            label={text.averageTrip}
-            value={formatAmount(report.averageTripMinor)}
-          />
+        <Card
+          style={[
+            styles.statistic,
+            average.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidth,
+          ]}
+        >
+          <Figure label={text.averageTrip} value={average} />
         </Card>
         <Card style={styles.statistic}>
           <Figure
@@ -121,6 +126,12 @@ export function SpendingAnalyticsScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
-});
+const useStyles = createStyleHook(({ fontScale }) => ({
+  statistic: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 160 * fontScale,
+    maxWidth: '100%',
+  },
+  fullWidth: { flexBasis: '100%' },
+}));

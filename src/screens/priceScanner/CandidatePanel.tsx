@@ -170,7 +170,7 @@ export function CandidatePanel({
 }
 
 const useStyles = createStyleHook(({ fontScale }) => ({
-  flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale },
+  flexibleText: { flexGrow: 1, flexBasis: 120 * fontScale },
   nameField: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   nameInput: { flex: 1, minHeight: size.touchTarget },
   quantity: { minWidth: 24 },

@@ -39,7 +39,9 @@ function convertCode(code: Code): ScannedCode[] {
   // iOS reports `upce`, which the library's own type omits.
   const type = code.type.replace('upce', 'upc-e');
   const format = CODE_FORMATS.find(candidate => candidate === type);
-  return format && code.value ? [{ format, value: code.value }] : [];
+  return format && typeof code.value === 'string'
+    ? [{ format, value: code.value }]
+    : [];
 }
 
 export function NativeCameraView({

@@ -1,5 +1,5 @@
-import type { Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import MaskInput, { type MaskInputProps } from 'react-native-mask-input';
 import { useAppTheme } from '../../../theme/appTheme';
 import type { TextVariant } from '../../../theme/tokens';
@@ -24,13 +24,35 @@ export function BareInput({
   variant = 'body',
   maxScale,
   style,
+  ref,
+  selectTextOnFocus,
   onChangeText,
+  onFocus,
   ...props
 }: BareInputProps) {
   const { palette, isDark } = useAppTheme();
   const textStyle = useTextStyle(variant, maxScale);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(
+    ref,
+    () => input.current,
+  );
+
+  function handleFocus() {
+    if (selectTextOnFocus) {
+      // The prop alone has no effect on a tap on iOS.
+      input.current?.setSelection?.(0, props.value?.length ?? 0);
+    }
+    onFocus?.();
+  }
+
   return (
     <MaskInput
+      ref={input}
+      // Android selects on the first layout after the focus, which can follow the first typed digit.
+      selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
+      onFocus={handleFocus}
+
       aria-label={label}
       allowFontScaling={false}
       autoComplete="off"

@@ -105,6 +105,6 @@ const useStyles = createStyleHook(({ palette, fontScale, isStacked }) => ({
   },
   lines: { flex: isStacked ? undefined : 1, gap: 2 },
   line: { rowGap: 2, columnGap: 6 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * fontScale },
+  title: { flexGrow: 1, flexBasis: 96 * fontScale },
   cell: { paddingBottom: space.sm, gap: space.sm },
 }));

@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardScroll } from '../../../hooks/shared/useKeyboardScroll';
 import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 
@@ -77,9 +78,12 @@ export function useListProps() {
 
 export function ScreenScrollView({ children }: PropsWithChildren) {
   const styles = useStyles();
+  const { scrollView, content, handleLayout } = useKeyboardScroll();
   return (
-    <ScrollView {...useScrollProps()}>
-      <View style={styles.sections}>{children}</View>
+    <ScrollView {...useScrollProps()} ref={scrollView} onLayout={handleLayout}>
+      <View ref={content} style={styles.sections}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

@@ -23,6 +23,7 @@ interface BottomSheetProps extends PropsWithChildren {
   title: string;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  onShown?(): void;
 }
 
 function createDragHandler(onDismiss: () => void) {
@@ -41,6 +42,7 @@ export function BottomSheet({
   controller,
   title,
   footer,
+  onShown,
   children,
 }: BottomSheetProps) {
   const styles = useStyles();
@@ -57,6 +59,7 @@ export function BottomSheet({
       transition="slide"
       isOpen={controller.isOpen}
       onDismiss={dismissSheet}
+      onShown={onShown}
       onHidden={controller.handleHidden}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -1,10 +1,13 @@
 import { useState, type PropsWithChildren } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStyleHook } from '../../../theme/appTheme';
 import { ANIMATION_DURATION_MS } from '../../../theme/tokens';
-import { ToastHost } from './ToastHost';
+import { OverlayToastHost } from './ToastLayer';
+
+/** `onModalHide` precedes the native dismissal, during which iOS cannot present another view controller. */
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 const TRANSITIONS = {
   slide: {
@@ -27,6 +30,7 @@ interface OverlayProps extends PropsWithChildren {
   isOpen: boolean;
   /** Called for Android's back button and a tap outside the content. */
   onDismiss(): void;
+  onShown?(): void;
   onHidden(): void;
 }
 
@@ -36,6 +40,7 @@ export function Overlay({
   transition,
   isOpen,
   onDismiss,
+  onShown,
   onHidden,
   children,
 }: OverlayProps) {
@@ -52,8 +57,11 @@ export function Overlay({
       backdropTransitionOutTiming={animation.animationOutTiming}
       customBackdrop={<View style={styles.backdrop} />}
       onBackButtonPress={onDismiss}
-      onModalShow={() => setHasShown(true)}
-      onModalHide={onHidden}
+      onModalShow={() => {
+        setHasShown(true);
+        onShown?.();
+      }}
+      {...{ [HIDDEN_EVENT]: onHidden }}
       style={styles.modal}
     >
       <Pressable
@@ -64,7 +72,7 @@ export function Overlay({
         style={StyleSheet.absoluteFill}
       />
       {children}
-      {isOpen && <ToastHost />}
+      {isOpen && <OverlayToastHost />}
     </Modal>
   );
 }

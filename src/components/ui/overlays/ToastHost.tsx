@@ -1,10 +1,9 @@
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
-  type ToastShowParams,
+  type ToastProps,
 } from 'react-native-toast-message';
 import { hideNotices, type Notice } from '../../../hooks/shared/notices';
 import { messages } from '../../../i18n/messages';
@@ -42,6 +41,8 @@ function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
         <ActionButton
           label={messages.common.undo}
           variant="link"
+          // Otherwise the toast's swipe handler takes a touch that moves by 2 points.
+          cancelable={false}
           onPress={() => {
             hideNotices();
             onUndo();
@@ -66,20 +67,10 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** Each modal needs its own host. When one unmounts, the host below continues its toast. */
-export function ToastHost() {
+export function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
-  const visibleToast = useRef<ToastShowParams | undefined>(undefined);
-  const trackToast = (toast?: ToastShowParams) => {
-    visibleToast.current = toast;
-  };
-  useEffect(
-    () => () => visibleToast.current && Toast.show(visibleToast.current),
-    [],
-  );
-
   return (
     <View style={styles.host}>
       <Toast
@@ -88,8 +79,7 @@ export function ToastHost() {
         topOffset={top + BAR_CLEARANCE}
         bottomOffset={bottomMargin + BAR_CLEARANCE - space.sm}
         keyboardOffset={bottomMargin + BAR_CLEARANCE}
-        onShow={trackToast}
-        onHide={trackToast}
+        {...props}
       />
     </View>
   );
