@@ -12,7 +12,7 @@ export const SAMPLE_STORES = [
   { name: 'Green Grocer', priceFactor: 1.1, frequency: 4 },
   { name: 'Penny Pantry', priceFactor: 0.88, frequency: 3 },
   { name: 'Marché Lumière', priceFactor: 1.2, frequency: 1 },
-  { name: "Hattie's Farm Shop", priceFactor: 1.15, frequency: 1 },
+  { name: 'Hillside Farm Shop', priceFactor: 1.15, frequency: 1 },
   { name: null, priceFactor: 1, frequency: 2 },
 ].flatMap(store => Array.from({ length: store.frequency }, () => store));
 

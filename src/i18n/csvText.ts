@@ -16,5 +16,4 @@ export const csvText = {
     tripStatus: 'Trip status',
   },
   tripStates: { active: 'In progress', completed: 'Finished' },
-  formatUnnamedItem: (itemNumber: number) => `Item ${itemNumber}`,
 };

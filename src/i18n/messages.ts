@@ -144,8 +144,8 @@ export const messages = {
     needsPrice: 'Needs price',
     added: (description: string) => `${description} added`,
     quantityRaised: (name: string, quantity: string) =>
-      `${name}: now ${quantity} in your basket`,
-    removed: (name: string) => `${name} removed`,
+      `Now ${quantity} × ${name}`,
+    removed: (name: string) => `Removed ${name}`,
     unitPrice: 'Unit price',
     name: 'Name',
     quantity: 'Quantity',
@@ -201,8 +201,7 @@ export const messages = {
     unreadable: (example: string) =>
       `That is not a number. Type it like ${example}.`,
     negative: 'This cannot be negative.',
-    tooManyDecimals: (count: number) =>
-      `Use at most ${count} decimals, and leave out the thousands mark.`,
+    tooManyDecimals: (count: number) => `Use at most ${count} decimals.`,
     amountTooLarge: (maximum: string) =>
       `The most you can enter is ${maximum}.`,
     lineTotalTooLarge: (maximum: string) =>

@@ -71,7 +71,7 @@ export async function pressButton(label, { tapCount = 1 } = {}) {
   const button = (await screen.findAllByLabelText(label)).at(-1);
   await act(async () => {
     for (let index = 0; index < tapCount; index++) {
-      fireEvent.press(button);
+      fireEvent.press(button, { nativeEvent: {} });
     }
   });
 }

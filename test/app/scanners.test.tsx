@@ -60,6 +60,19 @@ describe('price scanner', () => {
     }
   });
 
+  test('the rounding discount of a multi-buy follows the quantity', async () => {
+    const { priceReader } = await renderActiveTrip();
+    priceReader.readLines = async () => [{ text: '3 for $5.00', height: 80 }];
+    await pressButton('Scan price');
+    await pressButton('Capture');
+    await pressButton('Add');
+    await fillField('Quantity', '1');
+    expect(screen.getByTestId('net-price')).toHaveTextContent('$1.67');
+    await fillField('Quantity', '6');
+    await pressButton('Save');
+    await expectText('6 for $10.00');
+  });
+
   test('an engine error offers typing and leaves no file', async () => {
     const { priceReader, fileSystem } = await renderActiveTrip();
     priceReader.readLines = () =>

@@ -115,8 +115,8 @@ test('6. a scanned price is preselected and added', async ({
   await app.expectTotal('€4.99');
   await expect.poll(() => preview.listFiles('/temporary')).toEqual([]);
   await app.pressButton('Back');
-  expect(await app.exportItems()).toMatchObject([
-    { 'Unit price': '4.99', 'Added from': 'Price tag' },
+  expect(await app.readStoredTrips()).toMatchObject([
+    { items: [{ unitPriceMinor: 499, source: 'ocr' }] },
   ]);
 });
 
@@ -137,6 +137,14 @@ test('7. an unknown EAN-13 needs a price, and the next trip recalls it', async (
   await app.saveItem();
   await app.finishTrip();
   await app.pressButton('Back');
+
+  expect(await app.readStoredTrips()).toMatchObject([
+    {
+      items: [
+        { codeValue: '4006381333931', codeFormat: 'ean-13', source: 'code' },
+      ],
+    },
+  ]);
 
   await app.startTrip('20');
   await app.pressButton('Scan code');
@@ -172,7 +180,7 @@ test('9. a finished trip leads History', async ({ app, page }) => {
     year: 'numeric',
   });
   await expect(app.getHeading(month)).toBeVisible();
-  await expect(app.getText('€8.49')).toBeVisible();
+  await expect(app.getText('2 trips · €8.49')).toBeVisible();
   await expect(
     page.getByTestId('history-list').getByRole('button').first(),
   ).toHaveAccessibleName(

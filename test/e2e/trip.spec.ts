@@ -10,7 +10,7 @@ test('a swiped item returns with its position and photo on Undo', async ({
   await app.addItemWithPhoto({ price: '2' });
   await app.addItem({ price: '4' });
   await app.swipeRowLeft('Item 2');
-  await expect(app.getAlert('Item 2 removed')).toBeVisible();
+  await expect(app.getAlert('Removed Item 2')).toBeVisible();
   await app.expectTotal('€5.00');
   await app.pressButton('Undo');
   await expect(page.getByRole('button', { name: /^Item \d/ })).toHaveText([
@@ -89,6 +89,16 @@ test('a dismissed Edit trip sheet asks before it drops changes', async ({
   await app.answerDialog('Keep editing');
   await app.answerDialog('Save');
   await expect(app.getHeading('Green Grocer')).toBeVisible();
+});
+
+test('a new item scrolls into view', async ({ app }) => {
+  await app.startTrip('50');
+  for (let index = 0; index < 10; index++) {
+    await app.addItem({ price: '1' });
+  }
+  await app.getRow('Item 1').scrollIntoViewIfNeeded();
+  await app.addItem({ price: '1' });
+  await expect(app.getRow('Item 11')).toBeInViewport();
 });
 
 test('the editor asks before it drops changes', async ({ app }) => {

@@ -1,4 +1,5 @@
 import './mocks/nativeModules';
+import { wrapConnection } from '../../src/data/database/wrapConnection';
 import { StorageError } from '../../src/data/errors';
 import { createNativeFileSystem } from '../../src/services/native/nativeFileSystem';
 import { createNativeSqlDriver } from '../../src/services/native/nativeSqlDriver';
@@ -52,10 +53,10 @@ test('a transaction commits and resolves the result of its callback', async () =
   expect(await selectRows()).toEqual(rows);
 });
 
-test('a transaction rolls back and rejects with the same error object', async () => {
+test('a wrapped transaction rolls back and rejects with the same error object', async () => {
   const error = new StorageError('emptyTrip', 'itemCount must be positive');
   await expect(
-    connection.transaction(async tx => {
+    wrapConnection(connection).transaction(async tx => {
       await tx.execute('INSERT INTO sample VALUES (1)');
       throw error;
     }),
@@ -66,7 +67,9 @@ test('a transaction rolls back and rejects with the same error object', async ()
 test('a full disk keeps its SQLite message', async () => {
   sqliteDisk.isFull = true;
   await expect(
-    connection.transaction(tx => tx.execute('INSERT INTO sample VALUES (1)')),
+    wrapConnection(connection).transaction(tx =>
+      tx.execute('INSERT INTO sample VALUES (1)'),
+    ),
   ).rejects.toThrow('database or disk is full');
 });
 

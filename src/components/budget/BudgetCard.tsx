@@ -25,6 +25,7 @@ interface BudgetCardProps extends PropsWithChildren {
 }
 
 const text = messages.budget;
+const MAX_PERCENT_LABEL = 999;
 
 /** The total against the limit. `children` follow the figures. */
 export function BudgetCard({
@@ -44,12 +45,20 @@ export function BudgetCard({
           <AmountText testID="trip-total" variant="total">
             {formatAmount(status.totalMinor)}
           </AmountText>
-          <Badge label={text.percent(status.percent)} tone={appearance.badge} />
+          <Badge
+            label={text.percent(
+              status.percent > MAX_PERCENT_LABEL
+                ? `>${MAX_PERCENT_LABEL}`
+                : status.percent,
+            )}
+            tone={appearance.badge}
+          />
         </Row>
       </View>
       <BudgetIndicator status={status} indicatorStyle={indicatorStyle} />
       <Row>
         <Figure
+          isLeading
           label={text.remaining}
           value={
             status.level === 'overLimit' ? text.overBy(difference) : difference

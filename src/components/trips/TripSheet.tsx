@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useFinalAction } from '../../hooks/shared/useExclusiveAction';
 import { useSheet } from '../../hooks/shared/useSheet';
@@ -39,13 +40,16 @@ export function TripSheet({
 }: TripSheetProps) {
   const { form, budget, storeName, storeSuggestions, indicatorStyle } =
     useTripForm(initialValues);
-  const sheet = useSheet(() => onClosed(form.getValues()));
+  const isSaved = useRef(false);
+  const sheet = useSheet(() =>
+    onClosed(isSaved.current ? null : form.getValues()),
+  );
   const saveTrip = useFinalAction(async (draft: TripDraft) => {
-    const isSaved = await onSubmit(draft);
-    if (isSaved) {
-      sheet.closeSheet(() => onClosed(null));
+    isSaved.current = await onSubmit(draft);
+    if (isSaved.current) {
+      sheet.closeSheet();
     }
-    return isSaved;
+    return isSaved.current;
   });
   const isBudgetEmpty = initialValues.budget === '';
   const submitForm = () => form.handleSubmit(saveTrip)();

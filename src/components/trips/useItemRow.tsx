@@ -3,7 +3,10 @@ import { useItemPhotoFile } from '../../hooks/items/usePhotoFile';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import { messages } from '../../i18n/messages';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-import { calculateDiscountMinor } from '../../modules/money/pricing';
+import {
+  calculateDiscountMinor,
+  hasRoundingDiscount,
+} from '../../modules/money/pricing';
 import type { CurrencyFormat } from '../../modules/money/types';
 import { getItemTitle } from '../../modules/trips/items';
 import type { Item } from '../../modules/trips/types';
@@ -40,20 +43,37 @@ function createDiscountBadge(
   return { label: `−${discount}`, tone: 'success' };
 }
 
+function describePricing(
+  item: Item,
+  format: CurrencyFormat,
+): Pick<ListRowProps, 'subtitle' | 'amount' | 'badge'> {
+  const quantity = formatDecimal(item.quantity, format.decimalDelimiter);
+  if (item.needsPrice) {
+    return {
+      subtitle: messages.item.quantityOf(quantity),
+      badge: NEEDS_PRICE_BADGE,
+    };
+  }
+  const amount = formatAmount(item.netMinor, format);
+  if (hasRoundingDiscount(item)) {
+    return {
+      amount,
+      subtitle: messages.priceScanner.multiBuy(item.quantity, amount),
+    };
+  }
+  return {
+    amount,
+    subtitle: `${quantity} × ${formatAmount(item.unitPriceMinor, format)}`,
+    badge: createDiscountBadge(item, format),
+  };
+}
+
 /** An item's appearance in the active trip and in a finished one. */
 export function useItemRow(item: Item): ListRowProps {
   const format = usePreferences();
   const photoFile = useItemPhotoFile(item);
-  const quantity = formatDecimal(item.quantity, format.decimalDelimiter);
-  const pricing = item.needsPrice
-    ? { subtitle: messages.item.quantityOf(quantity), badge: NEEDS_PRICE_BADGE }
-    : {
-        subtitle: `${quantity} × ${formatAmount(item.unitPriceMinor, format)}`,
-        amount: formatAmount(item.netMinor, format),
-        badge: createDiscountBadge(item, format),
-      };
   return {
-    ...pricing,
+    ...describePricing(item, format),
     title: getItemTitle(item),
     footnote: item.notes ?? undefined,
     leading: photoFile ? (

@@ -1,21 +1,16 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import {
-  toPricingFormValues,
-  type ItemFormOutput,
-  type ItemFormValues,
-  type PricingFormValues,
-} from '../../modules/forms/itemForm';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { ItemFormOutput } from '../../modules/forms/itemForm';
 import { getFallbackName } from '../../modules/trips/codeItems';
 import { createItemDraft } from '../../modules/trips/items';
 import type { ScannedTag, StackRoutes } from '../../navigation/routes';
 import { useFinalAction } from '../shared/useExclusiveAction';
-import { usePreferences } from '../shared/usePreferences';
 import { useActiveTrip } from '../trips/useActiveTrip';
 import { useTripWriter } from '../trips/useTripWriter';
 import { useDeleteItem } from './useDeleteItem';
 import { useItemForm } from './useItemForm';
 import { usePhotoDraft } from './usePhotoDraft';
 import { useProductHistory } from './useProductHistory';
+import { useScannedPricing } from './useScannedPricing';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 export function useItemEditor({
@@ -23,7 +18,6 @@ export function useItemEditor({
   newItem,
   scannedTag,
 }: StackRoutes['ItemEditor']) {
-  const settings = usePreferences();
   const { trip, items } = useActiveTrip();
   // A snapshot keeps the screen unchanged while it closes after Save or Delete.
   const [item] = useState(() => items.find(({ id }) => id === itemId));
@@ -38,30 +32,17 @@ export function useItemEditor({
   });
   const writeTrip = useTripWriter();
   const deleteItem = useDeleteItem();
+  const applyPricing = useScannedPricing(form, draft);
 
-  const scannedBundle = useRef<PricingFormValues | null>(null);
-
-  /** Keeps the user's name, quantity and discount; those of a multi-buy belong to its tag. */
   const applyScannedTag = useEffectEvent((tag: ScannedTag) => {
-    const values: ItemFormValues = form.getValues();
-    const tagValues = toPricingFormValues(tag.pricing, settings);
-    const isBundle = tag.pricing.quantity > 1;
-    const holdsScannedBundle =
-      scannedBundle.current?.discountValue === values.discountValue;
-    scannedBundle.current = isBundle ? tagValues : null;
-    const hasName =
-      values.name !== '' &&
-      !(product && values.name === getFallbackName(product));
-    form.reset(
-      {
-        ...values,
-        ...(isBundle || holdsScannedBundle
-          ? tagValues
-          : { unitPrice: tagValues.unitPrice }),
-        name: hasName ? values.name : (tag.name ?? values.name),
-      },
-      { keepDefaultValues: true, keepFieldsRef: true },
-    );
+    const name = form.getValues('name');
+    if (
+      tag.name &&
+      (name === '' || (product && name === getFallbackName(product)))
+    ) {
+      form.setValue('name', tag.name, { shouldDirty: true });
+    }
+    applyPricing(tag.pricing);
     if (tag.weightUnit !== undefined) {
       form.setFocus('quantity');
     }

@@ -5,7 +5,10 @@ import {
   createItemFormSchemas,
   toItemFormValues,
 } from '../../modules/forms/itemForm';
-import { AMOUNT_DECIMALS, QUANTITY_DECIMALS } from '../../modules/money/limits';
+import {
+  PERCENT_DECIMALS,
+  QUANTITY_DECIMALS,
+} from '../../modules/money/limits';
 import type { DiscountType } from '../../modules/money/types';
 import type { ItemDraft } from '../../modules/trips/types';
 import { toTextInput, useNumberInput } from '../shared/formInputs';
@@ -38,7 +41,7 @@ export function useItemForm(
   const fields = {
     unitPrice: useNumberInput(
       useController({ control, rules, name: 'unitPrice' }),
-      AMOUNT_DECIMALS,
+      format.fractionDigits,
     ),
     name: toTextInput(useController({ control, name: 'name' })),
     quantity: useNumberInput(
@@ -47,7 +50,7 @@ export function useItemForm(
     ),
     discountValue: useNumberInput(
       useController({ control, name: 'discountValue' }),
-      AMOUNT_DECIMALS,
+      discountType.value === 'fixed' ? format.fractionDigits : PERCENT_DECIMALS,
     ),
     notes: toTextInput(useController({ control, name: 'notes' })),
     discountType: discountType.value,

@@ -62,7 +62,7 @@ export function useCodeScanning() {
     }
     const { code, parsedCode: product, lastPurchase } = detection;
     const draft = createCodeDraft(code, product, lastPurchase);
-    const matchingItem = findMatchingItem(items, draft);
+    const matchingItem = findMatchingItem(items, draft, product);
     return {
       code,
       product,

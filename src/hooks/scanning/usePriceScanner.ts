@@ -53,8 +53,7 @@ export function usePriceScanner({ target }: StackRoutes['PriceScanner']) {
     selectCandidate,
     startCapture,
     resumeCamera,
-    typePrice: (name: string | null = null) =>
-      openEditor({ newItem: { name } }),
+    typePrice: (newItem?: Partial<ItemDraft>) => openEditor({ newItem }),
     sendToEditor: (scannedTag: ScannedTag) =>
       openEditor({ newItem: { source: 'ocr' }, scannedTag }),
     addAndEdit: (tag: ScannedTag) => writer.addAndEdit(toItemDraft(tag)),

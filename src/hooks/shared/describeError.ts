@@ -6,7 +6,7 @@ import {
 } from '../../modules/backup/limits';
 import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
 
-const BYTES_PER_GIGABYTE = 1e9;
+const BYTES_PER_GIGABYTE = 2 ** 30;
 
 /** Returns the user-visible cause of `error`, or null when the cause is unknown. */
 export function describeError(error: unknown): string | null {

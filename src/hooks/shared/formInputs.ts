@@ -1,6 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ControllerFieldState, RefCallBack } from 'react-hook-form';
-import { normalizeTypedMarks } from '../../modules/money/typedNumber';
+import {
+  applyTextEdit,
+  normalizeDecimalMark,
+  type TypedNumber,
+} from '../../modules/money/typedNumber';
 import { usePreferences } from './usePreferences';
 
 /** The part of a `useController` result that a text field uses. */
@@ -34,9 +38,17 @@ export function useNumberInput(
   controller: TextController,
   maxDecimals: number,
 ) {
-  const { decimalDelimiter } = usePreferences();
+  const rules = { delimiter: usePreferences().decimalDelimiter, maxDecimals };
   const [isFocused, setIsFocused] = useState(false);
+  const lastEdit = useRef<TypedNumber | null>(null);
   const { error, inputProps } = toTextInput(controller);
+
+  // A literal in the mask is inserted, and the pattern after it skips the mark that it replaces.
+  const createMask = (text = '') =>
+    normalizeDecimalMark(text, rules)
+      .split('')
+      .map(character => (/[.,]/.test(character) ? character : /[^.,]/));
+
   return {
     error,
     isFocused,
@@ -44,11 +56,15 @@ export function useNumberInput(
       ...inputProps,
       inputMode: 'decimal' as const,
       selectTextOnFocus: true,
-      // A literal in the mask is inserted, and the pattern after it skips the mark that it replaces.
-      mask: (text = '') =>
-        normalizeTypedMarks(text, decimalDelimiter, maxDecimals)
-          .split('')
-          .map(character => (/[.,]/.test(character) ? character : /[^.,]/)),
+      mask: isFocused ? undefined : createMask,
+      onChangeText(text: string) {
+        const previous =
+          lastEdit.current?.text === inputProps.value
+            ? lastEdit.current
+            : { text: inputProps.value, isMarkReplaced: false };
+        lastEdit.current = applyTextEdit(previous, text, rules);
+        inputProps.onChangeText(lastEdit.current.text);
+      },
       onFocus: () => setIsFocused(true),
       onBlur() {
         setIsFocused(false);

@@ -6,7 +6,6 @@ import {
   createTripFormSchema,
   type TripFormValues,
 } from '../../modules/forms/tripForm';
-import { AMOUNT_DECIMALS } from '../../modules/money/limits';
 import { useRuntime } from '../shared/contexts';
 import { toTextInput, useNumberInput } from '../shared/formInputs';
 import { usePreferences } from '../shared/usePreferences';
@@ -34,7 +33,7 @@ export function useTripForm(defaultValues: TripFormValues) {
     form,
     budget: useNumberInput(
       useController({ control, name: 'budget' }),
-      AMOUNT_DECIMALS,
+      settings.fractionDigits,
     ),
     storeName,
     storeSuggestions: suggestions.data ?? [],

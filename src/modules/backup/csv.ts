@@ -2,8 +2,9 @@ import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { csvText } from '../../i18n/csvText';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
-import { calculateGrossMinor } from '../money/pricing';
+import { calculateDiscountMinor } from '../money/pricing';
 import type { AmountSyntax, MinorAmount } from '../money/types';
+import { getItemTitle } from '../trips/items';
 import type { Item, TripWithItems } from '../trips/types';
 
 type CsvRow = Record<keyof typeof csvText.columns, string | null>;
@@ -47,10 +48,10 @@ export function formatCsvTrip(
   const formatPrice = (item: Item, amountMinor: MinorAmount) =>
     item.needsPrice ? null : formatPlainAmount(amountMinor, syntax);
   const rows = items.map(item => ({
-    item: item.name ?? csvText.formatUnnamedItem(item.itemNumber),
+    item: getItemTitle(item),
     quantity: formatDecimal(item.quantity, syntax.decimalDelimiter),
     unitPrice: formatPrice(item, item.unitPriceMinor),
-    discount: formatPrice(item, calculateGrossMinor(item) - item.netMinor),
+    discount: formatPrice(item, calculateDiscountMinor(item)),
     netPrice: formatPrice(item, item.netMinor),
     code: item.codeValue,
     notes: item.notes,

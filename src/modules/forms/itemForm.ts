@@ -18,7 +18,7 @@ import {
   createQuantitySchema,
 } from './fieldSchemas';
 
-export interface PricingFormValues {
+interface PricingFormValues {
   unitPrice: string;
   quantity: string;
   discountType: DiscountType;

@@ -40,6 +40,15 @@ export function calculateDiscountMinor(pricing: ItemPricing): MinorAmount {
   return calculateGrossMinor(pricing) - calculateNetMinor(pricing);
 }
 
+function createFixedDiscount(amountMinor: MinorAmount) {
+  return amountMinor === 0
+    ? NO_DISCOUNT
+    : {
+        discountType: 'fixed' as const,
+        discountValue: toDecimalText(amountMinor),
+      };
+}
+
 /**
  * Prices `quantity` whole units so that their net is exactly `totalMinor`: the
  * unit price is rounded up and the difference becomes a fixed discount.
@@ -49,14 +58,35 @@ export function createBundlePricing(
   quantity: number,
 ): ItemPricing {
   const unitPriceMinor = Math.ceil(totalMinor / quantity);
-  const excessMinor = unitPriceMinor * quantity - totalMinor;
   return {
     unitPriceMinor,
     quantity,
-    ...(excessMinor === 0
-      ? NO_DISCOUNT
-      : { discountType: 'fixed', discountValue: toDecimalText(excessMinor) }),
+    ...createFixedDiscount(unitPriceMinor * quantity - totalMinor),
   };
+}
+
+/** True for the fixed discount of a bundle, which is less than one minor unit per unit. */
+export function hasRoundingDiscount({
+  discountType,
+  discountValue,
+  quantity,
+}: ItemPricing): boolean {
+  return (
+    discountType === 'fixed' &&
+    Number.isInteger(quantity) &&
+    quantity > Math.max(1, toMinorAmount(discountValue))
+  );
+}
+
+/** Scales the rounding discount, so that twice "3 for 5.00" is exactly 10.00. */
+export function resizeBundle(
+  bundle: ItemPricing,
+  quantity: number,
+): ItemPricing {
+  const discountMinor = Math.floor(
+    (toMinorAmount(bundle.discountValue) * quantity) / bundle.quantity,
+  );
+  return { ...bundle, quantity, ...createFixedDiscount(discountMinor) };
 }
 
 /** Returns null when `quantity + step` is outside the quantity limits. */

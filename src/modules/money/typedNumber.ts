@@ -1,19 +1,51 @@
+import { getGroupingMark } from './numerals';
 import type { DecimalDelimiter } from './types';
 
-/**
- * Returns the text that a number field displays during typing. Only marks are
- * replaced and no character is dropped, so unreadable text reaches the parser
- * and is reported instead of becoming another number.
- */
-export function normalizeTypedMarks(
+/** The text of a number field. */
+export interface TypedNumber {
+  text: string;
+  /** True while the delimiter in `text` stands for the other mark, which was typed. */
+  isMarkReplaced: boolean;
+}
+
+interface TypingRules {
+  delimiter: DecimalDelimiter;
+  maxDecimals: number;
+}
+
+/** Writes either mark as the delimiter, where it can only be a decimal mark. */
+export function normalizeDecimalMark(
   text: string,
-  delimiter: DecimalDelimiter,
-  maxDecimals: number,
+  { delimiter, maxDecimals }: TypingRules,
 ): string {
   const fraction = /^\d*[.,](\d*)$/.exec(text)?.[1];
-  if (fraction !== undefined && fraction.length <= maxDecimals) {
-    return text.replace(/[.,]/, delimiter);
+  return maxDecimals > 0 &&
+    fraction !== undefined &&
+    fraction.length <= maxDecimals
+    ? text.replace(/[.,]/, delimiter)
+    : text;
+}
+
+/**
+ * Displays a typed mark as the delimiter, and restores it once further input shows
+ * that it groups thousands. Typing therefore gives the same number as pasting.
+ */
+export function applyTextEdit(
+  previous: TypedNumber,
+  editedText: string,
+  rules: TypingRules,
+): TypedNumber {
+  const { delimiter } = rules;
+  const isAtEnd =
+    editedText.startsWith(previous.text) ||
+    previous.text.startsWith(editedText);
+  // Changing the text after an edit in its middle would move the caret to the end.
+  if (!isAtEnd) {
+    return { text: editedText, isMarkReplaced: false };
   }
-  // A second mark shows that the first one, displayed as `delimiter`, grouped thousands.
-  return text.replace(/^(\d{1,3})[.,](\d{2,3})([.,])$/, '$1$3$2$3');
+  const typedText = previous.isMarkReplaced
+    ? editedText.replace(delimiter, getGroupingMark(delimiter))
+    : editedText;
+  const text = normalizeDecimalMark(typedText, rules);
+  return { text, isMarkReplaced: text !== typedText };
 }

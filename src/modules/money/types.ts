@@ -5,7 +5,7 @@ export const DECIMAL_DELIMITERS = ['.', ','] as const;
 export type DecimalDelimiter = (typeof DECIMAL_DELIMITERS)[number];
 
 export const SYMBOL_POSITIONS = ['before', 'after'] as const;
-export type SymbolPosition = (typeof SYMBOL_POSITIONS)[number];
+type SymbolPosition = (typeof SYMBOL_POSITIONS)[number];
 
 /** The settings that affect how text is read as an amount. */
 export interface AmountSyntax {

@@ -116,6 +116,7 @@ export const CONTEXT_RULES: ContextRule[] = [
     ],
     after: [
       `${PER} ${BASE_MEASURE}, ${ARTICLE} ${MAIN_MEASURE}, ${PER} 100(?![\\d.,])`,
+      `${PER} (?:ct|count|rolls?|rolle|tab|lavage|lavado|waschladung)`,
       `per\\s(?!${ITEM}\\b)[a-z]+, (?:kg|kilo|[li1]b)\\W*$`,
     ],
     nearby: [
@@ -176,7 +177,7 @@ export const CONTEXT_RULES: ContextRule[] = [
   {
     role: 'loyalty',
     nearby: [
-      'clubcard, nectar price, (?:with|w/) card, card price, members?, club price',
+      'clubcard, nectar price, (?:with|w/) card, card price, members?(?: price| only)?, club price',
       'loyalty, rewards, mit (?:app|karte), app preis, lidl plus, payback, bonuskaart',
       'avec (?:la )?carte, prix carte, fidelite, con (?:tarjeta|carta), socios?, soci',
       'clube, cartao, cooperados, medlem[a-z]*, stammis[a-z]*, z (?:karta|aplikacja)',

@@ -33,11 +33,14 @@ export function createCodeDraft(
 export function findMatchingItem(
   items: Item[],
   draft: ItemDraft,
+  { isWeighedGoods }: ProductCode,
 ): Item | undefined {
+  if (isWeighedGoods) {
+    return undefined;
+  }
   return items.find(
     item =>
-      !draft.needsPrice &&
-      !item.needsPrice &&
+      item.needsPrice === draft.needsPrice &&
       item.productKey === draft.productKey &&
       item.unitPriceMinor === draft.unitPriceMinor,
   );

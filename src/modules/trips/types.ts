@@ -6,7 +6,7 @@ export const INDICATOR_STYLES = ['bar', 'gradient'] as const;
 export type IndicatorStyle = (typeof INDICATOR_STYLES)[number];
 
 export const ITEM_SOURCES = ['ocr', 'code', 'manual'] as const;
-export type ItemSource = (typeof ITEM_SOURCES)[number];
+type ItemSource = (typeof ITEM_SOURCES)[number];
 
 /** The output of `Date.prototype.toISOString`, so text order is time order. */
 export type IsoTimestamp = string;

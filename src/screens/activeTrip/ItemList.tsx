@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { ListCell } from '../../components/ui/layout/ListRow';
@@ -17,12 +18,15 @@ export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
   const newestItemNumber = items[0]?.itemNumber ?? 0;
   const highestShownNumber = useRef(newestItemNumber);
 
+  // A hidden list cannot scroll.
+  const isFocused = useIsFocused();
+
   useEffect(() => {
-    if (newestItemNumber > highestShownNumber.current) {
+    if (isFocused && newestItemNumber > highestShownNumber.current) {
       highestShownNumber.current = newestItemNumber;
       list.current?.scrollToOffset({ offset: 0, animated: false });
     }
-  }, [newestItemNumber]);
+  }, [isFocused, newestItemNumber]);
 
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (

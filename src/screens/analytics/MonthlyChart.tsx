@@ -66,6 +66,9 @@ export function MonthlyChart({
     1,
     ...months.map(summary => summary.totalMinor),
   );
+  const highestIndex = months.findIndex(
+    summary => summary.totalMinor === highestMinor,
+  );
   const ticks = selectAxisTicks(
     months.map(summary => summary.month),
     Math.floor(width / MIN_LABEL_SPACING),
@@ -123,15 +126,17 @@ export function MonthlyChart({
           disablePress
         />
       </View>
-      {columnWidth >= MIN_LABEL_SPACING &&
-        months.map(({ month, totalMinor }, index) => (
-          <ChartLabel
-            key={month}
-            text={formatCompactAmount(totalMinor, format.decimalDelimiter)}
-            top={PLOT_HEIGHT * (1 - totalMinor / highestMinor)}
-            {...getLabelProps(index)}
-          />
-        ))}
+      {months.map(
+        ({ month, totalMinor }, index) =>
+          (columnWidth >= MIN_LABEL_SPACING || index === highestIndex) && (
+            <ChartLabel
+              key={month}
+              text={formatCompactAmount(totalMinor, format.decimalDelimiter)}
+              top={PLOT_HEIGHT * (1 - totalMinor / highestMinor)}
+              {...getLabelProps(index)}
+            />
+          ),
+      )}
       {ticks.map(({ index, month, year }) => (
         <ChartLabel
           key={month}

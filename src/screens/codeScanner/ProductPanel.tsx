@@ -31,6 +31,11 @@ function useOfferRow({
   const format = usePreferences();
   const getPurchaseLabel = usePurchaseLabel();
   const title = draft.name ?? '';
+  const basketLabel =
+    matchingItem &&
+    text.inBasket(
+      formatDecimal(matchingItem.quantity, format.decimalDelimiter),
+    );
   if (draft.needsPrice) {
     return {
       title,
@@ -40,7 +45,9 @@ function useOfferRow({
           color="brandText"
         />
       ),
-      subtitle: product.isWeighedGoods ? text.weighedGoods : text.newProduct,
+      subtitle: product.isWeighedGoods
+        ? text.weighedGoods
+        : (basketLabel ?? text.newProduct),
       badge: NEEDS_PRICE_BADGE,
     };
   }
@@ -53,12 +60,7 @@ function useOfferRow({
     ),
     subtitle: isRecalled ? getPurchaseLabel(lastPurchase) : text.priceFromCode,
     amount: formatAmount(draft.unitPriceMinor, format),
-    badge: matchingItem && {
-      label: text.inBasket(
-        formatDecimal(matchingItem.quantity, format.decimalDelimiter),
-      ),
-      tone: 'success',
-    },
+    badge: basketLabel ? { label: basketLabel, tone: 'success' } : undefined,
   };
 }
 

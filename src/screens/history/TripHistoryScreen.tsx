@@ -31,7 +31,7 @@ function MonthHeading({ summary }: { summary: MonthSummary }) {
   return (
     <SectionHeading title={formatMonth(summary.month)}>
       <AmountText variant="detail" color="secondaryText">
-        {formatAmount(summary.totalMinor)}
+        {`${messages.common.trips(summary.tripCount)} · ${formatAmount(summary.totalMinor)}`}
       </AmountText>
     </SectionHeading>
   );

@@ -78,5 +78,5 @@ const useStyles = createStyleHook(({ isShort }) => ({
     gap: isShort ? space.lg : space.xxl,
   },
   illustration: { aspectRatio: isShort ? 1.4 : 1.12 },
-  explanation: { gap: space.md },
+  explanation: { minHeight: 120, gap: space.md },
 }));

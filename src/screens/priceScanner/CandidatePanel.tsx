@@ -139,7 +139,7 @@ export function CandidatePanel({
         candidates={reading.candidates}
         selectedIndex={scanner.selectedIndex}
         onSelect={scanner.selectCandidate}
-        onTypePrice={() => scanner.typePrice(nameText)}
+        onTypePrice={() => scanner.typePrice({ name: nameText, quantity })}
       />
       {scanner.target === 'trip' && (
         <Row>

@@ -27,7 +27,7 @@ export function NoPricePanel({
       <ActionButton
         variant="secondary"
         label={messages.scanner.typePrice}
-        onPress={() => scanner.typePrice(name)}
+        onPress={() => scanner.typePrice({ name })}
         style={rowItem.growLeast}
       />
       <ActionButton

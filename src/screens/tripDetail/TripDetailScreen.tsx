@@ -36,7 +36,11 @@ function TripSummary({ trip }: { trip: Trip }) {
         indicatorStyle={trip.indicatorStyle}
       >
         <Row>
-          <Figure label={text.saved} value={formatAmount(trip.discountMinor)} />
+          <Figure
+            isLeading
+            label={text.saved}
+            value={formatAmount(trip.discountMinor)}
+          />
           <Figure label={text.items} value={String(trip.itemCount)} />
         </Row>
       </BudgetCard>

@@ -43,22 +43,8 @@ function adaptConnection(connection: NitroSQLiteConnection): SqlConnection {
   return {
     execute,
 
-    async transaction(callback) {
-      // nitro-sqlite rethrows a copy that lacks the error's class and fields.
-      let callbackError: unknown;
-      try {
-        return await connection.transaction(async tx => {
-          try {
-            return await callback(adaptExecutor(tx));
-          } catch (error) {
-            callbackError = error;
-            throw error;
-          }
-        });
-      } catch (error) {
-        throw callbackError ?? error;
-      }
-    },
+    transaction: callback =>
+      connection.transaction(tx => callback(adaptExecutor(tx))),
 
     async close() {
       // `connection.close` throws unless the queue has drained.

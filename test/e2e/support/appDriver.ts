@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
 interface ItemInput {
@@ -176,6 +177,17 @@ export class AppDriver {
     await this.openTab('Settings');
     const text = readFileSync(await this.downloadFile('Export as CSV'), 'utf8');
     return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+  }
+
+  /** The records in a backup . Ends on the Settings tab. */
+  async readStoredTrips() {
+    await this.openTab('Settings');
+    const entries = unzipSync(
+      readFileSync(await this.downloadFile(/^Save a backup/)),
+    );
+    return Object.entries(entries).flatMap(([name, bytes]) =>
+      name.startsWith('trips/') ? JSON.parse(strFromU8(bytes)) : [],
+    );
   }
 
   async deleteAllData() {

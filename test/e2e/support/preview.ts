@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import {
   CAMERA_SOURCE_LABELS,
   HISTORY_PRESETS,
@@ -95,6 +95,37 @@ export class Preview {
       }
       return names.sort();
     }, directory);
+  }
+
+  /** Overwrites the database header while the app is closed, then opens the app. */
+  async corruptDatabase(): Promise<void> {
+    await this.page.route('/blank', route =>
+      route.fulfill({
+        contentType: 'text/html',
+        body: '<link rel="icon" href="data:,">',
+      }),
+    );
+    await this.page.goto('/blank');
+    await expect(() =>
+      this.page.evaluate(async () => {
+        const root = await navigator.storage.getDirectory();
+        const pool = await root.getDirectoryHandle('.opfs-sahpool');
+        const files = await pool.getDirectoryHandle('.opaque');
+        for await (const name of files.keys()) {
+          const stream = await (
+            await files.getFileHandle(name)
+          ).createWritable({ keepExistingData: true });
+          // The first 4096 bytes are the pool's own header.
+          await stream.write({
+            type: 'write',
+            position: 4096,
+            data: 'not a database',
+          });
+          await stream.close();
+        }
+      }),
+    ).toPass();
+    await this.open();
   }
 
   /** Every effect since the page loaded, oldest first. */

@@ -172,6 +172,17 @@ async function visitFilledTabs({ app, preview, inspectState }: Visit) {
   await inspectState('licence');
 }
 
+async function visitRecovery({ app, preview, inspectState }: Visit) {
+  await preview.corruptDatabase();
+  await app.getHeading('Your trips could not be read').waitFor();
+  await inspectState('recovery');
+  await app.pressButton('Start afresh');
+  await inspectState('recovery-dialog');
+  await app.answerDialog('Start afresh');
+  await app.pressButton('Start');
+  await app.getHeading('No trips yet').waitFor();
+}
+
 /** Opens every screen and state of a fresh installation in turn. */
 export async function visitScreens(visit: Visit) {
   for (const visitGroup of [
@@ -181,6 +192,7 @@ export async function visitScreens(visit: Visit) {
     visitScanners,
     visitTrip,
     visitFilledTabs,
+    visitRecovery,
   ]) {
     await visitGroup(visit);
   }

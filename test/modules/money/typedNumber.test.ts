@@ -3,16 +3,30 @@ import {
   parseAmount,
   parseQuantity,
 } from '../../../src/modules/money/parseNumber';
-import { normalizeTypedMarks } from '../../../src/modules/money/typedNumber';
+import { applyTextEdit } from '../../../src/modules/money/typedNumber';
 import type { DecimalDelimiter } from '../../../src/modules/money/types';
 import { DOLLAR, EURO, PROPERTY_OPTIONS, SYNTAXES } from './fixtures';
 
+const EMPTY_FIELD = { text: '', isMarkReplaced: false };
+
 function typeKeys(keys: string, delimiter: DecimalDelimiter, maxDecimals = 2) {
   return [...keys].reduce(
-    (text, key) => normalizeTypedMarks(text + key, delimiter, maxDecimals),
-    '',
-  );
+    (field, key) =>
+      applyTextEdit(field, field.text + key, { delimiter, maxDecimals }),
+    EMPTY_FIELD,
+  ).text;
 }
+
+function pasteText(text: string, delimiter: DecimalDelimiter) {
+  return applyTextEdit(EMPTY_FIELD, text, { delimiter, maxDecimals: 2 }).text;
+}
+
+test('an edit in the middle is left as typed', () => {
+  const field = { text: '39', isMarkReplaced: false };
+  expect(
+    applyTextEdit(field, '3,9', { delimiter: '.', maxDecimals: 2 }).text,
+  ).toBe('3,9');
+});
 
 test.each([
   ['3,49', '.', '3.49'],
@@ -20,6 +34,8 @@ test.each([
   [',5', '.', '.5'],
   ['150,000,000', '.', '150,000,000'],
   ['1.250.000', ',', '1.250.000'],
+  ['1,234.56', '.', '1,234.56'],
+  ['1.500', ',', '1.500'],
   ['3x,5', '.', '3x,5'],
 ] as const)(
   'typing %j with delimiter %j displays %j',
@@ -34,9 +50,7 @@ test('only marks change, so the result aligns with the typed text', () => {
     fc.property(
       fc.string({ unit: fc.constantFrom(...'0159.,. x٣٫\u200f') }),
       text => {
-        expect(hideMarks(normalizeTypedMarks(text, ',', 2))).toBe(
-          hideMarks(text),
-        );
+        expect(hideMarks(typeKeys(text, ','))).toBe(hideMarks(text));
       },
     ),
     PROPERTY_OPTIONS,
@@ -62,9 +76,9 @@ describe.each(SYNTAXES)('with %j', syntax => {
     expect(parseAmount(typeKeys(keys, decimalDelimiter), syntax)).toEqual({
       value,
     });
-    expect(
-      parseAmount(normalizeTypedMarks(keys, decimalDelimiter, 2), syntax),
-    ).toEqual({ value });
+    expect(parseAmount(pasteText(keys, decimalDelimiter), syntax)).toEqual({
+      value,
+    });
   });
 
   test('typing an amount in any locale never gives another number', () => {
@@ -82,9 +96,11 @@ describe.each(SYNTAXES)('with %j', syntax => {
         (integer, fraction, [locale, mark]) => {
           const keys =
             integer.toLocaleString(locale) + (fraction && mark + fraction);
-          // With cents, one mark before three digits could be either kind of mark.
+          // With cents, the delimiter before three digits is reported.
           const isAmbiguous =
-            syntax.fractionDigits === 2 && /^\d+[.,]\d{3}$/.test(keys);
+            syntax.fractionDigits === 2 &&
+            /^\d+[.,]\d{3}$/.test(keys) &&
+            keys.includes(syntax.decimalDelimiter);
           expect(
             parseAmount(typeKeys(keys, syntax.decimalDelimiter), syntax),
           ).toEqual(
@@ -103,7 +119,7 @@ describe.each(SYNTAXES)('with %j', syntax => {
   });
 });
 
-test.each(['3,499', '3.499', '3,,5', '3,4,9', '3.49.', '0,750,5'])(
+test.each(['0,499', '3.4999', '3,,5', '3,4,9', '3.49.', '0,750,5'])(
   'the typing error %j is reported',
   keys => {
     for (const syntax of [DOLLAR, EURO]) {

@@ -37,6 +37,8 @@ describe('unit prices', () => {
     ['£', '59.8p per 100g'],
     ['£', '60p/100ml'],
     ['$', '$5.98 per lb'],
+    ['$', '$0.25/ct'],
+    ['€', '0,21 €/Waschladung'],
     ['$', '$5.98 per'],
     ['$', '$5.98/1b'],
     ['$', '37.4¢ per oz'],
@@ -229,6 +231,7 @@ describe('multi-buys', () => {
 describe('conditional prices', () => {
   test.each([
     ['£', '£2.50@60 | Clubcard Price | Tea bags | £3.00@30', 'loyalty'],
+    ['€', 'Memberprice | 2.50@60 | Regularprice3.00', 'loyalty'],
     ['£', 'Nectar Price £2.50@60 | £3.00@30', 'loyalty'],
     ['$', '2.50 with card@60 | Regular price 3.00', 'loyalty'],
     ['€', 'Mit App | 2,50@60 | Ohne App 3,00', 'loyalty'],

@@ -72,7 +72,7 @@ export function AmountField({
             {...font}
             color={inputProps.value ? 'text' : 'mutedText'}
           >
-            {settings.currencySymbol}
+            {/^[\d\s.,'-]*$/.test(text) && settings.currencySymbol}
           </AppText>
           <View style={styles.inputBox}>
             <AppText

@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStyleHook } from '../../../theme/appTheme';
 import { ANIMATION_DURATION_MS } from '../../../theme/tokens';
+import { acceptTap } from '../primitives/doubleTap';
 import { OverlayToastHost } from './ToastLayer';
 
 /** `onModalHide` precedes the native dismissal, during which iOS cannot present another view controller. */
@@ -68,7 +69,9 @@ export function Overlay({
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={event =>
+          acceptTap(event.nativeEvent, undefined) && onDismiss()
+        }
         style={StyleSheet.absoluteFill}
       />
       {children}

@@ -82,7 +82,7 @@ export function AmountText({
 }
 
 const styles = StyleSheet.create({
-  text: { maxWidth: '100%' },
+  text: { maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
   caption: { textTransform: 'uppercase', letterSpacing: 0.6 },
   amount: { fontVariant: ['tabular-nums'] },

@@ -6,12 +6,17 @@ interface FigureProps {
   label: string;
   value: string;
   color?: ColorName;
+  /** The first of two figures in a `Row`; the second then starts at the centre if it can. */
+  isLeading?: boolean;
 }
 
-/** A captioned value that shares a `Row` with others. */
-export function Figure({ label, value, color }: FigureProps) {
+/** A captioned value . */
+export function Figure({ label, value, color, isLeading }: FigureProps) {
   return (
-    <View accessible style={styles.figure}>
+    <View
+      accessible
+      style={[styles.figure, isLeading ? styles.leading : styles.trailing]}
+    >
       <Caption>{label}</Caption>
       <AmountText variant="heading" color={color}>
         {value}
@@ -21,5 +26,7 @@ export function Figure({ label, value, color }: FigureProps) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: 2 },
+  figure: { maxWidth: '100%', gap: 2 },
+  leading: { minWidth: '48%' },
+  trailing: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { acceptTap } from './doubleTap';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -25,7 +26,9 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={event =>
+        acceptTap(event.nativeEvent, props['aria-label']) && onPress()
+      }
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,

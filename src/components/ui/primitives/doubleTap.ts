@@ -1,0 +1,35 @@
+interface Tap {
+  pageX: number;
+  pageY: number;
+  /** The click count, which only a mouse reports. */
+  detail?: number;
+}
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_RADIUS = 24;
+
+/** Shared by all controls, since the two taps reach different ones. */
+let previousTap:
+  (Tap & { label: string | undefined; time: number }) | undefined;
+
+/**
+ * Records a tap on the control named `label`. Returns false for the second half of
+ * a double tap whose first half made another control appear under the finger.
+ */
+export function acceptTap(
+  { pageX, pageY, detail }: Tap,
+  label: string | undefined,
+): boolean {
+  const time = Date.now();
+  const isStray =
+    previousTap !== undefined &&
+    detail !== 1 &&
+    label !== previousTap.label &&
+    Math.abs(time - previousTap.time) < DOUBLE_TAP_TIMEOUT_MS &&
+    Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) <
+      DOUBLE_TAP_RADIUS;
+  if (!isStray) {
+    previousTap = { pageX, pageY, label, time };
+  }
+  return !isStray;
+}
