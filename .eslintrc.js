@@ -57,6 +57,7 @@ module.exports = {
     {
       files: ['*.mts'],
       parser: '@typescript-eslint/parser',
+      rules: { 'no-undef': 'off' },
     },
     {
       files: ['src/**'],
