@@ -26,7 +26,7 @@ interface ScanRequest {
   onImageReady(imageUri: string): void;
 }
 
-const UPRIGHT_IMAGE = { maxEdge: 1600, quality: SCAN_JPEG_QUALITY };
+const UPRIGHT_IMAGE = { maxEdge: 2048, quality: SCAN_JPEG_QUALITY };
 const EMPTY_READING: PriceTagReading = {
   candidates: [],
   weightPrice: null,

@@ -24,7 +24,7 @@ interface AppTheme extends ThemeOptions {
 
 export function createAppTheme(options: ThemeOptions): AppTheme {
   const { isDark, fontScale, width, height } = options;
-  const pageMargin = width < 360 ? space.lg : space.xl;
+  const pageMargin = width < size.narrowDisplay ? space.lg : space.xl;
   const contentWidth = Math.min(width, size.maxContentWidth) - 2 * pageMargin;
   return {
     ...options,

@@ -6,6 +6,7 @@ export const size = {
   touchTarget: 44,
   control: 52,
   tabBar: 68,
+  narrowDisplay: 360,
   maxContentWidth: 600,
 } as const;
 

@@ -6,7 +6,7 @@ import { createLine, createSyntax } from '../modules/priceTags/tagLines';
 
 const PRICE_LINE = createLine('€4.99', 100, 500, 700);
 
-/** The upright image is 1200 × 1600, which the view displays at half size. */
+/** The upright image is 1536 × 2048, which the view displays at half size. */
 function createScan(lines = [PRICE_LINE]) {
   const fileSystem = createFakeFileSystem();
   const imageResizer = createFakeImageResizer(fileSystem);
@@ -30,7 +30,7 @@ function createScan(lines = [PRICE_LINE]) {
         { fileSystem, imageResizer, priceReader },
         {
           capturePhoto,
-          viewSize: { width: 400, height: 800 },
+          viewSize: { width: 568, height: 1024 },
           framingBox: { left: 40, top: 300, width: 320, height: 200 },
           syntax: createSyntax('€'),
           signal: controller.signal,
@@ -62,7 +62,7 @@ describe('second pass', () => {
     readLines
       .mockResolvedValueOnce([createLine('49', 100, 610, 700)])
       .mockImplementationOnce(async () => {
-        const scale = resizeImage.mock.lastCall[1].maxEdge / 1600;
+        const scale = resizeImage.mock.lastCall[1].maxEdge / 2048;
         return [createLine('3', 200 * scale, 500 * scale, 700 * scale)];
       });
     expect((await runScan()).candidates).toMatchObject([{ amountMinor: 349 }]);

@@ -61,6 +61,8 @@ const useStyles = createStyleHook(({ palette }) => ({
   scrim: {
     position: 'absolute',
     inset: -SCRIM_WIDTH,
+    // Without clipping, iOS draws the border into a bitmap of the view's full size.
+    overflow: 'hidden',
     borderWidth: SCRIM_WIDTH,
     borderRadius: SCRIM_WIDTH + radius.card,
     borderColor: palette.cameraScrim,

@@ -4,12 +4,14 @@ import {
   DECIMAL_DELIMITERS,
   SYMBOL_POSITIONS,
 } from '../../modules/money/types';
-import { createStyleHook } from '../../theme/appTheme';
+import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { FormField } from '../ui/fields/FormField';
 import { TextField } from '../ui/fields/TextField';
 import { SettingChoice } from './SettingChoice';
 
 const text = messages.settings;
+/** The width of the longest label with its choices beside it. */
+const MIN_INLINE_WIDTH = 295;
 
 /** The price settings, shared by onboarding and Settings. */
 export function PriceFormatFields({
@@ -18,6 +20,8 @@ export function PriceFormatFields({
   symbolInput: CurrencySymbolInput;
 }) {
   const styles = useStyles();
+  const { cardContentWidth, fontScale } = useAppTheme();
+  const isInline = cardContentWidth / fontScale >= MIN_INLINE_WIDTH;
   return (
     <>
       <FormField isInline label={text.currencySymbol} error={error}>
@@ -33,21 +37,21 @@ export function PriceFormatFields({
         />
       </FormField>
       <SettingChoice
-        isInline
+        isInline={isInline}
         setting="symbolPosition"
         label={text.symbolPosition}
         options={SYMBOL_POSITIONS}
         optionLabels={text.symbolPositions}
       />
       <SettingChoice
-        isInline
+        isInline={isInline}
         setting="decimalDelimiter"
         label={text.decimalDelimiter}
         options={DECIMAL_DELIMITERS}
         optionLabels={text.delimiters}
       />
       <SettingChoice
-        isInline
+        isInline={isInline}
         setting="fractionDigits"
         label={text.cents}
         options={[2, 0]}

@@ -56,6 +56,6 @@ const useStyles = createStyleHook(({ palette }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control - 1,
-    backgroundColor: palette.field,
+    backgroundColor: palette.brandTint,
   },
 }));

@@ -15,7 +15,7 @@ import { getMonthKey } from '../../modules/history/months';
 import { HISTORY_QUERY_KEY } from '../../store/appRuntime';
 import { useRuntime } from '../shared/contexts';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 export type TripHistory = ReturnType<typeof useTripHistory>;
 
@@ -50,12 +50,8 @@ export function useHistoryOverview() {
 
 export function useTripHistory() {
   const { history } = useRuntime().storage;
-  const overview = useHistoryOverview();
   const [searchText, setSearchText] = useState('');
-  const [selectedMonth, selectMonth] = useState<MonthKey | null>(null);
-  // The selected month's last trip can be deleted or reopened.
-  const month =
-    overview?.months.find(candidate => candidate === selectedMonth) ?? null;
+  const [month, selectMonth] = useState<MonthKey | null>(null);
   const filter = { searchText: useDeferredValue(searchText), month };
 
   const tripsQuery = useInfiniteQuery({
@@ -67,6 +63,13 @@ export function useTripHistory() {
     placeholderData: keepPreviousData,
   });
   const pages = tripsQuery.data?.pages;
+  // Queries run in this order, and only the overview's cost grows with the history.
+  const overview = useHistoryOverview();
+
+  // The selected month's last trip can be deleted or reopened.
+  if (month !== null && overview?.months.includes(month) === false) {
+    selectMonth(null);
+  }
 
   return {
     overview,

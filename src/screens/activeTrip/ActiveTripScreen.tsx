@@ -37,6 +37,7 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
       <TitleBar
         title={trip.storeName ?? text.untitled}
         subtitle={messages.common.items(items.length)}
+        maxLines={2}
         onBack={navigation.goBack}
       >
         <ActionButton

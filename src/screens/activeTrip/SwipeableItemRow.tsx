@@ -89,7 +89,8 @@ export const SwipeableItemRow = memo(
         >
           <Pressable
             role="button"
-            aria-label={getRowLabel(row)}
+            // gesture-handler's Pressable maps no aria-* prop.
+            accessibilityLabel={getRowLabel(row)}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) =>
               nativeEvent.actionName === 'delete' ? deleteItem() : onEdit(item)

@@ -20,7 +20,7 @@ export function DataCard() {
   return (
     <Card style={styles.card}>
       <Caption role="heading">{settings.data}</Caption>
-      <AppText variant="detail" color="secondaryText">
+      <AppText variant="detail" color="secondaryText" style={styles.hint}>
         {settings.dataHint}
       </AppText>
       <MenuRow
@@ -54,5 +54,6 @@ export function DataCard() {
 }
 
 const styles = StyleSheet.create({
+  hint: { marginBottom: space.xs },
   card: { gap: space.sm, paddingBottom: space.sm },
 });

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { messages } from '../../../i18n/messages';
-import { PinnedScope } from '../../../theme/appTheme';
-import { space } from '../../../theme/tokens';
+import { PinnedScope, useAppTheme } from '../../../theme/appTheme';
+import { size, space } from '../../../theme/tokens';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
 
@@ -21,6 +21,8 @@ export function TitleBar({
   onBack,
   children,
 }: TitleBarProps) {
+  const stackVariant =
+    useAppTheme().width < size.narrowDisplay ? 'strong' : 'heading';
   return (
     <PinnedScope>
       <View style={styles.bar}>
@@ -34,7 +36,7 @@ export function TitleBar({
         <View style={styles.titles}>
           <AppText
             role="heading"
-            variant={onBack ? 'heading' : 'title'}
+            variant={onBack ? stackVariant : 'title'}
 
             numberOfLines={maxLines}
           >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../../theme/palettes';
+import { space } from '../../../theme/tokens';
 import { AmountText, Caption } from './AppText';
 
 interface FigureProps {
@@ -27,6 +28,6 @@ export function Figure({ label, value, color, isLeading }: FigureProps) {
 
 const styles = StyleSheet.create({
   figure: { maxWidth: '100%', gap: 2 },
-  leading: { minWidth: '48%' },
+  leading: { minWidth: '48%', paddingRight: space.sm },
   trailing: { flexGrow: 1 },
 });
