@@ -34,6 +34,8 @@ test('starting afresh keeps a newer database unchanged', async () => {
   renderApp(services);
   await expectText('Update TagTally to continue');
 
+  // react-native-modal uses the deprecated InteractionManager.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   await pressButton('Start afresh');
   await expectText('Start with no trips?');
   await pressButton('Start afresh');

@@ -13,6 +13,7 @@ import {
   type Code,
   type DeviceFilter,
 } from 'react-native-vision-camera';
+import { findCodeFormat } from '../../modules/codes/codeFormat';
 import { CODE_FORMATS, type ScannedCode } from '../../modules/codes/types';
 import type { CameraViewProps } from '../camera';
 import { convertUriToPath } from './fileUri';
@@ -36,9 +37,7 @@ const NON_FATAL_ERROR_CODES = [
 ];
 
 function convertCode(code: Code): ScannedCode[] {
-  // iOS reports `upce`, which the library's own type omits.
-  const type = code.type.replace('upce', 'upc-e');
-  const format = CODE_FORMATS.find(candidate => candidate === type);
+  const format = findCodeFormat(code.type);
   return format && typeof code.value === 'string'
     ? [{ format, value: code.value }]
     : [];
