@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { messages } from '../../i18n/messages';
-import { getBudgetStatus } from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import {
   INDICATOR_STYLES,
   type IndicatorStyle,
@@ -13,7 +13,10 @@ import { AppText } from '../ui/primitives/AppText';
 import { Icon } from '../ui/primitives/Icon';
 import { Touchable } from '../ui/primitives/Touchable';
 
-const PREVIEW_STATUS = getBudgetStatus({ totalMinor: 60, budgetMinor: 100 });
+const PREVIEW_STATUS = calculateBudgetStatus({
+  totalMinor: 60,
+  budgetMinor: 100,
+});
 
 interface IndicatorPickerProps {
   value: IndicatorStyle;

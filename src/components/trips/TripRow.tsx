@@ -6,7 +6,7 @@ import {
 import { messages } from '../../i18n/messages';
 import {
   describeBalance,
-  getBudgetStatus,
+  calculateBudgetStatus,
 } from '../../modules/budget/budgetStatus';
 import type { HistoryEntry } from '../../modules/history/types';
 import { formatAmount } from '../../modules/money/formatNumber';
@@ -19,7 +19,7 @@ export const TripRow = memo(({ trip }: { trip: HistoryEntry }) => {
   const navigation = useStackNavigation();
   const format = usePreferences();
   const { formatDayAndMonth } = useDateFormatter();
-  const status = getBudgetStatus(trip);
+  const status = calculateBudgetStatus(trip);
   return (
     <ListRowButton
       leading={<Icon name="storefront-outline" color="brandText" />}

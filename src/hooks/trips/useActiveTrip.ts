@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useStore } from 'zustand';
-import { getBudgetStatus } from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import { useRuntime } from '../shared/contexts';
 
 export function useHasActiveTrip(): boolean {
@@ -25,6 +25,6 @@ export function useActiveTrip() {
   }
   return {
     ...lastTrip.current,
-    budgetStatus: getBudgetStatus(lastTrip.current.trip),
+    budgetStatus: calculateBudgetStatus(lastTrip.current.trip),
   };
 }

@@ -4,7 +4,7 @@ import type { ItemWriteResult, TripWriteResult } from '../../data/repositories';
 import { messages } from '../../i18n/messages';
 import {
   describeBalance,
-  getBudgetStatus,
+  calculateBudgetStatus,
 } from '../../modules/budget/budgetStatus';
 import { formatAmount } from '../../modules/money/formatNumber';
 import type { ActiveTripState } from '../../store/activeTripStore';
@@ -43,7 +43,7 @@ export function useTripWriter() {
         return null;
       }
       const { trip, warning, photoFailure } = result;
-      const status = getBudgetStatus(trip);
+      const status = calculateBudgetStatus(trip);
       const notices: Notice[] = [];
       if (warning) {
         const text = messages.budget[warning](

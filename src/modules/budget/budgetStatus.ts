@@ -37,7 +37,7 @@ function calculatePercent({ totalMinor, budgetMinor }: BudgetUsage): number {
     : percent;
 }
 
-export function getBudgetStatus(usage: BudgetUsage): BudgetStatus {
+export function calculateBudgetStatus(usage: BudgetUsage): BudgetStatus {
   const { totalMinor, budgetMinor } = usage;
   return {
     totalMinor,

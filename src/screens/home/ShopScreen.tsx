@@ -10,7 +10,7 @@ import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { useShopScreen } from '../../hooks/trips/useShopScreen';
 import { messages } from '../../i18n/messages';
-import { getBudgetStatus } from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import type { HistoryEntry } from '../../modules/history/types';
 import type { Trip } from '../../modules/trips/types';
 import { useStackNavigation } from '../../navigation/routes';
@@ -23,7 +23,7 @@ function ContinueTripCard({ trip }: { trip: Trip }) {
   return (
     <BudgetCard
       caption={text.tripInProgress}
-      status={getBudgetStatus(trip)}
+      status={calculateBudgetStatus(trip)}
       indicatorStyle={trip.indicatorStyle}
     >
       <AppText variant="detail" color="mutedText">

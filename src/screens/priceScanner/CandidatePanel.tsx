@@ -13,7 +13,7 @@ import { useFinalAction } from '../../hooks/shared/useExclusiveAction';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { messages } from '../../i18n/messages';
 import {
-  getBudgetStatus,
+  calculateBudgetStatus,
   type BudgetUsage,
 } from '../../modules/budget/budgetStatus';
 import { itemNameSchema } from '../../modules/forms/itemForm';
@@ -33,7 +33,7 @@ const text = messages.priceScanner;
 function BalanceForecast(usage: BudgetUsage) {
   const styles = useStyles();
   const formatAmount = useAmountFormatter();
-  const { level, differenceMinor } = getBudgetStatus(usage);
+  const { level, differenceMinor } = calculateBudgetStatus(usage);
   const isOver = level === 'overLimit';
   return (
     <AppText

@@ -20,7 +20,7 @@ import {
 } from '../../hooks/shared/usePreferences';
 import { useTripDetail } from '../../hooks/trips/useTripDetail';
 import { messages } from '../../i18n/messages';
-import { getBudgetStatus } from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import type { Item, Trip } from '../../modules/trips/types';
 import type { ScreenProps } from '../../navigation/routes';
 import { ItemDetailSheet } from './ItemDetailSheet';
@@ -32,7 +32,7 @@ function TripSummary({ trip }: { trip: Trip }) {
   return (
     <ListCell>
       <BudgetCard
-        status={getBudgetStatus(trip)}
+        status={calculateBudgetStatus(trip)}
         indicatorStyle={trip.indicatorStyle}
       >
         <Row>

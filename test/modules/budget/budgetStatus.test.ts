@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getBudgetStatus } from '../../../src/modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../../src/modules/budget/budgetStatus';
 import { MAX_AMOUNT_MINOR } from '../../../src/modules/money/limits';
 import { PROPERTY_OPTIONS } from '../money/fixtures';
 
@@ -16,7 +16,7 @@ test.each([
   'totalMinor=%i of 2000 is %s',
   (totalMinor, level, differenceMinor, fillRatio, percent) => {
     const usage = { totalMinor, budgetMinor: 2000 };
-    expect(getBudgetStatus(usage)).toEqual({
+    expect(calculateBudgetStatus(usage)).toEqual({
       ...usage,
       level,
       differenceMinor,
@@ -37,7 +37,7 @@ test('thresholds are exact to one minor unit for every budget', () => {
         budget,
         budget + 1n,
       ].map(total =>
-        getBudgetStatus({
+        calculateBudgetStatus({
           totalMinor: Number(total),
           budgetMinor: Number(budget),
         }),
