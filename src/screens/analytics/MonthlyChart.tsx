@@ -1,5 +1,6 @@
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import { clamp } from 'react-native-reanimated';
 import { AppText } from '../../components/ui/primitives/AppText';
 import {
   useDateFormatter,
@@ -74,13 +75,13 @@ export function MonthlyChart({
     Math.floor(width / MIN_LABEL_SPACING),
   );
   const getLabelProps = (index: number) => ({
-    centerX: (index + 0.5) * columnWidth,
+    centerX: clamp((index + 0.5) * columnWidth, space.md, width - space.md),
     isSelected: index === selectedIndex,
   });
 
   function selectTouchedBar({ nativeEvent }: GestureResponderEvent) {
     const index = Math.floor(nativeEvent.locationX / columnWidth);
-    onSelect(Math.max(0, Math.min(index, months.length - 1)));
+    onSelect(clamp(index, 0, months.length - 1));
   }
 
   return (
