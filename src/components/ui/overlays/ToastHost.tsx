@@ -7,7 +7,11 @@ import Toast, {
 } from 'react-native-toast-message';
 import { hideNotices, type Notice } from '../../../hooks/shared/notices';
 import { messages } from '../../../i18n/messages';
-import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
+import {
+  createStyleHook,
+  PinnedScope,
+  useAppTheme,
+} from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 import { useBottomMargin } from '../layout/Screen';
 import { ActionButton } from '../primitives/ActionButton';
@@ -69,6 +73,8 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>) {
   const styles = useStyles();
+  // The scanners' total then takes two lines.
+  const { isStacked } = useAppTheme();
   const { top } = useSafeAreaInsets();
   const bottomMargin = useBottomMargin();
   return (
@@ -76,7 +82,7 @@ export function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>) {
       <Toast
         type="notices"
         config={TOAST_CONFIG}
-        topOffset={top + BAR_CLEARANCE}
+        topOffset={top + BAR_CLEARANCE + (isStacked ? space.xxl : 0)}
         bottomOffset={bottomMargin + BAR_CLEARANCE - space.sm}
         keyboardOffset={bottomMargin + BAR_CLEARANCE}
         {...props}
