@@ -27,5 +27,9 @@ export class StorageError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: StorageErrorCode): boolean {
+  return error instanceof StorageError && error.code === code;
+}
+
 /** For clean-up whose failure must not change the result of a finished operation. */
 export function ignoreError(): void {}

@@ -27,7 +27,7 @@ interface ScanRequest {
 }
 
 const UPRIGHT_IMAGE = { maxEdge: 2048, quality: SCAN_JPEG_QUALITY };
-const EMPTY_READING: PriceTagReading = {
+export const EMPTY_READING: PriceTagReading = {
   candidates: [],
   weightPrice: null,
   suggestedName: null,

@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { StorageError } from '../data/errors';
+import { hasErrorCode } from '../data/errors';
 import { openStorage } from '../data/openStorage';
 import type { Storage } from '../data/repositories';
 import { createDefaultSettings } from '../modules/settings/defaultSettings';
@@ -34,11 +34,11 @@ function createQueryClient(onError: (error: unknown) => void): QueryClient {
 async function createAppRuntime(
   services: Services,
   storage: Storage,
-  onDamage: (error: StorageError) => void,
+  onDamage: (error: unknown) => void,
 ) {
   /** SQLite detects a damaged page only when a statement reads it, which can be long after start-up. */
   function checkForDamage(error: unknown) {
-    if (error instanceof StorageError && error.code === 'damagedDatabase') {
+    if (hasErrorCode(error, 'damagedDatabase')) {
       onDamage(error);
     }
   }
@@ -76,7 +76,7 @@ async function createAppRuntime(
 
 export async function openAppRuntime(
   services: Services,
-  onDamage: (error: StorageError) => void,
+  onDamage: (error: unknown) => void,
 ): Promise<AppRuntime> {
   const defaultSettings = createDefaultSettings(
     services.systemPreferences.getLocale(),

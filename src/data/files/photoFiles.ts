@@ -12,7 +12,7 @@ import { deleteIfExists, listNamesIfExists } from './optionalPaths';
 type PhotoVersion = Pick<Item, 'id' | 'photoRevision'>;
 
 const RESIZE_OPTIONS = { maxEdge: 1280, quality: 80 };
-/** Leaves room for the item's row, and the iOS resizer crashes on a failed write. */
+/** Leaves room for the item's row. */
 const MIN_FREE_BYTES_FOR_PHOTO = 10_000_000;
 
 export interface PhotoFiles {

@@ -6,7 +6,7 @@ import {
 import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
 import type { Item, ItemDraft } from '../../modules/trips/types';
 import type { SqlExecutor } from '../../services/sql';
-import { ignoreError, StorageError } from '../errors';
+import { hasErrorCode, ignoreError, StorageError } from '../errors';
 import { identifyError } from '../identifyError';
 import type { ItemWriteResult, PhotoChange } from '../repositories';
 import { createId } from '../rows/createId';
@@ -84,9 +84,7 @@ async function saveItem(
 }
 
 function toPhotoFailure(error: unknown): ItemWriteResult['photoFailure'] {
-  return error instanceof StorageError && error.code === 'diskFull'
-    ? 'diskFull'
-    : 'unreadable';
+  return hasErrorCode(error, 'diskFull') ? 'diskFull' : 'unreadable';
 }
 
 export async function addItem(

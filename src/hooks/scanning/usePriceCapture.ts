@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { StorageError } from '../../data/errors';
+import { hasErrorCode } from '../../data/errors';
 import { identifyError } from '../../data/identifyError';
 import type { PriceTagReading } from '../../modules/priceTags/types';
-import { scanPriceTag } from '../../scanning/scanPriceTag';
+import { EMPTY_READING, scanPriceTag } from '../../scanning/scanPriceTag';
 import { useServices } from '../shared/contexts';
 import { usePreferences } from '../shared/usePreferences';
 import type { CameraSession } from './useCameraSession';
@@ -14,12 +14,6 @@ interface Capture {
   /** The capture could not be written, so `reading` is empty. */
   isDiskFull?: boolean;
 }
-
-const EMPTY_READING: PriceTagReading = {
-  candidates: [],
-  weightPrice: null,
-  suggestedName: null,
-};
 
 /** `capture` is null while the camera is live. */
 export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
@@ -51,7 +45,7 @@ export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
     }).catch(async error => {
       const cause = await identifyError(error, services.fileSystem);
       updateCapture({
-        isDiskFull: cause instanceof StorageError && cause.code === 'diskFull',
+        isDiskFull: hasErrorCode(cause, 'diskFull'),
       });
       return EMPTY_READING;
     });

@@ -1,4 +1,4 @@
-import { StorageError } from '../../data/errors';
+import { hasErrorCode } from '../../data/errors';
 import type { BackupSummary } from '../../data/repositories';
 import { messages } from '../../i18n/messages';
 import { deleteTemporaryFile } from '../../services/deleteTemporaryFile';
@@ -97,7 +97,7 @@ export function useDataActions() {
     if (!isConfirmed) {
       return null;
     }
-    // The rows can be gone even when deleting a file or compacting fails.
+    // The rows can be gone even when deleting a photo fails.
     await storage.deleteAllData().finally(reloadState);
     return messages.settings.deletedAll;
   };
@@ -111,7 +111,7 @@ export function useDataActions() {
         }
       } catch (error) {
         const cause = describeError(error) ?? messages.errors.fileFailed;
-        if (error instanceof StorageError && error.code === 'cancelled') {
+        if (hasErrorCode(error, 'cancelled')) {
           showNotices([{ text: cause, tone: 'neutral' }]);
         } else {
           await showDialog({

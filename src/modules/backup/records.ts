@@ -7,8 +7,7 @@ import {
   MIN_QUANTITY,
   QUANTITY_DECIMALS,
 } from '../money/limits';
-import { toMinorAmount } from '../money/minorUnits';
-import { calculateGrossMinor } from '../money/pricing';
+import { calculateGrossMinor, isDiscountAboveGross } from '../money/pricing';
 import { DISCOUNT_TYPES, type ItemPricing } from '../money/types';
 import {
   countCharacters,
@@ -44,12 +43,9 @@ function reportAt(field: string): z.core.$ZodCustomParams {
 }
 
 function hasValidDiscount(pricing: ItemPricing): boolean {
-  return {
-    none: () => true,
-    percent: () => Number(pricing.discountValue) <= MAX_PERCENT,
-    fixed: () =>
-      toMinorAmount(pricing.discountValue) <= calculateGrossMinor(pricing),
-  }[pricing.discountType]();
+  return pricing.discountType === 'percent'
+    ? Number(pricing.discountValue) <= MAX_PERCENT
+    : !isDiscountAboveGross(pricing);
 }
 
 export function getPhotoFileName(itemId: string): string {

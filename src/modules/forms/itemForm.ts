@@ -7,7 +7,11 @@ import {
 } from '../money/formatNumber';
 import { MAX_AMOUNT_MINOR } from '../money/limits';
 import { toDecimalText, toMinorAmount } from '../money/minorUnits';
-import { calculateGrossMinor, NO_DISCOUNT } from '../money/pricing';
+import {
+  calculateGrossMinor,
+  isDiscountAboveGross,
+  NO_DISCOUNT,
+} from '../money/pricing';
 import type { CurrencyFormat, DiscountType, ItemPricing } from '../money/types';
 import { MAX_ITEM_NAME_LENGTH, MAX_NOTES_LENGTH } from '../trips/limits';
 import type { ItemDraft } from '../trips/types';
@@ -53,10 +57,7 @@ function findPricingIssue(pricing: ItemPricing, format: CurrencyFormat) {
     );
     return { path: ['quantity'], message };
   }
-  if (
-    pricing.discountType === 'fixed' &&
-    toMinorAmount(pricing.discountValue) > grossMinor
-  ) {
+  if (isDiscountAboveGross(pricing)) {
     const message = validation.discountTooLarge(
       formatAmount(grossMinor, format),
     );

@@ -40,6 +40,13 @@ export function calculateDiscountMinor(pricing: ItemPricing): MinorAmount {
   return calculateGrossMinor(pricing) - calculateNetMinor(pricing);
 }
 
+export function isDiscountAboveGross(pricing: ItemPricing): boolean {
+  return (
+    pricing.discountType === 'fixed' &&
+    toMinorAmount(pricing.discountValue) > calculateGrossMinor(pricing)
+  );
+}
+
 function createFixedDiscount(amountMinor: MinorAmount) {
   return amountMinor === 0
     ? NO_DISCOUNT

@@ -1,7 +1,7 @@
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
 import { StatusMessage } from '../../components/ui/layout/StatusMessage';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import { StorageError } from '../../data/errors';
+import { hasErrorCode } from '../../data/errors';
 import { useDialogStore } from '../../hooks/shared/contexts';
 import { messages } from '../../i18n/messages';
 
@@ -22,9 +22,7 @@ export function RecoveryScreen({
 }: RecoveryScreenProps) {
   const { showDialog } = useDialogStore().getState();
   const cause =
-    NAMED_CAUSES.find(
-      code => error instanceof StorageError && error.code === code,
-    ) ?? 'unknown';
+    NAMED_CAUSES.find(code => hasErrorCode(error, code)) ?? 'unknown';
 
   async function requestReset() {
     const isConfirmed = await showDialog({
