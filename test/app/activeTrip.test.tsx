@@ -80,3 +80,21 @@ test('a photo that fails to load becomes a placeholder', async () => {
   await pressButton('Gallery');
   expect(await screen.findByLabelText('Photo unavailable')).toBeOnTheScreen();
 });
+
+test('a small typed fixed discount is not treated as multi-buy rounding', async () => {
+  await renderActiveTrip([
+    {
+      unitPriceMinor: 10,
+      quantity: 100,
+      discountType: 'fixed',
+      discountValue: '0.50',
+    },
+  ]);
+  await performRowAction(/^Item 1,/, 'activate');
+  await fillField('Quantity', '150');
+  await fillField('Unit price', '0.08');
+  await pressButton('Save');
+  expect(
+    await screen.findByLabelText('Item 1, 150 × $0.08, $11.50, −$0.50'),
+  ).toBeOnTheScreen();
+});

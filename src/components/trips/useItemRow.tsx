@@ -3,12 +3,9 @@ import { useItemPhotoFile } from '../../hooks/items/usePhotoFile';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import { messages } from '../../i18n/messages';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-import {
-  calculateDiscountMinor,
-  hasRoundingDiscount,
-} from '../../modules/money/pricing';
+import { calculateDiscountMinor } from '../../modules/money/pricing';
 import type { CurrencyFormat } from '../../modules/money/types';
-import { getItemTitle } from '../../modules/trips/items';
+import { getItemTitle, isMultiBuyItem } from '../../modules/trips/items';
 import type { Item } from '../../modules/trips/types';
 import type { ListRowProps } from '../ui/layout/ListRow';
 import type { BadgeProps } from '../ui/primitives/Badge';
@@ -55,7 +52,7 @@ function describePricing(
     };
   }
   const amount = formatAmount(item.netMinor, format);
-  if (hasRoundingDiscount(item)) {
+  if (isMultiBuyItem(item)) {
     return {
       amount,
       subtitle: messages.priceScanner.multiBuy(item.quantity, amount),

@@ -6,8 +6,10 @@ import {
   type ItemFormValues,
 } from '../../modules/forms/itemForm';
 import { parseQuantity } from '../../modules/money/parseNumber';
-import { hasRoundingDiscount, resizeBundle } from '../../modules/money/pricing';
+import { resizeBundle } from '../../modules/money/pricing';
 import type { ItemPricing } from '../../modules/money/types';
+import { isMultiBuyItem } from '../../modules/trips/items';
+import type { ItemDraft } from '../../modules/trips/types';
 import { usePreferences } from '../shared/usePreferences';
 
 /**
@@ -16,11 +18,11 @@ import { usePreferences } from '../shared/usePreferences';
  */
 export function useScannedPricing(
   form: UseFormReturn<ItemFormValues, unknown, ItemFormOutput>,
-  initialPricing: ItemPricing,
+  draft: ItemDraft,
 ) {
   const format = usePreferences();
-  const bundle = useRef(
-    hasRoundingDiscount(initialPricing) ? initialPricing : null,
+  const bundle = useRef<ItemPricing | null>(
+    isMultiBuyItem(draft) ? draft : null,
   );
 
   function setValues(values: Partial<ItemFormValues>) {

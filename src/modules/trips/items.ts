@@ -1,5 +1,5 @@
 import { messages } from '../../i18n/messages';
-import { NO_DISCOUNT } from '../money/pricing';
+import { hasRoundingDiscount, NO_DISCOUNT } from '../money/pricing';
 import type { Item, ItemDraft } from './types';
 
 /** A draft without `unitPriceMinor` needs a price. */
@@ -17,6 +17,11 @@ export function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
     ...fields,
     unitPriceMinor: fields.unitPriceMinor ?? 0,
   };
+}
+
+/** No column marks a multi-buy, so it is inferred only for items that the price scanner added. */
+export function isMultiBuyItem(item: ItemDraft): boolean {
+  return item.source === 'ocr' && hasRoundingDiscount(item);
 }
 
 export function getItemTitle(item: Pick<Item, 'name' | 'itemNumber'>): string {
