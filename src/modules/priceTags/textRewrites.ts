@@ -23,13 +23,13 @@ function createRewrite(
 /** Restores characters that the engines confuse. Applied in order to folded text. */
 const MISREAD_CHARACTERS = [
   // "RS 6,90"
-  createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|^de)rs\b/, ' r$', ['r$']),
+  createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|(?<!.)de)rs\b/, ' r$', ['r$']),
   // "S2.99"
-  createRewrite(/(?<=^|[^a-z\d.,]|\dx|for)s(?=\d)/, '$', ['$']),
+  createRewrite(/(?<=(?<![a-z\d.,])|\dx|for)s(?=\d)/, '$', ['$']),
   // "E2", "1e99", "?45": PP-OCR has no "£", "€" or "₹".
   createRewrite(/\b[ef](?=\d{1,2}(?!\d))|^e$/, '£', ['£']),
   createRewrite(
-    /^e(?=$|\d{1,2}$)|\be(?=\d+[.,]\d\d)|(?:(?<=^\d+|[.,]\d\d ?)e|(?<=^\d)c)(?=(?:\d\d)?$|\/)/,
+    /^e(?=$|\d{1,2}$)|\be(?=\d+[.,]\d\d)|(?:(?<=(?<!.)\d+|[.,]\d\d ?)e|(?<=(?<!.)\d)c)(?=(?:\d\d)?$|\/)/,
     '€',
     ['€'],
   ),
@@ -44,7 +44,7 @@ const MISREAD_CHARACTERS = [
   createRewrite(/\bw(?= ?\d)/, '₩', ['₩']),
   // "Y298", "98月", "298m"
   createRewrite(/\by(?=\d)|(?<=\d\d)[月丹内門](?!\d)/, '¥', ['¥', '円']),
-  createRewrite(/(?<=^[\d,]{2,5})[mp]$/, '', ['¥', '円']),
+  createRewrite(/(?<=(?<!.)[\d,]{2,5})[mp]$/, '', ['¥', '円']),
   // "25.000d"
   createRewrite(/(?<=\d{3} ?)d\b/, '₫', ['₫']),
   // Cyrillic in Latin letters: "85р", "кг", "450г", "0,9л", "за".
@@ -60,7 +60,7 @@ const MISREAD_CHARACTERS = [
   ),
   // Digits: "1O,90", "2.5O", "S.99", "l.99", "B.49". The "l" of "1.5l" stays a unit.
   createRewrite(/(?<=\b[\do]*)o(?=[\do]*[.,]\d)/, '0'),
-  createRewrite(/(?<=\d[.,][\do]{0,2}|^\W?\d[\do]*)o(?=[\do]*\b)/, '0'),
+  createRewrite(/(?<=\d[.,][\do]{0,2}|(?<!.)\W?\d[\do]*)o(?=[\do]*\b)/, '0'),
   createRewrite(/(?<![a-z'])s(?=\d*[.,]\d\d)|(?<=\d[.,]\d?)s(?=\d?\b)/, '5'),
   createRewrite(/\b[il](?=[.,]\d\d)|(?<=\d[.,])[il](?=\d\b)/, '1'),
   createRewrite(/\bb(?=[.,]\d\d)|(?<=\d[.,]\d?)b(?=\d?\b)/, '8'),
@@ -102,12 +102,12 @@ const NOTATIONS = [
   createRewrite(/(?<!\d)-{1,2}(?=[.,]\d\d(?!\d))/, '0'),
   // "1 299,00", "12 990", "12. 990"
   createRewrite(
-    /(?<=(?:^|[ ¤])[1-9]\d{0,2}(?: \d{3})?)[.,]? (?=\d{3}(?:$| ?¤|[.,:]\d\d\b| \d{3}\b))/,
+    /(?<=(?<![^ ¤])[1-9]\d{0,2}(?: \d{3})?)[.,]? (?=\d{3}(?:$| ?¤|[.,:]\d\d\b| \d{3}\b))/,
     "'",
   ),
   // "2 99", "129-90", "2'99"
   createRewrite(
-    /(?<=(?:^\D?|[ ¤/])\d{1,4})[ '"=°*-](?=\d\d ?(?:$|[¤*]|\/ ?[a-z]|ea|lb))/,
+    /(?<=(?:(?<!.)\D?|[ ¤/])\d{1,4})[ '"=°*-](?=\d\d ?(?:$|[¤*]|\/ ?[a-z]|ea|lb))/,
     ':',
   ),
 ];
