@@ -6,16 +6,14 @@ export function createImageResizer(
   fileSystem: PreviewFileSystem,
 ): ImageResizer {
   return {
-    async resizeImage(sourcePath, { maxEdge, quality }) {
+    async resizeImage(sourcePath, { maxEdge, quality, canEnlarge }) {
       fileSystem.assertFreeSpace();
       // Decoding applies the EXIF orientation; a canvas keeps no metadata.
       const bitmap = await createImageBitmap(
         await fileSystem.readBlob(sourcePath),
       );
-      const size = scaleSize(
-        bitmap,
-        Math.min(1, maxEdge / getLongEdge(bitmap)),
-      );
+      const scale = maxEdge / getLongEdge(bitmap);
+      const size = scaleSize(bitmap, canEnlarge ? scale : Math.min(1, scale));
       const jpeg = await encodeJpeg(rasterizeBitmap(bitmap, size), quality);
       return {
         ...size,

@@ -5,6 +5,11 @@ import type { Point } from '../modules/geometry/types';
 export interface CameraHandle {
   /** Resolves the path of a temporary image file that the caller deletes. */
   capturePhoto(): Promise<string>;
+  /**
+   * Like `capturePhoto`, but copies the preview's current frame: fast, silent
+   * and of the preview's resolution. The file can have an EXIF orientation.
+   */
+  captureSnapshot?(): Promise<string>;
   /** `point` is in view coordinates. Does nothing on a fixed-focus device. */
   focusAt(point: Point): Promise<void>;
 }
@@ -16,6 +21,8 @@ export interface CameraViewProps {
   onReady(capabilities: { hasTorch: boolean }): void;
   /** Called when there is no camera or its session fails. */
   onUnavailable(): void;
+  /** Called when the session has stopped after `isActive` became false. */
+  onStopped?(): void;
   /** Enables code scanning instead of capture. Repeats while a code is visible. */
   onCodeScanned?(code: ScannedCode): void;
 }

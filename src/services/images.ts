@@ -4,15 +4,17 @@ export interface ImageFile extends Size {
   path: string;
 }
 
+interface ResizeOptions {
+  maxEdge: number;
+  /** 0–100. */
+  quality: number;
+  /** Scales a smaller image up to `maxEdge`. Defaults to false. */
+  canEnlarge?: boolean;
+}
+
 export interface ImageResizer {
-  /**
-   * Writes a new, upright JPEG without metadata to the temporary directory.
-   * Never enlarges. `quality` is 0–100.
-   */
-  resizeImage(
-    sourcePath: string,
-    options: { maxEdge: number; quality: number },
-  ): Promise<ImageFile>;
+  /** Writes a new, upright JPEG without metadata to the temporary directory. */
+  resizeImage(sourcePath: string, options: ResizeOptions): Promise<ImageFile>;
 }
 
 export type PhotoSource = 'camera' | 'gallery';

@@ -11,7 +11,7 @@ const KEEP_METADATA = false;
 
 export function createNativeImageResizer(): ImageResizer {
   return {
-    async resizeImage(sourcePath, { maxEdge, quality }) {
+    async resizeImage(sourcePath, { maxEdge, quality, canEnlarge }) {
       await assertFreeSpace();
       const { path, width, height } = await Resizer.createResizedImage(
         // Android ignores the EXIF orientation of a bare path.
@@ -23,7 +23,7 @@ export function createNativeImageResizer(): ImageResizer {
         ROTATION_DEGREES,
         DEFAULT_OUTPUT_DIRECTORY,
         KEEP_METADATA,
-        { mode: 'contain', onlyScaleDown: true },
+        { mode: 'contain', onlyScaleDown: !canEnlarge },
       );
       return { path: await moveToTemporaryDirectory(path), width, height };
     },
