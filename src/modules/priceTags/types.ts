@@ -1,16 +1,16 @@
-import type { Frame } from '../geometry/types';
+import type { Frame, Point } from '../geometry/types';
 import type { MinorAmount } from '../money/types';
 
 export interface RecognizedWord {
   text: string;
   frame?: Frame;
+  /** Four points, clockwise from the top left of the text. */
+  cornerPoints?: readonly Point[];
 }
 
 /** One line of OCR output. Geometry is in pixels of the upright image. */
-export interface RecognizedLine {
-  text: string;
+export interface RecognizedLine extends RecognizedWord {
   height: number;
-  frame?: Frame;
   elements?: RecognizedWord[];
 }
 
