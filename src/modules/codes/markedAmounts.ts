@@ -4,7 +4,9 @@ import {
   isLocalCurrencyMarker,
   isMinorUnitMarker,
 } from '../money/currencyMarkers';
-import { LETTERS, type AmountContext } from './amountContext';
+import { findNumbers } from '../money/numberGrammar';
+import type { AmountSyntax } from '../money/types';
+import type { AmountContext } from './amountContext';
 
 interface MarkedAmount extends AmountContext {
   /** The number with its currency marker. */
@@ -24,9 +26,11 @@ interface NumberToken extends AmountContext {
 }
 
 const CONTEXT_LENGTH = 40;
-const NUMBER = /(?:\d{1,3}(?: \d{3}(?!\d))+|\d+)(?:[.,']\d+)*(?:[.,]-{1,2})?/g;
 const CENTS = /[.,](\d\d|-+)$/;
 
+/** A character class of the Latin, Greek, Cyrillic, Hebrew, Arabic and Thai letters. */
+const LETTERS =
+  'A-Za-z\\u00c0-\\u024f\\u0370-\\u052f\\u05d0-\\u06ff\\u0e01-\\u0e3a';
 const SIGN = `[${CURRENCY_SIGNS}]`;
 const WORD = `[${LETTERS}]+(?:\\.[${LETTERS}]+)?`;
 /** Each pattern captures the marker and the gap between it and the number. */
@@ -64,18 +68,18 @@ function calculateScore(digits: string, gap: string): number {
 
 function readPrefixed(
   { digits, index, before, after }: NumberToken,
-  currencySymbol: string,
+  syntax: AmountSyntax,
 ): Candidate | null {
   const [, marker = '', gap = ''] = matchFirst(PREFIX_PATTERNS, before);
   const prefixLength = marker.length + gap.length;
   return marker !== '' &&
-    isCurrencyMarker(marker, currencySymbol) &&
+    isCurrencyMarker(marker, syntax.currencySymbol) &&
     !SUFFIX_ONLY_SIGN.test(marker)
     ? {
         text: marker + gap + digits,
         before: before.slice(0, -prefixLength),
         after,
-        isLocalCurrency: isLocalCurrencyMarker(marker, currencySymbol),
+        isLocalCurrency: isLocalCurrencyMarker(marker, syntax),
         markerIndex: index - prefixLength,
         score: calculateScore(digits, gap),
       }
@@ -84,24 +88,24 @@ function readPrefixed(
 
 function readSuffixed(
   { digits, index, before, after }: NumberToken,
-  currencySymbol: string,
+  syntax: AmountSyntax,
 ): Candidate | null {
   const [, gap = '', marker = ''] = matchFirst(SUFFIX_PATTERNS, after);
-  return isSuffixMarker(digits, marker, currencySymbol) &&
+  return isSuffixMarker(digits, marker, syntax.currencySymbol) &&
     !TOKEN_START.test(before)
     ? {
         text: digits + gap + marker,
         before,
         after: after.slice(gap.length + marker.length),
-        isLocalCurrency: isLocalCurrencyMarker(marker, currencySymbol),
+        isLocalCurrency: isLocalCurrencyMarker(marker, syntax),
         markerIndex: index + digits.length + gap.length,
         score: calculateScore(digits, gap),
       }
     : null;
 }
 
-function findNumbers(text: string): NumberToken[] {
-  return Array.from(text.matchAll(NUMBER), ({ 0: digits, index = 0 }) => {
+function findNumberTokens(text: string): NumberToken[] {
+  return findNumbers(text).map(({ text: digits, index }) => {
     const endIndex = index + digits.length;
     return {
       digits,
@@ -115,12 +119,12 @@ function findNumbers(text: string): NumberToken[] {
 /** Returns the numbers in `text` that are adjacent to a currency marker. */
 export function findMarkedAmounts(
   text: string,
-  currencySymbol: string,
+  syntax: AmountSyntax,
 ): MarkedAmount[] {
-  const candidates = findNumbers(text)
+  const candidates = findNumberTokens(text)
     .flatMap(token => [
-      readPrefixed(token, currencySymbol),
-      readSuffixed(token, currencySymbol),
+      readPrefixed(token, syntax),
+      readSuffixed(token, syntax),
     ])
     .filter(candidate => candidate !== null);
   return candidates.filter(

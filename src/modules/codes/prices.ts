@@ -3,9 +3,6 @@ import { toMinorAmount } from '../money/minorUnits';
 import { parseAmount } from '../money/parseNumber';
 import type { AmountSyntax, MinorAmount } from '../money/types';
 
-/** Versions and IP addresses use one mark for grouping and for decimals: "1.204.15". */
-const REPEATED_DECIMAL_MARK = /([.,])\d+\1\d{1,2}(?![\d.,])/;
-
 /** Zero, negative and over-limit amounts are not prices. */
 function validatePrice(amountMinor: MinorAmount): MinorAmount | null {
   return amountMinor > 0 && amountMinor <= MAX_AMOUNT_MINOR
@@ -33,7 +30,5 @@ export function readFormattedPrice(
   syntax: AmountSyntax,
 ): MinorAmount | null {
   const { value } = parseAmount(text, syntax);
-  return value === undefined || REPEATED_DECIMAL_MARK.test(text)
-    ? null
-    : validatePrice(value);
+  return value === undefined ? null : validatePrice(value);
 }

@@ -1,5 +1,6 @@
-import { normalizeNumerals } from '../money/numerals';
+import { normalizeNotation } from '../money/numberGrammar';
 import type { AmountSyntax, MinorAmount } from '../money/types';
+import { normalizeCharacters } from '../text/foldText';
 import { isItemPrice } from './amountContext';
 import { findMarkedAmounts } from './markedAmounts';
 import { readFormattedPrice } from './prices';
@@ -13,8 +14,6 @@ const NON_CURRENCY_EURO =
   /\b(?:(?:size|größe|gr\.|taille|talla):? EUR ?\d\d|Euro 20\d\d)(?![.,]?\d)/gi;
 const CAMEL_CASE_BOUNDARY = /([a-z])(?=[A-Z][a-z])/g;
 const WORD_SEPARATORS = /(?:[^\S\n]|_)+/g;
-/** "3€49". */
-const INFIX_EURO_SIGN = /(^|[^\d.,])(\d+)€(\d\d)(?![.,]?\d)/g;
 
 /**
  * Returns the amount that `rawText` consists of, or its only currency-marked item
@@ -24,18 +23,17 @@ export function findTextPrice(
   rawText: string,
   syntax: AmountSyntax,
 ): MinorAmount | null {
-  const text = normalizeNumerals(rawText)
-    .replace(EMBEDDED_URL, ';')
-    .replace(NON_CURRENCY_EURO, ';')
-    .replace(CAMEL_CASE_BOUNDARY, '$1 ')
-    .replace(WORD_SEPARATORS, ' ')
-    .replace(INFIX_EURO_SIGN, '$1$2,$3€');
+  const text = normalizeNotation(
+    normalizeCharacters(rawText)
+      .replace(EMBEDDED_URL, ';')
+      .replace(NON_CURRENCY_EURO, ';')
+      .replace(CAMEL_CASE_BOUNDARY, '$1 ')
+      .replace(WORD_SEPARATORS, ' '),
+  );
   if (DECIMAL_AMOUNT.test(text)) {
     return readFormattedPrice(text, syntax);
   }
-  const amounts = findMarkedAmounts(text, syntax.currencySymbol).filter(
-    isItemPrice,
-  );
+  const amounts = findMarkedAmounts(text, syntax).filter(isItemPrice);
   const localAmounts = amounts.filter(amount => amount.isLocalCurrency);
   return getUniqueValue(
     (localAmounts.length > 0 ? localAmounts : amounts).map(amount =>

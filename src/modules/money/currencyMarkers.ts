@@ -1,4 +1,9 @@
 import currencySymbolMap from 'currency-symbol-map/map';
+import { createLazyValue } from '../createLazyValue';
+import { foldCase, normalizeCharacters } from '../text/foldText';
+import type { AmountSyntax } from './types';
+
+type LocalCurrency = Pick<AmountSyntax, 'currencySymbol' | 'region'>;
 
 /** The content of a regular expression's character class. */
 export const CURRENCY_SIGNS = '$¢£¤¥฿֏৳៛﷼元円원\u20a0-\u20c0＄￠￡￥￦';
@@ -6,56 +11,104 @@ export const CURRENCY_SIGNS = '$¢£¤¥฿֏৳៛﷼元円원\u20a0-\u20c0＄�
 const SIGN_MARKER = new RegExp(`^[A-Z]{0,3}[${CURRENCY_SIGNS}]$`, 'i');
 
 /** Spellings in everyday use that currency-symbol-map lacks. */
-const LOCAL_SPELLINGS: Record<string, string[]> = {
-  AED: ['Dhs'],
-  CHF: ['Fr', 'SFr'],
-  CNY: ['元', '￥'],
-  CZK: ['Kc'],
-  EUR: ['euro', 'euros'],
-  INR: ['Rs'],
-  JPY: ['円', '￥'],
-  KRW: ['원', '￦'],
-  PKR: ['Rs'],
-  PLN: ['zl'],
-  RUB: ['руб'],
-  SAR: ['ر.س'],
-  THB: ['บาท'],
-  TRY: ['TL'],
-  UAH: ['грн'],
-  VND: ['đ'],
+const LOCAL_SPELLINGS: Record<string, string> = {
+  AED: 'Dhs',
+  ARS: 'AR$',
+  AUD: 'A$ AU$',
+  BHD: 'BD د.ب',
+  CAD: 'C$ CA$',
+  CHF: 'Fr SFr',
+  CNY: '元 RMB CN¥',
+  CZK: 'Kc',
+  EUR: 'euro euros',
+  HKD: 'HK$',
+  INR: 'Rs',
+  JOD: 'د.ا د.أ',
+  JPY: '円 JP¥',
+  KRW: '원',
+  KWD: 'د.ك',
+  LYD: 'ل.د د.ل',
+  MXN: 'MX$',
+  NZD: 'NZ$',
+  OMR: 'RO ر.ع',
+  PKR: 'Rs',
+  PLN: 'zl',
+  RUB: 'руб',
+  SAR: 'ر.س',
+  SGD: '$',
+  THB: 'บาท',
+  TND: 'DT',
+  TRY: 'TL',
+  TWD: '$ 元',
+  UAH: 'грн',
+  USD: 'US$',
+  VND: 'đ',
 };
+
+const THREE_DECIMAL_CURRENCIES = ['BHD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
 /** Normalized markers that are also words, units, acronyms or model names. */
 const AMBIGUOUS_CODE =
   /^(all|amd|ang|bam|bob|btn|che|cop|cup|cve|gel|mad|mop|pen|php|ron|rub|sos|std|svc|top|try)$/;
 const AMBIGUOUS_SYMBOL =
-  /^([a-z]|ar|br|bs|cf|db|fc|fg|fr|ft|gs|jd|km|kn|ld|le|ls|lt|mk|mt|nu|rf|sm|sucre|um|vt)$/;
-
-/** The markers of each currency. */
-const MARKER_GROUPS = Object.entries(currencySymbolMap).map(([code, symbol]) =>
-  [code, symbol, ...(LOCAL_SPELLINGS[code] ?? [])].map(normalizeMarker),
-);
-const KNOWN_MARKERS = new Set(MARKER_GROUPS.flat());
+  /^([a-z]|ar|bd|br|bs|cf|db|dt|fc|fg|fr|ft|gs|jd|km|kn|ld|le|ls|lt|mk|mt|nu|rf|ro|sm|sucre|um|vt)$/;
 
 function normalizeMarker(marker: string): string {
-  return marker.toLowerCase().replace(/\.$/, '');
+  return foldCase(normalizeCharacters(marker)).replace(/\.$/, '');
+}
+
+const getCurrencyCodesByMarker = createLazyValue(() => {
+  const codesByMarker = new Map<string, string[]>();
+  for (const [code, symbol] of Object.entries(currencySymbolMap)) {
+    const spellings = LOCAL_SPELLINGS[code]?.split(' ') ?? [];
+    for (const marker of [code, symbol, ...spellings].map(normalizeMarker)) {
+      codesByMarker.set(marker, [...(codesByMarker.get(marker) ?? []), code]);
+    }
+  }
+  return codesByMarker;
+});
+
+function findCurrencyCodes(marker: string): string[] {
+  return getCurrencyCodesByMarker().get(normalizeMarker(marker)) ?? [];
+}
+
+/**
+ * The ISO 4217 codes that `currencySymbol` can mean: "$" is MXN in Mexico, and any
+ * dollar or peso in Germany. A code begins with the ISO 3166-1 code of its region.
+ */
+export function findLocalCurrencyCodes({
+  currencySymbol,
+  region = '',
+}: LocalCurrency): string[] {
+  const codes = findCurrencyCodes(currencySymbol);
+  const regionCodes = codes.filter(code =>
+    code.startsWith(region.toUpperCase()),
+  );
+  return regionCodes.length > 0 ? regionCodes : codes;
+}
+
+/** True for dinars and rials of 1,000 subunits. The region decides for an unknown symbol. */
+export function hasThreeDecimals(currency: LocalCurrency): boolean {
+  const codes = findLocalCurrencyCodes(currency);
+  return codes.length > 0
+    ? codes.every(code => THREE_DECIMAL_CURRENCIES.includes(code))
+    : THREE_DECIMAL_CURRENCIES.some(
+        code => code.slice(0, 2) === currency.region,
+      );
 }
 
 /** True when `text` is `currencySymbol` or another marker of its currency. */
 export function isLocalCurrencyMarker(
   text: string,
-  currencySymbol: string,
+  currency: LocalCurrency,
 ): boolean {
   const marker = normalizeMarker(text);
-  const symbol = normalizeMarker(currencySymbol);
+  const localCodes = findLocalCurrencyCodes(currency);
   return (
-    marker === symbol ||
-    (KNOWN_MARKERS.has(marker) &&
-      // "TRY" is a currency code; "Try" is a word.
-      (!AMBIGUOUS_CODE.test(marker) || text === text.toUpperCase()) &&
-      MARKER_GROUPS.some(
-        group => group.includes(marker) && group.includes(symbol),
-      ))
+    marker === normalizeMarker(currency.currencySymbol) ||
+    // "TRY" is a currency code; "Try" is a word.
+    ((!AMBIGUOUS_CODE.test(marker) || text === text.toUpperCase()) &&
+      findCurrencyCodes(marker).some(code => localCodes.includes(code)))
   );
 }
 
@@ -70,10 +123,10 @@ export function isCurrencyMarker(
   const marker = normalizeMarker(text);
   return (
     SIGN_MARKER.test(text) ||
-    (KNOWN_MARKERS.has(marker) &&
+    (findCurrencyCodes(marker).length > 0 &&
       !AMBIGUOUS_CODE.test(marker) &&
       !AMBIGUOUS_SYMBOL.test(marker)) ||
-    isLocalCurrencyMarker(text, currencySymbol)
+    isLocalCurrencyMarker(text, { currencySymbol })
   );
 }
 

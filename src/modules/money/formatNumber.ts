@@ -1,5 +1,5 @@
 import { toDecimalText } from './minorUnits';
-import { getGroupingMark } from './numerals';
+import { getOtherMark } from './numberGrammar';
 import type {
   AmountSyntax,
   CurrencyFormat,
@@ -39,7 +39,7 @@ export function formatGroupedAmount(
 ): string {
   return formatPlainAmount(amountMinor, format).replace(
     /\B(?=(\d{3})+(?!\d))/g,
-    getGroupingMark(format.decimalDelimiter),
+    getOtherMark(format.decimalDelimiter),
   );
 }
 

@@ -1,4 +1,9 @@
-import { isCurrencyMarker, isMinorUnitMarker } from './currencyMarkers';
+import { normalizeCharacters } from '../text/foldText';
+import {
+  hasThreeDecimals,
+  isCurrencyMarker,
+  isMinorUnitMarker,
+} from './currencyMarkers';
 import {
   AMOUNT_DECIMALS,
   MAX_AMOUNT_MINOR,
@@ -9,7 +14,11 @@ import {
   QUANTITY_DECIMALS,
 } from './limits';
 import { ExactDecimal, toDecimalText, toMinorAmount } from './minorUnits';
-import { getGroupingMark, normalizeNumerals } from './numerals';
+import {
+  getThousandsMarks,
+  normalizeNotation,
+  readDecimal,
+} from './numberGrammar';
 import type { AmountSyntax, ParsedNumber } from './types';
 
 interface NumberRules {
@@ -17,47 +26,18 @@ interface NumberRules {
   max: number;
   maxDecimals: number;
   /** Marks that group thousands in the ambiguous form "1.234". */
-  groupingMarks: string;
+  thousandsMarks: string;
 }
 
 /** Longer than any amount with its marker; bounds the regular expressions' work. */
 const MAX_TEXT_LENGTH = 64;
-/** Groups of three, or the Indian form 1,25,000, with one separator throughout. */
-const GROUPED_INTEGER =
-  /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d{3}$/;
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
-const TRAILING_FRACTION = /^(.*)[.,](\d*)$/;
 /** Sign, marker, number, marker. A marker can contain dots: "د.إ", ".د.ب". */
 const MARKED_NUMBER = /^(-?) ?(\D*?) ?(-? ?[.,]?\d(?:.*\d)?[.,]?) ?(\D*)$/;
 /** A dot after letters ends an abbreviation: "Rs.50" is 50 and "$.50" is 0.50. */
 const ABBREVIATION_DOT = /^(\D*[A-Za-z\u00c0-\u04ff\u0620-\u06ff/]\.)(?=\d)/;
 
-function readInteger(text: string): string | null {
-  return /^\d*$/.test(text) || GROUPED_INTEGER.test(text)
-    ? text.replace(/\D/g, '')
-    : null;
-}
-
-/** Returns decimal text with `.` and no grouping, or null for malformed text. */
-function readDecimal(text: string, groupingMarks: string): string | null {
-  if (!/\d/.test(text)) {
-    return null;
-  }
-  const ambiguousMark = AMBIGUOUS_NUMBER.exec(text)?.[1];
-  const wholeNumber = readInteger(text);
-  if (
-    wholeNumber &&
-    (!ambiguousMark || groupingMarks.includes(ambiguousMark))
-  ) {
-    return wholeNumber;
-  }
-  const [, integerText, fraction] = TRAILING_FRACTION.exec(text) ?? [];
-  const integer = integerText === undefined ? null : readInteger(integerText);
-  return integer === null ? null : `${integer || 0}.${fraction || 0}`;
-}
-
 function normalizeText(text: string): string {
-  return normalizeNumerals(text).replace(/\s+/g, ' ').trim();
+  return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
 function parseNumber(text: string, rules: NumberRules): ParsedNumber {
@@ -67,7 +47,7 @@ function parseNumber(text: string, rules: NumberRules): ParsedNumber {
   const decimalText =
     text.length > MAX_TEXT_LENGTH
       ? null
-      : readDecimal(text.replace(/^- ?/, ''), rules.groupingMarks);
+      : readDecimal(text.replace(/^- ?/, ''), rules.thousandsMarks);
   if (decimalText === null) {
     return { error: 'unreadable' };
   }
@@ -119,21 +99,16 @@ function removeCurrencyMarkers(text: string, currencySymbol: string): string {
  * "$1,234.56", "1.234,56 €" and "1 234,56" all give 123456.
  */
 export function parseAmount(text: string, syntax: AmountSyntax): ParsedNumber {
+  const symbol = normalizeText(syntax.currencySymbol);
   const number = removeCurrencyMarkers(
-    // "25,-" has zero cents; "25:-" and "25/-" end a whole amount.
-    removeCurrencySymbol(normalizeText(text), syntax.currencySymbol)
-      .replace(/(\d[.,])-{1,2}(?![\d-])/, (_, digits) => `${digits}00`)
-      .replace(/(\d)[:/]-$/, '$1'),
-    syntax.currencySymbol,
+    normalizeNotation(removeCurrencySymbol(normalizeText(text), symbol)),
+    symbol,
   );
   const result = parseNumber(number, {
     min: 0,
     max: MAX_AMOUNT_MINOR / 100,
-    maxDecimals: AMOUNT_DECIMALS,
-    groupingMarks:
-      syntax.fractionDigits === 0
-        ? '.,'
-        : getGroupingMark(syntax.decimalDelimiter),
+    maxDecimals: hasThreeDecimals(syntax) ? 3 : AMOUNT_DECIMALS,
+    thousandsMarks: getThousandsMarks(syntax),
   });
   return result.error ? result : { value: toMinorAmount(result.value) };
 }
@@ -144,7 +119,7 @@ export function parseQuantity(text: string): ParsedNumber {
     min: MIN_QUANTITY,
     max: MAX_QUANTITY,
     maxDecimals: QUANTITY_DECIMALS,
-    groupingMarks: '',
+    thousandsMarks: '',
   });
 }
 
@@ -153,6 +128,6 @@ export function parsePercent(text: string): ParsedNumber {
     min: 0,
     max: MAX_PERCENT,
     maxDecimals: PERCENT_DECIMALS,
-    groupingMarks: '',
+    thousandsMarks: '',
   });
 }

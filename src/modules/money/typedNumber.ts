@@ -1,4 +1,4 @@
-import { getGroupingMark } from './numerals';
+import { getOtherMark } from './numberGrammar';
 import type { DecimalDelimiter } from './types';
 
 /** The text of a number field. */
@@ -44,7 +44,7 @@ export function applyTextEdit(
     return { text: editedText, isMarkReplaced: false };
   }
   const typedText = previous.isMarkReplaced
-    ? editedText.replace(delimiter, getGroupingMark(delimiter))
+    ? editedText.replace(delimiter, getOtherMark(delimiter))
     : editedText;
   const text = normalizeDecimalMark(typedText, rules);
   return { text, isMarkReplaced: text !== typedText };

@@ -7,16 +7,21 @@ export type DecimalDelimiter = (typeof DECIMAL_DELIMITERS)[number];
 export const SYMBOL_POSITIONS = ['before', 'after'] as const;
 type SymbolPosition = (typeof SYMBOL_POSITIONS)[number];
 
-/** The settings that affect how text is read as an amount. */
-export interface AmountSyntax {
+/** The stored settings that affect amounts. */
+export interface CurrencySettings {
   currencySymbol: string;
+  symbolPosition: SymbolPosition;
   decimalDelimiter: DecimalDelimiter;
   fractionDigits: 0 | 2;
 }
 
-export interface CurrencyFormat extends AmountSyntax {
-  symbolPosition: SymbolPosition;
+/** What decides how text is read as an amount. */
+export interface AmountSyntax extends Omit<CurrencySettings, 'symbolPosition'> {
+  /** ISO 3166-1 alpha-2. Selects among the currencies that share `currencySymbol`. */
+  region?: string;
 }
+
+export interface CurrencyFormat extends CurrencySettings, AmountSyntax {}
 
 export const DISCOUNT_TYPES = ['none', 'percent', 'fixed'] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];

@@ -1,0 +1,37 @@
+import type { Vocabulary } from '../types';
+
+export const de: Vocabulary = {
+  otherMeasure: 'wl',
+  item: 'st, stk, stuck, packung, flasche',
+  serving: 'rolle, waschladung',
+  period: 'monat',
+  per: 'pro, je',
+  article: 'das',
+  of: 'von',
+  multiBuy: 'fur',
+  price: 'preis',
+  identifier: 'art nr',
+  nonMoneySuffix: 'uhr, punkte',
+  datePrefix: 'mhd, bis, vom, gultig ab',
+  magnitude: 'mio',
+  savingPrefix:
+    'sparen?(?: sie)?, spars?t, gespart, ersparnis, rabatt, gutschein',
+  savingSuffix:
+    'gespart, sparen, ersparnis, billiger, gunstiger, rabatt$, gutschein',
+  instalmentPrefix: 'raten? a',
+  instalmentSuffix: 'mtl, im monat',
+  unitPriceLabel: 'grundpreis, kg preis, kilopreis, literpreis',
+  deposit: '[a-z]*pfand',
+  fee: 'zzgl, garantie, versand',
+  tax: 'mwst',
+  threshold: 'ab, bis zu',
+  previous: 'statt, uvp, vorher, bisher, alter preis',
+  lowestPricePeriod: '30 tagen?',
+  regular: 'ohne (?:app|karte)',
+  loyalty: 'mit (?:app|karte), app preis, lidl plus, payback',
+  quantityTier: 'ab \\d+ {item}',
+  reference: 'normalpreis',
+  current: 'nur, jetzt',
+  slogan: `rabatt, [a-z]*preis, angebot, aktion, billiger, gultig, herkunft,
+    [a-z]*pfand, mwst, gmbh\\W*$`,
+};

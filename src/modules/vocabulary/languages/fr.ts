@@ -1,0 +1,26 @@
+import type { Vocabulary } from '../types';
+
+export const fr: Vocabulary = {
+  pound: 'livre',
+  item: 'unite',
+  serving: 'lavage',
+  period: 'mois',
+  per: 'par',
+  article: 'les?, la, au, l',
+  of: 'de',
+  multiBuy: 'pour',
+  lot: '(?:le )?lot de, les',
+  price: 'prix',
+  datePrefix: 'du, au',
+  savingPrefix: 'remise(?: de)?, reduction, economi[a-z]+(?: de)?',
+  savingSuffix: 'de (?:remise|reduction), d economie',
+  instalmentSuffix: 'sans frais',
+  deposit: '(?:de )?consigne',
+  fee: 'livraison',
+  tax: 'tva',
+  threshold: 'a partir de, jusqu a, des',
+  previous: 'avant, au lieu de, ancien prix',
+  regular: 'sans carte',
+  loyalty: 'avec (?:la )?carte, prix carte, fidelite',
+  slogan: 'remise, prix, promo[a-z]*, offre, soldes, origine',
+};

@@ -1,0 +1,25 @@
+import type { Vocabulary } from '../types';
+
+export const pt: Vocabulary = {
+  each: 'cada',
+  per: 'por',
+  article: 'o',
+  of: 'd[eo]',
+  multiBuy: 'por',
+  buy: 'leve, levando',
+  price: 'preco',
+  datePrefix: 'ate',
+  savingPrefix: 'desconto(?: de)?, poupe',
+  savingSuffix: 'de desconto',
+  instalmentPrefix: '\\d x de, parcelas de',
+  instalmentSuffix: 'sem juros, s/ juros',
+  unitPriceVerb: 'sai por',
+  fee: 'frete',
+  threshold: 'acima de, ate',
+  regular: 'sem cartao, varejo',
+  loyalty: 'clube, cartao, cooperados',
+  quantityTier: 'a?partir de \\d+[a-z]*, atacado',
+  reference: '^de',
+  current: 'por',
+  slogan: 'desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$',
+};
