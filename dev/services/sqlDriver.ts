@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
+import { createSqlConnection } from '../../src/services/createSqlConnection';
 import type { SqlDriver } from '../../src/services/sql';
-import { createSqlConnection } from '../sql/createSqlConnection';
 import type { CallWorker } from '../workers/connectWorker';
 import type { SqliteApi } from '../workers/sqlite.worker';
 

@@ -10,8 +10,9 @@ export interface SqlExecutor {
 
 export interface SqlConnection extends SqlExecutor {
   /**
-   * Commits when `callback` resolves and rolls back when it rejects. Calls are
-   * queued, so awaiting the connection inside `callback` deadlocks: use `tx`.
+   * Commits when `callback` resolves and otherwise rolls back and rejects with
+   * the first error. Calls are queued, so awaiting the connection inside
+   * `callback` deadlocks: use `tx`.
    */
   transaction<Result>(
     callback: (tx: SqlExecutor) => Promise<Result>,

@@ -1,5 +1,5 @@
-import { createSqlConnection } from '../../dev/sql/createSqlConnection';
 import { executeStatement } from '../../dev/sql/executeStatement';
+import { createSqlConnection } from '../../src/services/createSqlConnection';
 import type { SqlDriver } from '../../src/services/sql';
 import type { MemoryDisk, OpenMemoryDatabase } from '../setup/memorySqlite';
 

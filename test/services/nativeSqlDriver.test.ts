@@ -1,5 +1,4 @@
 import './mocks/nativeModules';
-import { wrapConnection } from '../../src/data/database/wrapConnection';
 import { StorageError } from '../../src/data/errors';
 import { createNativeFileSystem } from '../../src/services/native/nativeFileSystem';
 import { createNativeSqlDriver } from '../../src/services/native/nativeSqlDriver';
@@ -53,10 +52,10 @@ test('a transaction commits and resolves the result of its callback', async () =
   expect(await selectRows()).toEqual(rows);
 });
 
-test('a wrapped transaction rolls back and rejects with the same error object', async () => {
+test('a transaction rolls back and rejects with the same error object', async () => {
   const error = new StorageError('emptyTrip', 'itemCount must be positive');
   await expect(
-    wrapConnection(connection).transaction(async tx => {
+    connection.transaction(async tx => {
       await tx.execute('INSERT INTO sample VALUES (1)');
       throw error;
     }),
@@ -64,12 +63,27 @@ test('a wrapped transaction rolls back and rejects with the same error object', 
   expect(await selectRows()).toEqual([]);
 });
 
+test('no statement of a transaction runs on the JavaScript thread', async () => {
+  const execute = jest.spyOn(sqliteModule, 'execute');
+  const executeAsync = jest.spyOn(sqliteModule, 'executeAsync');
+
+  await connection.transaction(async () => {});
+  await connection.transaction(tx => tx.execute('invalid')).catch(() => {});
+
+  expect(execute).not.toHaveBeenCalled();
+  expect(executeAsync.mock.calls.map(([, statement]) => statement)).toEqual([
+    'BEGIN TRANSACTION',
+    'COMMIT',
+    'BEGIN TRANSACTION',
+    'invalid',
+    'ROLLBACK',
+  ]);
+});
+
 test('a full disk keeps its SQLite message', async () => {
   sqliteDisk.isFull = true;
   await expect(
-    wrapConnection(connection).transaction(tx =>
-      tx.execute('INSERT INTO sample VALUES (1)'),
-    ),
+    connection.transaction(tx => tx.execute('INSERT INTO sample VALUES (1)')),
   ).rejects.toThrow('database or disk is full');
 });
 

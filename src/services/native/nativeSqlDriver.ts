@@ -3,9 +3,9 @@ import {
   NitroSQLite,
   open,
   type NitroSQLiteConnection,
-  type Transaction,
 } from 'react-native-nitro-sqlite';
-import type { SqlConnection, SqlDriver, SqlExecutor, SqlValue } from '../sql';
+import { createSqlConnection } from '../createSqlConnection';
+import type { SqlConnection, SqlDriver } from '../sql';
 import {
   DATABASE_DIRECTORY,
   DATABASE_LOCATION,
@@ -29,29 +29,13 @@ function openConnection(name: string): NitroSQLiteConnection {
   }
 }
 
-function adaptExecutor(target: Pick<Transaction, 'executeAsync'>): SqlExecutor {
-  return {
-    async execute<Row>(statement: string, parameters?: SqlValue[]) {
-      const { rows } = await target.executeAsync(statement, parameters);
-      return rows._array as Row[];
-    },
-  };
-}
-
+/** The library's `transaction` is unused: it commits on the JavaScript thread. */
 function adaptConnection(connection: NitroSQLiteConnection): SqlConnection {
-  const { execute } = adaptExecutor(connection);
-  return {
-    execute,
-
-    transaction: callback =>
-      connection.transaction(tx => callback(adaptExecutor(tx))),
-
-    async close() {
-      // `connection.close` throws unless the queue has drained.
-      await execute('SELECT 1').catch(() => undefined);
-      connection.close();
-    },
-  };
+  return createSqlConnection({
+    execute: async (statement, parameters) =>
+      (await connection.executeAsync(statement, parameters)).rows._array,
+    close: async () => connection.close(),
+  });
 }
 
 export function createNativeSqlDriver(): SqlDriver {
