@@ -1,5 +1,6 @@
 import { ExactDecimal, toMinorAmount } from '../money/minorUnits';
 import { calculatePercentage, multiplyAmount, roundToStep } from './amounts';
+import { sumLines } from './lineSums';
 import { getOfferKey } from './offers';
 import { calculateOfferSavings, type OfferSaving } from './offerSavings';
 import type { FractionDigits, ItemPricing, LineTotals, Offer } from './types';
@@ -93,5 +94,5 @@ export function calculateSingleLine(
   line: ItemPricing,
   fractionDigits: FractionDigits,
 ): LineTotals {
-  return calculateLineTotals([line], fractionDigits)[0]!;
+  return sumLines(calculateLineTotals([line], fractionDigits));
 }

@@ -47,7 +47,9 @@ export function previewLine(
     ...pricedLines,
   ]);
   return {
-    ...pricedLines[affectedLines.indexOf(pricing)]!,
+    ...sumLines(
+      pricedLines.filter((_, index) => affectedLines[index] === pricing),
+    ),
     tripTotalMinor: calculateTripTotals(sums, trip, fractionDigits).totalMinor,
   };
 }
