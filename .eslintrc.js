@@ -11,12 +11,19 @@ const NATIVE_LIBRARIES = [
   'react-native-vision-camera',
   '**/services/native/*',
 ];
-const REACT_LIBRARIES = ['react', 'react-native', 'react-native-*'];
+const INTERFACE_IMPORTS = [
+  'react',
+  'react-native',
+  'react-native-*',
+  '*i18next',
+  '**/i18n/*',
+];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NETWORK_MESSAGE = 'src/ makes no network calls.';
 
 /** Each layer may import only the layers that follow it. */
 const LAYERS = [
+  'navigation',
   'screens',
   'components',
   'hooks',
@@ -41,7 +48,7 @@ const layerOverrides = LAYERS.map((layer, index) =>
     [
       ...NATIVE_LIBRARIES,
       ...LAYERS.slice(0, index).map(upperLayer => `**/${upperLayer}/*`),
-      ...(REACT_FREE_LAYERS.includes(layer) ? REACT_LIBRARIES : []),
+      ...(REACT_FREE_LAYERS.includes(layer) ? INTERFACE_IMPORTS : []),
     ],
   ),
 );

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -15,6 +16,8 @@ import {
   ServicesContext,
 } from './hooks/shared/contexts';
 import { useStartup, type Startup } from './hooks/shared/useStartup';
+import { createTranslator } from './i18n/createTranslator';
+import { resolveLanguageTag } from './modules/languages/languages';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './screens/recovery/CrashBoundary';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
@@ -48,19 +51,29 @@ function AppContent({ startup }: { startup: Startup }) {
 export function App({ services }: { services: Services }) {
   const startup = useStartup(services);
   const [dialogStore] = useState(createDialogStore);
+  const [translator] = useState(() =>
+    createTranslator(
+      resolveLanguageTag(
+        'auto',
+        services.systemPreferences.getLocale().languageTag,
+      ),
+    ),
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <DialogContext value={dialogStore}>
-            <AppFrame preference={startup.theme}>
-              <ToastLayer>
-                <CrashBoundary>
-                  <AppContent startup={startup} />
-                </CrashBoundary>
-                <DialogHost />
-              </ToastLayer>
-            </AppFrame>
+            <I18nextProvider i18n={translator}>
+              <AppFrame preference={startup.theme}>
+                <ToastLayer>
+                  <CrashBoundary>
+                    <AppContent startup={startup} />
+                  </CrashBoundary>
+                  <DialogHost />
+                </ToastLayer>
+              </AppFrame>
+            </I18nextProvider>
           </DialogContext>
         </ServicesContext>
       </SafeAreaProvider>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../hooks/shared/contexts';
+import type { StackRoutes } from '../hooks/shared/routes';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { ActiveTripScreen } from '../screens/activeTrip/ActiveTripScreen';
 import { CodeScannerScreen } from '../screens/codeScanner/CodeScannerScreen';
@@ -11,7 +12,6 @@ import { FirstLaunchScreen } from '../screens/onboarding/FirstLaunchScreen';
 import { PriceScannerScreen } from '../screens/priceScanner/PriceScannerScreen';
 import { TripDetailScreen } from '../screens/tripDetail/TripDetailScreen';
 import { useAppTheme } from '../theme/appTheme';
-import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

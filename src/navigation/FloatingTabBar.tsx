@@ -1,16 +1,16 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenNewTrip } from '../components/trips/NewTripProvider';
 import { useBottomMargin } from '../components/ui/layout/Screen';
 import { AppText } from '../components/ui/primitives/AppText';
 import { Icon } from '../components/ui/primitives/Icon';
 import { Touchable } from '../components/ui/primitives/Touchable';
+import { useStackNavigation, type TabRoutes } from '../hooks/shared/routes';
 import { useHasActiveTrip } from '../hooks/trips/useActiveTrip';
-import { messages } from '../i18n/messages';
 import { createStyleHook, useAppTheme } from '../theme/appTheme';
 import { radius, size, space } from '../theme/tokens';
-import { useStackNavigation, type TabRoutes } from './routes';
 
 const TABS = [
   { name: 'Shop', icon: 'cart' },
@@ -30,13 +30,14 @@ interface TabProps {
 }
 
 function Tab({ tab: { name, icon }, isSelected, onPress }: TabProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { contentWidth } = useAppTheme();
   const color = isSelected ? 'brandText' : 'mutedText';
   return (
     <Touchable
       role="tab"
-      aria-label={messages.tabs[name]}
+      aria-label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -49,13 +50,14 @@ function Tab({ tab: { name, icon }, isSelected, onPress }: TabProps) {
         color={color}
         maxScale={Math.min(contentWidth / FULL_LABEL_WIDTH, 1.3)}
       >
-        {messages.tabs[name]}
+        {t(`tabs.${name}`)}
       </AppText>
     </Touchable>
   );
 }
 
 function CenterButton() {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();
   const hasActiveTrip = useHasActiveTrip();
@@ -68,9 +70,7 @@ function CenterButton() {
 
   return (
     <Touchable
-      aria-label={
-        hasActiveTrip ? messages.trip.scanPrice : messages.home.startTrip
-      }
+      aria-label={hasActiveTrip ? t('trip.scanPrice') : t('home.startTrip')}
       onPress={hasActiveTrip ? openPriceScanner : openNewTrip}
       style={styles.centerButton}
     >

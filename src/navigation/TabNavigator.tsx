@@ -3,13 +3,13 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { NewTripProvider } from '../components/trips/NewTripProvider';
+import type { ScreenProps, TabRoutes } from '../hooks/shared/routes';
 import { useHasActiveTrip } from '../hooks/trips/useActiveTrip';
 import { SpendingAnalyticsScreen } from '../screens/analytics/SpendingAnalyticsScreen';
 import { TripHistoryScreen } from '../screens/history/TripHistoryScreen';
 import { ShopScreen } from '../screens/home/ShopScreen';
 import { PreferencesScreen } from '../screens/settings/PreferencesScreen';
 import { FloatingTabBar } from './FloatingTabBar';
-import type { ScreenProps, TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

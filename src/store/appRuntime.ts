@@ -5,11 +5,9 @@ import type { Storage } from '../data/repositories';
 import { createDefaultSettings } from '../modules/settings/defaultSettings';
 import type { Services } from '../services/services';
 import { createActiveTripStore } from './activeTripStore';
+import { queryKeys } from './queryKeys';
 import { createSettingsStore } from './settingsStore';
 import { readStartupFlags } from './startupFlags';
-
-/** The key prefix of every query over completed trips. */
-export const HISTORY_QUERY_KEY = 'history';
 
 /** The open storage and the in-memory state that is derived from it. */
 export type AppRuntime = Awaited<ReturnType<typeof createAppRuntime>>;
@@ -27,7 +25,9 @@ function createQueryClient(onError: (error: unknown) => void): QueryClient {
       },
     },
   });
-  queryClient.setQueryDefaults([HISTORY_QUERY_KEY], { staleTime: Infinity });
+  queryClient.setQueryDefaults(queryKeys.createHistoryKey(), {
+    staleTime: Infinity,
+  });
   return queryClient;
 }
 
@@ -44,12 +44,18 @@ async function createAppRuntime(
   }
   const startupFlags = readStartupFlags(services.flagStorage);
   const queryClient = createQueryClient(checkForDamage);
+  const reloadPurchases = () =>
+    queryClient.invalidateQueries({ queryKey: queryKeys.createPurchaseKey() });
   const reloadHistory = () =>
-    queryClient.invalidateQueries({ queryKey: [HISTORY_QUERY_KEY] });
+    Promise.all([
+      queryClient.invalidateQueries({ queryKey: queryKeys.createHistoryKey() }),
+      reloadPurchases(),
+    ]);
   const [settingsStore, activeTripStore] = await Promise.all([
     createSettingsStore(storage.settings, services),
     createActiveTripStore(storage, reloadHistory),
   ]);
+  activeTripStore.subscribe(reloadPurchases);
 
   return {
     storage,
@@ -58,6 +64,8 @@ async function createAppRuntime(
     settingsStore,
     activeTripStore,
     checkForDamage,
+    reloadHistory,
+    reloadPurchases,
     /** Follows a write that bypasses the stores: a restore or "Delete all data". */
     async reloadState() {
       await Promise.all([

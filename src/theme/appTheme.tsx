@@ -54,7 +54,7 @@ const MIN_PINNED_SIZE: Size = { width: 280, height: 500 };
  * Limits the system text size in bars, panels and toasts, which do not scroll, so
  * that they leave room for the content. `isDark` overrides the palette.
  */
-export function PinnedScope({
+export function FontScaleLimitProvider({
   isDark,
   children,
 }: PropsWithChildren<{ isDark?: boolean }>) {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { BudgetStatus } from '../../modules/budget/budgetStatus';
 import type { IndicatorStyle } from '../../modules/trips/types';
 import { space } from '../../theme/tokens';
@@ -24,33 +24,34 @@ interface BudgetCardProps extends PropsWithChildren {
   caption?: string;
 }
 
-const text = messages.budget;
 const MAX_PERCENT_LABEL = 999;
 
 /** The total against the limit. `children` follow the figures. */
 export function BudgetCard({
   status,
   indicatorStyle,
-  caption = text.total,
+  caption,
   children,
 }: BudgetCardProps) {
+  const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const appearance = LEVEL_APPEARANCE[status.level];
   const difference = formatAmount(status.differenceMinor);
   return (
     <Card tone={appearance.card} style={styles.card}>
       <View accessible>
-        <Caption>{caption}</Caption>
+        <Caption>{caption ?? t('budget.total')}</Caption>
         <Row>
           <AmountText testID="trip-total" variant="total">
             {formatAmount(status.totalMinor)}
           </AmountText>
           <Badge
-            label={text.percent(
-              status.percent > MAX_PERCENT_LABEL
-                ? `>${MAX_PERCENT_LABEL}`
-                : status.percent,
-            )}
+            label={t('budget.percent', {
+              percent:
+                status.percent > MAX_PERCENT_LABEL
+                  ? `>${MAX_PERCENT_LABEL}`
+                  : status.percent,
+            })}
             tone={appearance.badge}
           />
         </Row>
@@ -59,13 +60,18 @@ export function BudgetCard({
       <Row>
         <Figure
           isLeading
-          label={text.remaining}
+          label={t('budget.remaining')}
           value={
-            status.level === 'overLimit' ? text.overBy(difference) : difference
+            status.level === 'overLimit'
+              ? t('budget.overBy', { amount: difference })
+              : difference
           }
           color={appearance.text}
         />
-        <Figure label={text.limit} value={formatAmount(status.budgetMinor)} />
+        <Figure
+          label={t('budget.limit')}
+          value={formatAmount(status.budgetMinor)}
+        />
       </Row>
       {children}
     </Card>

@@ -1,8 +1,8 @@
 import { useId } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolateColor } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { messages } from '../../i18n/messages';
 import type { BudgetStatus } from '../../modules/budget/budgetStatus';
 import type { IndicatorStyle } from '../../modules/trips/types';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
@@ -77,16 +77,17 @@ export function BudgetIndicator({
   status,
   indicatorStyle,
 }: BudgetIndicatorProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={messages.budget.indicator}
+      aria-label={t('budget.indicator')}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.min(status.percent, 100)}
-      aria-valuetext={messages.budget.percent(status.percent)}
+      aria-valuetext={t('budget.percent', { percent: status.percent })}
       style={styles.indicator}
     >
       {indicatorStyle === 'bar' ? (

@@ -10,9 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
 import { useServices } from '../../hooks/shared/contexts';
 import type { CameraViewProps } from '../../services/camera';
-import { createStyleHook, PinnedScope } from '../../theme/appTheme';
+import { createStyleHook, FontScaleLimitProvider } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
-import { CameraProblem } from './CameraProblem';
+import { CameraErrorView } from './CameraErrorView';
 import { FramingOverlay } from './FramingOverlay';
 import { ScannerTopBar } from './ScannerTopBar';
 
@@ -41,7 +41,7 @@ export function ScannerLayout({
   const { status, geometry } = session;
 
   if (status === 'denied' || status === 'unavailable') {
-    return <CameraProblem session={session} onTypePrice={onTypePrice} />;
+    return <CameraErrorView session={session} onTypePrice={onTypePrice} />;
   }
   return (
     <View onLayout={session.handleLayout} style={styles.screen}>
@@ -65,7 +65,7 @@ export function ScannerLayout({
         <View style={[styles.topBar, { paddingTop }]}>
           <ScannerTopBar session={session} />
         </View>
-        <PinnedScope>{children}</PinnedScope>
+        <FontScaleLimitProvider>{children}</FontScaleLimitProvider>
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useActiveTrip } from '../../hooks/trips/useActiveTrip';
-import { messages } from '../../i18n/messages';
-import { useStackNavigation } from '../../navigation/routes';
-import { PinnedScope } from '../../theme/appTheme';
+import { FontScaleLimitProvider } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 import { BudgetIndicator } from '../budget/BudgetIndicator';
 import { AppText } from '../ui/primitives/AppText';
@@ -12,17 +12,18 @@ import { Card } from '../ui/primitives/Card';
 import { IconButton } from '../ui/primitives/IconButton';
 
 export function ScannerTopBar({ session }: { session: CameraSession }) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const formatAmount = useAmountFormatter();
   const { trip, budgetStatus } = useActiveTrip();
   const { isTorchOn } = session.viewProps;
 
   return (
-    <PinnedScope>
+    <FontScaleLimitProvider>
       <View style={styles.bar}>
         <IconButton
           icon="close"
-          label={messages.common.close}
+          label={t('common.close')}
           onPress={navigation.goBack}
         />
         <Card
@@ -30,10 +31,10 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
           style={styles.total}
         >
           <AppText variant="label" isCentered>
-            {messages.budget.totalOfLimit(
-              formatAmount(trip.totalMinor),
-              formatAmount(trip.budgetMinor),
-            )}
+            {t('budget.totalOfLimit', {
+              total: formatAmount(trip.totalMinor),
+              limit: formatAmount(trip.budgetMinor),
+            })}
           </AppText>
           <BudgetIndicator
             status={budgetStatus}
@@ -42,7 +43,7 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
         </Card>
         <IconButton
           icon="flashlight"
-          label={messages.scanner.torch}
+          label={t('scanner.torch')}
           role="switch"
           aria-checked={isTorchOn}
           variant={isTorchOn ? 'filled' : 'outlined'}
@@ -50,7 +51,7 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
           onPress={session.toggleTorch}
         />
       </View>
-    </PinnedScope>
+    </FontScaleLimitProvider>
   );
 }
 

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import type { CurrencySymbolInput } from '../../hooks/settings/useCurrencySymbolInput';
-import { messages } from '../../i18n/messages';
+import { formatDecimal } from '../../modules/money/formatNumber';
 import {
   DECIMAL_DELIMITERS,
   SYMBOL_POSITIONS,
@@ -9,7 +10,7 @@ import { FormField } from '../ui/fields/FormField';
 import { TextField } from '../ui/fields/TextField';
 import { SettingChoice } from './SettingChoice';
 
-const text = messages.settings;
+const EXAMPLE_PRICE = 3.49;
 /** The width of the longest label with its choices beside it. */
 const MIN_INLINE_WIDTH = 295;
 
@@ -19,15 +20,16 @@ export function PriceFormatFields({
 }: {
   symbolInput: CurrencySymbolInput;
 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { cardContentWidth, fontScale } = useAppTheme();
   const isInline = cardContentWidth / fontScale >= MIN_INLINE_WIDTH;
   return (
     <>
-      <FormField isInline label={text.currencySymbol} error={error}>
+      <FormField isInline label={t('settings.currencySymbol')} error={error}>
         <TextField
           {...inputProps}
-          label={text.currencySymbol}
+          label={t('settings.currencySymbol')}
           hasError={error !== undefined}
           textAlign="center"
           autoCapitalize="none"
@@ -39,23 +41,23 @@ export function PriceFormatFields({
       <SettingChoice
         isInline={isInline}
         setting="symbolPosition"
-        label={text.symbolPosition}
+        label={t('settings.symbolPosition')}
         options={SYMBOL_POSITIONS}
-        optionLabels={text.symbolPositions}
+        getOptionLabel={option => t(`settings.symbolPositions.${option}`)}
       />
       <SettingChoice
         isInline={isInline}
         setting="decimalDelimiter"
-        label={text.decimalDelimiter}
+        label={t('settings.decimalDelimiter')}
         options={DECIMAL_DELIMITERS}
-        optionLabels={text.delimiters}
+        getOptionLabel={option => formatDecimal(EXAMPLE_PRICE, option)}
       />
       <SettingChoice
         isInline={isInline}
         setting="fractionDigits"
-        label={text.cents}
+        label={t('settings.cents')}
         options={[2, 0]}
-        optionLabels={text.centsOptions}
+        getOptionLabel={option => t(`settings.centsOptions.${option}`)}
       />
     </>
   );

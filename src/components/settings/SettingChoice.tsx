@@ -15,7 +15,7 @@ interface SettingChoiceProps<Setting extends ChoiceSetting> {
   setting: Setting;
   label: string;
   options: readonly Settings[Setting][];
-  optionLabels: Record<Settings[Setting], string>;
+  getOptionLabel(option: Settings[Setting]): string;
   isInline?: boolean;
 }
 
@@ -24,7 +24,7 @@ export function SettingChoice<Setting extends ChoiceSetting>({
   setting,
   label,
   options,
-  optionLabels,
+  getOptionLabel,
   isInline,
 }: SettingChoiceProps<Setting>) {
   const settings = usePreferences();
@@ -35,7 +35,7 @@ export function SettingChoice<Setting extends ChoiceSetting>({
         label={label}
         options={options}
         value={settings[setting]}
-        getOptionLabel={option => optionLabels[option]}
+        getOptionLabel={getOptionLabel}
         onChange={option => updatePreferences({ [setting]: option })}
       />
     </FormField>

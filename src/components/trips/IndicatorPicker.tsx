@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { messages } from '../../i18n/messages';
 import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import {
   INDICATOR_STYLES,
@@ -24,11 +24,12 @@ interface IndicatorPickerProps {
 }
 
 export function IndicatorPicker({ value, onChange }: IndicatorPickerProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={messages.tripForm.indicator}>
+    <Row role="radiogroup" aria-label={t('tripForm.indicator')}>
       {INDICATOR_STYLES.map(indicatorStyle => {
-        const label = messages.budget.styles[indicatorStyle];
+        const label = t(`budget.styles.${indicatorStyle}`);
         const isSelected = indicatorStyle === value;
         return (
           <Touchable

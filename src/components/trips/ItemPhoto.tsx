@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Image,
   StyleSheet,
@@ -7,7 +8,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useImageUri, type PhotoFile } from '../../hooks/items/usePhotoFile';
-import { messages } from '../../i18n/messages';
 import { createStyleHook } from '../../theme/appTheme';
 import { radius } from '../../theme/tokens';
 import { Icon } from '../ui/primitives/Icon';
@@ -24,6 +24,7 @@ export function ItemPhoto({
   resizeMode = 'cover',
   style,
 }: ItemPhotoProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { data: uri, isError } = useImageUri(file);
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -32,9 +33,7 @@ export function ItemPhoto({
     <View
       accessible
       role="img"
-      aria-label={
-        isMissing ? messages.item.photoMissing : messages.item.itemPhoto
-      }
+      aria-label={isMissing ? t('item.photoMissing') : t('item.itemPhoto')}
       style={[styles.frame, style]}
     >
       {isMissing && <Icon name="image-off-outline" color="mutedText" />}

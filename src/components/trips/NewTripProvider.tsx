@@ -4,13 +4,13 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRequiredContext, useRuntime } from '../../hooks/shared/contexts';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import { useWriteRunner } from '../../hooks/shared/useWriteRunner';
-import { messages } from '../../i18n/messages';
 import type { TripFormValues } from '../../modules/forms/tripForm';
 import type { TripDraft } from '../../modules/trips/types';
-import { useStackNavigation } from '../../navigation/routes';
 import { TripSheet } from './TripSheet';
 
 const NewTripContext = createContext<(() => void) | null>(null);
@@ -20,6 +20,7 @@ export const useOpenNewTrip = () =>
 
 /** Hosts the Trip setup sheet. Text typed into a dismissed sheet is there when it opens again. */
 export function NewTripProvider({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { defaultIndicator } = usePreferences();
   const { startTrip } = useRuntime().activeTripStore.getState();
@@ -43,8 +44,8 @@ export function NewTripProvider({ children }: PropsWithChildren) {
       {children}
       {isOpen && (
         <TripSheet
-          title={messages.tripForm.newTitle}
-          submitLabel={messages.common.start}
+          title={t('tripForm.newTitle')}
+          submitLabel={t('common.start')}
           initialValues={{
             budget: '',
             storeName: '',

@@ -1,21 +1,20 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeBalance } from '../../hooks/shared/descriptions';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import {
   useDateFormatter,
   usePreferences,
 } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
-import {
-  describeBalance,
-  calculateBudgetStatus,
-} from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import type { HistoryEntry } from '../../modules/history/types';
 import { formatAmount } from '../../modules/money/formatNumber';
-import { useStackNavigation } from '../../navigation/routes';
 import { ListRowButton } from '../ui/layout/ListRow';
 import { Icon } from '../ui/primitives/Icon';
 
 /** A completed trip; opens its detail screen. */
 export const TripRow = memo(({ trip }: { trip: HistoryEntry }) => {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const format = usePreferences();
   const { formatDayAndMonth } = useDateFormatter();
@@ -23,17 +22,17 @@ export const TripRow = memo(({ trip }: { trip: HistoryEntry }) => {
   return (
     <ListRowButton
       leading={<Icon name="storefront-outline" color="brandText" />}
-      title={trip.storeName ?? messages.trip.unknownStore}
-      subtitle={`${formatDayAndMonth(trip.completedAt)} · ${messages.trip.limitOf(formatAmount(trip.budgetMinor, format))}`}
+      title={trip.storeName ?? t('trip.unknownStore')}
+      subtitle={`${formatDayAndMonth(trip.completedAt)} · ${t('trip.limitOf', { amount: formatAmount(trip.budgetMinor, format) })}`}
       amount={formatAmount(trip.totalMinor, format)}
       badge={{
-        label: describeBalance(status, format),
+        label: describeBalance(t, status, format),
         tone: status.level === 'overLimit' ? 'danger' : 'success',
       }}
       footnote={
         trip.matchedItemName === null
           ? undefined
-          : messages.history.matchedItem(trip.matchedItemName)
+          : t('history.matchedItem', { name: trip.matchedItemName })
       }
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
     />

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useFinalAction } from '../../hooks/shared/useExclusiveAction';
 import { useSheet } from '../../hooks/shared/useSheet';
 import { useTripForm } from '../../hooks/trips/useTripForm';
-import { messages } from '../../i18n/messages';
 import type { TripFormValues } from '../../modules/forms/tripForm';
 import type { TripDraft } from '../../modules/trips/types';
 import { space } from '../../theme/tokens';
@@ -25,8 +25,6 @@ interface TripSheetProps {
   onClosed(unsavedValues: TripFormValues | null): void;
 }
 
-const text = messages.tripForm;
-
 /** Android opens no keyboard for a field that takes the focus before its modal window does. */
 const FOCUSES_AFTER_OPENING = Platform.OS === 'android';
 
@@ -38,6 +36,7 @@ export function TripSheet({
   onSubmit,
   onClosed,
 }: TripSheetProps) {
+  const { t } = useTranslation();
   const { form, budget, storeName, storeSuggestions, indicatorStyle } =
     useTripForm(initialValues);
   const isSaved = useRef(false);
@@ -66,15 +65,15 @@ export function TripSheet({
       footer={<ActionButton label={submitLabel} onPress={submitForm} />}
     >
       <AmountField
-        label={text.budget}
+        label={t('tripForm.budget')}
         input={budget}
         autoFocus={isBudgetEmpty && !FOCUSES_AFTER_OPENING}
         onSubmitEditing={submitForm}
       />
       <LabeledTextField
-        label={text.store}
+        label={t('tripForm.store')}
         input={storeName}
-        placeholder={text.storePlaceholder}
+        placeholder={t('tripForm.storePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -95,7 +94,7 @@ export function TripSheet({
           ))}
         </ScrollView>
       )}
-      <FormField label={text.indicator}>
+      <FormField label={t('tripForm.indicator')}>
         <IndicatorPicker
           value={indicatorStyle.value}
           onChange={indicatorStyle.onChange}

@@ -1,11 +1,13 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useItemPhotoFile } from '../../hooks/items/usePhotoFile';
+import { getItemTitle } from '../../hooks/shared/descriptions';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
 import { calculateDiscountMinor } from '../../modules/money/pricing';
 import type { CurrencyFormat } from '../../modules/money/types';
-import { getItemTitle, isMultiBuyItem } from '../../modules/trips/items';
+import { isMultiBuyItem } from '../../modules/trips/items';
 import type { Item } from '../../modules/trips/types';
 import type { ListRowProps } from '../ui/layout/ListRow';
 import type { BadgeProps } from '../ui/primitives/Badge';
@@ -18,12 +20,12 @@ const SOURCE_ICONS = {
   manual: 'pencil-outline',
 } as const;
 
-export const NEEDS_PRICE_BADGE: BadgeProps = {
-  label: messages.item.needsPrice,
-  tone: 'warning',
-};
+export function createNeedsPriceBadge(t: TFunction): BadgeProps {
+  return { label: t('item.needsPrice'), tone: 'warning' };
+}
 
 function createDiscountBadge(
+  t: TFunction,
   item: Item,
   format: CurrencyFormat,
 ): BadgeProps | undefined {
@@ -33,45 +35,47 @@ function createDiscountBadge(
   }
   const discount =
     item.discountType === 'percent'
-      ? messages.budget.percent(
-          formatDecimal(item.discountValue, format.decimalDelimiter),
-        )
+      ? t('budget.percent', {
+          percent: formatDecimal(item.discountValue, format.decimalDelimiter),
+        })
       : formatAmount(discountMinor, format);
   return { label: `−${discount}`, tone: 'success' };
 }
 
 function describePricing(
+  t: TFunction,
   item: Item,
   format: CurrencyFormat,
 ): Pick<ListRowProps, 'subtitle' | 'amount' | 'badge'> {
   const quantity = formatDecimal(item.quantity, format.decimalDelimiter);
   if (item.needsPrice) {
     return {
-      subtitle: messages.item.quantityOf(quantity),
-      badge: NEEDS_PRICE_BADGE,
+      subtitle: t('item.quantityOf', { quantity }),
+      badge: createNeedsPriceBadge(t),
     };
   }
   const amount = formatAmount(item.netMinor, format);
   if (isMultiBuyItem(item)) {
     return {
       amount,
-      subtitle: messages.priceScanner.multiBuy(item.quantity, amount),
+      subtitle: t('priceScanner.multiBuy', { quantity: item.quantity, amount }),
     };
   }
   return {
     amount,
     subtitle: `${quantity} × ${formatAmount(item.unitPriceMinor, format)}`,
-    badge: createDiscountBadge(item, format),
+    badge: createDiscountBadge(t, item, format),
   };
 }
 
 /** An item's appearance in the active trip and in a finished one. */
 export function useItemRow(item: Item): ListRowProps {
+const { t } = useTranslation();
   const format = usePreferences();
   const photoFile = useItemPhotoFile(item);
   return {
-    ...describePricing(item, format),
-    title: getItemTitle(item),
+    ...describePricing(t, item, format),
+    title: getItemTitle(t, item),
     footnote: item.notes ?? undefined,
     leading: photoFile ? (
       <ItemPhoto file={photoFile} style={StyleSheet.absoluteFill} />

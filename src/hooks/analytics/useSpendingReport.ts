@@ -1,14 +1,14 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { AnalyticsRange } from '../../modules/analytics/types';
-import { HISTORY_QUERY_KEY } from '../../store/appRuntime';
+import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
 
 export function useSpendingReport() {
   const { analytics } = useRuntime().storage;
   const [range, setRange] = useState<AnalyticsRange>(6);
   const reportQuery = useQuery({
-    queryKey: [HISTORY_QUERY_KEY, 'analytics', range],
+    queryKey: queryKeys.createHistoryKey('analytics', range),
     queryFn: () => analytics.getReport(range),
     placeholderData: keepPreviousData,
   });

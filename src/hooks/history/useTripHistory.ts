@@ -12,7 +12,7 @@ import type {
   MonthSummary,
 } from '../../modules/history/types';
 import { getMonthKey } from '../../modules/history/months';
-import { HISTORY_QUERY_KEY } from '../../store/appRuntime';
+import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
 
 const PAGE_SIZE = 20;
@@ -43,7 +43,7 @@ function toHistoryRows(pages: HistoryPage[]): HistoryRow[] {
 export function useHistoryOverview() {
   const { history } = useRuntime().storage;
   return useQuery({
-    queryKey: [HISTORY_QUERY_KEY, 'overview'],
+    queryKey: queryKeys.createHistoryKey('overview'),
     queryFn: () => history.getOverview(),
   }).data;
 }
@@ -55,7 +55,7 @@ export function useTripHistory() {
   const filter = { searchText: useDeferredValue(searchText), month };
 
   const tripsQuery = useInfiniteQuery({
-    queryKey: [HISTORY_QUERY_KEY, 'trips', filter],
+    queryKey: queryKeys.createHistoryKey('trips', filter),
     queryFn: ({ pageParam }) =>
       history.listTrips(filter, { cursor: pageParam, limit: PAGE_SIZE }),
     initialPageParam: null as HistoryCursor | null,

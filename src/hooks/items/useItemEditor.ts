@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ItemFormOutput } from '../../modules/forms/itemForm';
-import { getFallbackName } from '../../modules/trips/codeItems';
 import { createItemDraft } from '../../modules/trips/items';
-import type { ScannedTag, StackRoutes } from '../../navigation/routes';
+import { getFallbackName } from '../scanning/codeNames';
+import type { ScannedTag, StackRoutes } from '../shared/routes';
 import { useFinalAction } from '../shared/useExclusiveAction';
 import { useActiveTrip } from '../trips/useActiveTrip';
 import { useTripWriter } from '../trips/useTripWriter';
@@ -18,6 +19,7 @@ export function useItemEditor({
   newItem,
   scannedTag,
 }: StackRoutes['ItemEditor']) {
+  const { t } = useTranslation();
   const { trip, items } = useActiveTrip();
   // A snapshot keeps the screen unchanged while it closes after Save or Delete.
   const [item] = useState(() => items.find(({ id }) => id === itemId));
@@ -38,7 +40,7 @@ export function useItemEditor({
     const name = form.getValues('name');
     if (
       tag.name &&
-      (name === '' || (product && name === getFallbackName(product)))
+      (name === '' || (product && name === getFallbackName(t, product)))
     ) {
       form.setValue('name', tag.name, { shouldDirty: true });
     }

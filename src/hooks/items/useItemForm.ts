@@ -12,6 +12,7 @@ import {
 import type { DiscountType } from '../../modules/money/types';
 import type { ItemDraft } from '../../modules/trips/types';
 import { toTextInput, useNumberInput } from '../shared/formInputs';
+import { useErrorMap } from '../shared/useErrorMap';
 import { usePreferences } from '../shared/usePreferences';
 
 export type ItemFields = ReturnType<typeof useItemForm>['fields'];
@@ -27,7 +28,7 @@ export function useItemForm(
   );
   const form = useForm({
     defaultValues: toItemFormValues(draft, format),
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(formSchema, { error: useErrorMap() }),
   });
   const { control } = form;
   // These fields' messages depend on the gross price, so they are validated again with it.

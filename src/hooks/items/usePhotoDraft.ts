@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { PhotoChange } from '../../data/repositories';
-import { messages } from '../../i18n/messages';
 import type { Item } from '../../modules/trips/types';
 import { deleteTemporaryFile } from '../../services/deleteTemporaryFile';
 import type { PhotoPickResult, PhotoSource } from '../../services/images';
@@ -12,6 +12,7 @@ export type PhotoDraft = ReturnType<typeof usePhotoDraft>;
 
 /** The editor's unsaved photo. A picked file is deleted when it is replaced or the editor closes. */
 export function usePhotoDraft(item: Item | undefined) {
+  const { t } = useTranslation();
   const { photoPicker, fileSystem } = useServices();
   const storedFile = useItemPhotoFile(item);
   const [change, setChange] = useState<PhotoChange>({ type: 'keep' });
@@ -36,7 +37,7 @@ export function usePhotoDraft(item: Item | undefined) {
     if (result.status === 'picked') {
       setChange({ type: 'replace', sourcePath: result.path });
     } else if (result.status !== 'cancelled') {
-      setError(messages.itemEditor.photoErrors[result.status][source]);
+      setError(t(`itemEditor.photoErrors.${result.status}.${source}`));
     }
     if (result.status === 'denied' && source === 'gallery') {
       setSources(['camera']);

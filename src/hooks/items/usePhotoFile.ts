@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Item } from '../../modules/trips/types';
+import { queryKeys } from '../../store/queryKeys';
 import { useRuntime, useServices } from '../shared/contexts';
 
 export interface PhotoFile {
@@ -20,7 +21,7 @@ export function useItemPhotoFile(item: Item | undefined): PhotoFile | null {
 export function useImageUri({ path, revision }: PhotoFile) {
   const { fileSystem } = useServices();
   return useQuery({
-    queryKey: ['imageUri', path, revision],
+    queryKey: queryKeys.createImageKey(path, revision),
     queryFn: () => fileSystem.getImageUri(path, revision),
     staleTime: Infinity,
   });

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { parseCode } from '../../modules/codes/parseCode';
 import type { ItemDraft } from '../../modules/trips/types';
+import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
 import { usePreferences, useRegion } from '../shared/usePreferences';
 
@@ -26,7 +27,12 @@ export function useProductHistory(
   );
   const product = parsedCode?.status === 'product' ? parsedCode : null;
   const purchaseQuery = useQuery({
-    queryKey: ['lastPurchase', productKey, storeName, excludedItemId],
+    queryKey: queryKeys.createPurchaseKey(
+      'lastPurchase',
+      productKey,
+      storeName,
+      excludedItemId,
+    ),
     queryFn:
       productKey === null || product?.isWeighedGoods
         ? skipToken

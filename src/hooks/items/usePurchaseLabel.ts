@@ -1,10 +1,11 @@
-import { messages } from '../../i18n/messages';
+import { useTranslation } from 'react-i18next';
 import type { ProductPurchase } from '../../modules/trips/types';
 import { useDateFormatter } from '../shared/usePreferences';
 
 /** Returns a function that names a purchase's store and date. */
 export function usePurchaseLabel() {
+  const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   return ({ storeName, purchasedAt }: ProductPurchase) =>
-    `${storeName ?? messages.trip.unknownStore} · ${formatDate(purchasedAt)}`;
+    `${storeName ?? t('trip.unknownStore')} · ${formatDate(purchasedAt)}`;
 }

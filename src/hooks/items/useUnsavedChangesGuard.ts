@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useStackNavigation } from '../../navigation/routes';
+import { useStackNavigation } from '../shared/routes';
 import { useConfirmDiscard } from '../shared/useConfirmDiscard';
 
 /** Asks before the screen closes with changes. Returns a function that closes it without asking. */

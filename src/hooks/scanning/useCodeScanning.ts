@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ProductCode, ScannedCode } from '../../modules/codes/types';
 import { stepQuantity } from '../../modules/money/pricing';
 import {
@@ -10,10 +11,11 @@ import type {
   ItemDraft,
   ProductPurchase,
 } from '../../modules/trips/types';
-import { useStackNavigation } from '../../navigation/routes';
 import { hideNotices } from '../shared/notices';
+import { useStackNavigation } from '../shared/routes';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { useActiveTrip } from '../trips/useActiveTrip';
+import { getFallbackName } from './codeNames';
 import { useCodeDetection } from './useCodeDetection';
 import { useScannedItemWriter } from './useScannedItemWriter';
 
@@ -32,6 +34,7 @@ export interface CodeOffer {
 const LOCK_TIMEOUT_MS = 1000;
 
 export function useCodeScanning() {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { trip, items } = useActiveTrip();
   const writer = useScannedItemWriter(trip.id);
@@ -61,7 +64,12 @@ export function useCodeScanning() {
       return null;
     }
     const { code, parsedCode: product, lastPurchase } = detection;
-    const draft = createCodeDraft(code, product, lastPurchase);
+    const draft = createCodeDraft(
+      code,
+      product,
+      lastPurchase,
+      getFallbackName(t, product),
+    );
     const matchingItem = findMatchingItem(items, draft, product);
     return {
       code,

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ItemDraft } from '../../modules/trips/types';
 import { createItemDraft } from '../../modules/trips/items';
+import { hideNotices } from '../shared/notices';
 import {
   useStackNavigation,
   type ScannedTag,
   type StackRoutes,
-} from '../../navigation/routes';
-import { hideNotices } from '../shared/notices';
+} from '../shared/routes';
 import { useActiveTrip } from '../trips/useActiveTrip';
 import { useCameraSession } from './useCameraSession';
 import { usePriceCapture } from './usePriceCapture';

@@ -1,15 +1,16 @@
 import { useEffect } from 'react';
-import { messages } from '../../i18n/messages';
+import { useTranslation } from 'react-i18next';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-import { getItemTitle } from '../../modules/trips/items';
 import type { Item, ItemDraft } from '../../modules/trips/types';
-import { useStackNavigation } from '../../navigation/routes';
+import { getItemTitle } from '../shared/descriptions';
 import { hideNotices } from '../shared/notices';
+import { useStackNavigation } from '../shared/routes';
 import { usePreferences } from '../shared/usePreferences';
 import { useTripWriter } from '../trips/useTripWriter';
 
 /** The writes that both scanners make. Each resolves whether it succeeded. */
 export function useScannedItemWriter(tripId: string) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const settings = usePreferences();
   const writeTrip = useTripWriter();
@@ -44,7 +45,7 @@ export function useScannedItemWriter(tripId: string) {
         {
           position: 'top',
           createNotice: ({ item }) => ({
-            text: `${messages.item.added(formatAmount(item.netMinor, settings))} · ${getItemTitle(item)}`,
+            text: `${t('item.added', { description: formatAmount(item.netMinor, settings) })} · ${getItemTitle(t, item)}`,
             tone: 'success',
             onUndo: () => writeTrip(actions => actions.deleteItem(item.id)),
           }),
@@ -59,10 +60,10 @@ export function useScannedItemWriter(tripId: string) {
         {
           position: 'top',
           createNotice: () => ({
-            text: messages.item.quantityRaised(
-              getItemTitle(item),
-              formatDecimal(quantity, settings.decimalDelimiter),
-            ),
+            text: t('item.quantityRaised', {
+              name: getItemTitle(t, item),
+              quantity: formatDecimal(quantity, settings.decimalDelimiter),
+            }),
             tone: 'success',
             onUndo: () =>
               writeTrip(actions =>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { currencySymbolSchema } from '../../modules/settings/currencySymbol';
+import { useErrorMap } from '../shared/useErrorMap';
 import { usePreferences } from '../shared/usePreferences';
 import { useUpdatePreferences } from './useUpdatePreferences';
 
@@ -9,6 +10,7 @@ export type CurrencySymbolInput = ReturnType<typeof useCurrencySymbolInput>;
 export function useCurrencySymbolInput() {
   const { currencySymbol } = usePreferences();
   const updatePreferences = useUpdatePreferences();
+  const errorMap = useErrorMap();
   const [edit, setEdit] = useState<{
     text: string;
     previousSymbol: string;
@@ -21,7 +23,9 @@ export function useCurrencySymbolInput() {
       value: edit?.text ?? currencySymbol,
       onChangeText(text: string) {
         const previousSymbol = edit?.previousSymbol ?? currencySymbol;
-        const { data, error } = currencySymbolSchema.safeParse(text);
+        const { data, error } = currencySymbolSchema.safeParse(text, {
+          error: errorMap,
+        });
         setEdit({ text, previousSymbol, error: error?.issues[0]?.message });
         updatePreferences({ currencySymbol: data ?? previousSymbol });
       },

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../data/errors';
 import type { BackupSummary } from '../../data/repositories';
-import { messages } from '../../i18n/messages';
 import { deleteTemporaryFile } from '../../services/deleteTemporaryFile';
 import { useDialogStore, useRuntime, useServices } from '../shared/contexts';
 import { describeError } from '../shared/describeError';
@@ -10,13 +10,12 @@ import { useDateFormatter } from '../shared/usePreferences';
 import { useProgressTask } from './useProgressTask';
 import { useUpdatePreferences } from './useUpdatePreferences';
 
-const { backup: text, common } = messages;
-
 /** Resolves the success message, or null when the user backed out. */
 type DataAction = () => Promise<string | null>;
 
 /** Backup, restore, CSV export and "Delete all data". */
 export function useDataActions() {
+  const { t } = useTranslation();
   const { documentPicker, fileSystem } = useServices();
   const { storage, reloadState, checkForDamage } = useRuntime();
   const { showDialog } = useDialogStore().getState();
@@ -31,51 +30,62 @@ export function useDataActions() {
   }
 
   const saveBackup: DataAction = async () => {
-    const path = await runTask(text.saving, storage.backups.createBackup);
+    const path = await runTask(
+      t('backup.saving'),
+      storage.backups.createBackup,
+    );
     if (!(await saveDocument(path, 'application/zip'))) {
       return null;
     }
     await updatePreferences({ lastBackupAt: new Date().toISOString() });
-    return text.saved;
+    return t('backup.saved');
   };
 
   const exportCsv: DataAction = async () => {
-    const path = await runTask(text.exporting, storage.backups.createCsvExport);
-    return (await saveDocument(path, 'text/csv')) ? text.exported : null;
+    const path = await runTask(
+      t('backup.exporting'),
+      storage.backups.createCsvExport,
+    );
+    return (await saveDocument(path, 'text/csv')) ? t('backup.exported') : null;
   };
 
   function confirmRestore(summary: BackupSummary) {
-    const contents = text.contents(formatDateTime(summary.createdAt), summary);
+    const contents = t('backup.contents', {
+      date: formatDateTime(summary.createdAt),
+      trips: t('common.trips', { count: summary.tripCount }),
+      items: t('common.items', { count: summary.itemCount }),
+      photos: t('backup.photos', { count: summary.photoCount }),
+    });
     if (summary.newTripCount === 0 && !summary.restoresSettings) {
       return showDialog({
-        title: text.nothingNewTitle,
-        body: `${contents}\n\n${text.nothingNewBody}`,
-        dismissLabel: common.ok,
+        title: t('backup.nothingNewTitle'),
+        body: `${contents}\n\n${t('backup.nothingNewBody')}`,
+        dismissLabel: t('common.ok'),
       });
     }
     const effect = summary.restoresSettings
-      ? text.willRestoreSettings
-      : text.willKeepExisting;
+      ? t('backup.willRestoreSettings')
+      : t('backup.willKeepExisting');
     return showDialog({
-      title: text.restoreTitle,
-      body: `${contents}\n\n${text.willAdd(summary.newTripCount)} ${effect}`,
-      confirmLabel: text.restoreAction,
-      dismissLabel: common.cancel,
+      title: t('backup.restoreTitle'),
+      body: `${contents}\n\n${t('backup.willAdd', { count: summary.newTripCount })} ${effect}`,
+      confirmLabel: t('backup.restoreAction'),
+      dismissLabel: t('common.cancel'),
     });
   }
 
   async function restoreFile(path: string) {
-    const summary = await runTask(text.checking, options =>
+    const summary = await runTask(t('backup.checking'), options =>
       storage.backups.inspectBackup(path, options),
     );
     if (!(await confirmRestore(summary))) {
       return null;
     }
-    const { newTripCount } = await runTask(text.restoring, options =>
+    const { newTripCount } = await runTask(t('backup.restoring'), options =>
       storage.backups.restoreBackup(path, options),
     );
     await reloadState();
-    return text.restored(newTripCount);
+    return t('backup.restored', { count: newTripCount });
   }
 
   const restoreBackup: DataAction = async () => {
@@ -88,10 +98,10 @@ export function useDataActions() {
 
   const deleteAllData: DataAction = async () => {
     const isConfirmed = await showDialog({
-      title: messages.settings.deleteAllTitle,
-      body: messages.settings.deleteAllBody,
-      confirmLabel: messages.settings.deleteAllAction,
-      dismissLabel: common.cancel,
+      title: t('data.deleteAllTitle'),
+      body: t('data.deleteAllBody'),
+      confirmLabel: t('data.deleteAllAction'),
+      dismissLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) {
@@ -99,7 +109,7 @@ export function useDataActions() {
     }
     // The rows can be gone even when deleting a photo fails.
     await storage.deleteAllData().finally(reloadState);
-    return messages.settings.deletedAll;
+    return t('data.deletedAll');
   };
 
   const runAction = useExclusiveAction(
@@ -110,14 +120,14 @@ export function useDataActions() {
           showNotices([{ text: successText, tone: 'success' }]);
         }
       } catch (error) {
-        const cause = describeError(error) ?? messages.errors.fileFailed;
+        const cause = describeError(t, error) ?? t('errors.fileFailed');
         if (hasErrorCode(error, 'cancelled')) {
           showNotices([{ text: cause, tone: 'neutral' }]);
         } else {
           await showDialog({
             title: failureTitle,
             body: cause,
-            dismissLabel: common.ok,
+            dismissLabel: t('common.ok'),
           });
           checkForDamage(error);
         }
@@ -126,10 +136,9 @@ export function useDataActions() {
   );
 
   return {
-    saveBackup: () => runAction(saveBackup, text.saveFailed),
-    restoreBackup: () => runAction(restoreBackup, text.restoreFailed),
-    exportCsv: () => runAction(exportCsv, text.exportFailed),
-    deleteAllData: () =>
-      runAction(deleteAllData, messages.settings.deleteAllFailed),
+    saveBackup: () => runAction(saveBackup, t('backup.saveFailed')),
+    restoreBackup: () => runAction(restoreBackup, t('backup.restoreFailed')),
+    exportCsv: () => runAction(exportCsv, t('backup.exportFailed')),
+    deleteAllData: () => runAction(deleteAllData, t('data.deleteAllFailed')),
   };
 }

@@ -1,9 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import type { TransferOptions } from '../../data/repositories';
-import { messages } from '../../i18n/messages';
 import { useDialogStore } from '../shared/contexts';
 
 /** Returns a function that runs a cancellable task behind a progress dialog and settles once that is hidden. */
 export function useProgressTask() {
+  const { t } = useTranslation();
   const { showDialog, setProgress, dismissDialog } =
     useDialogStore().getState();
 
@@ -15,7 +16,7 @@ export function useProgressTask() {
     const dialogHidden = showDialog({
       title,
       progress: 0,
-      dismissLabel: messages.common.cancel,
+      dismissLabel: t('common.cancel'),
       onDismiss: () => controller.abort(),
     });
     try {

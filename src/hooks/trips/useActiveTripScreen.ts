@@ -1,20 +1,19 @@
 import { useCallback } from 'react';
-import { messages } from '../../i18n/messages';
+import { useTranslation } from 'react-i18next';
 import { countUnpricedItems } from '../../modules/trips/items';
 import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
 import type { Item, TripDraft } from '../../modules/trips/types';
-import { useStackNavigation } from '../../navigation/routes';
 import { useDeleteItem } from '../items/useDeleteItem';
 import { useDialogStore, useRuntime } from '../shared/contexts';
 import { hideNotices, showNotices } from '../shared/notices';
+import { useStackNavigation } from '../shared/routes';
 import { useAmountFormatter } from '../shared/usePreferences';
 import { useWriteRunner } from '../shared/useWriteRunner';
 import { useActiveTrip } from './useActiveTrip';
 import { useTripWriter } from './useTripWriter';
 
-const text = messages.trip;
-
 export function useActiveTripScreen() {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { trip, items, budgetStatus } = useActiveTrip();
   const { finishTrip, deleteTrip } = useRuntime().activeTripStore.getState();
@@ -29,8 +28,8 @@ export function useActiveTripScreen() {
     const isConfirmed = await showDialog({
       title,
       body,
-      confirmLabel: messages.common.discard,
-      dismissLabel: text.keepShopping,
+      confirmLabel: t('common.discard'),
+      dismissLabel: t('trip.keepShopping'),
       isDestructive: true,
     });
     if (isConfirmed && (await runWrite(deleteTrip(trip.id))) !== null) {
@@ -42,22 +41,22 @@ export function useActiveTripScreen() {
   async function requestFinish() {
     if (items.length === 0) {
       return offerDiscard(
-        text.emptyFinishTitle,
-        `${text.emptyFinishBody}${isReopened ? `\n\n${text.discardReopenedBody}` : ''}`,
+        t('trip.emptyFinishTitle'),
+        `${t('trip.emptyFinishBody')}${isReopened ? `\n\n${t('trip.discardReopenedBody')}` : ''}`,
       );
     }
-    const summary = text.finishBody(
-      items.length,
-      formatAmount(trip.totalMinor),
-    );
+    const summary = t('trip.finishBody', {
+      count: items.length,
+      total: formatAmount(trip.totalMinor),
+    });
     const isConfirmed = await showDialog({
-      title: text.finishTitle,
+      title: t('trip.finishTitle'),
       body:
         unpricedCount > 0
-          ? `${summary}\n\n${text.unpricedWarning(unpricedCount)}`
+          ? `${summary}\n\n${t('trip.unpricedWarning', { count: unpricedCount })}`
           : summary,
-      confirmLabel: text.finishAction,
-      dismissLabel: text.keepShopping,
+      confirmLabel: t('trip.finishAction'),
+      dismissLabel: t('trip.keepShopping'),
     });
     if (isConfirmed && (await runWrite(finishTrip(trip.id)))) {
       hideNotices();
@@ -72,7 +71,9 @@ export function useActiveTripScreen() {
       : () =>
           showNotices([
             {
-              text: messages.errors.itemLimitReached(MAX_ITEMS_PER_TRIP),
+              text: t('errors.itemLimitReached', {
+                maximum: MAX_ITEMS_PER_TRIP,
+              }),
               tone: 'warning',
             },
           ]);
@@ -86,8 +87,8 @@ export function useActiveTripScreen() {
     requestFinish,
     requestDiscard: () =>
       offerDiscard(
-        text.discardTitle,
-        isReopened ? text.discardReopenedBody : text.discardBody,
+        t('trip.discardTitle'),
+        isReopened ? t('trip.discardReopenedBody') : t('trip.discardBody'),
       ),
     updateTrip: async (draft: TripDraft) =>
       (await writeTrip(actions => actions.updateTrip(trip.id, draft))) !== null,

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { getMonthKey } from '../../modules/history/months';
-import { HISTORY_QUERY_KEY } from '../../store/appRuntime';
+import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
 
 const RECENT_TRIP_COUNT = 3;
@@ -9,7 +9,7 @@ const RECENT_TRIP_COUNT = 3;
 export function useShopScreen() {
   const { storage, activeTripStore } = useRuntime();
   const summaryQuery = useQuery({
-    queryKey: [HISTORY_QUERY_KEY, 'home'],
+    queryKey: queryKeys.createHistoryKey('home'),
     async queryFn() {
       const [currentMonth, { entries }] = await Promise.all([
         storage.history.getMonthSummary(getMonthKey(new Date())),

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { messages } from '../../i18n/messages';
-import { useStackNavigation } from '../../navigation/routes';
+import { useTranslation } from 'react-i18next';
+import { queryKeys } from '../../store/queryKeys';
 import { useDialogStore, useRuntime } from '../shared/contexts';
 import { showNotices } from '../shared/notices';
+import { useStackNavigation } from '../shared/routes';
 import { useFinalAction } from '../shared/useExclusiveAction';
 import { useWriteRunner } from '../shared/useWriteRunner';
 import { useHasActiveTrip } from './useActiveTrip';
 
-const text = messages.tripDetail;
-
 export function useTripDetail(tripId: string) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { storage, activeTripStore } = useRuntime();
   const { reopenTrip, deleteTrip } = activeTripStore.getState();
@@ -17,16 +17,16 @@ export function useTripDetail(tripId: string) {
   const hasActiveTrip = useHasActiveTrip();
   const runWrite = useWriteRunner();
   const tripQuery = useQuery({
-    queryKey: ['trip', tripId],
+    queryKey: queryKeys.createHistoryKey('trip', tripId),
     queryFn: () => storage.trips.getTrip(tripId),
   });
 
   const requestReopen = useFinalAction(async () => {
     if (hasActiveTrip) {
       return showDialog({
-        title: text.reopenBlockedTitle,
-        body: text.reopenBlockedBody,
-        dismissLabel: messages.common.ok,
+        title: t('tripDetail.reopenBlockedTitle'),
+        body: t('tripDetail.reopenBlockedBody'),
+        dismissLabel: t('common.ok'),
       });
     }
     const isReopened = (await runWrite(reopenTrip(tripId))) !== null;
@@ -38,15 +38,15 @@ export function useTripDetail(tripId: string) {
 
   async function requestDelete() {
     const isConfirmed = await showDialog({
-      title: text.deleteTitle,
-      body: text.deleteBody,
-      confirmLabel: messages.common.delete,
-      dismissLabel: messages.common.cancel,
+      title: t('tripDetail.deleteTitle'),
+      body: t('tripDetail.deleteBody'),
+      confirmLabel: t('common.delete'),
+      dismissLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed && (await runWrite(deleteTrip(tripId))) !== null) {
       navigation.goBack();
-      showNotices([{ text: text.deleted, tone: 'success' }]);
+      showNotices([{ text: t('tripDetail.deleted'), tone: 'success' }]);
     }
   }
 

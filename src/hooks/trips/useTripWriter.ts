@@ -1,14 +1,12 @@
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ToastPosition } from 'react-native-toast-message';
 import type { ItemWriteResult, TripWriteResult } from '../../data/repositories';
-import { messages } from '../../i18n/messages';
-import {
-  describeBalance,
-  calculateBudgetStatus,
-} from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import { formatAmount } from '../../modules/money/formatNumber';
 import type { ActiveTripState } from '../../store/activeTripStore';
 import { useRuntime, useServices } from '../shared/contexts';
+import { describeBalance } from '../shared/descriptions';
 import { showNotices, type Notice } from '../shared/notices';
 import { usePreferences } from '../shared/usePreferences';
 import { useWriteRunner } from '../shared/useWriteRunner';
@@ -28,6 +26,7 @@ interface WriteOptions<Result> {
  * new total, a budget warning, a dropped photo, or a failure (it then resolves null).
  */
 export function useTripWriter() {
+  const { t } = useTranslation();
   const { haptics } = useServices();
   const { activeTripStore } = useRuntime();
   const settings = usePreferences();
@@ -46,30 +45,30 @@ export function useTripWriter() {
       const status = calculateBudgetStatus(trip);
       const notices: Notice[] = [];
       if (warning) {
-        const text = messages.budget[warning](
-          formatAmount(status.differenceMinor, settings),
-        );
+        const text = t(`budget.${warning}`, {
+          amount: formatAmount(status.differenceMinor, settings),
+        });
         notices.push({ text, tone: WARNING_FEEDBACK[warning].tone });
       }
       if (photoFailure) {
         notices.push({
-          text: messages.errors.photoFailures[photoFailure],
+          text: t(`errors.photoFailures.${photoFailure}`),
           tone: 'warning',
         });
       }
       if (createNotice) {
         notices.push(createNotice(result));
       }
-      const announcement = messages.budget.announcement(
-        formatAmount(trip.totalMinor, settings),
-        describeBalance(status, settings),
-      );
+      const announcement = t('budget.announcement', {
+        total: formatAmount(trip.totalMinor, settings),
+        balance: describeBalance(t, status, settings),
+      });
       showNotices(notices, { position, announcement });
       haptics.triggerEffect(
         warning ? WARNING_FEEDBACK[warning].effect : 'selection',
       );
       return result;
     },
-    [activeTripStore, haptics, runWrite, settings],
+    [activeTripStore, haptics, runWrite, settings, t],
   );
 }

@@ -1,11 +1,10 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
-import { csvText } from '../../i18n/csvText';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
 import { calculateDiscountMinor } from '../money/pricing';
 import type { AmountSyntax, MinorAmount } from '../money/types';
-import { getItemTitle } from '../trips/items';
 import type { Item, TripWithItems } from '../trips/types';
+import { csvText } from './csvColumns';
 
 type CsvRow = Record<keyof typeof csvText.columns, string | null>;
 
@@ -48,7 +47,7 @@ export function formatCsvTrip(
   const formatPrice = (item: Item, amountMinor: MinorAmount) =>
     item.needsPrice ? null : formatPlainAmount(amountMinor, syntax);
   const rows = items.map(item => ({
-    item: getItemTitle(item),
+    item: item.name ?? `Item ${item.itemNumber}`,
     quantity: formatDecimal(item.quantity, syntax.decimalDelimiter),
     unitPrice: formatPrice(item, item.unitPriceMinor),
     discount: formatPrice(item, calculateDiscountMinor(item)),

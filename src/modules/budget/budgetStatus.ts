@@ -1,6 +1,4 @@
-import { messages } from '../../i18n/messages';
-import { formatAmount } from '../money/formatNumber';
-import type { CurrencyFormat, MinorAmount } from '../money/types';
+import type { MinorAmount } from '../money/types';
 
 export type BudgetLevel = 'within' | 'nearLimit' | 'overLimit';
 
@@ -47,15 +45,4 @@ export function calculateBudgetStatus(usage: BudgetUsage): BudgetStatus {
     fillRatio: Math.min(totalMinor / budgetMinor, 1),
     percent: calculatePercent(usage),
   };
-}
-
-/** "€7.60 left" or "Over by €3.15". */
-export function describeBalance(
-  status: BudgetStatus,
-  format: CurrencyFormat,
-): string {
-  const { overBy, left } = messages.budget;
-  return (status.level === 'overLimit' ? overBy : left)(
-    formatAmount(status.differenceMinor, format),
-  );
 }

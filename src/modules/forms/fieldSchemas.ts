@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { messages } from '../../i18n/messages';
 import {
   formatAmount,
   formatDecimal,
@@ -17,29 +16,31 @@ import {
 import { parseAmount, parsePercent, parseQuantity } from '../money/parseNumber';
 import type { CurrencyFormat, NumberError, ParsedNumber } from '../money/types';
 import { countCharacters } from '../trips/limits';
-
-const { validation } = messages;
+import { toZodIssue, type FieldIssue, type IssueReason } from './issues';
 
 interface NumberFieldRules {
   parse(text: string): ParsedNumber;
   example: string;
   maxDecimals: number;
-  emptyMessage: string;
-  rangeMessage: string;
+  emptyReason: IssueReason;
+  rangeIssue: FieldIssue;
 }
 
 function createNumberSchema(rules: NumberFieldRules) {
-  const errorMessages: Record<NumberError, string> = {
-    empty: rules.emptyMessage,
-    unreadable: validation.unreadable(rules.example),
-    negative: validation.negative,
-    tooManyDecimals: validation.tooManyDecimals(rules.maxDecimals),
-    outOfRange: rules.rangeMessage,
+  const issues: Record<NumberError, FieldIssue> = {
+    empty: { reason: rules.emptyReason },
+    unreadable: { reason: 'unreadable', values: { example: rules.example } },
+    negative: { reason: 'negative' },
+    tooManyDecimals: {
+      reason: 'tooManyDecimals',
+      values: { maxDecimals: rules.maxDecimals },
+    },
+    outOfRange: rules.rangeIssue,
   };
   return z.string().transform((text, context) => {
     const { value, error } = rules.parse(text);
     if (error) {
-      context.addIssue(errorMessages[error]);
+      context.addIssue(toZodIssue(issues[error]));
       return z.NEVER;
     }
     return value;
@@ -48,7 +49,7 @@ function createNumberSchema(rules: NumberFieldRules) {
 
 export function createAmountSchema(
   format: CurrencyFormat,
-  emptyMessage: string,
+  emptyReason: IssueReason,
 ) {
   return createNumberSchema({
     parse: text => parseAmount(text, format),
@@ -57,10 +58,11 @@ export function createAmountSchema(
       format,
     ),
     maxDecimals: AMOUNT_DECIMALS,
-    emptyMessage,
-    rangeMessage: validation.amountTooLarge(
-      formatAmount(MAX_AMOUNT_MINOR, format),
-    ),
+    emptyReason,
+    rangeIssue: {
+      reason: 'amountTooLarge',
+      values: { maximum: formatAmount(MAX_AMOUNT_MINOR, format) },
+    },
   });
 }
 
@@ -69,21 +71,30 @@ export function createQuantitySchema({ decimalDelimiter }: CurrencyFormat) {
     parse: parseQuantity,
     example: formatDecimal(0.75, decimalDelimiter),
     maxDecimals: QUANTITY_DECIMALS,
-    emptyMessage: validation.quantityRequired,
-    rangeMessage: validation.range(
-      formatDecimal(MIN_QUANTITY, decimalDelimiter),
-      MAX_QUANTITY,
-    ),
+    emptyReason: 'quantityRequired',
+    rangeIssue: {
+      reason: 'range',
+      values: {
+        minimum: formatDecimal(MIN_QUANTITY, decimalDelimiter),
+        maximum: MAX_QUANTITY,
+      },
+    },
   });
 }
 
-export function createPercentSchema({ decimalDelimiter }: CurrencyFormat) {
+export function createPercentSchema(
+  { decimalDelimiter }: CurrencyFormat,
+  emptyReason: IssueReason,
+) {
   return createNumberSchema({
     parse: parsePercent,
     example: formatDecimal(12.5, decimalDelimiter),
     maxDecimals: PERCENT_DECIMALS,
-    emptyMessage: validation.discountRequired,
-    rangeMessage: validation.range('0', MAX_PERCENT),
+    emptyReason,
+    rangeIssue: {
+      reason: 'range',
+      values: { minimum: 0, maximum: MAX_PERCENT },
+    },
   });
 }
 
@@ -95,7 +106,12 @@ export function createOptionalTextSchema(maxLength: number) {
     .transform((text, context) => {
       const length = countCharacters(text);
       if (length > maxLength) {
-        context.addIssue(validation.textTooLong(maxLength, length));
+        context.addIssue(
+          toZodIssue({
+            reason: 'textTooLong',
+            values: { maximum: maxLength, length },
+          }),
+        );
       }
       return text === '' ? null : text;
     });

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { messages } from '../../i18n/messages';
 import {
   formatAmount,
   formatDecimal,
@@ -21,6 +20,7 @@ import {
   createPercentSchema,
   createQuantitySchema,
 } from './fieldSchemas';
+import { toZodIssue } from './issues';
 
 interface PricingFormValues {
   unitPrice: string;
@@ -44,24 +44,22 @@ interface ItemFormOptions {
   isPriceOptional: boolean;
 }
 
-const { validation } = messages;
-
 export const itemNameSchema = createOptionalTextSchema(MAX_ITEM_NAME_LENGTH);
 
 /** Returns the violation of a rule that spans several fields. */
 function findPricingIssue(pricing: ItemPricing, format: CurrencyFormat) {
   const grossMinor = calculateGrossMinor(pricing);
   if (grossMinor > MAX_AMOUNT_MINOR) {
-    const message = validation.lineTotalTooLarge(
-      formatAmount(MAX_AMOUNT_MINOR, format),
-    );
-    return { path: ['quantity'], message };
+    const maximum = formatAmount(MAX_AMOUNT_MINOR, format);
+    return toZodIssue({ reason: 'lineTotalTooLarge', values: { maximum } }, [
+      'quantity',
+    ]);
   }
   if (isDiscountAboveGross(pricing)) {
-    const message = validation.discountTooLarge(
-      formatAmount(grossMinor, format),
-    );
-    return { path: ['discountValue'], message };
+    const gross = formatAmount(grossMinor, format);
+    return toZodIssue({ reason: 'discountTooLarge', values: { gross } }, [
+      'discountValue',
+    ]);
   }
   return null;
 }
@@ -73,7 +71,7 @@ function createPricingSchema({
   const unitPrice = z
     .string()
     .transform(text => (isPriceOptional && text.trim() === '' ? null : text))
-    .pipe(createAmountSchema(format, validation.priceRequired).nullable());
+    .pipe(createAmountSchema(format, 'priceRequired').nullable());
   const quantity = createQuantitySchema(format);
   const createVariant = <Type extends DiscountType>(
     type: Type,
@@ -92,12 +90,13 @@ function createPricingSchema({
         'none',
         z.string().transform(() => NO_DISCOUNT.discountValue),
       ),
-      createVariant('percent', createPercentSchema(format).transform(String)),
+      createVariant(
+        'percent',
+        createPercentSchema(format, 'discountRequired').transform(String),
+      ),
       createVariant(
         'fixed',
-        createAmountSchema(format, validation.discountRequired).transform(
-          toDecimalText,
-        ),
+        createAmountSchema(format, 'discountRequired').transform(toDecimalText),
       ),
     ])
     .transform(({ unitPrice: priceMinor, ...fields }, context) => {
@@ -108,7 +107,7 @@ function createPricingSchema({
       };
       const issue = findPricingIssue(pricing, format);
       if (issue) {
-        context.addIssue({ code: 'custom', ...issue });
+        context.addIssue(issue);
       }
       return pricing;
     });

@@ -1,19 +1,23 @@
 import { z } from 'zod';
-import { messages } from '../../i18n/messages';
 import { formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
 import { MAX_STORE_NAME_LENGTH } from '../trips/limits';
 import { INDICATOR_STYLES, type TripDraft } from '../trips/types';
 import { createAmountSchema, createOptionalTextSchema } from './fieldSchemas';
+import { toZodIssue } from './issues';
 
 export type TripFormValues = z.input<ReturnType<typeof createTripFormSchema>>;
 
 export function createTripFormSchema(format: CurrencyFormat) {
-  const { budgetRequired } = messages.validation;
   return z
     .object({
-      budget: createAmountSchema(format, budgetRequired).pipe(
-        z.number().positive(budgetRequired),
+      budget: createAmountSchema(format, 'budgetRequired').pipe(
+        z
+          .number()
+          .refine(
+            amountMinor => amountMinor > 0,
+            toZodIssue({ reason: 'budgetRequired' }),
+          ),
       ),
       storeName: createOptionalTextSchema(MAX_STORE_NAME_LENGTH),
       indicatorStyle: z.enum(INDICATOR_STYLES),

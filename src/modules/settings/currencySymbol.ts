@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { messages } from '../../i18n/messages';
+import { toZodIssue } from '../forms/issues';
 import { normalizeNumerals } from '../money/numerals';
 import { countCharacters } from '../trips/limits';
 import { MAX_CURRENCY_SYMBOL_LENGTH } from './types';
@@ -11,9 +11,12 @@ export const currencySymbolSchema = z
   .refine(
     symbol =>
       symbol !== '' && countCharacters(symbol) <= MAX_CURRENCY_SYMBOL_LENGTH,
-    messages.validation.symbolLength(MAX_CURRENCY_SYMBOL_LENGTH),
+    toZodIssue({
+      reason: 'symbolLength',
+      values: { maximum: MAX_CURRENCY_SYMBOL_LENGTH },
+    }),
   )
   .refine(
     symbol => !/\d|^[-.,'\s]+$/.test(normalizeNumerals(symbol)),
-    messages.validation.symbolCharacters,
+    toZodIssue({ reason: 'symbolCharacters' }),
   );

@@ -1,26 +1,19 @@
-import { messages } from '../../i18n/messages';
 import type { ProductCode, ScannedCode } from '../codes/types';
 import { createItemDraft } from './items';
 import type { Item, ItemDraft, ProductPurchase } from './types';
-
-export function getFallbackName({ fallbackName }: ProductCode): string {
-  return fallbackName.kind === 'code'
-    ? messages.item.fallbackName(fallbackName.value)
-    : fallbackName.value;
-}
 
 /** The payload's own name and price take precedence over `lastPurchase`. */
 export function createCodeDraft(
   code: ScannedCode,
   product: ProductCode,
   lastPurchase: ProductPurchase | null,
+  fallbackName: string,
 ): ItemDraft {
   const recalledPriceMinor = product.isWeighedGoods
     ? undefined
     : lastPurchase?.unitPriceMinor;
   return createItemDraft({
-    name:
-      product.explicitName ?? lastPurchase?.name ?? getFallbackName(product),
+    name: product.explicitName ?? lastPurchase?.name ?? fallbackName,
     unitPriceMinor: product.priceMinor ?? recalledPriceMinor,
     codeValue: code.value,
     codeFormat: code.format,

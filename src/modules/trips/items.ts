@@ -1,4 +1,3 @@
-import { messages } from '../../i18n/messages';
 import { hasRoundingDiscount, NO_DISCOUNT } from '../money/pricing';
 import type { Item, ItemDraft } from './types';
 
@@ -22,10 +21,6 @@ export function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
 /** No column marks a multi-buy, so it is inferred only for items that the price scanner added. */
 export function isMultiBuyItem(item: ItemDraft): boolean {
   return item.source === 'ocr' && hasRoundingDiscount(item);
-}
-
-export function getItemTitle(item: Pick<Item, 'name' | 'itemNumber'>): string {
-  return item.name ?? messages.item.fallbackName(item.itemNumber);
 }
 
 export function countUnpricedItems(items: Item[]): number {

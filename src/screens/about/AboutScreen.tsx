@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { version } from '../../../package.json';
 import { ListCell } from '../../components/ui/layout/ListRow';
@@ -10,26 +11,24 @@ import { AppText, Caption } from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import licences from '../../generated/licences.json';
+import type { ScreenProps } from '../../hooks/shared/routes';
 import { useSheet } from '../../hooks/shared/useSheet';
-import { messages } from '../../i18n/messages';
-import type { ScreenProps } from '../../navigation/routes';
 
 type Licence = (typeof licences)[number];
 
-const text = messages.about;
-
 function PrivacyStatement() {
+  const { t } = useTranslation();
   return (
     <ListCell>
       <Card>
-        <Caption role="heading">{text.privacy}</Caption>
-        {text.privacyStatement.map(paragraph => (
-          <AppText key={paragraph} color="secondaryText">
-            {paragraph}
+        <Caption role="heading">{t('about.privacy')}</Caption>
+        {(['network', 'pictures', 'backups'] as const).map(topic => (
+          <AppText key={topic} color="secondaryText">
+            {t(`about.privacyStatement.${topic}`)}
           </AppText>
         ))}
       </Card>
-      <SectionHeading title={text.licences} />
+      <SectionHeading title={t('about.licences')} />
     </ListCell>
   );
 }
@@ -51,13 +50,14 @@ function LicenceSheet({
 }
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  const { t } = useTranslation();
   const [openLicence, setOpenLicence] = useState<Licence | null>(null);
   return (
     <Screen
       header={
         <TitleBar
-          title={messages.app.name}
-          subtitle={text.version(version)}
+          title={t('app.name')}
+          subtitle={t('about.version', { version })}
           onBack={navigation.goBack}
         />
       }

@@ -1,22 +1,21 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BudgetCard } from '../../components/budget/BudgetCard';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { IconButton } from '../../components/ui/primitives/IconButton';
+import type { ScreenProps } from '../../hooks/shared/routes';
 import { useActiveTripScreen } from '../../hooks/trips/useActiveTripScreen';
-import { messages } from '../../i18n/messages';
-import type { ScreenProps } from '../../navigation/routes';
 import { useAppTheme } from '../../theme/appTheme';
 import { AddItemBar } from './AddItemBar';
 import { EditTripSheet } from './EditTripSheet';
 import { ItemList } from './ItemList';
 import { TripMenu } from './TripMenu';
 
-const text = messages.trip;
-
 export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
+  const { t } = useTranslation();
   const { trip, items, budgetStatus, unpricedCount, ...actions } =
     useActiveTripScreen();
   const { isShort } = useAppTheme();
@@ -27,7 +26,7 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
     <BudgetCard status={budgetStatus} indicatorStyle={trip.indicatorStyle}>
       {unpricedCount > 0 && (
         <AppText variant="detail" color="warningText">
-          {text.unpricedWarning(unpricedCount)}
+          {t('trip.unpricedWarning', { count: unpricedCount })}
         </AppText>
       )}
     </BudgetCard>
@@ -35,20 +34,20 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   const header = (
     <>
       <TitleBar
-        title={trip.storeName ?? text.untitled}
-        subtitle={messages.common.items(items.length)}
+        title={trip.storeName ?? t('trip.untitled')}
+        subtitle={t('common.items', { count: items.length })}
         maxLines={2}
         onBack={navigation.goBack}
       >
         <ActionButton
           isCompact
           variant="accent"
-          label={text.finish}
+          label={t('trip.finish')}
           onPress={actions.requestFinish}
         />
         <IconButton
           icon="dots-vertical"
-          label={text.menu}
+          label={t('trip.menu')}
           onPress={() => setOpenSheet('menu')}
         />
       </TitleBar>
@@ -66,7 +65,7 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
       />
       {openSheet === 'menu' && (
         <TripMenu
-          title={trip.storeName ?? text.untitled}
+          title={trip.storeName ?? t('trip.untitled')}
           onEdit={() => setOpenSheet('edit')}
           onDiscard={actions.requestDiscard}
           onClosed={unmountSheet}

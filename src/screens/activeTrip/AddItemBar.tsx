@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { Icon, type IconName } from '../../components/ui/primitives/Icon';
 import { Touchable } from '../../components/ui/primitives/Touchable';
-import { messages } from '../../i18n/messages';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { radius, space } from '../../theme/tokens';
 
@@ -41,13 +41,14 @@ export function AddItemBar({
   onScanCode,
   onAddManually,
 }: AddItemBarProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { contentWidth, fontScale } = useAppTheme();
   return (
     <View style={styles.bar}>
       <SideButton
         icon="barcode-scan"
-        label={messages.trip.scanCode}
+        label={t('trip.scanCode')}
         onPress={onScanCode}
       />
       <ActionButton
@@ -56,13 +57,13 @@ export function AddItemBar({
             ? 'line-scan'
             : undefined
         }
-        label={messages.trip.scanPrice}
+        label={t('trip.scanPrice')}
         onPress={onScanPrice}
         style={styles.mainButton}
       />
       <SideButton
         icon="pencil-plus-outline"
-        label={messages.trip.addManually}
+        label={t('trip.addManually')}
         onPress={onAddManually}
       />
     </View>

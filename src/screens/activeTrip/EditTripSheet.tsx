@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { TripSheet } from '../../components/trips/TripSheet';
 import { useConfirmDiscard } from '../../hooks/shared/useConfirmDiscard';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import {
   toTripFormValues,
   type TripFormValues,
@@ -22,6 +22,7 @@ export function EditTripSheet({
   onSubmit,
   onClosed,
 }: EditTripSheetProps) {
+  const { t } = useTranslation();
   const storedValues = toTripFormValues(trip, usePreferences());
   const confirmDiscard = useConfirmDiscard();
   const [values, setValues] = useState<TripFormValues | null>(storedValues);
@@ -42,8 +43,8 @@ export function EditTripSheet({
   return (
     values && (
       <TripSheet
-        title={messages.tripForm.editTitle}
-        submitLabel={messages.common.save}
+        title={t('tripForm.editTitle')}
+        submitLabel={t('common.save')}
         initialValues={values}
         onSubmit={onSubmit}
         onClosed={handleClosed}

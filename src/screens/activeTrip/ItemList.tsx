@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { ListCell } from '../../components/ui/layout/ListRow';
 import { useListProps } from '../../components/ui/layout/Screen';
 import { StatusMessage } from '../../components/ui/layout/StatusMessage';
-import { messages } from '../../i18n/messages';
 import type { Item } from '../../modules/trips/types';
 import { SwipeableItemRow, type ItemRowActions } from './SwipeableItemRow';
 
@@ -14,6 +14,7 @@ interface ItemListProps extends ItemRowActions {
 }
 
 export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
+  const { t } = useTranslation();
   const list = useRef<FlatList<Item>>(null);
   const newestItemNumber = items[0]?.itemNumber ?? 0;
   const highestShownNumber = useRef(newestItemNumber);
@@ -53,8 +54,8 @@ export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
       ListEmptyComponent={
         <StatusMessage
           icon="line-scan"
-          title={messages.trip.emptyTitle}
-          body={messages.trip.emptyHint}
+          title={t('trip.emptyTitle')}
+          body={t('trip.emptyHint')}
         />
       }
     />

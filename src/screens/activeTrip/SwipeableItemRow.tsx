@@ -1,4 +1,5 @@
 import { memo, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
@@ -14,16 +15,11 @@ import { useItemRow } from '../../components/trips/useItemRow';
 import { getRowLabel, ListRow } from '../../components/ui/layout/ListRow';
 import { Icon } from '../../components/ui/primitives/Icon';
 import { usePressedStyle } from '../../components/ui/primitives/Touchable';
-import { messages } from '../../i18n/messages';
 import type { Item } from '../../modules/trips/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { ANIMATION_DURATION_MS, radius, space } from '../../theme/tokens';
 
 const DELETE_DISTANCE = 96;
-const ACCESSIBILITY_ACTIONS = [
-  { name: 'activate' },
-  { name: 'delete', label: messages.common.delete },
-];
 
 export interface ItemRowActions {
   onEdit(item: Item): void;
@@ -67,6 +63,7 @@ export const SwipeableItemRow = memo(
     onDelete,
   }: ItemRowActions & { item: Item; isNew: boolean }) => {
     const styles = useStyles();
+const { t } = useTranslation();
     const row = useItemRow(item);
     const pressedStyle = usePressedStyle();
     const entranceStyle = useEntranceStyle({ isNew });
@@ -91,7 +88,10 @@ export const SwipeableItemRow = memo(
             role="button"
             // gesture-handler's Pressable maps no aria-* prop.
             accessibilityLabel={getRowLabel(row)}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            accessibilityActions={[
+              { name: 'activate' },
+              { name: 'delete', label: t('common.delete') },
+            ]}
             onAccessibilityAction={({ nativeEvent }) =>
               nativeEvent.actionName === 'delete' ? deleteItem() : onEdit(item)
             }

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import { useSheet } from '../../hooks/shared/useSheet';
-import { messages } from '../../i18n/messages';
 
 interface TripMenuProps {
   title: string;
@@ -16,18 +16,19 @@ export function TripMenu({
   onDiscard,
   onClosed,
 }: TripMenuProps) {
+  const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   return (
     <BottomSheet controller={sheet} title={title}>
       <MenuRow
         icon="pencil-outline"
-        label={messages.tripForm.editTitle}
+        label={t('tripForm.editTitle')}
         onPress={() => sheet.closeSheet(onEdit)}
       />
       <MenuRow
         isDestructive
         icon="trash-can-outline"
-        label={messages.trip.discard}
+        label={t('trip.discard')}
         onPress={() => sheet.closeSheet(onDiscard)}
       />
     </BottomSheet>

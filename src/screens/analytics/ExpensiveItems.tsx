@@ -1,21 +1,22 @@
+import { useTranslation } from 'react-i18next';
 import { ListCell, ListRowButton } from '../../components/ui/layout/ListRow';
 import { SectionHeading } from '../../components/ui/layout/SectionHeading';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { usePurchaseLabel } from '../../hooks/items/usePurchaseLabel';
+import { getItemTitle } from '../../hooks/shared/descriptions';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { ExpensiveItem } from '../../modules/analytics/types';
-import { getItemTitle } from '../../modules/trips/items';
-import { useStackNavigation } from '../../navigation/routes';
 
 export function ExpensiveItems({ items }: { items: ExpensiveItem[] }) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const formatAmount = useAmountFormatter();
   const getPurchaseLabel = usePurchaseLabel();
   return (
     items.length > 0 && (
       <ListCell>
-        <SectionHeading title={messages.analytics.expensiveItems} />
+        <SectionHeading title={t('analytics.expensiveItems')} />
         {items.map((item, index) => (
           <ListRowButton
             key={item.id}
@@ -24,7 +25,7 @@ export function ExpensiveItems({ items }: { items: ExpensiveItem[] }) {
                 {index + 1}
               </AppText>
             }
-            title={getItemTitle(item)}
+            title={getItemTitle(t, item)}
             subtitle={getPurchaseLabel(item)}
             amount={formatAmount(item.unitPriceMinor)}
             onPress={() =>

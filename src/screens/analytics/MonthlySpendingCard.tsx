@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AmountText,
@@ -11,19 +12,17 @@ import {
   useAmountFormatter,
   useDateFormatter,
 } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { AnalyticsReport } from '../../modules/analytics/types';
 import type { MonthKey } from '../../modules/history/types';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { radius, size, space } from '../../theme/tokens';
 import { MonthlyChart } from './MonthlyChart';
 
-const text = messages.analytics;
-
 export function MonthlySpendingCard({
   months,
   totalMinor,
 }: Pick<AnalyticsReport, 'months' | 'totalMinor'>) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { cardContentWidth } = useAppTheme();
   const formatAmount = useAmountFormatter();
@@ -44,7 +43,7 @@ export function MonthlySpendingCard({
   return (
     <Card>
       <View accessible>
-        <Caption>{text.monthlySpending}</Caption>
+        <Caption>{t('analytics.monthlySpending')}</Caption>
         <AmountText testID="range-total" variant="display">
           {formatAmount(totalMinor)}
         </AmountText>
@@ -59,7 +58,7 @@ export function MonthlySpendingCard({
           <IconButton
             variant="plain"
             icon="chevron-left"
-            label={text.previousMonth}
+            label={t('analytics.previousMonth')}
             {...getStepProps(-1)}
           />
           <View
@@ -72,13 +71,13 @@ export function MonthlySpendingCard({
               {formatAmount(selection.totalMinor)}
             </AmountText>
             <AppText variant="detail" color="mutedText" isCentered>
-              {`${formatMonth(selection.month)} · ${messages.common.trips(selection.tripCount)}`}
+              {`${formatMonth(selection.month)} · ${t('common.trips', { count: selection.tripCount })}`}
             </AppText>
           </View>
           <IconButton
             variant="plain"
             icon="chevron-right"
-            label={text.nextMonth}
+            label={t('analytics.nextMonth')}
             {...getStepProps(1)}
           />
         </View>

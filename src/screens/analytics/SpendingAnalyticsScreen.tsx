@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../../components/ui/layout/QueryFallback';
 import { Row } from '../../components/ui/layout/Row';
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
@@ -12,7 +13,6 @@ import {
   useAmountFormatter,
   useDateFormatter,
 } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import {
   ANALYTICS_RANGES,
   type AnalyticsReport,
@@ -22,28 +22,29 @@ import { ExpensiveItems } from './ExpensiveItems';
 import { MonthlySpendingCard } from './MonthlySpendingCard';
 import { TopStoresCard } from './TopStoresCard';
 
-const text = messages.analytics;
 const MIN_WIDTH_FOR_FULL_LABELS = 335;
 /** The longest amount that fits a half-width card. */
 const MAX_HALF_WIDTH_LENGTH = 10;
 
 function EmptyReport() {
+  const { t } = useTranslation();
   return useHistoryOverview()?.tripCount ? (
     <StatusMessage
       icon="calendar-blank-outline"
-      title={text.emptyRangeTitle}
-      body={text.emptyRangeHint}
+      title={t('analytics.emptyRangeTitle')}
+      body={t('analytics.emptyRangeHint')}
     />
   ) : (
     <StatusMessage
       icon="chart-box-outline"
-      title={text.emptyTitle}
-      body={text.emptyHint}
+      title={t('analytics.emptyTitle')}
+      body={t('analytics.emptyHint')}
     />
   );
 }
 
 function Report({ report }: { report: AnalyticsReport }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const formatAmount = useAmountFormatter();
   if (report.tripCount === 0) {
@@ -66,12 +67,12 @@ function Report({ report }: { report: AnalyticsReport }) {
             average.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidth,
           ]}
         >
-          <Figure label={text.averageTrip} value={average} />
+          <Figure label={t('analytics.averageTrip')} value={average} />
         </Card>
         <Card style={styles.statistic}>
           <Figure
-            label={text.overBudget}
-            value={text.shareOfTrips(overBudgetPercent)}
+            label={t('analytics.overBudget')}
+            value={t('analytics.shareOfTrips', { percent: overBudgetPercent })}
           />
         </Card>
       </Row>
@@ -82,13 +83,14 @@ function Report({ report }: { report: AnalyticsReport }) {
 }
 
 export function SpendingAnalyticsScreen() {
+  const { t } = useTranslation();
   const { range, setRange, reportQuery } = useSpendingReport();
   const { formatShortMonth } = useDateFormatter();
   const { contentWidth, fontScale } = useAppTheme();
-  const formatMonthCount =
+  const rangeLabelKey =
     contentWidth / fontScale < MIN_WIDTH_FOR_FULL_LABELS
-      ? text.shortRangeMonths
-      : text.rangeMonths;
+      ? 'analytics.shortRangeMonths'
+      : 'analytics.rangeMonths';
   const report = reportQuery.data;
   const period = report?.months
     .filter(
@@ -101,18 +103,20 @@ export function SpendingAnalyticsScreen() {
     <Screen
       header={
         <TitleBar
-          title={messages.tabs.Analytics}
-          subtitle={period || text.subtitle}
+          title={t('tabs.Analytics')}
+          subtitle={period || t('analytics.subtitle')}
         />
       }
     >
       <ScreenScrollView>
         <ChoiceGroup
-          label={text.range}
+          label={t('analytics.range')}
           options={ANALYTICS_RANGES}
           value={range}
           getOptionLabel={option =>
-            option === 'all' ? text.rangeAll : formatMonthCount(option)
+            option === 'all'
+              ? t('analytics.rangeAll')
+              : t(rangeLabelKey, { monthCount: option })
           }
           onChange={setRange}
         />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import {
@@ -8,15 +9,15 @@ import {
 import { Card } from '../../components/ui/primitives/Card';
 import { ProgressBar } from '../../components/ui/primitives/ProgressBar';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { StoreSpending } from '../../modules/analytics/types';
 
 export function TopStoresCard({ stores }: { stores: StoreSpending[] }) {
+  const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const highestMinor = Math.max(1, ...stores.map(store => store.totalMinor));
   return (
     <Card>
-      <Caption role="heading">{messages.analytics.topStores}</Caption>
+      <Caption role="heading">{t('analytics.topStores')}</Caption>
       {stores.map(({ storeName, totalMinor }) => (
         <View
           key={storeName ?? ''}
@@ -26,7 +27,7 @@ export function TopStoresCard({ stores }: { stores: StoreSpending[] }) {
         >
           <Row>
             <AppText variant="detail" style={styles.name}>
-              {storeName ?? messages.trip.unknownStore}
+              {storeName ?? t('trip.unknownStore')}
             </AppText>
             <AmountText variant="label">{formatAmount(totalMinor)}</AmountText>
           </Row>

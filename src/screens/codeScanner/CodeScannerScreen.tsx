@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { ScannerLayout } from '../../components/camera/ScannerLayout';
 import { ScannerPanel } from '../../components/camera/ScannerPanel';
 import { rowItem } from '../../components/ui/layout/Row';
@@ -5,12 +6,9 @@ import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { useCameraSession } from '../../hooks/scanning/useCameraSession';
 import { useCodeScanning } from '../../hooks/scanning/useCodeScanning';
-import { messages } from '../../i18n/messages';
 import type { RejectedCode } from '../../modules/codes/types';
 import { MAX_CODE_LENGTH } from '../../modules/trips/limits';
 import { ProductPanel } from './ProductPanel';
-
-const text = messages.codeScanner;
 
 interface HintPanelProps {
   /** Undefined until a code is seen. */
@@ -20,18 +18,21 @@ interface HintPanelProps {
 
 /** Never displays a rejected payload, which can hold a password. */
 function HintPanel({ rejection, onTypePrice }: HintPanelProps) {
-  const title = rejection ? text.rejections[rejection] : text.hint;
+  const { t } = useTranslation();
+  const title = rejection
+    ? t(`codeScanner.rejections.${rejection}`)
+    : t('codeScanner.hint');
   const rejectionHint =
     rejection === 'tooLong'
-      ? text.lengthLimit(MAX_CODE_LENGTH)
-      : text.rejectedHint;
+      ? t('codeScanner.lengthLimit', { maximum: MAX_CODE_LENGTH })
+      : t('codeScanner.rejectedHint');
   return (
     <ScannerPanel
       announcement={title}
       actions={
         <ActionButton
           variant="secondary"
-          label={messages.scanner.typePrice}
+          label={t('scanner.typePrice')}
           onPress={onTypePrice}
           style={rowItem.grow}
         />
@@ -46,7 +47,7 @@ function HintPanel({ rejection, onTypePrice }: HintPanelProps) {
         {title}
       </AppText>
       <AppText variant="detail" color="secondaryText" isCentered>
-        {rejection ? rejectionHint : text.hintDetail}
+        {rejection ? rejectionHint : t('codeScanner.hintDetail')}
       </AppText>
     </ScannerPanel>
   );

@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScannerPanel } from '../../components/camera/ScannerPanel';
-import { NEEDS_PRICE_BADGE } from '../../components/trips/useItemRow';
+import { createNeedsPriceBadge } from '../../components/trips/useItemRow';
 import {
   getRowLabel,
   ListRow,
@@ -14,10 +15,7 @@ import { Icon } from '../../components/ui/primitives/Icon';
 import type { CodeOffer } from '../../hooks/scanning/useCodeScanning';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import { usePurchaseLabel } from '../../hooks/items/usePurchaseLabel';
-import { messages } from '../../i18n/messages';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-
-const text = messages.codeScanner;
 
 /** The GS1 field separator and other control characters have no glyph. */
 const CONTROL_CHARACTERS = /\p{Cc}+/gu;
@@ -28,14 +26,15 @@ function useOfferRow({
   draft,
   matchingItem,
 }: CodeOffer): ListRowProps {
+  const { t } = useTranslation();
   const format = usePreferences();
   const getPurchaseLabel = usePurchaseLabel();
   const title = draft.name ?? '';
   const basketLabel =
     matchingItem &&
-    text.inBasket(
-      formatDecimal(matchingItem.quantity, format.decimalDelimiter),
-    );
+    t('codeScanner.inBasket', {
+      quantity: formatDecimal(matchingItem.quantity, format.decimalDelimiter),
+    });
   if (draft.needsPrice) {
     return {
       title,
@@ -46,9 +45,9 @@ function useOfferRow({
         />
       ),
       subtitle: product.isWeighedGoods
-        ? text.weighedGoods
-        : (basketLabel ?? text.newProduct),
-      badge: NEEDS_PRICE_BADGE,
+        ? t('codeScanner.weighedGoods')
+        : (basketLabel ?? t('codeScanner.newProduct')),
+      badge: createNeedsPriceBadge(t),
     };
   }
   const isRecalled = product.priceMinor === null && lastPurchase !== null;
@@ -58,7 +57,9 @@ function useOfferRow({
     leading: (
       <Icon name={isRecalled ? 'history' : 'qrcode'} color="brandText" />
     ),
-    subtitle: isRecalled ? getPurchaseLabel(lastPurchase) : text.priceFromCode,
+    subtitle: isRecalled
+      ? getPurchaseLabel(lastPurchase)
+      : t('codeScanner.priceFromCode'),
     amount: formatAmount(draft.unitPriceMinor, format),
     badge: basketLabel ? { label: basketLabel, tone: 'success' } : undefined,
   };
@@ -71,19 +72,20 @@ export function ProductPanel({
   offer: CodeOffer;
   onNewPrice(): void;
 }) {
+  const { t } = useTranslation();
   const row = useOfferRow(offer);
   const actions = (
     <>
       {!offer.draft.needsPrice && (
         <ActionButton
           variant="secondary"
-          label={text.newPrice}
+          label={t('codeScanner.newPrice')}
           onPress={onNewPrice}
           style={rowItem.growLeast}
         />
       )}
       <ActionButton
-        label={messages.common.add}
+        label={t('common.add')}
         disabled={offer.isLocked}
         onPress={offer.acceptOffer}
         style={rowItem.grow}
@@ -99,7 +101,10 @@ export function ProductPanel({
         <AppText variant="strong" numberOfLines={2} style={styles.value}>
           {offer.code.value.replace(CONTROL_CHARACTERS, ' ')}
         </AppText>
-        <Badge label={text.formats[offer.code.format]} tone="neutral" />
+        <Badge
+          label={t(`codeScanner.formats.${offer.code.format}`)}
+          tone="neutral"
+        />
       </Row>
       <View accessible testID="code-offer">
         <ListRow {...row} />

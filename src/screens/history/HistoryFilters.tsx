@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TextField } from '../../components/ui/fields/TextField';
 import { Chip } from '../../components/ui/primitives/Chip';
@@ -5,21 +6,19 @@ import { Icon } from '../../components/ui/primitives/Icon';
 import { IconButton } from '../../components/ui/primitives/IconButton';
 import type { TripHistory } from '../../hooks/history/useTripHistory';
 import { useDateFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import { createStyleHook } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 
-const text = messages.history;
-
 export function HistoryFilters({ history }: { history: TripHistory }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { formatShortMonth } = useDateFormatter();
   const { searchText, setSearchText } = history;
   return (
     <>
       <TextField
-        label={text.search}
-        placeholder={text.search}
+        label={t('history.search')}
+        placeholder={t('history.search')}
         value={searchText}
         onChangeText={setSearchText}
         enterKeyHint="search"
@@ -31,7 +30,7 @@ export function HistoryFilters({ history }: { history: TripHistory }) {
             <IconButton
               variant="plain"
               icon="close"
-              label={text.clearSearch}
+              label={t('history.clearSearch')}
               onPress={() => setSearchText('')}
             />
           )
@@ -41,12 +40,12 @@ export function HistoryFilters({ history }: { history: TripHistory }) {
       <FlatList
         horizontal
         role="radiogroup"
-        aria-label={text.monthFilter}
+        aria-label={t('history.monthFilter')}
         data={[null, ...(history.overview?.months ?? [])]}
         keyExtractor={String}
         renderItem={({ item: month }) => (
           <Chip
-            label={month ? formatShortMonth(month) : text.allMonths}
+            label={month ? formatShortMonth(month) : t('history.allMonths')}
             isSelected={month === history.month}
             onPress={() => history.selectMonth(month)}
             style={styles.month}

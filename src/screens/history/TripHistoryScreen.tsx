@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { TripRow } from '../../components/trips/TripRow';
 import { ListCell } from '../../components/ui/layout/ListRow';
@@ -18,20 +19,18 @@ import {
   useAmountFormatter,
   useDateFormatter,
 } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { MonthSummary } from '../../modules/history/types';
 import { useAppTheme } from '../../theme/appTheme';
 import { HistoryFilters } from './HistoryFilters';
 
-const text = messages.history;
-
 function MonthHeading({ summary }: { summary: MonthSummary }) {
+  const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const { formatMonth } = useDateFormatter();
   return (
     <SectionHeading title={formatMonth(summary.month)}>
       <AmountText variant="detail" color="secondaryText">
-        {`${messages.common.trips(summary.tripCount)} · ${formatAmount(summary.totalMinor)}`}
+        {`${t('common.trips', { count: summary.tripCount })} · ${formatAmount(summary.totalMinor)}`}
       </AmountText>
     </SectionHeading>
   );
@@ -47,6 +46,7 @@ function renderRow({ item: { entry, monthSummary } }: { item: HistoryRow }) {
 }
 
 function EmptyHistory({ history }: { history: TripHistory }) {
+  const { t } = useTranslation();
   if (!history.rows) {
     return <QueryFallback query={history.tripsQuery} />;
   }
@@ -54,20 +54,20 @@ function EmptyHistory({ history }: { history: TripHistory }) {
     return (
       <StatusMessage
         icon="history"
-        title={text.emptyTitle}
-        body={text.emptyHint}
+        title={t('history.emptyTitle')}
+        body={t('history.emptyHint')}
       />
     );
   }
   return (
     <StatusMessage
       icon="magnify"
-      title={text.noResultsTitle}
-      body={text.noResultsHint}
+      title={t('history.noResultsTitle')}
+      body={t('history.noResultsHint')}
     >
       <ActionButton
         variant="secondary"
-        label={text.clearFilters}
+        label={t('history.clearFilters')}
         onPress={history.clearFilters}
       />
     </StatusMessage>
@@ -75,6 +75,7 @@ function EmptyHistory({ history }: { history: TripHistory }) {
 }
 
 export function TripHistoryScreen() {
+  const { t } = useTranslation();
   const history = useTripHistory();
   const { isShort } = useAppTheme();
   const list = useRef<FlatList<HistoryRow>>(null);
@@ -89,11 +90,11 @@ export function TripHistoryScreen() {
   const header = (
     <>
       <TitleBar
-        title={messages.tabs.History}
+        title={t('tabs.History')}
         subtitle={
           overview
-            ? messages.common.trips(overview.tripCount)
-            : messages.common.loading
+            ? t('common.trips', { count: overview.tripCount })
+            : t('common.loading')
         }
       />
       {!isShort && filters}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenNewTrip } from '../../components/trips/NewTripProvider';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
@@ -11,36 +12,36 @@ import {
   useAmountFormatter,
   useDateFormatter,
 } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { MonthSummary } from '../../modules/history/types';
 import { space } from '../../theme/tokens';
 
-const text = messages.home;
-
 export function MonthCard({ summary }: { summary: MonthSummary }) {
+  const { t } = useTranslation();
   const { month, totalMinor, discountMinor, tripCount } = summary;
   const formatAmount = useAmountFormatter();
   const { formatMonthName } = useDateFormatter();
   const openNewTrip = useOpenNewTrip();
   const savings =
     discountMinor > 0
-      ? ` · ${text.savedWithDiscounts(formatAmount(discountMinor))}`
+      ? ` · ${t('home.savedWithDiscounts', { amount: formatAmount(discountMinor) })}`
       : '';
   return (
     <Card>
       <View accessible style={styles.summary}>
-        <Caption>{text.spentIn(formatMonthName(month))}</Caption>
+        <Caption>
+          {t('home.spentIn', { month: formatMonthName(month) })}
+        </Caption>
         <AmountText testID="month-total" variant="total">
           {formatAmount(totalMinor)}
         </AmountText>
         <AppText variant="detail" color="mutedText">
           {tripCount > 0
-            ? messages.common.trips(tripCount) + savings
-            : text.noTripsThisMonth}
+            ? t('common.trips', { count: tripCount }) + savings
+            : t('home.noTripsThisMonth')}
         </AppText>
       </View>
       <ActionButton
-        label={text.startTrip}
+        label={t('home.startTrip')}
         icon="cart-plus"
         onPress={openNewTrip}
       />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { BudgetCard } from '../../components/budget/BudgetCard';
 import { TripRow } from '../../components/trips/TripRow';
 import { ListCell } from '../../components/ui/layout/ListRow';
@@ -8,29 +9,27 @@ import { StatusMessage } from '../../components/ui/layout/StatusMessage';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { useShopScreen } from '../../hooks/trips/useShopScreen';
-import { messages } from '../../i18n/messages';
 import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import type { HistoryEntry } from '../../modules/history/types';
 import type { Trip } from '../../modules/trips/types';
-import { useStackNavigation } from '../../navigation/routes';
 import { MonthCard } from './MonthCard';
 
-const text = messages.home;
-
 function ContinueTripCard({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
     <BudgetCard
-      caption={text.tripInProgress}
+      caption={t('home.tripInProgress')}
       status={calculateBudgetStatus(trip)}
       indicatorStyle={trip.indicatorStyle}
     >
       <AppText variant="detail" color="mutedText">
-        {`${trip.storeName ?? messages.trip.untitled} · ${messages.common.items(trip.itemCount)}`}
+        {`${trip.storeName ?? t('trip.untitled')} · ${t('common.items', { count: trip.itemCount })}`}
       </AppText>
       <ActionButton
-        label={text.continueTrip}
+        label={t('home.continueTrip')}
         icon="cart-arrow-right"
         onPress={() => navigation.navigate('ActiveTrip')}
       />
@@ -39,23 +38,24 @@ function ContinueTripCard({ trip }: { trip: Trip }) {
 }
 
 function RecentTrips({ trips }: { trips: HistoryEntry[] }) {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   if (trips.length === 0) {
     return (
       <StatusMessage
         icon="basket-outline"
-        title={text.emptyTitle}
-        body={text.emptyHint}
+        title={t('home.emptyTitle')}
+        body={t('home.emptyHint')}
       />
     );
   }
   return (
     <ListCell>
-      <SectionHeading title={text.recentTrips}>
+      <SectionHeading title={t('home.recentTrips')}>
         <ActionButton
           isCompact
           variant="link"
-          label={text.seeAll}
+          label={t('home.seeAll')}
           onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
         />
       </SectionHeading>
@@ -67,13 +67,12 @@ function RecentTrips({ trips }: { trips: HistoryEntry[] }) {
 }
 
 export function ShopScreen() {
+  const { t } = useTranslation();
   const { activeTrip, summaryQuery } = useShopScreen();
   const summary = summaryQuery.data;
   return (
     <Screen
-      header={
-        <TitleBar title={messages.app.name} subtitle={messages.app.tagline} />
-      }
+      header={<TitleBar title={t('app.name')} subtitle={t('app.tagline')} />}
     >
       <ScreenScrollView>
         {activeTrip ? (

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormField } from '../../components/ui/fields/FormField';
 import { TextField } from '../../components/ui/fields/TextField';
@@ -6,31 +7,31 @@ import { AppText } from '../../components/ui/primitives/AppText';
 import { ChoiceGroup } from '../../components/ui/primitives/ChoiceGroup';
 import type { ItemFields } from '../../hooks/items/useItemForm';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import { DISCOUNT_TYPES } from '../../modules/money/types';
 import { createStyleHook } from '../../theme/appTheme';
 
 export function DiscountField({ fields }: { fields: ItemFields }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { currencySymbol } = usePreferences();
   const { discountType, setDiscountType } = fields;
   const { inputProps, error } = fields.discountValue;
   return (
-    <FormField label={messages.item.discount} error={error}>
+    <FormField label={t('item.discount')} error={error}>
       <Row>
         <View style={styles.types}>
           <ChoiceGroup
-            label={messages.item.discount}
+            label={t('item.discount')}
             options={DISCOUNT_TYPES}
             value={discountType}
-            getOptionLabel={type => messages.itemEditor.discountTypes[type]}
+            getOptionLabel={type => t(`itemEditor.discountTypes.${type}`)}
             onChange={setDiscountType}
           />
         </View>
         {discountType !== 'none' && (
           <TextField
             {...inputProps}
-            label={messages.itemEditor.discountValue}
+            label={t('itemEditor.discountValue')}
             placeholder="0"
             autoFocus={inputProps.value === ''}
             hasError={error !== undefined}

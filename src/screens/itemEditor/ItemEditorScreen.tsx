@@ -1,37 +1,36 @@
+import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/ui/fields/AmountField';
 import { LabeledTextField } from '../../components/ui/fields/LabeledTextField';
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { useItemEditor } from '../../hooks/items/useItemEditor';
-import { messages } from '../../i18n/messages';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../hooks/shared/routes';
 import { DiscountField } from './DiscountField';
 import { NetPriceBar } from './NetPriceBar';
 import { PhotoField } from './PhotoField';
 import { PriceHints } from './PriceHints';
 import { QuantityField } from './QuantityField';
 
-const text = messages.itemEditor;
-
 export function ItemEditorScreen({
   navigation,
   route,
 }: ScreenProps<'ItemEditor'>) {
+  const { t } = useTranslation();
   const { trip, fields, saveItem, deleteItem, ...editor } = useItemEditor(
     route.params,
   );
   const header = (
     <TitleBar
-      title={deleteItem ? text.editTitle : text.newTitle}
-      subtitle={trip.storeName ?? messages.trip.untitled}
+      title={deleteItem ? t('itemEditor.editTitle') : t('itemEditor.newTitle')}
+      subtitle={trip.storeName ?? t('trip.untitled')}
       onBack={navigation.goBack}
     >
       {deleteItem && (
         <ActionButton
           isCompact
           variant="danger"
-          label={messages.common.delete}
+          label={t('common.delete')}
           onPress={deleteItem}
         />
       )}
@@ -45,7 +44,7 @@ export function ItemEditorScreen({
     >
       <ScreenScrollView>
         <AmountField
-          label={messages.item.unitPrice}
+          label={t('item.unitPrice')}
           input={fields.unitPrice}
           autoFocus={editor.shouldFocusPrice}
           onSubmitEditing={() => saveItem()}
@@ -59,9 +58,9 @@ export function ItemEditorScreen({
           }
         />
         <LabeledTextField
-          label={messages.item.name}
+          label={t('item.name')}
           input={fields.name}
-          placeholder={text.namePlaceholder}
+          placeholder={t('itemEditor.namePlaceholder')}
         />
         <QuantityField
           input={fields.quantity}
@@ -71,9 +70,9 @@ export function ItemEditorScreen({
         <PhotoField photo={editor.photo} />
         <LabeledTextField
           multiline
-          label={messages.item.notes}
+          label={t('item.notes')}
           input={fields.notes}
-          placeholder={text.notesPlaceholder}
+          placeholder={t('itemEditor.notesPlaceholder')}
         />
       </ScreenScrollView>
     </Screen>

@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NEEDS_PRICE_BADGE } from '../../components/trips/useItemRow';
+import { createNeedsPriceBadge } from '../../components/trips/useItemRow';
 import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../components/ui/primitives/AppText';
 import { Badge } from '../../components/ui/primitives/Badge';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { PricingFormOutput } from '../../modules/forms/itemForm';
 import {
   calculateGrossMinor,
@@ -24,6 +24,7 @@ interface NetPriceProps {
 }
 
 function NetPrice({ pricing }: NetPriceProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const maxWidth = useAppTheme().contentWidth / 2;
   const formatAmount = useAmountFormatter();
@@ -35,7 +36,7 @@ function NetPrice({ pricing }: NetPriceProps) {
     );
   }
   if (pricing.needsPrice) {
-    return <Badge {...NEEDS_PRICE_BADGE} />;
+    return <Badge {...createNeedsPriceBadge(t)} />;
   }
   const netMinor = calculateNetMinor(pricing);
   const grossMinor = calculateGrossMinor(pricing);
@@ -63,17 +64,18 @@ export function NetPriceBar({
   pricing,
   onSave,
 }: NetPriceProps & { onSave(): void }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.bar}>
       <View accessible style={styles.summary}>
-        <Caption>{messages.item.netPrice}</Caption>
+        <Caption>{t('item.netPrice')}</Caption>
         <Row style={styles.amounts}>
           <NetPrice pricing={pricing} />
         </Row>
       </View>
       <ActionButton
-        label={messages.common.save}
+        label={t('common.save')}
         onPress={onSave}
         style={styles.saveButton}
       />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemPhoto } from '../../components/trips/ItemPhoto';
 import { FormField } from '../../components/ui/fields/FormField';
@@ -5,7 +6,6 @@ import { Row, rowItem } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { IconButton } from '../../components/ui/primitives/IconButton';
 import type { PhotoDraft } from '../../hooks/items/usePhotoDraft';
-import { messages } from '../../i18n/messages';
 import { space } from '../../theme/tokens';
 
 const SOURCE_ICONS = {
@@ -14,8 +14,9 @@ const SOURCE_ICONS = {
 } as const;
 
 export function PhotoField({ photo }: { photo: PhotoDraft }) {
+  const { t } = useTranslation();
   return (
-    <FormField label={messages.item.photo} error={photo.error}>
+    <FormField label={t('item.photo')} error={photo.error}>
       {photo.file && (
         <View>
           <ItemPhoto
@@ -26,7 +27,7 @@ export function PhotoField({ photo }: { photo: PhotoDraft }) {
           <View style={styles.removeButton}>
             <IconButton
               icon="trash-can-outline"
-              label={messages.itemEditor.removePhoto}
+              label={t('itemEditor.removePhoto')}
               onPress={photo.removePhoto}
             />
           </View>
@@ -38,7 +39,7 @@ export function PhotoField({ photo }: { photo: PhotoDraft }) {
             key={source}
             variant="secondary"
             icon={SOURCE_ICONS[source]}
-            label={messages.itemEditor.photoSources[source]}
+            label={t(`itemEditor.photoSources.${source}`)}
             onPress={() => photo.pickPhoto(source)}
             style={rowItem.grow}
           />

@@ -1,10 +1,11 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { Badge, type BadgeProps } from '../../components/ui/primitives/Badge';
 import type { FormInput } from '../../hooks/shared/formInputs';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import {
   formatAmount,
   formatPlainAmount,
@@ -13,29 +14,36 @@ import { parseAmount } from '../../modules/money/parseNumber';
 import type { CurrencyFormat, MinorAmount } from '../../modules/money/types';
 import type { ProductPurchase } from '../../modules/trips/types';
 
-const text = messages.itemEditor;
-
 function comparePrices(
+  t: TFunction,
   priceMinor: MinorAmount | undefined,
   lastPriceMinor: MinorAmount,
   format: CurrencyFormat,
 ): BadgeProps {
   if (priceMinor === undefined) {
     return {
-      label: text.lastPrice(formatAmount(lastPriceMinor, format)),
+      label: t('itemEditor.lastPrice', {
+        amount: formatAmount(lastPriceMinor, format),
+      }),
       tone: 'brand',
     };
   }
   if (priceMinor === lastPriceMinor) {
-    return { label: text.samePrice, tone: 'brand' };
+    return { label: t('itemEditor.samePrice'), tone: 'brand' };
   }
   const difference = formatAmount(
     Math.abs(priceMinor - lastPriceMinor),
     format,
   );
   return priceMinor > lastPriceMinor
-    ? { label: text.priceUp(difference), tone: 'warning' }
-    : { label: text.priceDown(difference), tone: 'success' };
+    ? {
+        label: t('itemEditor.priceUp', { amount: difference }),
+        tone: 'warning',
+      }
+    : {
+        label: t('itemEditor.priceDown', { amount: difference }),
+        tone: 'success',
+      };
 }
 
 interface PriceHintsProps {
@@ -52,19 +60,22 @@ export function PriceHints({
   suggestedPriceMinor,
   onScanPrice,
 }: PriceHintsProps) {
+  const { t } = useTranslation();
   const format = usePreferences();
   const priceMinor = parseAmount(inputProps.value, format).value;
   return (
     <Row style={styles.hints}>
       {lastPurchase && (
         <Badge
-          {...comparePrices(priceMinor, lastPurchase.unitPriceMinor, format)}
+          {...comparePrices(t, priceMinor, lastPurchase.unitPriceMinor, format)}
         />
       )}
       {suggestedPriceMinor !== null && suggestedPriceMinor !== priceMinor && (
         <ActionButton
           isCompact
-          label={text.useLabelPrice(formatAmount(suggestedPriceMinor, format))}
+          label={t('itemEditor.useLabelPrice', {
+            amount: formatAmount(suggestedPriceMinor, format),
+          })}
           onPress={() =>
             inputProps.onChangeText(
               formatPlainAmount(suggestedPriceMinor, format),
@@ -76,7 +87,7 @@ export function PriceHints({
         isCompact
         variant="accent"
         icon="line-scan"
-        label={messages.trip.scanPrice}
+        label={t('trip.scanPrice')}
         onPress={onScanPrice}
       />
     </Row>

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/ui/fields/FormField';
 import { QuantityStepper } from '../../components/ui/fields/QuantityStepper';
 import { TextField } from '../../components/ui/fields/TextField';
 import { AppText } from '../../components/ui/primitives/AppText';
 import type { NumberInput } from '../../hooks/shared/formInputs';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import { formatDecimal } from '../../modules/money/formatNumber';
 import { parseQuantity } from '../../modules/money/parseNumber';
 import { createStyleHook } from '../../theme/appTheme';
@@ -18,11 +18,12 @@ export function QuantityField({
   input: { inputProps, error },
   weightUnit,
 }: QuantityFieldProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { decimalDelimiter } = usePreferences();
   return (
     <>
-      <FormField isInline label={messages.item.quantity} error={error}>
+      <FormField isInline label={t('item.quantity')} error={error}>
         <QuantityStepper
           quantity={parseQuantity(inputProps.value).value ?? 0}
           onChange={quantity =>
@@ -31,7 +32,7 @@ export function QuantityField({
         >
           <TextField
             {...inputProps}
-            label={messages.item.quantity}
+            label={t('item.quantity')}
             hasError={error !== undefined}
             textAlign="center"
             frameStyle={styles.field}
@@ -40,7 +41,7 @@ export function QuantityField({
       </FormField>
       {weightUnit !== undefined && (
         <AppText variant="detail" color="secondaryText">
-          {messages.itemEditor.weightHint(weightUnit)}
+          {t('itemEditor.weightHint', { unit: weightUnit })}
         </AppText>
       )}
     </>

@@ -1,10 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { messages } from '../../i18n/messages';
 import { useAppTheme } from '../../theme/appTheme';
 import { SvgLabel, SvgPill } from './IllustrationParts';
 import { useExampleAmount } from './useExampleAmount';
 
 export function BudgetIllustration() {
+  const { t } = useTranslation();
   const { palette } = useAppTheme();
   const formatExample = useExampleAmount();
   return (
@@ -48,10 +49,10 @@ export function BudgetIllustration() {
         y={190}
         textAnchor="middle"
       >
-        {messages.trip.limitOf(formatExample(6000))}
+        {t('trip.limitOf', { amount: formatExample(6000) })}
       </SvgLabel>
       <SvgPill
-        text={messages.budget.left(formatExample(1782))}
+        text={t('budget.left', { amount: formatExample(1782) })}
         centerX={160}
         centerY={240}
         fill="withinTint"

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   View,
@@ -11,7 +12,6 @@ import { useCurrencySymbolInput } from '../../hooks/settings/useCurrencySymbolIn
 import { useUpdatePreferences } from '../../hooks/settings/useUpdatePreferences';
 import { useRuntime } from '../../hooks/shared/contexts';
 import { useMeasuredSize } from '../../hooks/shared/useMeasuredSize';
-import { messages } from '../../i18n/messages';
 import { useAppTheme } from '../../theme/appTheme';
 import { BudgetIllustration } from './BudgetIllustration';
 import { IntroPanel, PriceFormatPanel } from './Panels';
@@ -19,10 +19,10 @@ import { PrivacyIllustration } from './PrivacyIllustration';
 import { ScanIllustration } from './ScanIllustration';
 import { StepHeader } from './StepHeader';
 
-const text = messages.onboarding;
 const LAST_STEP_INDEX = 3;
 
 export function FirstLaunchScreen() {
+  const { t } = useTranslation();
   const { contentWidth, pageMargin } = useAppTheme();
   const updatePreferences = useUpdatePreferences();
   const symbolInput = useCurrencySymbolInput();
@@ -51,9 +51,9 @@ export function FirstLaunchScreen() {
   }
 
   const panels = [
-    <IntroPanel {...text.scanning} illustration={<ScanIllustration />} />,
-    <IntroPanel {...text.budget} illustration={<BudgetIllustration />} />,
-    <IntroPanel {...text.privacy} illustration={<PrivacyIllustration />} />,
+    <IntroPanel topic="scanning" illustration={<ScanIllustration />} />,
+    <IntroPanel topic="budget" illustration={<BudgetIllustration />} />,
+    <IntroPanel topic="privacy" illustration={<PrivacyIllustration />} />,
     <PriceFormatPanel symbolInput={symbolInput} />,
   ];
   const header = (
@@ -65,12 +65,15 @@ export function FirstLaunchScreen() {
   );
   const footer = isLastStep ? (
     <ActionButton
-      label={messages.common.start}
+      label={t('common.start')}
       disabled={symbolInput.error !== undefined}
       onPress={() => updatePreferences({ onboardingDone: true })}
     />
   ) : (
-    <ActionButton label={text.next} onPress={() => showStep(stepIndex + 1)} />
+    <ActionButton
+      label={t('onboarding.next')}
+      onPress={() => showStep(stepIndex + 1)}
+    />
   );
 
   return (

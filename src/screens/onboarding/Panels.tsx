@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { PriceFormatFields } from '../../components/settings/PriceFormatFields';
@@ -6,24 +7,21 @@ import { AmountText, AppText } from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
 import type { CurrencySymbolInput } from '../../hooks/settings/useCurrencySymbolInput';
 import { usePricePreview } from '../../hooks/settings/usePricePreview';
-import { messages } from '../../i18n/messages';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 
-interface PanelText {
-  title: string;
-  body: string;
-}
+type Topic = 'scanning' | 'budget' | 'privacy' | 'prices';
 
-function Explanation({ title, body }: PanelText) {
+function Explanation({ topic }: { topic: Topic }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { isShort } = useAppTheme();
   return (
     <View style={styles.explanation}>
       <AppText role="heading" variant={isShort ? 'title' : 'display'}>
-        {title}
+        {t(`onboarding.${topic}.title`)}
       </AppText>
-      <AppText color="secondaryText">{body}</AppText>
+      <AppText color="secondaryText">{t(`onboarding.${topic}.body`)}</AppText>
     </View>
   );
 }
@@ -31,8 +29,11 @@ function Explanation({ title, body }: PanelText) {
 /** `illustration` holds SVG elements for a 320 × 280 view box. */
 export function IntroPanel({
   illustration,
-  ...text
-}: PanelText & { illustration: ReactNode }) {
+  topic,
+}: {
+  topic: Topic;
+  illustration: ReactNode;
+}) {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
@@ -41,7 +42,7 @@ export function IntroPanel({
           {illustration}
         </Svg>
       </Card>
-      <Explanation {...text} />
+      <Explanation topic={topic} />
     </View>
   );
 }
@@ -55,7 +56,7 @@ export function PriceFormatPanel({
   const pricePreview = usePricePreview();
   return (
     <View style={styles.panel}>
-      <Explanation {...messages.onboarding.prices} />
+      <Explanation topic="prices" />
       <Card>
         <AmountText
           testID="price-preview"

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { Circle, Path, Rect } from 'react-native-svg';
-import { messages } from '../../i18n/messages';
 import { useAppTheme } from '../../theme/appTheme';
 import { SvgPill } from './IllustrationParts';
 
@@ -12,6 +12,7 @@ const FACT_POSITIONS = [
 ] as const;
 
 export function PrivacyIllustration() {
+  const { t } = useTranslation();
   const { palette } = useAppTheme();
   return (
     <>
@@ -52,7 +53,7 @@ export function PrivacyIllustration() {
       {FACT_POSITIONS.map(({ fact, ...position }) => (
         <SvgPill
           key={fact}
-          text={messages.onboarding.privacyFacts[fact]}
+          text={t(`onboarding.privacyFacts.${fact}`)}
           fill="withinTint"
           color="withinText"
           {...position}

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { G, Path, Rect } from 'react-native-svg';
-import { messages } from '../../i18n/messages';
 import { useAppTheme } from '../../theme/appTheme';
 import { SvgLabel, SvgPill } from './IllustrationParts';
 import { useExampleAmount } from './useExampleAmount';
@@ -9,6 +9,7 @@ const VIEWFINDER_CORNERS =
 const BARCODE_DASHES = '2 2 4 2 1 3 3 1 1 2 5 2 2 3';
 
 export function ScanIllustration() {
+  const { t } = useTranslation();
   const { palette } = useAppTheme();
   const formatExample = useExampleAmount();
   return (
@@ -29,7 +30,7 @@ export function ScanIllustration() {
           stroke={palette.border}
         />
         <SvgLabel variant="strong" color="ink" x={16} y={30}>
-          {messages.onboarding.sampleProduct}
+          {t('onboarding.sampleProduct')}
         </SvgLabel>
         <Path
           d="M16 94H112"
@@ -38,7 +39,7 @@ export function ScanIllustration() {
           strokeDasharray={BARCODE_DASHES}
         />
         <SvgLabel variant="detail" color="ink" x={16} y={140} fontSize={12}>
-          {messages.onboarding.sampleUnitPrice(formatExample(50))}
+          {t('onboarding.sampleUnitPrice', { amount: formatExample(50) })}
         </SvgLabel>
         <Rect
           x={138}
@@ -58,7 +59,7 @@ export function ScanIllustration() {
         </SvgLabel>
       </G>
       <SvgPill
-        text={messages.item.added(formatExample(499))}
+        text={t('item.added', { description: formatExample(499) })}
         centerX={160}
         centerY={252}
         fill="brandFill"

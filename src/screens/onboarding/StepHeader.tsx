@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { Badge } from '../../components/ui/primitives/Badge';
-import { messages } from '../../i18n/messages';
 import { createStyleHook } from '../../theme/appTheme';
 import { radius, size, space } from '../../theme/tokens';
 
@@ -13,19 +13,20 @@ interface StepHeaderProps {
 }
 
 export function StepHeader({ stepIndex, stepCount, onSkip }: StepHeaderProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View>
       <Row style={styles.row}>
         <Badge
-          label={messages.onboarding.step(stepIndex + 1, stepCount)}
+          label={t('onboarding.step', { step: stepIndex + 1, stepCount })}
           tone="brand"
         />
         {onSkip && (
           <ActionButton
             isCompact
             variant="link"
-            label={messages.onboarding.skip}
+            label={t('onboarding.skip')}
             onPress={onSkip}
           />
         )}

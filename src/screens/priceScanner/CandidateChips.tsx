@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import { Chip } from '../../components/ui/primitives/Chip';
-import { messages } from '../../i18n/messages';
 import type { PriceCandidate } from '../../modules/priceTags/types';
 import { useCandidateLabel } from './useCandidateLabel';
 
@@ -18,11 +18,12 @@ export function CandidateChips({
   onSelect,
   onTypePrice,
 }: CandidateChipsProps) {
+  const { t } = useTranslation();
   const getLabel = useCandidateLabel();
   return (
     <Row
       role="radiogroup"
-      aria-label={messages.priceScanner.prices}
+      aria-label={t('priceScanner.prices')}
       style={styles.chips}
     >
       {candidates.map((candidate, index) => (
@@ -31,7 +32,7 @@ export function CandidateChips({
           label={getLabel(candidate)}
           detail={
             candidate.label
-              ? messages.priceScanner.labels[candidate.label]
+              ? t(`priceScanner.labels.${candidate.label}`)
               : undefined
           }
           icon={index === selectedIndex ? 'check' : undefined}
@@ -40,7 +41,7 @@ export function CandidateChips({
           onPress={() => onSelect(index)}
         />
       ))}
-      <Chip label={messages.scanner.typePrice} onPress={onTypePrice} />
+      <Chip label={t('scanner.typePrice')} onPress={onTypePrice} />
     </Row>
   );
 }

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { Touchable } from '../../components/ui/primitives/Touchable';
-import { messages } from '../../i18n/messages';
 import type { Frame } from '../../modules/geometry/types';
 import type { PriceCandidate } from '../../modules/priceTags/types';
 import { createStyleHook } from '../../theme/appTheme';
@@ -29,6 +29,7 @@ export function CandidateOutlines({
   selectedIndex,
   onSelect,
 }: CandidateOutlinesProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const getLabel = useCandidateLabel();
   const outlines = candidates.map(
@@ -36,7 +37,7 @@ export function CandidateOutlines({
       candidate.frame && (
         <Touchable
           key={index}
-          aria-label={messages.priceScanner.outline(getLabel(candidate))}
+          aria-label={t('priceScanner.outline', { price: getLabel(candidate) })}
           onPress={() => onSelect(index)}
           style={[
             styles.outline,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScannerPanel } from '../../components/camera/ScannerPanel';
 import { BareInput } from '../../components/ui/fields/BareInput';
@@ -9,9 +10,9 @@ import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { Icon } from '../../components/ui/primitives/Icon';
 import type { PriceScanner } from '../../hooks/scanning/usePriceScanner';
+import type { ScannedTag } from '../../hooks/shared/routes';
 import { useFinalAction } from '../../hooks/shared/useExclusiveAction';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import {
   calculateBudgetStatus,
   type BudgetUsage,
@@ -22,15 +23,13 @@ import type {
   PriceCandidate,
   PriceTagReading,
 } from '../../modules/priceTags/types';
-import type { ScannedTag } from '../../navigation/routes';
 import { createStyleHook } from '../../theme/appTheme';
 import { size, space } from '../../theme/tokens';
 import { CandidateChips } from './CandidateChips';
 import { useCandidateLabel } from './useCandidateLabel';
 
-const text = messages.priceScanner;
-
 function BalanceForecast(usage: BudgetUsage) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const formatAmount = useAmountFormatter();
   const { level, differenceMinor } = calculateBudgetStatus(usage);
@@ -41,9 +40,9 @@ function BalanceForecast(usage: BudgetUsage) {
       color={isOver ? 'dangerText' : 'mutedText'}
       style={styles.flexibleText}
     >
-      {(isOver ? text.overAfter : text.leftAfter)(
-        formatAmount(differenceMinor),
-      )}
+      {t(isOver ? 'priceScanner.overAfter' : 'priceScanner.leftAfter', {
+        amount: formatAmount(differenceMinor),
+      })}
     </AppText>
   );
 }
@@ -55,6 +54,7 @@ function CandidateActions({
   scanner: PriceScanner;
   tag: ScannedTag | null;
 }) {
+  const { t } = useTranslation();
   const submitTag = useFinalAction(
     async (submit: (tag: ScannedTag) => Promise<boolean> | void) =>
       tag !== null && ((await submit(tag)) ?? true),
@@ -62,7 +62,7 @@ function CandidateActions({
   if (scanner.target === 'editor') {
     return (
       <ActionButton
-        label={text.usePrice}
+        label={t('priceScanner.usePrice')}
         onPress={() => submitTag(scanner.sendToEditor)}
         style={rowItem.grow}
       />
@@ -72,12 +72,12 @@ function CandidateActions({
     <>
       <ActionButton
         variant="secondary"
-        label={messages.common.add}
+        label={t('common.add')}
         onPress={() => submitTag(scanner.addAndEdit)}
         style={rowItem.grow}
       />
       <ActionButton
-        label={text.addAndScanNext}
+        label={t('priceScanner.addAndScanNext')}
         onPress={() => submitTag(scanner.addAndResume)}
         style={rowItem.grow}
       />
@@ -96,6 +96,7 @@ export function CandidatePanel({
   reading,
   selectedCandidate,
 }: CandidatePanelProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const getLabel = useCandidateLabel();
   const [nameText, setNameText] = useState(reading.suggestedName ?? '');
@@ -118,9 +119,9 @@ export function CandidatePanel({
           <View style={[styles.nameField, styles.flexibleText]}>
             <Icon name="pencil-outline" color="mutedText" size={18} />
             <BareInput
-              label={messages.item.name}
+              label={t('item.name')}
               variant="strong"
-              placeholder={text.namePlaceholder}
+              placeholder={t('priceScanner.namePlaceholder')}
               value={nameText}
               onChangeText={setNameText}
               style={styles.nameInput}
@@ -130,7 +131,7 @@ export function CandidatePanel({
             isCompact
             variant="link"
             icon="camera-retake-outline"
-            label={text.retake}
+            label={t('priceScanner.retake')}
             onPress={scanner.resumeCamera}
           />
         </Row>

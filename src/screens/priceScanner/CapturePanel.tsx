@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScannerPanel } from '../../components/camera/ScannerPanel';
 import { rowItem } from '../../components/ui/layout/Row';
@@ -5,25 +6,23 @@ import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { Spinner } from '../../components/ui/primitives/Spinner';
 import type { PriceScanner } from '../../hooks/scanning/usePriceScanner';
-import { messages } from '../../i18n/messages';
 import { space } from '../../theme/tokens';
-
-const text = messages.priceScanner;
 
 /** The panel of the live camera, and of a capture that is being read. */
 export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
+  const { t } = useTranslation();
   const isReading = scanner.capture !== null;
   const actions = (
     <>
       <ActionButton
         variant="secondary"
-        label={isReading ? messages.common.cancel : messages.scanner.typePrice}
+        label={isReading ? t('common.cancel') : t('scanner.typePrice')}
         onPress={isReading ? scanner.resumeCamera : scanner.typePrice}
         style={[rowItem.growLeast, styles.secondaryButton]}
       />
       <ActionButton
         icon="camera"
-        label={text.capture}
+        label={t('priceScanner.capture')}
         disabled={isReading || scanner.session.status !== 'ready'}
         onPress={scanner.startCapture}
         style={rowItem.grow}
@@ -32,13 +31,13 @@ export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
   );
   return (
     <ScannerPanel
-      announcement={isReading ? text.reading : undefined}
+      announcement={isReading ? t('priceScanner.reading') : undefined}
       actions={actions}
     >
       <View style={styles.status}>
         {isReading && <Spinner />}
         <AppText color="secondaryText" isCentered style={styles.text}>
-          {isReading ? text.reading : text.hint}
+          {isReading ? t('priceScanner.reading') : t('priceScanner.hint')}
         </AppText>
       </View>
     </ScannerPanel>

@@ -3,7 +3,7 @@ import {
   usePriceScanner,
   type PriceScanner,
 } from '../../hooks/scanning/usePriceScanner';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../hooks/shared/routes';
 import { CandidateOutlines } from './CandidateOutlines';
 import { CandidatePanel } from './CandidatePanel';
 import { CapturePanel } from './CapturePanel';

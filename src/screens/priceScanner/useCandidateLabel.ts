@@ -1,11 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import type { PriceCandidate } from '../../modules/priceTags/types';
 
 export function useCandidateLabel() {
+  const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   return ({ amountMinor, quantity }: PriceCandidate) =>
     quantity > 1
-      ? messages.priceScanner.multiBuy(quantity, formatAmount(amountMinor))
+      ? t('priceScanner.multiBuy', {
+          quantity,
+          amount: formatAmount(amountMinor),
+        })
       : formatAmount(amountMinor);
 }

@@ -1,8 +1,25 @@
 import { Component, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
 import { StatusMessage } from '../../components/ui/layout/StatusMessage';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import { messages } from '../../i18n/messages';
+
+function CrashScreen({ onRetry }: { onRetry(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <StatusMessage
+          icon="alert-circle-outline"
+          title={t('recovery.crashTitle')}
+          body={t('recovery.crashBody')}
+        >
+          <ActionButton label={t('common.retry')} onPress={onRetry} />
+        </StatusMessage>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
 
 /** Catches render errors. Retry mounts the screens again from the stored state. */
 export class CrashBoundary extends Component<
@@ -19,21 +36,6 @@ export class CrashBoundary extends Component<
     if (!this.state.hasCrashed) {
       return this.props.children;
     }
-    return (
-      <Screen>
-        <ScreenScrollView>
-          <StatusMessage
-            icon="alert-circle-outline"
-            title={messages.recovery.crashTitle}
-            body={messages.recovery.crashBody}
-          >
-            <ActionButton
-              label={messages.common.retry}
-              onPress={() => this.setState({ hasCrashed: false })}
-            />
-          </StatusMessage>
-        </ScreenScrollView>
-      </Screen>
-    );
+    return <CrashScreen onRetry={() => this.setState({ hasCrashed: false })} />;
   }
 }

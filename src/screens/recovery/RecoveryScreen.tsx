@@ -1,11 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
 import { StatusMessage } from '../../components/ui/layout/StatusMessage';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { hasErrorCode } from '../../data/errors';
 import { useDialogStore } from '../../hooks/shared/contexts';
-import { messages } from '../../i18n/messages';
 
-const text = messages.recovery;
 const NAMED_CAUSES = ['newerDatabase', 'damagedDatabase', 'diskFull'] as const;
 
 interface RecoveryScreenProps {
@@ -20,16 +19,17 @@ export function RecoveryScreen({
   onRetry,
   onReset,
 }: RecoveryScreenProps) {
+  const { t } = useTranslation();
   const { showDialog } = useDialogStore().getState();
   const cause =
     NAMED_CAUSES.find(code => hasErrorCode(error, code)) ?? 'unknown';
 
   async function requestReset() {
     const isConfirmed = await showDialog({
-      title: text.startAfreshTitle,
-      body: text.startAfreshBody,
-      confirmLabel: text.startAfresh,
-      dismissLabel: messages.common.cancel,
+      title: t('recovery.startAfreshTitle'),
+      body: t('recovery.startAfreshBody'),
+      confirmLabel: t('recovery.startAfresh'),
+      dismissLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -40,12 +40,16 @@ export function RecoveryScreen({
   return (
     <Screen>
       <ScreenScrollView>
-        <StatusMessage icon="database-alert-outline" {...text[cause]}>
-          <ActionButton label={messages.common.retry} onPress={onRetry} />
+        <StatusMessage
+          icon="database-alert-outline"
+          title={t(`recovery.${cause}.title`)}
+          body={t(`recovery.${cause}.body`)}
+        >
+          <ActionButton label={t('common.retry')} onPress={onRetry} />
           {cause !== 'diskFull' && (
             <ActionButton
               variant="secondary"
-              label={text.startAfresh}
+              label={t('recovery.startAfresh')}
               onPress={requestReset}
             />
           )}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Caption } from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
@@ -7,46 +8,44 @@ import {
   useDateFormatter,
   usePreferences,
 } from '../../hooks/shared/usePreferences';
-import { messages } from '../../i18n/messages';
 import { space } from '../../theme/tokens';
 
-const { backup, settings } = messages;
-
 export function DataCard() {
+  const { t } = useTranslation();
   const { lastBackupAt } = usePreferences();
   const { formatDateTime } = useDateFormatter();
   const { saveBackup, restoreBackup, exportCsv, deleteAllData } =
     useDataActions();
   return (
     <Card style={styles.card}>
-      <Caption role="heading">{settings.data}</Caption>
+      <Caption role="heading">{t('data.title')}</Caption>
       <AppText variant="detail" color="secondaryText" style={styles.hint}>
-        {settings.dataHint}
+        {t('data.hint')}
       </AppText>
       <MenuRow
         icon="tray-arrow-down"
-        label={backup.save}
+        label={t('backup.save')}
         detail={
           lastBackupAt
-            ? backup.lastSaved(formatDateTime(lastBackupAt))
-            : backup.neverSaved
+            ? t('backup.lastSaved', { date: formatDateTime(lastBackupAt) })
+            : t('backup.neverSaved')
         }
         onPress={saveBackup}
       />
       <MenuRow
         icon="backup-restore"
-        label={backup.restore}
+        label={t('backup.restore')}
         onPress={restoreBackup}
       />
       <MenuRow
         icon="table-arrow-right"
-        label={backup.exportCsv}
+        label={t('backup.exportCsv')}
         onPress={exportCsv}
       />
       <MenuRow
         isDestructive
         icon="trash-can-outline"
-        label={settings.deleteAll}
+        label={t('data.deleteAll')}
         onPress={deleteAllData}
       />
     </Card>

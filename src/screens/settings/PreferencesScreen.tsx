@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { PriceFormatFields } from '../../components/settings/PriceFormatFields';
 import { SettingChoice } from '../../components/settings/SettingChoice';
 import { Row } from '../../components/ui/layout/Row';
@@ -8,43 +9,44 @@ import { Card } from '../../components/ui/primitives/Card';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import { useCurrencySymbolInput } from '../../hooks/settings/useCurrencySymbolInput';
 import { usePricePreview } from '../../hooks/settings/usePricePreview';
-import { messages } from '../../i18n/messages';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { THEME_PREFERENCES } from '../../modules/settings/types';
 import { INDICATOR_STYLES } from '../../modules/trips/types';
-import { useStackNavigation } from '../../navigation/routes';
 import { DataCard } from './DataCard';
 
-const text = messages.settings;
-
 export function PreferencesScreen() {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const symbolInput = useCurrencySymbolInput();
   const pricePreview = usePricePreview();
   return (
     <Screen
       header={
-        <TitleBar title={messages.tabs.Settings} subtitle={text.subtitle} />
+        <TitleBar
+          title={t('tabs.Settings')}
+          subtitle={t('settings.subtitle')}
+        />
       }
     >
       <ScreenScrollView>
         <Card>
-          <Caption role="heading">{text.appearance}</Caption>
+          <Caption role="heading">{t('settings.appearance')}</Caption>
           <SettingChoice
             setting="theme"
-            label={text.theme}
+            label={t('settings.theme')}
             options={THEME_PREFERENCES}
-            optionLabels={text.themes}
+            getOptionLabel={option => t(`settings.themes.${option}`)}
           />
           <SettingChoice
             setting="defaultIndicator"
-            label={text.defaultIndicator}
+            label={t('settings.defaultIndicator')}
             options={INDICATOR_STYLES}
-            optionLabels={messages.budget.styles}
+            getOptionLabel={option => t(`budget.styles.${option}`)}
           />
         </Card>
         <Card>
           <Row>
-            <Caption role="heading">{text.prices}</Caption>
+            <Caption role="heading">{t('settings.prices')}</Caption>
             <AmountText testID="price-preview">{pricePreview}</AmountText>
           </Row>
           <PriceFormatFields symbolInput={symbolInput} />
@@ -53,8 +55,8 @@ export function PreferencesScreen() {
         <Card>
           <MenuRow
             icon="information-outline"
-            label={messages.about.title}
-            detail={messages.about.summary}
+            label={t('about.title')}
+            detail={t('about.summary')}
             onPress={() => navigation.navigate('About')}
           />
         </Card>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemPhoto } from '../../components/trips/ItemPhoto';
 import { useItemRow } from '../../components/trips/useItemRow';
@@ -11,7 +12,6 @@ import {
 import { Badge } from '../../components/ui/primitives/Badge';
 import { useItemPhotoFile } from '../../hooks/items/usePhotoFile';
 import { useSheet } from '../../hooks/shared/useSheet';
-import { messages } from '../../i18n/messages';
 import type { Item } from '../../modules/trips/types';
 
 function Detail({ label, text }: { label: string; text: string | null }) {
@@ -33,6 +33,7 @@ export function ItemDetailSheet({
   item: Item;
   onClosed(): void;
 }) {
+  const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   const photoFile = useItemPhotoFile(item);
   const { title, subtitle, amount, badge } = useItemRow(item);
@@ -50,8 +51,8 @@ export function ItemDetailSheet({
         </View>
         {badge && <Badge {...badge} />}
       </Row>
-      <Detail label={messages.item.notes} text={item.notes} />
-      <Detail label={messages.item.code} text={item.codeValue} />
+      <Detail label={t('item.notes')} text={item.notes} />
+      <Detail label={t('item.code')} text={item.codeValue} />
     </BottomSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { BudgetCard } from '../../components/budget/BudgetCard';
 import { useItemRow } from '../../components/trips/useItemRow';
@@ -14,20 +15,18 @@ import { StatusMessage } from '../../components/ui/layout/StatusMessage';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { Figure } from '../../components/ui/primitives/Figure';
+import type { ScreenProps } from '../../hooks/shared/routes';
 import {
   useAmountFormatter,
   useDateFormatter,
 } from '../../hooks/shared/usePreferences';
 import { useTripDetail } from '../../hooks/trips/useTripDetail';
-import { messages } from '../../i18n/messages';
 import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import type { Item, Trip } from '../../modules/trips/types';
-import type { ScreenProps } from '../../navigation/routes';
 import { ItemDetailSheet } from './ItemDetailSheet';
 
-const text = messages.tripDetail;
-
 function TripSummary({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   return (
     <ListCell>
@@ -38,10 +37,13 @@ function TripSummary({ trip }: { trip: Trip }) {
         <Row>
           <Figure
             isLeading
-            label={text.saved}
+            label={t('tripDetail.saved')}
             value={formatAmount(trip.discountMinor)}
           />
-          <Figure label={text.items} value={String(trip.itemCount)} />
+          <Figure
+            label={t('tripDetail.items')}
+            value={String(trip.itemCount)}
+          />
         </Row>
       </BudgetCard>
     </ListCell>
@@ -66,6 +68,7 @@ export function TripDetailScreen({
   navigation,
   route,
 }: ScreenProps<'TripDetail'>) {
+  const { t } = useTranslation();
   const { tripQuery, requestReopen, requestDelete } = useTripDetail(
     route.params.tripId,
   );
@@ -76,14 +79,16 @@ export function TripDetailScreen({
   if (!tripQuery.data) {
     return (
       <Screen
-        header={<TitleBar title={text.title} onBack={navigation.goBack} />}
+        header={
+          <TitleBar title={t('tripDetail.title')} onBack={navigation.goBack} />
+        }
       >
         <ScreenScrollView>
           {tripQuery.data === null ? (
             <StatusMessage
               icon="cart-off"
-              title={text.missingTitle}
-              body={text.missingHint}
+              title={t('tripDetail.missingTitle')}
+              body={t('tripDetail.missingHint')}
             />
           ) : (
             <QueryFallback query={tripQuery} />
@@ -96,7 +101,7 @@ export function TripDetailScreen({
   const { trip, items } = tripQuery.data;
   const header = (
     <TitleBar
-      title={trip.storeName ?? messages.trip.unknownStore}
+      title={trip.storeName ?? t('trip.unknownStore')}
       subtitle={formatTimeRange(
         trip.startedAt,
         trip.completedAt ?? trip.startedAt,
@@ -109,14 +114,14 @@ export function TripDetailScreen({
     <Row>
       <ActionButton
         variant="danger"
-        label={text.delete}
+        label={t('tripDetail.delete')}
         onPress={requestDelete}
         style={rowItem.grow}
       />
       <ActionButton
         variant="secondary"
         icon="cart-arrow-up"
-        label={text.reopen}
+        label={t('tripDetail.reopen')}
         onPress={requestReopen}
         style={rowItem.grow}
       />

@@ -3,6 +3,7 @@ import {
   toItemFormValues,
 } from '../../../src/modules/forms/itemForm';
 import { createItemDraft } from '../../../src/modules/trips/items';
+import { parseInEnglish } from './englishErrors';
 
 const EURO = {
   currencySymbol: '€',
@@ -20,7 +21,7 @@ function parseForm(values, formatChanges = {}) {
     format: { ...EURO, ...formatChanges },
     isPriceOptional: false,
   });
-  return formSchema.safeParse({ ...VALID_VALUES, ...values });
+  return parseInEnglish(formSchema, { ...VALID_VALUES, ...values });
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import { createTripFormSchema } from '../../../src/modules/forms/tripForm';
+import { parseInEnglish } from './englishErrors';
 
 const schema = createTripFormSchema({
   currencySymbol: 'Rp',
@@ -26,7 +27,7 @@ test.each([
   ['storeName', 'x'.repeat(61), 'at most 60 characters'],
 ])('refuses %s=%j', (field, value, expectedText) => {
   expect(
-    schema.safeParse({ ...VALID_VALUES, [field]: value }).error.issues,
+    parseInEnglish(schema, { ...VALID_VALUES, [field]: value }).error.issues,
   ).toMatchObject([
     { path: [field], message: expect.stringContaining(expectedText) },
   ]);

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { messages } from '../../../i18n/messages';
 import { stepQuantity } from '../../../modules/money/pricing';
 import { space } from '../../../theme/tokens';
 import { IconButton } from '../primitives/IconButton';
@@ -18,6 +18,7 @@ export function QuantityStepper({
   onChange,
   children,
 }: QuantityStepperProps) {
+  const { t } = useTranslation();
   function getStepProps(signedStep: number) {
     const nextQuantity = stepQuantity(quantity, signedStep);
     return {
@@ -29,13 +30,13 @@ export function QuantityStepper({
     <View style={styles.stepper}>
       <IconButton
         icon="minus"
-        label={messages.item.decreaseQuantity}
+        label={t('item.decreaseQuantity')}
         {...getStepProps(-step)}
       />
       {children}
       <IconButton
         icon="plus"
-        label={messages.item.increaseQuantity}
+        label={t('item.increaseQuantity')}
         {...getStepProps(step)}
       />
     </View>

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { messages } from '../../../i18n/messages';
 import { space } from '../../../theme/tokens';
 import { ActionButton } from '../primitives/ActionButton';
 import { Spinner } from '../primitives/Spinner';
@@ -15,17 +15,18 @@ export function LoadingState() {
 
 /** The loading or error state of a query that has no data. */
 export function QueryFallback({ query }: QueryFallbackProps) {
+  const { t } = useTranslation();
   if (!query.isError) {
     return <LoadingState />;
   }
   return (
     <StatusMessage
       icon="alert-circle-outline"
-      title={messages.common.loadFailed}
-      body={messages.common.loadFailedHint}
+      title={t('common.loadFailed')}
+      body={t('common.loadFailedHint')}
     >
       <ActionButton
-        label={messages.common.retry}
+        label={t('common.retry')}
         variant="secondary"
         onPress={query.refetch}
       />

@@ -8,7 +8,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardScroll } from '../../../hooks/shared/useKeyboardScroll';
-import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
+import {
+  createStyleHook,
+  FontScaleLimitProvider,
+} from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 
 interface ScreenProps extends PropsWithChildren {
@@ -42,7 +45,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
         <View style={styles.body}>{children}</View>
         {footer && (
           <View style={[styles.footer, { paddingBottom }]}>
-            <PinnedScope>{footer}</PinnedScope>
+            <FontScaleLimitProvider>{footer}</FontScaleLimitProvider>
           </View>
         )}
       </View>

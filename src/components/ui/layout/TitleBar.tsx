@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { messages } from '../../../i18n/messages';
-import { PinnedScope, useAppTheme } from '../../../theme/appTheme';
+import { FontScaleLimitProvider, useAppTheme } from '../../../theme/appTheme';
 import { size, space } from '../../../theme/tokens';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
@@ -21,15 +21,16 @@ export function TitleBar({
   onBack,
   children,
 }: TitleBarProps) {
+  const { t } = useTranslation();
   const stackVariant =
     useAppTheme().width < size.narrowDisplay ? 'strong' : 'heading';
   return (
-    <PinnedScope>
+    <FontScaleLimitProvider>
       <View style={styles.bar}>
         {onBack && (
           <IconButton
             icon="chevron-left"
-            label={messages.common.back}
+            label={t('common.back')}
             onPress={onBack}
           />
         )}
@@ -55,7 +56,7 @@ export function TitleBar({
         </View>
         {children}
       </View>
-    </PinnedScope>
+    </FontScaleLimitProvider>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -8,8 +9,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { SheetController } from '../../../hooks/shared/useSheet';
-import { messages } from '../../../i18n/messages';
-import { createStyleHook, PinnedScope } from '../../../theme/appTheme';
+import {
+  createStyleHook,
+  FontScaleLimitProvider,
+} from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 import { useBottomMargin } from '../layout/Screen';
 import { AppText } from '../primitives/AppText';
@@ -45,6 +48,7 @@ export function BottomSheet({
   onShown,
   children,
 }: BottomSheetProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomMargin();
@@ -72,7 +76,7 @@ export function BottomSheet({
           <View {...panHandlers}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
-              <PinnedScope>
+              <FontScaleLimitProvider>
                 <AppText
                   role="heading"
                   variant="heading"
@@ -82,11 +86,11 @@ export function BottomSheet({
                 >
                   {title}
                 </AppText>
-              </PinnedScope>
+              </FontScaleLimitProvider>
               <IconButton
                 icon="close"
                 variant="plain"
-                label={messages.common.close}
+                label={t('common.close')}
                 onPress={dismissSheet}
               />
             </View>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -6,10 +7,9 @@ import Toast, {
   type ToastProps,
 } from 'react-native-toast-message';
 import { hideNotices, type Notice } from '../../../hooks/shared/notices';
-import { messages } from '../../../i18n/messages';
 import {
   createStyleHook,
-  PinnedScope,
+  FontScaleLimitProvider,
   useAppTheme,
 } from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
@@ -29,6 +29,7 @@ const TONE_ICONS = {
 const BAR_CLEARANCE = size.tabBar + space.md;
 
 function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="alert" style={[styles.notice, !onUndo && styles.passThrough]}>
@@ -43,7 +44,7 @@ function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
       </AppText>
       {onUndo && (
         <ActionButton
-          label={messages.common.undo}
+          label={t('common.undo')}
           variant="link"
           // Otherwise the toast's swipe handler takes a touch that moves by 2 points.
           cancelable={false}
@@ -62,12 +63,12 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible,
     props,
   }: ToastConfigParams<{ notices?: Notice[] }>) => (
-    <PinnedScope isDark>
+    <FontScaleLimitProvider isDark>
       {isVisible &&
         props.notices?.map(notice => (
           <NoticeRow key={notice.text} notice={notice} />
         ))}
-    </PinnedScope>
+    </FontScaleLimitProvider>
   ),
 };
 

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
-import { messages } from '../../../i18n/messages';
 import { useAppTheme } from '../../../theme/appTheme';
 
 export function Spinner(props: Pick<ActivityIndicatorProps, 'size' | 'style'>) {
+  const { t } = useTranslation();
   const { palette } = useAppTheme();
   return (
     <ActivityIndicator
-      aria-label={messages.common.loading}
+      aria-label={t('common.loading')}
       color={palette.brandText}
       {...props}
     />

@@ -6,8 +6,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ItemPricing } from '../modules/money/types';
-import type { ItemDraft } from '../modules/trips/types';
+import type { ItemPricing } from '../../modules/money/types';
+import type { ItemDraft } from '../../modules/trips/types';
 
 export type TabRoutes = {
   Shop: undefined;
@@ -38,6 +38,9 @@ export type StackRoutes = {
   PriceScanner: { target: 'trip' | 'editor' };
   CodeScanner: undefined;
   TripDetail: { tripId: string };
+  ReceiptCheck: { tripId: string };
+  Product: { productId: string };
+  ShoppingList: undefined;
   About: undefined;
 };
 

@@ -1,4 +1,4 @@
-/** The words of the CSV export. `columns` is in column order. */
+/** The words of the CSV format, which are the same in every language. `columns` is in column order. */
 export const csvText = {
   columns: {
     date: 'Date',

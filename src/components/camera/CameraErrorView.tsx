@@ -1,31 +1,33 @@
+import { useTranslation } from 'react-i18next';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
-import { messages } from '../../i18n/messages';
 import { Screen, ScreenScrollView } from '../ui/layout/Screen';
 import { StatusMessage } from '../ui/layout/StatusMessage';
 import { ActionButton } from '../ui/primitives/ActionButton';
 import { ScannerTopBar } from './ScannerTopBar';
 
-interface CameraProblemProps {
+interface CameraErrorViewProps {
   session: CameraSession;
   onTypePrice(): void;
 }
 
-const text = messages.scanner;
-
 /** Replaces a scanner whose camera is denied or unavailable. */
-export function CameraProblem({ session, onTypePrice }: CameraProblemProps) {
+export function CameraErrorView({
+  session,
+  onTypePrice,
+}: CameraErrorViewProps) {
+  const { t } = useTranslation();
   const { title, body, ...recoveryAction } =
     session.status === 'denied'
       ? {
-          title: text.deniedTitle,
-          body: text.deniedBody,
-          label: text.openSettings,
+          title: t('scanner.deniedTitle'),
+          body: t('scanner.deniedBody'),
+          label: t('scanner.openSettings'),
           onPress: session.openSystemSettings,
         }
       : {
-          title: text.unavailableTitle,
-          body: text.unavailableBody,
-          label: messages.common.retry,
+          title: t('scanner.unavailableTitle'),
+          body: t('scanner.unavailableBody'),
+          label: t('common.retry'),
           onPress: session.restartCamera,
         };
   return (
@@ -34,7 +36,7 @@ export function CameraProblem({ session, onTypePrice }: CameraProblemProps) {
         <StatusMessage icon="camera-off-outline" title={title} body={body}>
           <ActionButton {...recoveryAction} />
           <ActionButton
-            label={text.typePrice}
+            label={t('scanner.typePrice')}
             variant="secondary"
             onPress={onTypePrice}
           />

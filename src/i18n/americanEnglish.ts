@@ -1,0 +1,4 @@
+/** The messages of `en/` that differ in the United States. */
+export const americanEnglish = {
+  app: { tagline: 'Know the total before checkout' },
+};

@@ -1,0 +1,25 @@
+export const codeScanner = {
+  hint: 'Point at a barcode or QR code',
+  hintDetail: 'Products you have bought before take one tap.',
+  formats: {
+    qr: 'QR',
+    'ean-13': 'EAN-13',
+    'ean-8': 'EAN-8',
+    'upc-a': 'UPC-A',
+    'upc-e': 'UPC-E',
+    'code-128': 'Code 128',
+    'data-matrix': 'Data Matrix',
+  },
+  newProduct: 'New product',
+  weighedGoods: 'Priced per package',
+  priceFromCode: 'Price from the code',
+  inBasket: '{{quantity}} in basket',
+  newPrice: 'New price',
+  rejections: {
+    empty: 'This code is empty',
+    tooLong: 'This code is too long',
+    notProduct: 'Not a product code',
+  },
+  lengthLimit: 'A code can hold at most {{maximum}} characters.',
+  rejectedHint: 'Nothing from it was saved. Try the barcode on the product.',
+} as const;

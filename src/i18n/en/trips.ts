@@ -1,0 +1,92 @@
+export const budget = {
+  total: 'Total',
+  limit: 'Limit',
+  remaining: 'Remaining',
+  indicator: 'Share of the limit spent',
+  styles: {
+    bar: 'Bar',
+    gradient: 'Gradient',
+  },
+  percent: '{{percent}}%',
+  left: '{{amount}} left',
+  overBy: 'Over by {{amount}}',
+  totalOfLimit: '{{total}} of {{limit}}',
+  announcement: 'Total {{total}}. {{balance}}.',
+  nearLimit: 'You have reached 90% of your limit. {{amount}} left.',
+  overLimit: 'You are {{amount}} over your limit.',
+} as const;
+
+export const tripForm = {
+  newTitle: 'New trip',
+  editTitle: 'Edit trip',
+  budget: 'Budget limit',
+  store: 'Store (optional)',
+  storePlaceholder: 'Store name',
+  indicator: 'Indicator',
+} as const;
+
+export const trip = {
+  untitled: 'Shopping trip',
+  unknownStore: 'Unknown store',
+  limitOf: 'limit {{amount}}',
+  menu: 'Trip menu',
+  finish: 'Finish',
+  finishTitle: 'Finish this trip?',
+  finishBody_one: '{{count}} item for {{total}} will be saved to History.',
+  finishBody_other: '{{count}} items for {{total}} will be saved to History.',
+  finishAction: 'Finish trip',
+  keepShopping: 'Keep shopping',
+  unpricedWarning_one: '{{count}} item needs a price and counts as zero.',
+  unpricedWarning_other: '{{count}} items need a price and count as zero.',
+  emptyFinishTitle: 'Nothing to finish yet',
+  emptyFinishBody:
+    'A trip needs at least one item. Add one, or discard the trip.',
+  discard: 'Discard trip',
+  discardTitle: 'Discard this trip?',
+  discardBody: 'Its items and photos will be deleted. This cannot be undone.',
+  discardReopenedBody:
+    'This trip will also leave History, with its items and photos. This cannot be undone.',
+  emptyTitle: 'Your basket is empty',
+  emptyHint: 'Scan a price tag or a code to add your first item.',
+  scanPrice: 'Scan price',
+  scanCode: 'Scan code',
+  addManually: 'Add manually',
+} as const;
+
+export const tripDetail = {
+  title: 'Trip',
+  saved: 'Saved',
+  items: 'Items',
+  reopen: 'Reopen',
+  reopenBlockedTitle: 'Another trip is in progress',
+  reopenBlockedBody:
+    'Finish or discard your current trip before you reopen this one.',
+  delete: 'Delete trip',
+  deleteTitle: 'Delete this trip?',
+  deleteBody:
+    'It will leave History and Analytics, with its items and photos. This cannot be undone.',
+  deleted: 'Trip deleted',
+  missingTitle: 'This trip was deleted',
+  missingHint: 'Go back to see your other trips.',
+} as const;
+
+export const item = {
+  fallbackName: 'Item {{numberOrCode}}',
+  quantityOf: 'Quantity {{quantity}}',
+  needsPrice: 'Needs price',
+  added: '{{description}} added',
+  quantityRaised: 'Now {{quantity}} × {{name}}',
+  removed: 'Removed {{name}}',
+  unitPrice: 'Unit price',
+  name: 'Name',
+  quantity: 'Quantity',
+  increaseQuantity: 'Increase quantity',
+  decreaseQuantity: 'Decrease quantity',
+  discount: 'Discount',
+  netPrice: 'Net price',
+  notes: 'Notes',
+  code: 'Code',
+  photo: 'Photo',
+  itemPhoto: 'Item photo',
+  photoMissing: 'Photo unavailable',
+} as const;
