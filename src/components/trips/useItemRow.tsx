@@ -70,7 +70,7 @@ function describePricing(
 
 /** An item's appearance in the active trip and in a finished one. */
 export function useItemRow(item: Item): ListRowProps {
-const { t } = useTranslation();
+  const { t } = useTranslation();
   const format = usePreferences();
   const photoFile = useItemPhotoFile(item);
   return {

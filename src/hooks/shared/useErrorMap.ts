@@ -14,7 +14,7 @@ export function useErrorMap(): z.core.$ZodErrorMap {
       }
       const { reason, values } = issue.params as FieldIssue;
       const key: ParseKeys = `validation.${reason}`;
-return t(key, { defaultValue: reason, ...values });
+      return t(key, { defaultValue: reason, ...values });
     },
     [t],
   );

@@ -63,7 +63,7 @@ export const SwipeableItemRow = memo(
     onDelete,
   }: ItemRowActions & { item: Item; isNew: boolean }) => {
     const styles = useStyles();
-const { t } = useTranslation();
+    const { t } = useTranslation();
     const row = useItemRow(item);
     const pressedStyle = usePressedStyle();
     const entranceStyle = useEntranceStyle({ isNew });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
+import { toPatternSource } from './germanLabels';
 
 interface ItemInput {
   price?: string;
@@ -11,38 +12,77 @@ interface ItemInput {
   notes?: string;
 }
 
+const SAVED_NOTICES = {
+  zip: 'Backup saved',
+  csv: 'CSV file saved',
+  xlsx: 'Spreadsheet saved',
+};
+
 /** Drives the app through its visible labels. Independent of the test runner. */
 export class AppDriver {
   readonly page: Page;
   readonly dialog: Locator;
 
-  constructor(page: Page) {
+  private readonly findTranslations?: (englishText: string) => string[];
+
+  constructor(
+    page: Page,
+    findTranslations?: (englishText: string) => string[],
+  ) {
     this.page = page;
+    this.findTranslations = findTranslations;
     this.dialog = page.locator('[aria-modal=true]');
   }
 
+  /** Matches `englishText` as the interface language displays it. */
+  translateLabel(englishText: string | RegExp): string | RegExp {
+    return typeof englishText === 'string' && this.findTranslations
+      ? this.createPattern(englishText, '$')
+      : englishText;
+  }
+
   getButton(name: string | RegExp, scope: Locator | Page = this.page) {
-    return scope.getByRole('button', { name, exact: true });
+    return scope.getByRole('button', {
+      name: this.translateLabel(name),
+      exact: true,
+    });
   }
 
   getRadio(name: string | RegExp) {
-    return this.page.getByRole('radio', { name, exact: true });
+    return this.page.getByRole('radio', {
+      name: this.translateLabel(name),
+      exact: true,
+    });
   }
 
   getField(name: string) {
-    return this.page.getByRole('textbox', { name, exact: true });
+    return this.page.getByRole('textbox', {
+      name: this.translateLabel(name),
+      exact: true,
+    });
   }
 
   getHeading(name: string | RegExp) {
-    return this.page.getByRole('heading', { name, exact: true });
+    return this.page.getByRole('heading', {
+      name: this.translateLabel(name),
+      exact: true,
+    });
   }
 
   getAlert(text: string | RegExp) {
-    return this.page.getByRole('alert').filter({ hasText: text });
+    return this.page
+      .getByRole('alert')
+      .filter(
+        this.findTranslations
+          ? { has: this.page.getByText(this.translateLabel(text)) }
+          : { hasText: text },
+      );
   }
 
   getText(text: string | RegExp) {
-    return this.excludeInactive(this.page.getByText(text, { exact: true }));
+    return this.excludeInactive(
+      this.page.getByText(this.translateLabel(text), { exact: true }),
+    );
   }
 
   getByTestId(testId: string) {
@@ -51,9 +91,7 @@ export class AppDriver {
 
   /** A list row's label starts with its title and a comma. */
   getRow(title: string) {
-    return this.page
-      .getByRole('button')
-      .and(this.page.locator(`[aria-label^=${JSON.stringify(`${title},`)}]`));
+    return this.getButton(this.createPattern(title, ','));
   }
 
   pressButton(name: string | RegExp) {
@@ -67,7 +105,9 @@ export class AppDriver {
   }
 
   openTab(name: 'Shop' | 'History' | 'Analytics' | 'Settings') {
-    return this.page.getByRole('tab', { name }).click();
+    return this.page
+      .getByRole('tab', { name: this.translateLabel(name) })
+      .click();
   }
 
   async skipOnboarding() {
@@ -160,14 +200,17 @@ export class AppDriver {
     await (await chooser).setFiles(file);
   }
 
-  async downloadFile(buttonName: string | RegExp) {
+  async downloadFile(rowTitle: string | RegExp) {
     const download = this.page.waitForEvent('download');
-    await this.pressButton(buttonName);
+    await this.pressButton(
+      typeof rowTitle === 'string'
+        ? this.createPattern(rowTitle, '(,|$)')
+        : rowTitle,
+    );
     const file = await download;
+    const extension = file.suggestedFilename().split('.').pop();
     await this.getAlert(
-      file.suggestedFilename().endsWith('.zip')
-        ? 'Backup saved'
-        : 'CSV file saved',
+      SAVED_NOTICES[extension as keyof typeof SAVED_NOTICES],
     ).waitFor();
     return file.path();
   }
@@ -179,11 +222,11 @@ export class AppDriver {
     return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
   }
 
-  /** The records in a backup . Ends on the Settings tab. */
+  /** The records in a backup. Ends on the Settings tab. */
   async readStoredTrips() {
     await this.openTab('Settings');
     const entries = unzipSync(
-      readFileSync(await this.downloadFile(/^Save a backup/)),
+      readFileSync(await this.downloadFile('Save a backup')),
     );
     return Object.entries(entries).flatMap(([name, bytes]) =>
       name.startsWith('trips/') ? JSON.parse(strFromU8(bytes)) : [],
@@ -199,6 +242,14 @@ export class AppDriver {
 
   expectTotal(total: string) {
     return expect(this.getByTestId('trip-total')).toHaveText(total);
+  }
+
+  private createPattern(englishText: string, suffix: string) {
+    const texts = [
+      englishText,
+      ...(this.findTranslations?.(englishText) ?? []),
+    ];
+    return new RegExp(`^(?:${texts.map(toPatternSource).join('|')})${suffix}`);
   }
 
   /** Screens below the current one stay in the document. */

@@ -32,6 +32,7 @@ export function AppFrame({
     <AppThemeContext value={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <View
+        testID={isDark ? 'dark-theme' : 'light-theme'}
         onLayout={handleLayout}
         style={[styles.frame, { backgroundColor: theme.palette.page }]}
       >

@@ -46,7 +46,12 @@ export function ListRow({
       <View style={styles.tile}>{leading}</View>
       <View style={styles.lines}>
         <Row style={styles.line}>
-          <AppText variant="strong" numberOfLines={2} style={styles.title}>
+          <AppText
+            testID="user-text"
+            variant="strong"
+            numberOfLines={2}
+            style={styles.title}
+          >
             {title}
           </AppText>
           {amount !== undefined && <AmountText>{amount}</AmountText>}
@@ -58,7 +63,12 @@ export function ListRow({
           {badge && <Badge {...badge} />}
         </Row>
         {footnote !== undefined && (
-          <AppText variant="detail" color="brandText" numberOfLines={1}>
+          <AppText
+            testID="user-text"
+            variant="detail"
+            color="brandText"
+            numberOfLines={1}
+          >
             {footnote}
           </AppText>
         )}

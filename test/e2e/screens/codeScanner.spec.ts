@@ -1,0 +1,25 @@
+import { testScreens } from '../support/testScreens';
+
+testScreens('code scanner', async ({ app, preview, content, inspectState }) => {
+  await app.startTrip(content.limit, content.storeName);
+  await preview.chooseSample('wifiQr');
+  await app.pressButton('Scan code');
+  await app.getHeading('Not a product code').waitFor();
+  await inspectState('code-rejected');
+  await preview.setSwitch('cameraDenied', 'on');
+  await app.getButton('Open settings').waitFor();
+  await inspectState('camera-denied');
+  await preview.setSwitch('cameraDenied', 'off');
+  await preview.chooseSample('jsonQr');
+  await app.pressButton('Add');
+  await app.getButton('Undo').waitFor();
+  await inspectState('code-added');
+  await app.pressButton('Undo');
+  await preview.chooseSample('secondEan13');
+  await app.getText('New product').waitFor();
+  await inspectState('code-unknown');
+  await app.pressButton('Add');
+  await app.getButton('Save').waitFor();
+  await inspectState('editor-needs-price');
+  await app.saveItem();
+});
