@@ -10,6 +10,7 @@ import { foldCurrencySymbol, normalizeLines } from './normalizeLines';
 import { findWeightPrice, rankCandidates } from './rankCandidates';
 import { scoreAmounts } from './scoreAmounts';
 import { suggestName } from './suggestName';
+import { EMPTY_READING } from './tagPricing';
 import type { PriceTagReading, RecognizedLine } from './types';
 
 export interface ParseOptions {
@@ -58,6 +59,7 @@ export function parsePriceTag(
   const price = weightPrice ?? ranked[0]?.amount;
   return {
     reading: {
+      ...EMPTY_READING,
       candidates: unit ? [] : ranked.map(({ candidate }) => candidate),
       weightPrice: unit ? { amountMinor: weightPrice.amountMinor, unit } : null,
       suggestedName: price

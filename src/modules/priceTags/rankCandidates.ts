@@ -1,3 +1,4 @@
+import { deriveUnitPrice } from '../checkout/offers';
 import type { AmountSyntax } from '../money/types';
 import { isExplicitAmount, isPriceRole } from './classifyAmounts';
 import type { ScoredAmount } from './scoreAmounts';
@@ -125,6 +126,20 @@ export function rankCandidates(
     candidate: {
       amountMinor: amount.amountMinor,
       quantity: getQuantity(amount),
+      unitPriceMinor: deriveUnitPrice(
+        { count: getQuantity(amount), totalMinor: amount.amountMinor },
+        syntax.fractionDigits,
+      ),
+      offer:
+        getQuantity(amount) > 1
+          ? {
+              type: 'multiBuy' as const,
+              count: getQuantity(amount),
+              totalMinor: amount.amountMinor,
+            }
+          : null,
+      referencePriceMinor: null,
+      confidence: amount.form.weight * Math.min(1, amount.score / bestScore),
       label: getLabel(amount, prices),
       frame: amount.token.frame,
     },

@@ -1,0 +1,31 @@
+import { DEFAULT_PRICING } from '../checkout/itemPricing';
+import type { ItemPricing } from '../checkout/types';
+import type { PriceCandidate, PriceTagReading } from './types';
+
+export const EMPTY_READING: PriceTagReading = {
+  candidates: [],
+  saleUnit: 'each',
+  weightPrice: null,
+  depositMinor: 0,
+  packageSize: null,
+  gtin: null,
+  suggestedName: null,
+  nameScore: 0,
+  isConfirmed: false,
+};
+
+/** The pricing of an item that is added with `candidate` selected. */
+export function createTagPricing(
+  { saleUnit, depositMinor }: PriceTagReading,
+  { unitPriceMinor, quantity, offer, referencePriceMinor }: PriceCandidate,
+): ItemPricing {
+  return {
+    ...DEFAULT_PRICING,
+    unitPriceMinor,
+    quantity,
+    saleUnit,
+    offer,
+    depositMinor,
+    referencePriceMinor,
+  };
+}
