@@ -10,8 +10,20 @@ import {
 const { recognize } = nativeModules.TextRecognition;
 const reader = createNativePriceReader(createNativeSystemPreferences());
 const frame = { left: 40, top: 200, width: 300, height: 120 };
-const word = { text: '4.99', frame: { ...frame, width: 220 } };
-const expectedLine = { text: '4.99', height: 120, frame, elements: [word] };
+const cornerPoints = [
+  { x: 40, y: 210 },
+  { x: 335, y: 200 },
+  { x: 340, y: 310 },
+  { x: 45, y: 320 },
+];
+const word = { text: '4.99', frame: { ...frame, width: 220 }, cornerPoints };
+const expectedLine = {
+  text: '4.99',
+  height: 120,
+  frame,
+  cornerPoints,
+  elements: [word],
+};
 
 function readBlocks(blocks) {
   recognize.mockResolvedValue({ text: '', blocks });
@@ -19,12 +31,6 @@ function readBlocks(blocks) {
 }
 
 test("flattens ML Kit's blocks, whose geometry is optional", async () => {
-  const cornerPoints = [
-    { x: 40, y: 200 },
-    { x: 340, y: 200 },
-    { x: 340, y: 320 },
-    { x: 40, y: 320 },
-  ];
   const recognizedLanguages = [{ languageCode: 'und' }];
   const lines = [
     { text: 'Milk', recognizedLanguages, elements: [{ text: 'Milk' }] },
@@ -33,7 +39,7 @@ test("flattens ML Kit's blocks, whose geometry is optional", async () => {
       frame,
       cornerPoints,
       recognizedLanguages,
-      elements: [{ ...word, cornerPoints }],
+      elements: [word],
     },
   ];
   expect(
@@ -48,6 +54,7 @@ test("reads Vision's single-line blocks", async () => {
   const line = {
     text: '4.99',
     frame,
+    cornerPoints,
     elements: [word],
     recognizedLanguages: [],
   };

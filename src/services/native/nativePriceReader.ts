@@ -23,7 +23,8 @@ function convertLine(line: TextLine): RecognizedLine {
     text: line.text,
     height: line.frame?.height ?? 0,
     frame: line.frame,
-    elements: line.elements.map(({ text, frame }) => ({ text, frame })),
+    cornerPoints: line.cornerPoints,
+    elements: line.elements,
   };
 }
 
