@@ -1,51 +1,16 @@
 import { describeEachPlatform, nativeModules } from './mocks/nativeModules';
-import { act, render, screen } from '@testing-library/react-native';
-import { createRef } from 'react';
-import { DeviceEventEmitter, Linking } from 'react-native';
-import { CODE_FORMATS } from '../../src/modules/codes/types';
-import type { CameraHandle } from '../../src/services/camera';
-import { createNativeCamera } from '../../src/services/native/nativeCamera';
-import { TEMPORARY_DIRECTORY } from '../../src/services/native/temporaryFiles';
-import { CONTAINER_URI, createNativeError, disk } from './mocks/fileModule';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createNativeError } from './mocks/fileModule';
+import {
+  camera,
+  emitViewEvent,
+  renderCamera,
+  setDevices,
+  WIDE_DEVICE,
+} from './renderCamera';
 
 const { CameraView } = nativeModules;
-const camera = createNativeCamera();
-const WIDE_DEVICE = {
-  id: 'wide',
-  position: 'back',
-  hardwareLevel: 'full',
-  physicalDevices: ['wide-angle-camera'],
-  neutralZoom: 1,
-  hasTorch: true,
-  supportsFocus: true,
-};
-
-function setDevices(devices) {
-  act(() => DeviceEventEmitter.emit('CameraDevicesChanged', devices));
-}
-
-function renderCamera({ devices = [WIDE_DEVICE], ...overrides } = {}) {
-  const props = {
-    ref: createRef<CameraHandle>(),
-    onReady: jest.fn(),
-    onUnavailable: jest.fn(),
-  };
-  setDevices(devices);
-  render(<camera.View isActive isTorchOn={false} {...props} {...overrides} />);
-  return props;
-}
-
-function emitViewEvent(name, nativeEvent = {}) {
-  act(() => screen.root.props[name]({ nativeEvent }));
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  // The test renderer assigns no view tags.
-  jest
-    .spyOn(require('react-native'), 'findNodeHandle', 'get')
-    .mockReturnValue(() => 1);
-});
 
 test.each([
   ['Android before the first request', 'denied', 'granted', true],
@@ -65,20 +30,23 @@ test('opens the system settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test('prefers a multi-lens device at its neutral zoom', () => {
-  const physicalDevices = ['ultra-wide-angle-camera', 'wide-angle-camera'];
-  renderCamera({
-    devices: [
-      WIDE_DEVICE,
-      { ...WIDE_DEVICE, id: 'dual', physicalDevices, neutralZoom: 2 },
-    ],
-  });
-  expect(screen.root.props).toMatchObject({
-    cameraId: 'dual',
-    zoom: 2,
-    photo: true,
-    codeScannerOptions: undefined,
-    outputOrientation: 'preview',
+describeEachPlatform(platform => {
+  test('chooses the main lens on Android, and a multi-lens device on iOS', () => {
+    const physicalDevices = ['ultra-wide-angle-camera', 'wide-angle-camera'];
+    renderCamera({
+      devices: [
+        { ...WIDE_DEVICE, id: 'ultra', physicalDevices: [physicalDevices[0]] },
+        WIDE_DEVICE,
+        { ...WIDE_DEVICE, id: 'dual', physicalDevices, neutralZoom: 2 },
+      ],
+    });
+    expect(screen.root.props).toMatchObject({
+      ...{
+        android: { cameraId: 'wide', zoom: 1 },
+        ios: { cameraId: 'dual', zoom: 2 },
+      }[platform],
+      outputOrientation: 'preview',
+    });
   });
 });
 
@@ -116,7 +84,6 @@ test.each([
 test.each([
   ['session/recoverable-error', 0],
   ['device/flash-unavailable', 0],
-  ['device/camera-already-in-use', 1],
   ['device/fatal-error', 1],
   ['unknown/unknown', 1],
 ])('the error %s calls onUnavailable %i times', (code, callCount) => {
@@ -141,62 +108,29 @@ test.each([true, false])(
   },
 );
 
-test('never captures on an inactive session', async () => {
-  const { ref } = renderCamera({ isActive: false });
-  await expect(ref.current.capturePhoto()).rejects.toThrow('isActive');
-  expect(CameraView.takePhoto).not.toHaveBeenCalled();
-});
-
-test('rejects when a capture fails', async () => {
-  const code = 'capture/file-io-error';
-  CameraView.takePhoto.mockRejectedValue(createNativeError(code, 'failed'));
-  await expect(renderCamera().ref.current.capturePhoto()).rejects.toMatchObject(
-    { code },
-  );
-});
-
-describeEachPlatform(platform => {
-  test('captures into the restored temporary directory and resolves a bare path', async () => {
-    const path = `${TEMPORARY_DIRECTORY}/capture.jpg`;
-    CameraView.takePhoto.mockResolvedValue({
-      path: {
-        android: path,
-        ios: `${CONTAINER_URI}/Caches/temporary/capture.jpg`,
-      }[platform],
-      width: 4032,
-      height: 3024,
+describe.each(['device/camera-already-in-use', 'system/max-cameras-in-use'])(
+  'after %s',
+  code => {
+    test('a session that CameraX reopens stays available', () => {
+      const { onUnavailable } = renderCamera();
+      emitViewEvent('onError', { code, message: 'in use' });
+      emitViewEvent('onStarted');
+      jest.runAllTimers();
+      expect(onUnavailable).not.toHaveBeenCalled();
     });
 
-    expect(await renderCamera().ref.current.capturePhoto()).toBe(path);
-    expect(CameraView.takePhoto.mock.calls[0][1].path).toBe(
-      TEMPORARY_DIRECTORY,
-    );
-    expect(disk.entries.has(TEMPORARY_DIRECTORY)).toBe(true);
-  });
-
-  test('reports decoded codes and skips the others', () => {
-    const onCodeScanned = jest.fn();
-    renderCamera({ onCodeScanned });
-    expect(screen.root.props).toMatchObject({
-      photo: false,
-      codeScannerOptions: { codeTypes: CODE_FORMATS },
+    test('a camera that stays in use is reported after a timeout', () => {
+      const { onUnavailable } = renderCamera();
+      emitViewEvent('onError', { code, message: 'in use' });
+      expect(onUnavailable).not.toHaveBeenCalled();
+      jest.runAllTimers();
+      expect(onUnavailable).toHaveBeenCalledTimes(1);
     });
+  },
+);
 
-    emitViewEvent('onCodeScanned', {
-      codes: [
-        { type: 'qr', value: null },
-        { type: 'unknown', value: '1' },
-        {
-          type: { android: 'upc-e', ios: 'upce' }[platform],
-          value: '01234565',
-        },
-        { type: 'data-matrix', value: '\u001d0109506000134352' },
-      ],
-    });
-
-    expect(onCodeScanned.mock.calls).toEqual([
-      [{ format: 'upc-e', value: '01234565' }],
-      [{ format: 'data-matrix', value: '\u001d0109506000134352' }],
-    ]);
-  });
+test('reports that the session has stopped', () => {
+  const { onStopped } = renderCamera({ isActive: false });
+  emitViewEvent('onStopped');
+  expect(onStopped).toHaveBeenCalledTimes(1);
 });

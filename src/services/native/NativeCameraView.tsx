@@ -11,24 +11,28 @@ import {
   useCameraDevice,
   useCodeScanner,
   type Code,
-  type DeviceFilter,
+  type PhotoFile,
 } from 'react-native-vision-camera';
 import { findCodeFormat } from '../../modules/codes/codeFormat';
-import { CODE_FORMATS, type ScannedCode } from '../../modules/codes/types';
+import type { ScannedCode } from '../../modules/codes/types';
 import type { CameraViewProps } from '../camera';
+import {
+  getCaptureProps,
+  getDeviceFilter,
+  listCodeTypes,
+} from './cameraConfiguration';
 import { convertUriToPath } from './fileUri';
 import { TEMPORARY_DIRECTORY, makeTemporaryDirectory } from './temporaryFiles';
 
-/** A multi-lens iPhone switches to its ultra-wide lens to focus on a close tag. */
-const DEVICE_FILTER: DeviceFilter = {
-  physicalDevices: [
-    'ultra-wide-angle-camera',
-    'wide-angle-camera',
-    'telephoto-camera',
-  ],
-};
+const SNAPSHOT_QUALITY = 90;
 /** Android lists no device until CameraX has initialized. */
 const DEVICE_TIMEOUT_MS = 3000;
+/** CameraX keeps retrying while another screen or app holds the camera. */
+const BUSY_TIMEOUT_MS = 10_000;
+const BUSY_ERROR_CODES = [
+  'device/camera-already-in-use',
+  'system/max-cameras-in-use',
+];
 /** The session keeps running, or CameraX reopens it, after these errors. */
 const NON_FATAL_ERROR_CODES = [
   'session/recoverable-error',
@@ -43,45 +47,74 @@ function convertCode(code: Code): ScannedCode[] {
     : [];
 }
 
+/** Calls `onTimeout` once `isWaiting` has been true for `timeoutMs`. */
+function useTimeout(
+  isWaiting: boolean,
+  timeoutMs: number,
+  onTimeout: () => void,
+) {
+  const reportTimeout = useEffectEvent(onTimeout);
+  useEffect(() => {
+    if (!isWaiting) {
+      return undefined;
+    }
+    const timer = setTimeout(() => reportTimeout(), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [isWaiting, timeoutMs]);
+}
+
 export function NativeCameraView({
   ref,
   isActive,
   isTorchOn,
   onReady,
   onUnavailable,
+  onStopped,
   onCodeScanned,
 }: CameraViewProps) {
   const cameraRef = useRef<Camera>(null);
   // Android drops a torch request that arrives while the session is stopped.
   const [isStreaming, setIsStreaming] = useState(false);
-  const device = useCameraDevice('back', DEVICE_FILTER);
+  const [isBusy, setIsBusy] = useState(false);
+  const device = useCameraDevice('back', getDeviceFilter());
   const codeScanner = useCodeScanner({
-    codeTypes: [...CODE_FORMATS],
+    codeTypes: listCodeTypes(),
     onCodeScanned: codes =>
       codes.flatMap(convertCode).forEach(code => onCodeScanned?.(code)),
   });
 
-  const reportMissingDevice = useEffectEvent(onUnavailable);
-  useEffect(() => {
-    if (device) {
-      return undefined;
+  useTimeout(!device, DEVICE_TIMEOUT_MS, onUnavailable);
+  useTimeout(isBusy && isActive, BUSY_TIMEOUT_MS, onUnavailable);
+
+  async function captureFile(
+    takeImage: (camera: Camera) => Promise<PhotoFile>,
+  ) {
+    await makeTemporaryDirectory();
+    // A stopped session would return its last frame as a snapshot.
+    if (!cameraRef.current?.props.isActive) {
+      throw new Error('A capture requires a mounted camera with isActive=true');
     }
-    const timer = setTimeout(() => reportMissingDevice(), DEVICE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [device]);
+    return convertUriToPath((await takeImage(cameraRef.current)).path);
+  }
 
   useImperativeHandle(ref, () => ({
-    async capturePhoto() {
-      await makeTemporaryDirectory();
-      // On a stopped session, iOS raises an exception that ends the process.
-      if (!cameraRef.current?.props.isActive) {
-        throw new Error('capturePhoto requires a camera with isActive=true');
+    capturePhoto: () =>
+      captureFile(camera =>
+        camera.takePhoto({
+          path: TEMPORARY_DIRECTORY,
+          enableShutterSound: false,
+        }),
+      ),
+    async captureSnapshot() {
+      if (!isStreaming) {
+        throw new Error('captureSnapshot requires a session that has started');
       }
-      const photo = await cameraRef.current.takePhoto({
-        path: TEMPORARY_DIRECTORY,
-        enableShutterSound: false,
-      });
-      return convertUriToPath(photo.path);
+      return captureFile(camera =>
+        camera.takeSnapshot({
+          path: TEMPORARY_DIRECTORY,
+          quality: SNAPSHOT_QUALITY,
+        }),
+      );
     },
     async focusAt(point) {
       if (device?.supportsFocus) {
@@ -100,8 +133,7 @@ export function NativeCameraView({
       style={StyleSheet.absoluteFill}
       device={device}
       isActive={isActive}
-      photo={!onCodeScanned}
-      codeScanner={onCodeScanned ? codeScanner : undefined}
+      {...(onCodeScanned ? { codeScanner } : getCaptureProps(device))}
       torch={isTorchOn && isStreaming && device.hasTorch ? 'on' : 'off'}
       zoom={device.neutralZoom}
       resizeMode="cover"
@@ -109,10 +141,18 @@ export function NativeCameraView({
       // A SurfaceView ignores clipping and screen transitions.
       androidPreviewViewType="texture-view"
       onInitialized={() => onReady({ hasTorch: device.hasTorch })}
-      onStarted={() => setIsStreaming(true)}
-      onStopped={() => setIsStreaming(false)}
+      onStarted={() => {
+        setIsStreaming(true);
+        setIsBusy(false);
+      }}
+      onStopped={() => {
+        setIsStreaming(false);
+        onStopped?.();
+      }}
       onError={({ code }) => {
-        if (!NON_FATAL_ERROR_CODES.includes(code)) {
+        if (BUSY_ERROR_CODES.includes(code)) {
+          setIsBusy(true);
+        } else if (!NON_FATAL_ERROR_CODES.includes(code)) {
           onUnavailable();
         }
       }}

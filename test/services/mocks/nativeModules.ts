@@ -27,6 +27,7 @@ export const nativeModules = {
     getCameraPermissionStatus: jest.fn(),
     requestCameraPermission: jest.fn(),
     takePhoto: jest.fn(),
+    takeSnapshot: jest.fn(),
     focus: jest.fn(),
   },
   CameraDevices: {
