@@ -1,5 +1,6 @@
 import { name as appName } from '../../app.json';
 import { version } from '../../package.json';
+import { LANGUAGES } from '../../src/modules/languages/languages';
 import { readText, readXml } from './projectFiles';
 
 const RESOURCES = 'android/app/src/main/res';
@@ -59,6 +60,13 @@ describe('manifest', () => {
         domain => ({ domain, path: '.' }),
       ),
     });
+  });
+
+  test('declares every interface language', () => {
+    expect(manifest.application.localeConfig).toBe('@xml/locales_config');
+    expect(
+      readXml(`${RESOURCES}/xml/locales_config.xml`)['locale-config'].locale,
+    ).toEqual(LANGUAGES.map(name => ({ name })));
   });
 
   test('requests no model download through metadata', () => {

@@ -1,8 +1,10 @@
+import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
 import { name as appName } from '../../app.json';
-import { version } from '../../package.json';
+import { dependencies, version } from '../../package.json';
+import { LANGUAGES } from '../../src/modules/languages/languages';
 import { PROJECT_ROOT, readBytes, readText } from './projectFiles';
 
 const info = plist.parse(readText('ios/TagTally/Info.plist'));
@@ -24,11 +26,10 @@ function listSettingValues(name: string) {
 
 function listResourcePaths() {
   const [phase] = Object.values(objects.PBXResourcesBuildPhase);
-  return phase.files.map(({ value }) =>
-    removeQuotes(
-      objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path,
-    ),
-  );
+  return phase.files
+    .map(({ value }) => objects.PBXBuildFile[value].fileRef)
+    .flatMap(id => objects.PBXVariantGroup[id]?.children ?? { value: id })
+    .map(({ value }) => removeQuotes(objects.PBXFileReference[value].path));
 }
 
 describe('Info.plist', () => {
@@ -47,6 +48,27 @@ describe('Info.plist', () => {
     'UIBackgroundModes',
   ])('omits %s', key => {
     expect(info).not.toHaveProperty(key);
+  });
+
+  test.each(LANGUAGES)('has its permission texts in %s', language => {
+    const path = `TagTally/${language}.lproj/InfoPlist.strings`;
+    const entries = readText(`ios/${path}`)
+      .trim()
+      .split('\n')
+      .map(line => /^"(\w+)" = "([^"]+)";$/.exec(line));
+    expect(entries.map(([, key, text]) => [key, text === info[key]])).toEqual([
+      ['NSCameraUsageDescription', language === 'en'],
+      ['NSPhotoLibraryUsageDescription', language === 'en'],
+    ]);
+    expect(listResourcePaths()).toContain(path);
+    expect(info.CFBundleLocalizations).toContain(language);
+    expect(project.getFirstProject().firstProject.knownRegions).toContain(
+      language,
+    );
+  });
+
+  test("lets the navigator's screens set the status bar", () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
   });
 
   test('allows no arbitrary loads', () => {
@@ -133,22 +155,48 @@ describe('Podfile', () => {
   });
 });
 
-test('the bundled privacy manifest gives each required reason and collects nothing', () => {
-  const reasons = {
-    FileTimestamp: 'C617.1',
-    UserDefaults: 'CA92.1',
-    SystemBootTime: '35F9.1',
-    DiskSpace: 'E174.1',
-  };
-  expect(listResourcePaths()).toContain('TagTally/PrivacyInfo.xcprivacy');
-  expect(plist.parse(readText('ios/TagTally/PrivacyInfo.xcprivacy'))).toEqual({
-    NSPrivacyAccessedAPITypes: Object.entries(reasons).map(
-      ([category, reason]) => ({
-        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
-        NSPrivacyAccessedAPITypeReasons: [reason],
-      }),
-    ),
-    NSPrivacyCollectedDataTypes: [],
-    NSPrivacyTracking: false,
+describe('privacy manifests', () => {
+  const readManifest = path => plist.parse(readText(path));
+  const appManifest = readManifest('ios/TagTally/PrivacyInfo.xcprivacy');
+  const libraryManifests = Object.keys(dependencies)
+    .filter(name => name.includes('react-native'))
+    .flatMap(name =>
+      readdirSync(join(PROJECT_ROOT, 'node_modules', name), { recursive: true })
+        .filter(path => path.endsWith('.xcprivacy'))
+        .map(path => readManifest(`node_modules/${name}/${path}`)),
+    );
+  const listReasons = manifest =>
+    manifest.NSPrivacyAccessedAPITypes.flatMap(api =>
+      api.NSPrivacyAccessedAPITypeReasons.map(
+        reason =>
+          `${api.NSPrivacyAccessedAPIType.replace(/.*Category/, '')} ${reason}`,
+      ),
+    );
+
+  test("the app's is bundled, and gives each required reason", () => {
+    expect(listResourcePaths()).toContain('TagTally/PrivacyInfo.xcprivacy');
+    expect(appManifest.NSPrivacyTracking).toBe(false);
+    expect(listReasons(appManifest).sort()).toEqual([
+      'DiskSpace E174.1',
+      'FileTimestamp 3B52.1',
+      'FileTimestamp C617.1',
+      'SystemBootTime 35F9.1',
+      'UserDefaults CA92.1',
+    ]);
+  });
+
+  test('`pod install` finds no further reason to merge from a library', () => {
+    expect(libraryManifests).not.toEqual([]);
+    expect(listReasons(appManifest)).toEqual(
+      expect.arrayContaining(libraryManifests.flatMap(listReasons)),
+    );
+  });
+
+  test('none declares collected data', () => {
+    expect(
+      [appManifest, ...libraryManifests].flatMap(
+        manifest => manifest.NSPrivacyCollectedDataTypes,
+      ),
+    ).toEqual([]);
   });
 });
