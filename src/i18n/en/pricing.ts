@@ -1,1 +1,22 @@
-export {};
+export const pricing = {
+  each: 'Each',
+  perUnit: 'per {{unit}}',
+  priceEach: '{{amount}} each',
+  pricePerUnit: '{{amount}} per {{unit}}',
+  units: {
+    g: 'g',
+    kg: 'kg',
+    '100g': '100\u00a0g',
+    lb: 'lb',
+    oz: 'oz',
+    l: 'L',
+  },
+  weight: 'Weight',
+  volume: 'Volume',
+  multiBuy: '{{quantity}} for {{amount}}',
+  buyGetFree: 'Buy {{buyCount}}, get {{getCount}} free',
+  buyGetReduced: 'Buy {{buyCount}}, get {{getCount}} at {{percent}}% off',
+  tier: '{{amount}} from {{quantity}}',
+  leftAfterThis: '{{amount}} left after this',
+  overAfterThis: '{{amount}} over after this',
+} as const;

@@ -47,3 +47,8 @@ export function calculateComparisonPrice(
   );
   return { unitPriceMinor: roundToStep(exactMinor, fractionDigits), saleUnit };
 }
+
+/** The unit that a scale shows for goods priced per `saleUnit`. */
+export function getScaleUnit(saleUnit: MeasuredUnit) {
+  return saleUnit === '100g' ? 'g' : saleUnit;
+}
