@@ -125,8 +125,8 @@ const useStyles = createStyleHook(({ palette, contentWidth }) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
     borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.field,
+    borderColor: palette.tabBarBorder,
+    backgroundColor: palette.tabBar,
     boxShadow: `0 8px 24px ${palette.shadow}`,
   },
   tabs: {

@@ -5,14 +5,19 @@ import { textVariants, type TextVariant } from './tokens';
 /** An upper bound of Inter's mean advance in amounts, in em. */
 const CHARACTER_WIDTH_EM = 0.66;
 
+/** An upper bound of the width of `text` at the default text size. */
+export function estimateTextWidth(text: string, variant: TextVariant): number {
+  return text.length * CHARACTER_WIDTH_EM * textVariants[variant].fontSize;
+}
+
 /** The largest scale of `variant` at which no word of `text` breaks within `width`. */
 export function calculateFittingScale(
   text: string,
   variant: TextVariant,
   width: number,
 ): number {
-  const length = Math.max(...text.split(' ').map(word => word.length));
-  return width / (length * CHARACTER_WIDTH_EM * textVariants[variant].fontSize);
+const wordWidths = text.split(' ').map(word => estimateTextWidth(word, variant));
+return width / Math.max(...wordWidths);
 }
 
 /**

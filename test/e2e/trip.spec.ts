@@ -75,7 +75,7 @@ test('editing the limit warns, and raising it re-arms the warning', async ({
   await expect(app.getAlert('€1.00 left')).toBeVisible();
   await setLimit('40');
   await app.addItem({ price: '21' });
-  await expect(app.getAlert('€0.00 left')).toBeVisible();
+  await expect(app.getAlert('reached your limit exactly')).toBeVisible();
 });
 
 test('a dismissed Edit trip sheet asks before it drops changes', async ({

@@ -1,11 +1,13 @@
-import { createContext, use, type Context } from 'react';
+import { createContext, use, type Context, type RefObject } from 'react';
 import type { Services } from '../../services/services';
 import type { AppRuntime } from '../../store/appRuntime';
 import type { DialogStore } from '../../store/dialogStore';
+import type { NoticeToast } from './notices';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const DialogContext = createContext<DialogStore | null>(null);
+export const ToastContext = createContext<RefObject<NoticeToast> | null>(null);
 
 export function useRequiredContext<Value>(
   context: Context<Value | null>,
@@ -24,3 +26,5 @@ export const useRuntime = () =>
   useRequiredContext(RuntimeContext, 'RuntimeContext');
 export const useDialogStore = () =>
   useRequiredContext(DialogContext, 'DialogContext');
+/** The current toast, for actions that extend or replace it. */
+export const useToastRef = () => useRequiredContext(ToastContext, 'ToastContext');

@@ -1,10 +1,23 @@
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast, { type ToastPosition } from 'react-native-toast-message';
+import type { BudgetWarning } from '../../modules/budget/budgetWarnings';
+import type { Item } from '../../modules/trips/types';
 
 export interface Notice {
   text: string;
   tone: 'neutral' | 'success' | 'warning' | 'danger';
-  onUndo?(): void;
+  /** The notice stays when this resolves null or false, so that Undo can be repeated. */
+  onUndo?(): unknown;
+  isFailure?: boolean;
+  /** The budget level that `text` reports. */
+  warning?: BudgetWarning;
+  /** The items that `onUndo` restores. */
+  deletedItems?: Item[];
+}
+
+export interface NoticeToast {
+  notices: Notice[];
+  position?: ToastPosition;
 }
 
 const NOTICE_TIMEOUT_MS = 4000;
@@ -14,30 +27,47 @@ interface NoticeOptions {
   position?: ToastPosition;
   /** Spoken after the notices, in the same utterance so that it does not interrupt them. */
   announcement?: string;
+  /** Earlier notices that stay visible and are not spoken again. */
+  retainedNotices?: Notice[];
 }
 
-/** One toast holds all the notices of an action, so that Undo never replaces a budget warning. */
+export function hideNotices(): void {
+  Toast.hide();
+}
+
+/** Replaces the toast. It holds all the notices of an action, so that Undo never replaces a budget warning. */
 export function showNotices(
-  notices: Notice[],
+  newNotices: Notice[],
   {
     position = Keyboard.isVisible() ? 'top' : 'bottom',
     announcement = '',
+    retainedNotices = [],
   }: NoticeOptions = {},
 ): void {
-  if (notices.length > 0) {
+  const notices = [...newNotices, ...retainedNotices];
+  if (notices.length === 0) {
+    hideNotices();
+  } else {
     Toast.show({
       position,
-      props: { notices },
+      props: { notices, position } satisfies NoticeToast,
       visibilityTime: notices.some(notice => notice.onUndo)
         ? UNDO_TIMEOUT_MS
         : NOTICE_TIMEOUT_MS,
     });
   }
-  AccessibilityInfo.announceForAccessibility(
-    [...notices.map(notice => notice.text), announcement].join(' '),
-  );
+  const utterance = [...newNotices.map(notice => notice.text), announcement]
+    .join(' ')
+    .trim();
+  if (utterance) {
+    AccessibilityInfo.announceForAccessibility(utterance);
+  }
 }
 
-export function hideNotices(): void {
-  Toast.hide();
+/** Displays those notices of `toast` that satisfy `shouldRetain`. */
+export function retainNotices(
+  { notices, position }: NoticeToast,
+  shouldRetain: (notice: Notice) => boolean = () => true,
+): void {
+  showNotices([], { position, retainedNotices: notices.filter(shouldRetain) });
 }

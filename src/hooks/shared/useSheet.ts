@@ -9,6 +9,7 @@ export function useSheet(onClosed: () => void) {
   } | null>(null);
   return {
     isOpen: closeRequest === null,
+    canDismiss: (): boolean => true,
     /** `afterClose` runs once the sheet is hidden, when iOS can present another modal. */
     closeSheet: (afterClose?: () => void) =>
       setCloseRequest(current =>

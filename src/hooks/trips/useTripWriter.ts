@@ -1,11 +1,14 @@
+import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ToastPosition } from 'react-native-toast-message';
 import type { ItemWriteResult, TripWriteResult } from '../../data/repositories';
-import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
+import { calculateBudgetStatus, type BudgetStatus } from '../../modules/budget/budgetStatus';
+import type { BudgetWarning } from '../../modules/budget/budgetWarnings';
 import { formatAmount } from '../../modules/money/formatNumber';
+import type { CurrencyFormat } from '../../modules/money/types';
 import type { ActiveTripState } from '../../store/activeTripStore';
-import { useRuntime, useServices } from '../shared/contexts';
+import { useRuntime, useServices, useToastRef } from '../shared/contexts';
 import { describeBalance } from '../shared/descriptions';
 import { showNotices, type Notice } from '../shared/notices';
 import { usePreferences } from '../shared/usePreferences';
@@ -21,6 +24,11 @@ interface WriteOptions<Result> {
   position?: ToastPosition;
 }
 
+function createWarningNotice(t: TFunction, warning: BudgetWarning, { differenceMinor }: BudgetStatus, format: CurrencyFormat): Notice {
+  const text = differenceMinor === 0 ? t('budget.atLimit') : t(`budget.${warning}`, { amount: formatAmount(differenceMinor, format) });
+  return { text, warning, tone: WARNING_FEEDBACK[warning].tone };
+}
+
 /**
  * Returns a function that changes the active trip and reports the outcome: the
  * new total, a budget warning, a dropped photo, or a failure (it then resolves null).
@@ -30,6 +38,7 @@ export function useTripWriter() {
   const { haptics } = useServices();
   const { activeTripStore } = useRuntime();
   const settings = usePreferences();
+  const toastRef = useToastRef();
   const runWrite = useWriteRunner();
 
   return useCallback(
@@ -43,13 +52,7 @@ export function useTripWriter() {
       }
       const { trip, warning, photoFailure } = result;
       const status = calculateBudgetStatus(trip);
-      const notices: Notice[] = [];
-      if (warning) {
-        const text = t(`budget.${warning}`, {
-          amount: formatAmount(status.differenceMinor, settings),
-        });
-        notices.push({ text, tone: WARNING_FEEDBACK[warning].tone });
-      }
+const notices: Notice[] = warning ? [createWarningNotice(t, warning, status, settings)] : [];
       if (photoFailure) {
         notices.push({
           text: t(`errors.photoFailures.${photoFailure}`),
@@ -63,12 +66,19 @@ export function useTripWriter() {
         total: formatAmount(trip.totalMinor, settings),
         balance: describeBalance(t, status, settings),
       });
-      showNotices(notices, { position, announcement });
+      // Other earlier notices are outdated. A visible warning that still applies gets the new amount.
+      const retainedNotices = toastRef.current.notices.flatMap(notice => {
+        if (!warning && notice.warning === status.level) {
+          return createWarningNotice(t, notice.warning, status, settings);
+        }
+        return notice.deletedItems && !createNotice ? notice : [];
+      });
+      showNotices(notices, { position, announcement, retainedNotices });
       haptics.triggerEffect(
         warning ? WARNING_FEEDBACK[warning].effect : 'selection',
       );
       return result;
     },
-    [activeTripStore, haptics, runWrite, settings, t],
+    [activeTripStore, haptics, runWrite, settings, t, toastRef],
   );
 }

@@ -13,6 +13,7 @@ export const budget = {
   totalOfLimit: '{{total}} of {{limit}}',
   announcement: 'Total {{total}}. {{balance}}.',
   nearLimit: 'You have reached 90% of your limit. {{amount}} left.',
+  atLimit: 'You have reached your limit exactly.',
   overLimit: 'You are {{amount}} over your limit.',
 } as const;
 

@@ -13,7 +13,7 @@ export interface BudgetStatus extends BudgetUsage {
   differenceMinor: MinorAmount;
   /** min(totalMinor / budgetMinor, 1). */
   fillRatio: number;
-  /** Rounded, but 100 only when the total equals the budget. */
+  /** Rounded, but never across a threshold: 100 only when the total equals the budget. */
   percent: number;
 }
 
@@ -28,11 +28,16 @@ export function getBudgetLevel({
   return totalMinor * 10 >= budgetMinor * 9 ? 'nearLimit' : 'within';
 }
 
-function calculatePercent({ totalMinor, budgetMinor }: BudgetUsage): number {
-  const percent = Math.round((totalMinor * 100) / budgetMinor);
-  return percent === 100
-    ? percent + Math.sign(totalMinor - budgetMinor)
-    : percent;
+const PERCENT_RANGES: Record<BudgetLevel, [number, number]> = {
+  within: [0, 89],
+  nearLimit: [90, 99],
+  overLimit: [101, Infinity],
+};
+
+function calculatePercent(usage: BudgetUsage): number {
+  const percent = (usage.totalMinor * 100) / usage.budgetMinor;
+  const [minimum, maximum] = PERCENT_RANGES[getBudgetLevel(usage)];
+  return usage.totalMinor === usage.budgetMinor ? 100 : Math.min(Math.max(Math.round(percent), minimum), maximum);
 }
 
 export function calculateBudgetStatus(usage: BudgetUsage): BudgetStatus {

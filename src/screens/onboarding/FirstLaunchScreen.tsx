@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+BackHandler, Platform,
   ScrollView,
   View,
   type NativeScrollEvent,
@@ -43,6 +44,19 @@ export function FirstLaunchScreen() {
     setStepIndex(index);
     scrollToStep(index);
   }
+
+  const showPreviousStep = useEffectEvent(() => {
+    if (stepIndex > 0) {
+      showStep(stepIndex - 1);
+    }
+    return stepIndex > 0;
+  });
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', showPreviousStep);
+      return () => subscription.remove();
+    }
+  }, []);
 
   function handleScroll({
     nativeEvent,

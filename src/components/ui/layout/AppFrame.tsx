@@ -1,6 +1,5 @@
 import { useMemo, type PropsWithChildren } from 'react';
 import {
-  StatusBar,
   StyleSheet,
   useColorScheme,
   useWindowDimensions,
@@ -30,7 +29,6 @@ export function AppFrame({
 
   return (
     <AppThemeContext value={theme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <View
         testID={isDark ? 'dark-theme' : 'light-theme'}
         onLayout={handleLayout}

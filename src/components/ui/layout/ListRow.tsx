@@ -10,13 +10,15 @@ import { Row } from './Row';
 
 export interface ListRowProps {
   /** The content of the leading tile: an icon, a photo or a rank. */
-  leading: ReactNode;
+  leading?: ReactNode;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   amount?: string;
   badge?: BadgeProps;
   footnote?: string;
   tone?: CardTone;
+  /** Ends the second line. It must not be a control inside a `ListRowButton`. */
+  trailing?: ReactNode;
 }
 
 export function getRowLabel({
@@ -39,11 +41,12 @@ export function ListRow({
   badge,
   footnote,
   tone,
+trailing,
 }: ListRowProps) {
   const styles = useStyles();
   return (
     <Card tone={tone} style={styles.row}>
-      <View style={styles.tile}>{leading}</View>
+      {leading && <View style={styles.tile}>{leading}</View>}
       <View style={styles.lines}>
         <Row style={styles.line}>
           <AppText
@@ -57,10 +60,10 @@ export function ListRow({
           {amount !== undefined && <AmountText>{amount}</AmountText>}
         </Row>
         <Row style={styles.line}>
-          <AppText variant="detail" color="mutedText">
+          {subtitle !== undefined && (<AppText variant="detail" color="mutedText">
             {subtitle}
-          </AppText>
-          {badge && <Badge {...badge} />}
+          </AppText>)}
+          {badge && <Badge {...badge} />}{trailing}
         </Row>
         {footnote !== undefined && (
           <AppText
@@ -115,6 +118,6 @@ const useStyles = createStyleHook(({ palette, fontScale, isStacked }) => ({
   },
   lines: { flex: isStacked ? undefined : 1, gap: 2 },
   line: { rowGap: 2, columnGap: 6 },
-  title: { flexGrow: 1, flexBasis: 96 * fontScale },
+  title: { minWidth: 0, flexGrow: 1, flexShrink: 1, flexBasis: 96 * fontScale },
   cell: { paddingBottom: space.sm, gap: space.sm },
 }));

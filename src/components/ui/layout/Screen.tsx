@@ -3,7 +3,6 @@ import { use, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
-  StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,12 +11,15 @@ import {
   createStyleHook,
   FontScaleLimitProvider,
 } from '../../../theme/appTheme';
-import { radius, size, space } from '../../../theme/tokens';
+import { size, space } from '../../../theme/tokens';
+import { PageBackground } from './PageBackground';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Pinned above the home indicator, or above the keyboard when it is open. */
   footer?: ReactNode;
+  /** Blocks input during a write that closes the screen. */
+  isBusy?: boolean;
 }
 
 /** The distance of bottom controls from the edge of the display. */
@@ -25,19 +27,17 @@ export function useBottomMargin(): number {
   return Math.max(useSafeAreaInsets().bottom + space.xs, space.lg);
 }
 
-export function Screen({ header, footer, children }: ScreenProps) {
+export function Screen({ header, footer, isBusy, children }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const paddingBottom = useBottomMargin();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={styles.background}>
-        <View style={[styles.circle, styles.greenCircle]} />
-        <View style={[styles.circle, styles.violetCircle]} />
-      </View>
+      <PageBackground />
       <View
+aria-busy={isBusy}
         style={[
-          styles.column,
+          styles.column, isBusy && styles.busy,
           { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >
@@ -93,22 +93,7 @@ export function ScreenScrollView({ children }: PropsWithChildren) {
 
 const useStyles = createStyleHook(({ palette, pageMargin }) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  background: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radius.full },
-  greenCircle: {
-    width: 272,
-    height: 272,
-    top: -136,
-    right: -72,
-    backgroundColor: palette.greenGlow,
-  },
-  violetCircle: {
-    width: 232,
-    height: 232,
-    bottom: 112,
-    left: -112,
-    backgroundColor: palette.violetGlow,
-  },
+  busy: { pointerEvents: 'none', opacity: 0.6 },
   column: {
     flex: 1,
     width: '100%',

@@ -17,7 +17,7 @@ interface TitleBarProps extends PropsWithChildren {
 export function TitleBar({
   title,
   subtitle,
-  maxLines = 1,
+  maxLines = 2,
   onBack,
   children,
 }: TitleBarProps) {
@@ -38,7 +38,6 @@ export function TitleBar({
           <AppText
             role="heading"
             variant={onBack ? stackVariant : 'title'}
-
             numberOfLines={maxLines}
           >
             {title}
@@ -47,7 +46,6 @@ export function TitleBar({
             <AppText
               variant="detail"
               color="mutedText"
-
               numberOfLines={maxLines}
             >
               {subtitle}

@@ -29,14 +29,14 @@ interface BottomSheetProps extends PropsWithChildren {
   onShown?(): void;
 }
 
-function createDragHandler(onDismiss: () => void) {
+function createDragHandler({ canDismiss, closeSheet }: SheetController) {
   const translateY = new Animated.Value(0);
   const { panHandlers } = PanResponder.create({
     onStartShouldSetPanResponder: () => true,
     onPanResponderMove: (_event, { dy }) =>
       translateY.setValue(Math.max(0, dy)),
     onPanResponderEnd: (_event, { dy }) =>
-      dy > DISMISS_DISTANCE ? onDismiss() : translateY.setValue(0),
+      dy > DISMISS_DISTANCE && canDismiss() ? closeSheet() : translateY.setValue(0),
   });
   return { translateY, panHandlers };
 }
@@ -52,9 +52,9 @@ export function BottomSheet({
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomMargin();
-  const dismissSheet = () => controller.closeSheet();
+  const dismissSheet = () => controller.canDismiss() && controller.closeSheet();
   const [{ translateY, panHandlers }] = useState(() =>
-    createDragHandler(dismissSheet),
+    createDragHandler(controller),
   );
 
   return (
@@ -80,7 +80,6 @@ export function BottomSheet({
                 <AppText
                   role="heading"
                   variant="heading"
-
                   selectable={false}
                   style={styles.title}
                 >
@@ -139,5 +138,5 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     paddingVertical: space.sm,
     gap: space.md,
   },
-  footer: { paddingHorizontal: pageMargin, paddingTop: space.sm },
+  footer: { paddingHorizontal: pageMargin, paddingTop: space.sm, gap: space.sm },
 }));

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useId, useState, type PropsWithChildren } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -46,11 +46,13 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const styles = useStyles();
+const backdropId = useId();
   const [hasShown, setHasShown] = useState(false);
   const animation = TRANSITIONS[useReducedMotion() ? 'fade' : transition];
   return (
     <Modal
       {...animation}
+useNativeDriver
       aria-label={label}
       isVisible={isOpen || !hasShown}
       backdropOpacity={1}
@@ -70,7 +72,7 @@ export function Overlay({
         accessible={false}
         tabIndex={-1}
         onPress={event =>
-          acceptTap(event.nativeEvent, undefined) && onDismiss()
+          acceptTap(event.nativeEvent, backdropId) && onDismiss()
         }
         style={StyleSheet.absoluteFill}
       />

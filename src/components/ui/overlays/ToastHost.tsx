@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
-  type ToastProps,
 } from 'react-native-toast-message';
-import { hideNotices, type Notice } from '../../../hooks/shared/notices';
+import { useToastRef } from '../../../hooks/shared/contexts';
+import { retainNotices, type Notice, type NoticeToast } from '../../../hooks/shared/notices';
+import { useExclusiveAction } from '../../../hooks/shared/useExclusiveAction';
 import {
   createStyleHook,
   FontScaleLimitProvider,
@@ -28,15 +29,22 @@ const TONE_ICONS = {
 /** Clears the tab bar, a screen's footer and the scanners' top bar. */
 const BAR_CLEARANCE = size.tabBar + space.md;
 
-function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
+function NoticeRow({ notice }: { notice: Notice }) {
+const { text, tone, onUndo } = notice;
   const { t } = useTranslation();
   const styles = useStyles();
+const toastRef = useToastRef();
+  const runUndo = useExclusiveAction(async () => {
+    const result = await onUndo?.();
+    if (result !== null && result !== false) {
+      retainNotices(toastRef.current, other => other !== notice);
+    }
+  });
   return (
     <View role="alert" style={[styles.notice, !onUndo && styles.passThrough]}>
       <Icon {...TONE_ICONS[tone]} size={20} />
       <AppText
-        variant="detail"
-
+        variant="detail" testID="user-text"
         numberOfLines={onUndo ? 2 : undefined}
         style={styles.text}
       >
@@ -48,10 +56,7 @@ function NoticeRow({ notice: { text, tone, onUndo } }: { notice: Notice }) {
           variant="link"
           // Otherwise the toast's swipe handler takes a touch that moves by 2 points.
           cancelable={false}
-          onPress={() => {
-            hideNotices();
-            onUndo();
-          }}
+          onPress={runUndo}
         />
       )}
     </View>
@@ -62,7 +67,7 @@ const TOAST_CONFIG: ToastConfig = {
   notices: ({
     isVisible,
     props,
-  }: ToastConfigParams<{ notices?: Notice[] }>) => (
+  }: ToastConfigParams<Partial<NoticeToast>>) => (
     <FontScaleLimitProvider isDark>
       {isVisible &&
         props.notices?.map(notice => (
@@ -72,7 +77,8 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-export function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>) {
+export function ToastHost() {
+const toastRef = useToastRef();
   const styles = useStyles();
   // The scanners' total then takes two lines.
   const { isStacked } = useAppTheme();
@@ -86,7 +92,7 @@ export function ToastHost(props: Pick<ToastProps, 'onShow' | 'onHide'>) {
         topOffset={top + BAR_CLEARANCE + (isStacked ? space.xxl : 0)}
         bottomOffset={bottomMargin + BAR_CLEARANCE - space.sm}
         keyboardOffset={bottomMargin + BAR_CLEARANCE}
-        {...props}
+        onShow={({ props }) => { toastRef.current = props; }} onHide={() => { toastRef.current = { notices: [] }; }}
       />
     </View>
   );

@@ -7,19 +7,23 @@ import {
   type PropsWithChildren,
   type SetStateAction,
 } from 'react';
-import Toast, { type ToastShowParams } from 'react-native-toast-message';
-import { useRequiredContext } from '../../../hooks/shared/contexts';
+import {
+  ToastContext,
+  useRequiredContext,
+  useToastRef,
+} from '../../../hooks/shared/contexts';
+import { retainNotices, type NoticeToast } from '../../../hooks/shared/notices';
 import { ToastHost } from './ToastHost';
 
-interface LayerState {
-  overlayCount: number;
-  /** The toast that was visible in the overlay that closed last. */
-  inheritedToast?: ToastShowParams;
-}
+const OverlayCountContext = createContext<Dispatch<
+  SetStateAction<number>
+> | null>(null);
 
-const LayerContext = createContext<Dispatch<SetStateAction<LayerState>> | null>(
-  null,
-);
+function RootToastHost() {
+  const toastRef = useToastRef();
+  useEffect(() => retainNotices(toastRef.current), [toastRef]);
+  return <ToastHost />;
+}
 
 /**
  * A native modal covers the root view, so each overlay has its own toast host.
@@ -27,35 +31,33 @@ const LayerContext = createContext<Dispatch<SetStateAction<LayerState>> | null>(
  * whichever host rendered last.
  */
 export function ToastLayer({ children }: PropsWithChildren) {
-  const [{ overlayCount, inheritedToast }, setState] = useState<LayerState>({
-    overlayCount: 0,
-  });
-  useEffect(
-    () => inheritedToast && Toast.show(inheritedToast),
-    [inheritedToast],
-  );
+  const [overlayCount, setOverlayCount] = useState(0);
+  const toastRef = useRef<NoticeToast>({ notices: [] });
   return (
-    <LayerContext value={setState}>
-      {children}
-      {overlayCount === 0 && <ToastHost />}
-    </LayerContext>
+    <ToastContext value={toastRef}>
+      <OverlayCountContext value={setOverlayCount}>
+        {children}
+        {overlayCount === 0 && <RootToastHost />}
+      </OverlayCountContext>
+    </ToastContext>
   );
 }
 
+/** A pending Undo is hidden, with its timeout stopped, until the overlay closes. */
 export function OverlayToastHost() {
-  const setState = useRequiredContext(LayerContext, 'LayerContext');
-  const visibleToast = useRef<ToastShowParams | undefined>(undefined);
+  const toastRef = useToastRef();
+  const setOverlayCount = useRequiredContext(
+    OverlayCountContext,
+    'OverlayCountContext',
+  );
   useEffect(() => {
-    setState(state => ({ overlayCount: state.overlayCount + 1 }));
-    return () =>
-      setState(state => ({
-        overlayCount: state.overlayCount - 1,
-        inheritedToast: visibleToast.current,
-      }));
-  }, [setState]);
-
-  function trackToast(toast?: ToastShowParams) {
-    visibleToast.current = toast;
-  }
-  return <ToastHost onShow={trackToast} onHide={trackToast} />;
+    const { notices, position } = toastRef.current;
+    toastRef.current = {
+      position,
+      notices: notices.filter(notice => notice.onUndo),
+    };
+    setOverlayCount(count => count + 1);
+    return () => setOverlayCount(count => count - 1);
+  }, [setOverlayCount, toastRef]);
+  return <ToastHost />;
 }

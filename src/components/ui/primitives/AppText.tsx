@@ -17,13 +17,16 @@ interface AppTextProps extends TextProps {
 export function AppText({
   variant = 'body',
   color = 'text',
-  maxScale,
+  maxScale = Infinity,
   isCentered,
   style,
   ...props
 }: AppTextProps) {
-  const { palette } = useAppTheme();
-  const textStyle = useTextStyle(variant, maxScale);
+  const { palette, fontScale, cardContentWidth } = useAppTheme();
+  // Enlarged text grows only until its longest word fills a line.
+  const wordScale = fontScale > 1 && typeof props.children === 'string'
+    ? Math.max(1, calculateFittingScale(props.children, variant, cardContentWidth)) : Infinity;
+  const textStyle = useTextStyle(variant, Math.min(maxScale, wordScale));
   return (
     <Text
       allowFontScaling={false}

@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { createStyleHook } from '../../../theme/appTheme';
 import { radius, space } from '../../../theme/tokens';
 
-export type CardTone = 'plain' | 'brand' | 'danger';
+export type CardTone = 'plain' | 'brand' | 'success' | 'warning' | 'danger';
 
 export function Card({
   tone = 'plain',
@@ -22,6 +22,8 @@ const useStyles = createStyleHook(({ palette }) => ({
   },
   plain: { backgroundColor: palette.card, borderColor: palette.border },
   brand: { backgroundColor: palette.brandTint, borderColor: palette.brandText },
+  success: { backgroundColor: palette.card, borderColor: palette.withinFill },
+  warning: { backgroundColor: palette.card, borderColor: palette.warningFill },
   danger: {
     backgroundColor: palette.dangerTint,
     borderColor: palette.dangerFill,

@@ -1,6 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../../theme/appTheme';
 import { space } from '../../../theme/tokens';
+import { estimateTextWidth } from '../../../theme/useTextStyle';
 import { Chip } from './Chip';
+
+const OPTION_PADDING = 10;
 
 interface ChoiceGroupProps<Value> {
   label: string;
@@ -10,7 +14,7 @@ interface ChoiceGroupProps<Value> {
   onChange(option: NoInfer<Value>): void;
 }
 
-/** A radio group of chips that share the width and wrap when they do not fit. */
+/** A radio group of chips that have equal widths where the longest label allows, and wrap otherwise. */
 export function ChoiceGroup<Value extends string | number>({
   label,
   options,
@@ -18,6 +22,10 @@ export function ChoiceGroup<Value extends string | number>({
   getOptionLabel,
   onChange,
 }: ChoiceGroupProps<Value>) {
+  const { cardContentWidth, fontScale } = useAppTheme();
+  const labelWidths = options.map(option => estimateTextWidth(getOptionLabel(option), 'label'));
+  const minWidth = Math.max(...labelWidths) * fontScale + 2 * OPTION_PADDING;
+  const canBeEqual = (minWidth + space.sm) * options.length - space.sm <= cardContentWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
@@ -26,7 +34,7 @@ export function ChoiceGroup<Value extends string | number>({
           label={getOptionLabel(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
-          style={styles.option}
+          style={[styles.option, canBeEqual && [styles.equalOption, { minWidth }]]}
         />
       ))}
     </View>
@@ -41,5 +49,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: space.sm,
   },
-  option: { flexGrow: 1, paddingHorizontal: 10 },
+  option: { flexGrow: 1, paddingHorizontal: OPTION_PADDING },
+equalOption: { flexBasis: 0 },
 });

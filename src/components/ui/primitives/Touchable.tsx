@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -23,11 +24,13 @@ export function usePressedStyle() {
 /** A button by default. `onPress` receives no event, so any action can be passed directly. */
 export function Touchable({ style, onPress, ...props }: TouchableProps) {
   const pressedStyle = usePressedStyle();
+  // A control whose label changes has another action.
+  const controlKey = useId() + props['aria-label'];
   return (
     <Pressable
       role="button"
       onPress={event =>
-        acceptTap(event.nativeEvent, props['aria-label']) && onPress()
+        acceptTap(event.nativeEvent, controlKey) && onPress()
       }
       style={({ pressed }) => [
         style,

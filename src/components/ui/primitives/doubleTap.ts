@@ -1,7 +1,7 @@
 interface Tap {
   pageX: number;
   pageY: number;
-  /** The click count, which only a mouse reports. */
+  /** The click count, which only a browser reports. */
   detail?: number;
 }
 
@@ -9,27 +9,26 @@ const DOUBLE_TAP_TIMEOUT_MS = 400;
 const DOUBLE_TAP_RADIUS = 24;
 
 /** Shared by all controls, since the two taps reach different ones. */
-let previousTap:
-  (Tap & { label: string | undefined; time: number }) | undefined;
+let previousTap: (Tap & { controlKey: string; time: number }) | undefined;
 
 /**
- * Records a tap on the control named `label`. Returns false for the second half of
+ * Records a tap on the control `controlKey`. Returns false for the second half of
  * a double tap whose first half made another control appear under the finger.
  */
 export function acceptTap(
   { pageX, pageY, detail }: Tap,
-  label: string | undefined,
+  controlKey: string,
 ): boolean {
   const time = Date.now();
-  const isStray =
+  const isUnintended =
     previousTap !== undefined &&
     detail !== 1 &&
-    label !== previousTap.label &&
+    controlKey !== previousTap.controlKey &&
     Math.abs(time - previousTap.time) < DOUBLE_TAP_TIMEOUT_MS &&
     Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) <
       DOUBLE_TAP_RADIUS;
-  if (!isStray) {
-    previousTap = { pageX, pageY, label, time };
+  if (!isUnintended) {
+    previousTap = { pageX, pageY, controlKey, time };
   }
-  return !isStray;
+  return !isUnintended;
 }
