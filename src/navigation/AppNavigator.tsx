@@ -44,7 +44,12 @@ export function AppNavigator() {
         activeTripStore.getState().activeTrip ? ACTIVE_TRIP_STATE : undefined
       }
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: isDark ? 'light' : 'dark' }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}
+      >
         {onboardingDone ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -52,7 +57,9 @@ export function AppNavigator() {
             <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
             <Stack.Screen name="TripDetail" component={TripDetailScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Group screenOptions={{ animation: 'fade', statusBarStyle: 'light' }}>
+            <Stack.Group
+              screenOptions={{ animation: 'fade', statusBarStyle: 'light' }}
+            >
               <Stack.Screen
                 name="PriceScanner"
                 component={PriceScannerScreen}

@@ -16,8 +16,10 @@ export function calculateFittingScale(
   variant: TextVariant,
   width: number,
 ): number {
-const wordWidths = text.split(' ').map(word => estimateTextWidth(word, variant));
-return width / Math.max(...wordWidths);
+  const wordWidths = text
+    .split(' ')
+    .map(word => estimateTextWidth(word, variant));
+  return width / Math.max(...wordWidths);
 }
 
 /**

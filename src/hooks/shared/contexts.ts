@@ -27,4 +27,5 @@ export const useRuntime = () =>
 export const useDialogStore = () =>
   useRequiredContext(DialogContext, 'DialogContext');
 /** The current toast, for actions that extend or replace it. */
-export const useToastRef = () => useRequiredContext(ToastContext, 'ToastContext');
+export const useToastRef = () =>
+  useRequiredContext(ToastContext, 'ToastContext');

@@ -35,7 +35,10 @@ export type StackRoutes = {
     scannedTag?: ScannedTag;
   };
   /** With `editor`, the scan fills the editor below instead of adding an item. */
-  PriceScanner: { target: 'trip' | 'editor'; listEntry?: { name: string; quantity: number } };
+  PriceScanner: {
+    target: 'trip' | 'editor';
+    listEntry?: { name: string; quantity: number };
+  };
   CodeScanner: undefined;
   TripDetail: { tripId: string };
   ReceiptCheck: { tripId: string };

@@ -3,7 +3,10 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ToastPosition } from 'react-native-toast-message';
 import type { ItemWriteResult, TripWriteResult } from '../../data/repositories';
-import { calculateBudgetStatus, type BudgetStatus } from '../../modules/budget/budgetStatus';
+import {
+  calculateBudgetStatus,
+  type BudgetStatus,
+} from '../../modules/budget/budgetStatus';
 import type { BudgetWarning } from '../../modules/budget/budgetWarnings';
 import { formatAmount } from '../../modules/money/formatNumber';
 import type { CurrencyFormat } from '../../modules/money/types';
@@ -24,8 +27,18 @@ interface WriteOptions<Result> {
   position?: ToastPosition;
 }
 
-function createWarningNotice(t: TFunction, warning: BudgetWarning, { differenceMinor }: BudgetStatus, format: CurrencyFormat): Notice {
-  const text = differenceMinor === 0 ? t('budget.atLimit') : t(`budget.${warning}`, { amount: formatAmount(differenceMinor, format) });
+function createWarningNotice(
+  t: TFunction,
+  warning: BudgetWarning,
+  { differenceMinor }: BudgetStatus,
+  format: CurrencyFormat,
+): Notice {
+  const text =
+    differenceMinor === 0
+      ? t('budget.atLimit')
+      : t(`budget.${warning}`, {
+          amount: formatAmount(differenceMinor, format),
+        });
   return { text, warning, tone: WARNING_FEEDBACK[warning].tone };
 }
 
@@ -52,7 +65,9 @@ export function useTripWriter() {
       }
       const { trip, warning, photoFailure } = result;
       const status = calculateBudgetStatus(trip);
-const notices: Notice[] = warning ? [createWarningNotice(t, warning, status, settings)] : [];
+      const notices: Notice[] = warning
+        ? [createWarningNotice(t, warning, status, settings)]
+        : [];
       if (photoFailure) {
         notices.push({
           text: t(`errors.photoFailures.${photoFailure}`),

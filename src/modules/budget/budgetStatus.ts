@@ -37,7 +37,9 @@ const PERCENT_RANGES: Record<BudgetLevel, [number, number]> = {
 function calculatePercent(usage: BudgetUsage): number {
   const percent = (usage.totalMinor * 100) / usage.budgetMinor;
   const [minimum, maximum] = PERCENT_RANGES[getBudgetLevel(usage)];
-  return usage.totalMinor === usage.budgetMinor ? 100 : Math.min(Math.max(Math.round(percent), minimum), maximum);
+  return usage.totalMinor === usage.budgetMinor
+    ? 100
+    : Math.min(Math.max(Math.round(percent), minimum), maximum);
 }
 
 export function calculateBudgetStatus(usage: BudgetUsage): BudgetStatus {

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-BackHandler, Platform,
+  BackHandler,
+  Platform,
   ScrollView,
   View,
   type NativeScrollEvent,
@@ -53,7 +54,10 @@ export function FirstLaunchScreen() {
   });
   useEffect(() => {
     if (Platform.OS === 'android') {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', showPreviousStep);
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        showPreviousStep,
+      );
       return () => subscription.remove();
     }
   }, []);

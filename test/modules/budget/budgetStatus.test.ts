@@ -6,7 +6,7 @@ import { PROPERTY_OPTIONS } from '../money/fixtures';
 test.each([
   [0, 'within', 2000, 0, 0],
   [1790, 'within', 210, 0.895, 89],
-[1799, 'within', 201, 0.8995, 89],
+  [1799, 'within', 201, 0.8995, 89],
   [1800, 'nearLimit', 200, 0.9, 90],
   [1900, 'nearLimit', 100, 0.95, 95],
   [1999, 'nearLimit', 1, 0.9995, 99],

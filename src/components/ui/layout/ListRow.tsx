@@ -41,7 +41,7 @@ export function ListRow({
   badge,
   footnote,
   tone,
-trailing,
+  trailing,
 }: ListRowProps) {
   const styles = useStyles();
   return (
@@ -60,10 +60,13 @@ trailing,
           {amount !== undefined && <AmountText>{amount}</AmountText>}
         </Row>
         <Row style={styles.line}>
-          {subtitle !== undefined && (<AppText variant="detail" color="mutedText">
-            {subtitle}
-          </AppText>)}
-          {badge && <Badge {...badge} />}{trailing}
+          {subtitle !== undefined && (
+            <AppText variant="detail" color="mutedText">
+              {subtitle}
+            </AppText>
+          )}
+          {badge && <Badge {...badge} />}
+          {trailing}
         </Row>
         {footnote !== undefined && (
           <AppText

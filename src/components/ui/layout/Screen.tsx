@@ -1,10 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardScroll } from '../../../hooks/shared/useKeyboardScroll';
 import {
@@ -35,9 +31,10 @@ export function Screen({ header, footer, isBusy, children }: ScreenProps) {
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <PageBackground />
       <View
-aria-busy={isBusy}
+        aria-busy={isBusy}
         style={[
-          styles.column, isBusy && styles.busy,
+          styles.column,
+          isBusy && styles.busy,
           { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >

@@ -36,7 +36,9 @@ function createDragHandler({ canDismiss, closeSheet }: SheetController) {
     onPanResponderMove: (_event, { dy }) =>
       translateY.setValue(Math.max(0, dy)),
     onPanResponderEnd: (_event, { dy }) =>
-      dy > DISMISS_DISTANCE && canDismiss() ? closeSheet() : translateY.setValue(0),
+      dy > DISMISS_DISTANCE && canDismiss()
+        ? closeSheet()
+        : translateY.setValue(0),
   });
   return { translateY, panHandlers };
 }
@@ -138,5 +140,9 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     paddingVertical: space.sm,
     gap: space.md,
   },
-  footer: { paddingHorizontal: pageMargin, paddingTop: space.sm, gap: space.sm },
+  footer: {
+    paddingHorizontal: pageMargin,
+    paddingTop: space.sm,
+    gap: space.sm,
+  },
 }));

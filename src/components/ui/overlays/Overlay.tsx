@@ -46,13 +46,13 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const styles = useStyles();
-const backdropId = useId();
+  const backdropId = useId();
   const [hasShown, setHasShown] = useState(false);
   const animation = TRANSITIONS[useReducedMotion() ? 'fade' : transition];
   return (
     <Modal
       {...animation}
-useNativeDriver
+      useNativeDriver
       aria-label={label}
       isVisible={isOpen || !hasShown}
       backdropOpacity={1}

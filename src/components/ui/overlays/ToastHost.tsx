@@ -6,7 +6,11 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useToastRef } from '../../../hooks/shared/contexts';
-import { retainNotices, type Notice, type NoticeToast } from '../../../hooks/shared/notices';
+import {
+  retainNotices,
+  type Notice,
+  type NoticeToast,
+} from '../../../hooks/shared/notices';
 import { useExclusiveAction } from '../../../hooks/shared/useExclusiveAction';
 import {
   createStyleHook,
@@ -30,10 +34,10 @@ const TONE_ICONS = {
 const BAR_CLEARANCE = size.tabBar + space.md;
 
 function NoticeRow({ notice }: { notice: Notice }) {
-const { text, tone, onUndo } = notice;
+  const { text, tone, onUndo } = notice;
   const { t } = useTranslation();
   const styles = useStyles();
-const toastRef = useToastRef();
+  const toastRef = useToastRef();
   const runUndo = useExclusiveAction(async () => {
     const result = await onUndo?.();
     if (result !== null && result !== false) {
@@ -44,7 +48,8 @@ const toastRef = useToastRef();
     <View role="alert" style={[styles.notice, !onUndo && styles.passThrough]}>
       <Icon {...TONE_ICONS[tone]} size={20} />
       <AppText
-        variant="detail" testID="user-text"
+        variant="detail"
+        testID="user-text"
         numberOfLines={onUndo ? 2 : undefined}
         style={styles.text}
       >
@@ -64,10 +69,7 @@ const toastRef = useToastRef();
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  notices: ({
-    isVisible,
-    props,
-  }: ToastConfigParams<Partial<NoticeToast>>) => (
+  notices: ({ isVisible, props }: ToastConfigParams<Partial<NoticeToast>>) => (
     <FontScaleLimitProvider isDark>
       {isVisible &&
         props.notices?.map(notice => (
@@ -78,7 +80,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-const toastRef = useToastRef();
+  const toastRef = useToastRef();
   const styles = useStyles();
   // The scanners' total then takes two lines.
   const { isStacked } = useAppTheme();
@@ -92,7 +94,12 @@ const toastRef = useToastRef();
         topOffset={top + BAR_CLEARANCE + (isStacked ? space.xxl : 0)}
         bottomOffset={bottomMargin + BAR_CLEARANCE - space.sm}
         keyboardOffset={bottomMargin + BAR_CLEARANCE}
-        onShow={({ props }) => { toastRef.current = props; }} onHide={() => { toastRef.current = { notices: [] }; }}
+        onShow={({ props }) => {
+          toastRef.current = props;
+        }}
+        onHide={() => {
+          toastRef.current = { notices: [] };
+        }}
       />
     </View>
   );

@@ -24,8 +24,13 @@ export function AppText({
 }: AppTextProps) {
   const { palette, fontScale, cardContentWidth } = useAppTheme();
   // Enlarged text grows only until its longest word fills a line.
-  const wordScale = fontScale > 1 && typeof props.children === 'string'
-    ? Math.max(1, calculateFittingScale(props.children, variant, cardContentWidth)) : Infinity;
+  const wordScale =
+    fontScale > 1 && typeof props.children === 'string'
+      ? Math.max(
+          1,
+          calculateFittingScale(props.children, variant, cardContentWidth),
+        )
+      : Infinity;
   const textStyle = useTextStyle(variant, Math.min(maxScale, wordScale));
   return (
     <Text

@@ -23,9 +23,12 @@ export function ChoiceGroup<Value extends string | number>({
   onChange,
 }: ChoiceGroupProps<Value>) {
   const { cardContentWidth, fontScale } = useAppTheme();
-  const labelWidths = options.map(option => estimateTextWidth(getOptionLabel(option), 'label'));
+  const labelWidths = options.map(option =>
+    estimateTextWidth(getOptionLabel(option), 'label'),
+  );
   const minWidth = Math.max(...labelWidths) * fontScale + 2 * OPTION_PADDING;
-  const canBeEqual = (minWidth + space.sm) * options.length - space.sm <= cardContentWidth;
+  const canBeEqual =
+    (minWidth + space.sm) * options.length - space.sm <= cardContentWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
@@ -34,7 +37,10 @@ export function ChoiceGroup<Value extends string | number>({
           label={getOptionLabel(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
-          style={[styles.option, canBeEqual && [styles.equalOption, { minWidth }]]}
+          style={[
+            styles.option,
+            canBeEqual && [styles.equalOption, { minWidth }],
+          ]}
         />
       ))}
     </View>
@@ -50,5 +56,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   option: { flexGrow: 1, paddingHorizontal: OPTION_PADDING },
-equalOption: { flexBasis: 0 },
+  equalOption: { flexBasis: 0 },
 });

@@ -29,9 +29,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      onPress={event =>
-        acceptTap(event.nativeEvent, controlKey) && onPress()
-      }
+      onPress={event => acceptTap(event.nativeEvent, controlKey) && onPress()}
       style={({ pressed }) => [
         style,
         pressed && pressedStyle,
