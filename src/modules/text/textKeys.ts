@@ -1,60 +1,100 @@
-/** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. */
-const ACCENTS = /[\u0300-\u036f\u05b0-\u05bc\u05c1\u05c2\u064b-\u065f]/g;
-/** Soft hyphens, zero-width spaces and direction marks, which pasting adds. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060]/g;
-const FULLWIDTH_ASCII = /[\uff01-\uff5e]/g;
-const FULLWIDTH_OFFSET = 0xfee0;
+import { foldCase, foldText, normalizeCharacters } from './foldText';
 
-/** Letters that NFD does not split into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  æ: 'ae',
-  ð: 'd',
-  đ: 'd',
-  ħ: 'h',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  þ: 'th',
-};
-const UNDECOMPOSED_LETTERS = new RegExp(
-  `[${Object.keys(BASE_LETTERS).join('')}]`,
-  'g',
-);
+/** Leaves out "+", which tells variants apart, and "%" and "_", which are searched as text. */
+const PUNCTUATION =
+  /[!-$&-*,-/:-@[-^{-~¡©«®·»¿،؛؟\u2010-\u2027™、。\u3008-\u3011・]/g;
+const WORD_SEPARATOR = /\s+|[,;、](?!\d)/;
+/** Thai, Lao, Burmese, Khmer, kana, Han and Hangul, whose words run together. */
+const UNSPACED_SCRIPT =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+/** Encloses each pair of adjacent words in a search key. */
+const PAIR_SEPARATOR = '\t';
 
-/** The round trip through upper case equates ß with ss, and ı with i. */
-function foldCase(text: string): string {
-  return text
-    .toLowerCase()
-    .toUpperCase()
-    .toLowerCase()
-    .replace(/ς/g, 'σ')
-    .replace(/i\u0307/g, 'i');
+/** One word of a search text. */
+export interface SearchTerm {
+  text: string;
+  /** A search key matches the term when it contains one of these. */
+  substrings: string[];
 }
 
 /** Equal for names that differ only in case, spacing, width or apostrophe style. */
 export function createStoreKey(storeName: string): string {
-  return foldCase(storeName)
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(FULLWIDTH_ASCII, character =>
-      String.fromCharCode(character.charCodeAt(0) - FULLWIDTH_OFFSET),
-    )
-    .replace(/[‘’ʼ´`]/g, "'")
-    .replace(/[“”„]/g, '"')
+  return foldCase(normalizeCharacters(storeName))
     .replace(/\s+/g, ' ')
     .trim()
     .normalize('NFC');
 }
 
-/** Like `createStoreKey`, and also ignores accents: "Feijão" gives "feijao". */
+/** Keeps a decimal mark or a fraction bar between digits: "1,5" gives "1.5", not "15". */
+export function removePunctuation(text: string): string {
+  return text.replace(PUNCTUATION, (mark: string, index: number) =>
+    /^\d[.,/]\d$/.test(text.substring(index - 1, index + 2))
+      ? mark.replace(',', '.')
+      : '',
+  );
+}
+
+/** Splits at spaces and at every punctuation mark. */
+export function splitAtPunctuation(text: string): string[] {
+  return text.replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
+}
+
+export function isUnspacedScript(text: string): boolean {
+  return UNSPACED_SCRIPT.test(text);
+}
+
+function splitWords(foldedText: string): string[] {
+  return foldedText
+    .split(WORD_SEPARATOR)
+    .map(removePunctuation)
+    .filter(Boolean);
+}
+
+/**
+ * Lists the words of `text` between spaces, both joined across punctuation and split
+ * at it, then each pair of adjacent words, then its punctuation marks:
+ * "Coca-Cola Zero" gives " cocacola zero coca cola \tcocacolazero\t-".
+ */
 export function createSearchKey(text: string): string {
-  return createStoreKey(text)
-    .normalize('NFD')
-    .replace(ACCENTS, '')
-    .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter] ?? letter)
-    .normalize('NFC');
+  const foldedText = foldText(text);
+  const words = splitWords(foldedText);
+  const allWords = new Set([...words, ...splitAtPunctuation(foldedText)]);
+  return [
+    ` ${[...allWords].join(' ')} `,
+    ...words.slice(1).map((word, index) => words[index] + word),
+    [...new Set(foldedText.match(PUNCTUATION))].join(''),
+  ].join(PAIR_SEPARATOR);
+}
+
+/** The words and the word pairs in a result of `createSearchKey`. */
+export function parseSearchKey(searchKey: string) {
+  const [words = '', ...pairs] = searchKey.split(PAIR_SEPARATOR).slice(0, -1);
+  return { words: words.split(' ').filter(Boolean), pairs };
+}
+
+function createSearchTerm(text: string): SearchTerm {
+  return {
+    text,
+    substrings:
+      isUnspacedScript(text) || /^[%_+]*$/.test(removePunctuation(text))
+        ? [text]
+        : [` ${text}`, `${text} `, PAIR_SEPARATOR + text + PAIR_SEPARATOR],
+  };
+}
+
+/**
+ * A term matches the start or the end of a word, or two whole words. Punctuation is
+ * searched for only when `searchText` has nothing else.
+ */
+export function parseSearchText(searchText: string): SearchTerm[] {
+  const foldedText = foldText(searchText);
+  const words = splitWords(foldedText);
+  return [
+    ...new Set(words.length > 0 ? words : foldedText.match(PUNCTUATION)),
+  ].map(createSearchTerm);
 }
 
 /** A name matches `searchText` when its search key contains each of these words. */
 export function splitSearchWords(searchText: string): string[] {
-  return [...new Set(createSearchKey(searchText).split(' '))].filter(Boolean);
+  return parseSearchText(searchText).map(term => term.text);
 }

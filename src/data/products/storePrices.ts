@@ -1,0 +1,30 @@
+import type { Purchase } from '../../modules/products/types';
+import type { SqlExecutor } from '../../services/sql';
+import { selectValues } from '../rows/statements';
+import { getStoreKey } from '../rows/storeRows';
+import {
+  buildLatestItemQuery,
+  buildPurchaseQuery,
+  LATEST_FIRST,
+} from './fragments';
+
+/** The latest priced purchase at each store outside the trip `tripId`, latest first. */
+export async function selectStorePrices(
+  sql: SqlExecutor,
+  productId: string,
+  { storeName = null as string | null, tripId = '' } = {},
+): Promise<Purchase[]> {
+  const rowId = buildLatestItemQuery(
+    'rowid',
+    '?1',
+    'NOT needsPrice AND storeKey IS store.storeKey AND tripId <> ?3',
+  );
+  const purchases = await selectValues<string>(
+    sql,
+    `SELECT ${buildPurchaseQuery('latest.rowid', '?2')} AS purchase
+     FROM (SELECT storeKey FROM stores UNION SELECT NULL) AS store
+     CROSS JOIN items AS latest ON latest.rowid = ${rowId} ${LATEST_FIRST}`,
+    [productId, getStoreKey(storeName), tripId],
+  );
+  return purchases.map(json => JSON.parse(json));
+}
