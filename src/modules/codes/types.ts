@@ -8,6 +8,8 @@ export const CODE_FORMATS = [
   'upc-e',
   'code-128',
   'data-matrix',
+  'itf',
+  'gs1-data-bar',
 ] as const;
 
 export type CodeFormat = (typeof CODE_FORMATS)[number];

@@ -8,7 +8,8 @@ type LocalCurrency = Pick<AmountSyntax, 'currencySymbol' | 'region'>;
 /** The content of a regular expression's character class. */
 export const CURRENCY_SIGNS = '$¢£¤¥฿֏৳៛﷼元円원\u20a0-\u20c0＄￠￡￥￦';
 
-const SIGN_MARKER = new RegExp(`^[A-Z]{0,3}[${CURRENCY_SIGNS}]$`, 'i');
+/** "€", "HK$" and "USD $", but not "k€" and "M$", which multiply the number. */
+const SIGN_MARKER = new RegExp(`^(?:[${CURRENCY_SIGNS}]|[A-Z]{2,3} ?\\$)$`);
 
 /** Spellings in everyday use that currency-symbol-map lacks. */
 const LOCAL_SPELLINGS: Record<string, string> = {

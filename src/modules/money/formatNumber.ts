@@ -1,5 +1,9 @@
+import {
+  groupDigits,
+  selectGrouping,
+  type GroupingFormat,
+} from './digitGrouping';
 import { toDecimalText } from './minorUnits';
-import { getOtherMark } from './numberGrammar';
 import type {
   AmountSyntax,
   CurrencyFormat,
@@ -35,12 +39,9 @@ export function formatPlainAmount(
 
 export function formatGroupedAmount(
   amountMinor: MinorAmount,
-  format: DigitFormat,
+  format: DigitFormat & GroupingFormat,
 ): string {
-  return formatPlainAmount(amountMinor, format).replace(
-    /\B(?=(\d{3})+(?!\d))/g,
-    getOtherMark(format.decimalDelimiter),
-  );
+  return groupDigits(formatPlainAmount(amountMinor, format), format);
 }
 
 /** Formats a non-negative amount: "€1,234.50", "Rp 1.250.000", "3,49 €". */
@@ -57,19 +58,35 @@ export function formatAmount(
   return `${currencySymbol}${gap}${digits}`;
 }
 
-const MAGNITUDE_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
+/** Ends at millions, because "billion" differs between languages. */
+const MAGNITUDES = { M: 1e6, k: 1e3 };
+const LAKH_MAGNITUDES = { Cr: 1e7, L: 1e5, k: 1e3 };
 
-/** At most three digits and no symbol, for chart labels: "214", "1.3k", "25M". */
+/** Without a symbol, for chart labels: "214", "1.3k", "25M", or in India "2.5L". */
+export function abbreviateAmount(
+  amountMinor: MinorAmount,
+  format: GroupingFormat,
+): string {
+  const magnitudes = Object.entries(
+    selectGrouping(format).usesLakhs ? LAKH_MAGNITUDES : MAGNITUDES,
+  );
+  function scaleAmount(amount: number) {
+    const [suffix = '', factor = 1] =
+      magnitudes.find(([, magnitude]) => amount >= magnitude) ?? [];
+    const value = amount / factor;
+    return { suffix, factor, value: Number(value.toFixed(value < 10 ? 1 : 0)) };
+  }
+  // Rounding can reach the next magnitude: 999.5 is "1k".
+  const rounded = scaleAmount(amountMinor / 100);
+  const { value, suffix } = scaleAmount(rounded.value * rounded.factor);
+  return (
+    groupDigits(formatDecimal(value, format.decimalDelimiter), format) + suffix
+  );
+}
+
 export function formatCompactAmount(
   amountMinor: MinorAmount,
-  delimiter: DecimalDelimiter,
+  decimalDelimiter: DecimalDelimiter,
 ): string {
-  let value = amountMinor / 100;
-  let magnitude = 0;
-  while (value >= 999.5 && magnitude < MAGNITUDE_SUFFIXES.length - 1) {
-    value /= 1000;
-    magnitude += 1;
-  }
-  const digits = Number(value.toFixed(value < 10 ? 1 : 0));
-  return formatDecimal(digits, delimiter) + MAGNITUDE_SUFFIXES[magnitude];
+  return abbreviateAmount(amountMinor, { decimalDelimiter });
 }

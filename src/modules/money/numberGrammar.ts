@@ -1,7 +1,7 @@
 import { createLazyValue } from '../createLazyValue';
 import { compilePhrases } from '../vocabulary/phrases';
 import { CURRENCY_SIGNS, hasThreeDecimals } from './currencyMarkers';
-import { toMinorAmount } from './minorUnits';
+import { ExactDecimal, toMinorAmount } from './minorUnits';
 import type { AmountSyntax, DecimalDelimiter, MinorAmount } from './types';
 
 /** Groups of three, or the Indian form 1,25,000, with one mark throughout. */
@@ -12,6 +12,7 @@ export const GROUPED_INTEGER = `[1-9]\\d{0,2}(?:${['\\.', ',', "'", ' ']
 const WHOLE_INTEGER = new RegExp(`^(?:\\d*|${GROUPED_INTEGER})$`);
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const TRAILING_FRACTION = /^(.*)([.,])(\d*)$/;
+const PROPER_FRACTION = /^(?:(\d+) )?([1-9]\d?) ?\/ ?(\d\d?)$/;
 /** Takes a date or an item number whole, so that no part of it reads as an amount. */
 const NUMBER = /(?:(?<![A-Za-z\d.,])[.,])?\d+(?:[.,'-]\d+|:\d\d(?![.,]?\d))*/g;
 
@@ -81,6 +82,15 @@ export function readDecimal(text: string, thousandsMarks = ''): string | null {
   // One mark cannot both group and separate: "902.191.79" is an item number.
   const integer = integerText.includes(mark) ? null : readInteger(integerText);
   return integer === null ? null : `${integer || 0}.${fraction || 0}`;
+}
+
+/** "1 1/2" gives "1.5". Null for "11/2", which is as likely to be that without its space. */
+export function readFraction(text: string): string | null {
+  const [, integer = 0, numerator = 0, denominator = 0] =
+    PROPER_FRACTION.exec(text) ?? [];
+  return Number(numerator) < Number(denominator)
+    ? ExactDecimal.div(numerator, denominator).plus(integer).toFixed()
+    : null;
 }
 
 /** The marks that group digits in an amount of the ambiguous form "1.234". */

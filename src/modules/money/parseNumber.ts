@@ -1,4 +1,4 @@
-import { normalizeCharacters } from '../text/foldText';
+import { collapseSpaces, normalizeCharacters } from '../text/foldText';
 import {
   hasThreeDecimals,
   isCurrencyMarker,
@@ -18,6 +18,7 @@ import {
   getThousandsMarks,
   normalizeNotation,
   readDecimal,
+  readFraction,
 } from './numberGrammar';
 import type { AmountSyntax, ParsedNumber } from './types';
 
@@ -30,22 +31,23 @@ interface NumberRules {
 }
 
 /** Longer than any amount with its marker; bounds the regular expressions' work. */
-const MAX_TEXT_LENGTH = 64;
+export const MAX_NUMBER_TEXT_LENGTH = 64;
 /** Sign, marker, number, marker. A marker can contain dots: "د.إ", ".د.ب". */
 const MARKED_NUMBER = /^(-?) ?(\D*?) ?(-? ?[.,]?\d(?:.*\d)?[.,]?) ?(\D*)$/;
 /** A dot after letters ends an abbreviation: "Rs.50" is 50 and "$.50" is 0.50. */
 const ABBREVIATION_DOT = /^(\D*[A-Za-z\u00c0-\u04ff\u0620-\u06ff/]\.)(?=\d)/;
 
 function normalizeText(text: string): string {
-  return normalizeCharacters(text).replace(/\s+/g, ' ').trim();
+  return collapseSpaces(normalizeCharacters(text));
 }
 
-function parseNumber(text: string, rules: NumberRules): ParsedNumber {
+/** `text` is `normalizeCharacters` output with single spaces. */
+export function parseNumber(text: string, rules: NumberRules): ParsedNumber {
   if (text === '') {
     return { error: 'empty' };
   }
   const decimalText =
-    text.length > MAX_TEXT_LENGTH
+    text.length > MAX_NUMBER_TEXT_LENGTH
       ? null
       : readDecimal(text.replace(/^- ?/, ''), rules.thousandsMarks);
   if (decimalText === null) {
@@ -79,7 +81,7 @@ function removeCurrencySymbol(text: string, currencySymbol: string): string {
  */
 function removeCurrencyMarkers(text: string, currencySymbol: string): string {
   const match =
-    text.length > MAX_TEXT_LENGTH
+    text.length > MAX_NUMBER_TEXT_LENGTH
       ? null
       : MARKED_NUMBER.exec(text.replace(ABBREVIATION_DOT, '$1 '));
   const [, sign = '', prefix = '', number = text, suffix = ''] = match ?? [];
@@ -88,10 +90,21 @@ function removeCurrencyMarkers(text: string, currencySymbol: string): string {
       ? sign + toDecimalText(Number(number))
       : text;
   }
+  // "50k" is fifty thousand, also where the currency symbol is "K".
+  if (suffix === 'k' && currencySymbol !== 'k') {
+    return text;
+  }
   const hasOnlyMarkers = [prefix, suffix].every(
     affix => !affix || isCurrencyMarker(affix, currencySymbol),
   );
   return hasOnlyMarkers ? sign + number : text;
+}
+
+/** The most digits after a mark that are a fraction in a typed amount. */
+export function getTypedDecimals(syntax: AmountSyntax): number {
+  return syntax.fractionDigits > 0 && hasThreeDecimals(syntax)
+    ? 3
+    : syntax.fractionDigits;
 }
 
 /**
@@ -107,15 +120,20 @@ export function parseAmount(text: string, syntax: AmountSyntax): ParsedNumber {
   const result = parseNumber(number, {
     min: 0,
     max: MAX_AMOUNT_MINOR / 100,
-    maxDecimals: hasThreeDecimals(syntax) ? 3 : AMOUNT_DECIMALS,
+    maxDecimals: Math.max(getTypedDecimals(syntax), AMOUNT_DECIMALS),
     thousandsMarks: getThousandsMarks(syntax),
   });
   return result.error ? result : { value: toMinorAmount(result.value) };
 }
 
-/** Either mark is decimal: "0.750" and "0,750" both give 0.75. */
-export function parseQuantity(text: string): ParsedNumber {
-  return parseNumber(normalizeText(text), {
+/** Either mark is decimal: "0.750", "0,750", "3/4" and "¾" all give 0.75. */
+export function parseQuantity(typedText: string): ParsedNumber {
+  const text = normalizeText(typedText);
+  const fraction = readFraction(text);
+  const number = fraction
+    ? new ExactDecimal(fraction).toFixed(QUANTITY_DECIMALS)
+    : text;
+  return parseNumber(number, {
     min: MIN_QUANTITY,
     max: MAX_QUANTITY,
     maxDecimals: QUANTITY_DECIMALS,

@@ -21,7 +21,19 @@ export interface AmountSyntax extends Omit<CurrencySettings, 'symbolPosition'> {
   region?: string;
 }
 
-export interface CurrencyFormat extends CurrencySettings, AmountSyntax {}
+export interface DigitGrouping {
+  decimalMark: string;
+  groupingMark: string;
+  /** The Indian form 1,25,000. */
+  usesLakhs: boolean;
+  /** Shorter integers are not grouped: Spain writes 1250 and 12.500. */
+  minDigitCount: number;
+}
+
+export interface CurrencyFormat extends CurrencySettings, AmountSyntax {
+  /** That of the device's locale. */
+  digitGrouping?: DigitGrouping;
+}
 
 export const DISCOUNT_TYPES = ['none', 'percent', 'fixed'] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];
@@ -37,6 +49,6 @@ export interface ItemPricing {
 export type NumberError =
   'empty' | 'unreadable' | 'negative' | 'tooManyDecimals' | 'outOfRange';
 
-export type ParsedNumber =
+export type ParsedNumber<ErrorCode = NumberError> =
   | { value: number; error?: undefined }
-  | { value?: undefined; error: NumberError };
+  | { value?: undefined; error: ErrorCode };

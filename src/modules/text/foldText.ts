@@ -65,6 +65,10 @@ export function normalizeCharacters(text: string): string {
     .replace(/`/g, "'");
 }
 
+export function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** The round trip through upper case equates ß with ss, and ı with i. */
 export function foldCase(text: string): string {
   return text

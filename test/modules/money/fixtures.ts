@@ -21,6 +21,12 @@ export const RUPIAH: AmountSyntax = {
   fractionDigits: 0,
 };
 
+export const DINAR: AmountSyntax = {
+  ...DOLLAR,
+  currencySymbol: 'KD',
+  region: 'KW',
+};
+
 /** Every combination of `decimalDelimiter` and `fractionDigits`. */
 export const SYNTAXES = [DOLLAR, EURO, YEN, RUPIAH];
 

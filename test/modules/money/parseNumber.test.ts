@@ -4,7 +4,7 @@ import {
   parsePercent,
   parseQuantity,
 } from '../../../src/modules/money/parseNumber';
-import { DOLLAR, EURO, RUPIAH, SYNTAXES, YEN } from './fixtures';
+import { DINAR, DOLLAR, EURO, RUPIAH, SYNTAXES, YEN } from './fixtures';
 
 describe('parseAmount', () => {
   test.each([
@@ -36,6 +36,10 @@ describe('parseAmount', () => {
     ['25,– €', 2500],
     ['SFr. 25.--', 2500],
     ['25:-', 2500],
+    ['1.250,-', 125000],
+    ['1,250/-', 125000],
+    ['3€49', 349],
+    ['$2⁹⁹', 299],
     ['١٬٢٣٤٫٥٦', 123456],
     ['۱۲', 1200],
     ['१२.५', 1250],
@@ -60,6 +64,22 @@ describe('parseAmount', () => {
     ['1.980', RUPIAH, { value: 198000 }],
     ['1,980', RUPIAH, { value: 198000 }],
     ['85p', { ...DOLLAR, currencySymbol: '£' }, { value: 85 }],
+    ['0.375', DINAR, { value: 38 }],
+    ['1,250', DINAR, { value: 125 }],
+    ['1,250.505', DINAR, { value: 125051 }],
+    ['١٫٢٥٠ د.ك', DINAR, { value: 125 }],
+    ['1.2505', DINAR, { error: 'tooManyDecimals' }],
+    ['2.450', { ...EURO, currencySymbol: 'د.ت', region: 'TN' }, { value: 245 }],
+    ['2.450', { ...EURO, currencySymbol: 'DT', region: 'FR' }, { value: 245 }],
+    ['1,250', { ...DINAR, currencySymbol: 'dnr' }, { value: 125 }],
+    ['1,250', { ...DINAR, currencySymbol: '$' }, { value: 125000 }],
+    ['1,250', { ...DOLLAR, currencySymbol: '﷼', region: 'OM' }, { value: 125 }],
+    [
+      '1,250',
+      { ...DOLLAR, currencySymbol: '﷼', region: 'SA' },
+      { value: 125000 },
+    ],
+    ['50k', { ...YEN, currencySymbol: 'K' }, { error: 'unreadable' }],
     ['85p', DOLLAR, { error: 'unreadable' }],
     ['850 ¢', { ...EURO, currencySymbol: '¢' }, { value: 85000 }],
   ])('reads %j with %j as %j', (text, syntax, expected) => {
@@ -90,6 +110,15 @@ describe('parseAmount', () => {
         '(5)',
         '5%',
         '5K',
+        '1,5k€',
+        '50k₫',
+        '50K₫',
+        '2M$',
+        '1,5 k€',
+        'Rp 50rb',
+        '5万円',
+        '1.204.15',
+        '10³',
         '5 km',
         '2 cup',
         '0.99¢',

@@ -4,22 +4,8 @@ import {
   parseQuantity,
 } from '../../../src/modules/money/parseNumber';
 import { applyTextEdit } from '../../../src/modules/money/typedNumber';
-import type { DecimalDelimiter } from '../../../src/modules/money/types';
 import { DOLLAR, EURO, PROPERTY_OPTIONS, SYNTAXES } from './fixtures';
-
-const EMPTY_FIELD = { text: '', isMarkReplaced: false };
-
-function typeKeys(keys: string, delimiter: DecimalDelimiter, maxDecimals = 2) {
-  return [...keys].reduce(
-    (field, key) =>
-      applyTextEdit(field, field.text + key, { delimiter, maxDecimals }),
-    EMPTY_FIELD,
-  ).text;
-}
-
-function pasteText(text: string, delimiter: DecimalDelimiter) {
-  return applyTextEdit(EMPTY_FIELD, text, { delimiter, maxDecimals: 2 }).text;
-}
+import { pasteText, typeKeys } from './typeKeys';
 
 test('an edit in the middle is left as typed', () => {
   const field = { text: '39', isMarkReplaced: false };
