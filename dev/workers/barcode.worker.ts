@@ -17,6 +17,8 @@ const CODE_FORMATS_BY_ZXING_NAME = [
   ['UPCE', 'upc-e'],
   ['Code128', 'code-128'],
   ['DataMatrix', 'data-matrix'],
+  ['ITF', 'itf'],
+  ['DataBar', 'gs1-data-bar'],
 ] as const satisfies [string, CodeFormat][];
 
 prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
@@ -31,7 +33,7 @@ function toScannedCode(result: ReadResult): ScannedCode | null {
     return { format: 'upc-a', value: result.text.slice(1) };
   }
   const format = CODE_FORMATS_BY_ZXING_NAME.find(
-    ([name]) => name === result.format,
+    ([name]) => name === result.format || name === result.symbology,
   )?.[1];
   return format ? { format, value: result.text } : null;
 }

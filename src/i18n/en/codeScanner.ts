@@ -9,6 +9,8 @@ export const codeScanner = {
     'upc-e': 'UPC-E',
     'code-128': 'Code 128',
     'data-matrix': 'Data Matrix',
+    itf: 'ITF',
+    'gs1-data-bar': 'DataBar',
   },
   newProduct: 'New product',
   weighedGoods: 'Priced per package',

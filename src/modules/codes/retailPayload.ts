@@ -1,7 +1,7 @@
-import { expandUpcE, normalizeGtin } from './gtin';
+import { expandUpcE, GTIN_LENGTH, normalizeGtin } from './gtin';
 import { NO_DETAILS, type ProductDetails } from './productDetails';
+import { hasInStorePrefix } from './productKeys';
 import type { CodeFormat } from './types';
-import { hasInStorePrefix } from './weighedGoods';
 
 const SHORT_CODE_LENGTH = 8;
 
@@ -13,6 +13,9 @@ function readGtin(payload: string, format: CodeFormat): string | null {
     case 'ean-8':
     case 'upc-a':
       return gtin;
+    case 'itf':
+    case 'gs1-data-bar':
+      return payload.length === GTIN_LENGTH ? gtin : null;
     case 'upc-e':
       // Some decoders report a UPC-E already expanded.
       return isShort ? expandUpcE(payload) : gtin;

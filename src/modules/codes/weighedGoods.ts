@@ -1,6 +1,7 @@
 import type { MinorAmount } from '../money/types';
 import { shortenGtin } from './gtin';
 import { readScaledPrice } from './prices';
+import { hasInStorePrefix, normalizeProductKey } from './productKeys';
 
 interface LabelLayout {
   prefixes: string[];
@@ -35,15 +36,7 @@ const LAYOUTS_BY_REGION: Record<string, LabelLayout[]> = {
   NO: NORDIC_LAYOUTS,
 };
 
-/** True for UPC-A number system 2 and for EAN-13 prefixes 20 to 29. */
-export function hasInStorePrefix(gtin: string): boolean {
-  return /^00?2/.test(gtin);
-}
-
-/**
- * Returns null when `gtin` has no in-store prefix. Without a layout for `region`
- * the item digits are unknown, so the key is the whole `gtin`.
- */
+/** Returns null when `gtin` has no in-store prefix. */
 export function readWeighedLabel(
   gtin: string,
   region: string,
@@ -56,7 +49,7 @@ export function readWeighedLabel(
     ({ prefixes, mask }) => prefixes.includes(digits.slice(0, -mask.length)),
   );
   if (!layout) {
-    return { productKey: gtin, priceMinor: null };
+    return { productKey: normalizeProductKey(gtin), priceMinor: null };
   }
   const { mask, priceDecimals = 0 } = layout;
   const selectDigits = (symbol: string) =>

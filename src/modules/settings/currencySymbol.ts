@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { toZodIssue } from '../forms/issues';
-import { normalizeNumerals } from '../money/numerals';
+import { normalizeCharacters } from '../text/foldText';
 import { countCharacters } from '../trips/limits';
 import { MAX_CURRENCY_SYMBOL_LENGTH } from './types';
 
@@ -17,6 +17,6 @@ export const currencySymbolSchema = z
     }),
   )
   .refine(
-    symbol => !/\d|^[-.,'\s]+$/.test(normalizeNumerals(symbol)),
+    symbol => !/\d|^[-.,'\s]+$/.test(normalizeCharacters(symbol)),
     toZodIssue({ reason: 'symbolCharacters' }),
   );
