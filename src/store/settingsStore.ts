@@ -4,6 +4,8 @@ import {
   createDateFormatter,
   type DateFormatter,
 } from '../modules/dates/dateFormatter';
+import { readDigitGrouping } from '../modules/money/digitGrouping';
+import type { DigitGrouping } from '../modules/money/types';
 import type { DeviceLocale, Settings } from '../modules/settings/types';
 import type { Services } from '../services/services';
 import { writeStartupFlags } from './startupFlags';
@@ -11,6 +13,7 @@ import { writeStartupFlags } from './startupFlags';
 export interface SettingsState {
   settings: Settings;
   locale: DeviceLocale;
+  digitGrouping: DigitGrouping;
   dateFormatter: DateFormatter;
   updateSettings(changes: Partial<Settings>): Promise<Settings>;
   reloadSettings(): Promise<Settings>;
@@ -29,7 +32,11 @@ export async function createSettingsStore(
 
   function readLocale() {
     const locale = systemPreferences.getLocale();
-    return { locale, dateFormatter: createDateFormatter(locale) };
+    return {
+      locale,
+      digitGrouping: readDigitGrouping(locale.languageTag),
+      dateFormatter: createDateFormatter(locale),
+    };
   }
 
   return createStore<SettingsState>(set => {
