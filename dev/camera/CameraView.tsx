@@ -32,6 +32,7 @@ export function CameraView({
   isTorchOn,
   onReady,
   onUnavailable,
+  onStopped,
   onCodeScanned,
   feed,
   store,
@@ -49,6 +50,7 @@ export function CameraView({
   );
   const reportReady = useEffectEvent(() => onReady({ hasTorch: true }));
   const reportUnavailable = useEffectEvent(onUnavailable);
+  const reportStopped = useEffectEvent(() => onStopped?.());
   const reportCode = useEffectEvent((code: ScannedCode) =>
     onCodeScanned?.(code),
   );
@@ -57,6 +59,7 @@ export function CameraView({
   useEffect(() => {
     const canvas = canvasRef.current;
     if (!isActive || !canvas) {
+      reportStopped();
       return;
     }
     const controller = new AbortController();
@@ -88,21 +91,21 @@ export function CameraView({
     };
   }, [feed, isActive, selection]);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      async capturePhoto() {
-        const viewfinder = await viewfinderRef.current;
-        if (!viewfinder) {
-          throw new Error('capturePhoto requires an active camera session');
-        }
-        return feed.saveScene(viewfinder.updateScene());
-      },
+  useImperativeHandle(ref, () => {
+    async function capturePhoto() {
+      const viewfinder = await viewfinderRef.current;
+      if (!viewfinder) {
+        throw new Error('A capture requires an active camera session');
+      }
+      return feed.saveScene(viewfinder.updateScene());
+    }
+    return {
+      capturePhoto,
+      captureSnapshot: capturePhoto,
       // Every source has a fixed focus.
       focusAt: async () => undefined,
-    }),
-    [feed],
-  );
+    };
+  }, [feed]);
 
   return (
     <canvas

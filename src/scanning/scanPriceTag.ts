@@ -4,6 +4,7 @@ import {
 } from '../modules/geometry/coverMapping';
 import type { Frame, Size } from '../modules/geometry/types';
 import type { AmountSyntax } from '../modules/money/types';
+import { EMPTY_READING } from '../modules/priceTags/tagPricing';
 import type { PriceTagReading } from '../modules/priceTags/types';
 import { deleteTemporaryFile } from '../services/deleteTemporaryFile';
 import type { ImageFile } from '../services/images';
@@ -27,11 +28,6 @@ interface ScanRequest {
 }
 
 const UPRIGHT_IMAGE = { maxEdge: 2048, quality: SCAN_JPEG_QUALITY };
-export const EMPTY_READING: PriceTagReading = {
-  candidates: [],
-  weightPrice: null,
-  suggestedName: null,
-};
 
 async function captureUprightImage(
   { fileSystem, imageResizer }: ScanServices,

@@ -9,7 +9,7 @@ export interface CameraHandle {
    * Like `capturePhoto`, but copies the preview's current frame: fast, silent
    * and of the preview's resolution. The file can have an EXIF orientation.
    */
-  captureSnapshot?(): Promise<string>;
+  captureSnapshot(): Promise<string>;
   /** `point` is in view coordinates. Does nothing on a fixed-focus device. */
   focusAt(point: Point): Promise<void>;
 }

@@ -5,6 +5,9 @@ import type { FileSystem } from '../../src/services/fileSystem';
 
 interface FakeCamera extends Camera {
   isGranted: boolean;
+  /** While false, snapshots fail and only Capture reads a tag. */
+  hasSnapshots: boolean;
+  captureSnapshot(): Promise<string>;
   /** The props of the most recent render. */
   viewProps?: CameraViewProps;
 }
@@ -17,15 +20,32 @@ export function createFakeCamera(fileSystem: FileSystem): FakeCamera {
   }
 
   function View(props: CameraViewProps) {
-    const { ref, onReady } = props;
+    const { ref, isActive, onReady, onStopped } = props;
     camera.viewProps = props;
-    useImperativeHandle(ref, () => ({ capturePhoto, focusAt: async () => {} }));
+    useImperativeHandle(ref, () => ({
+      capturePhoto,
+      captureSnapshot: () => camera.captureSnapshot(),
+      focusAt: async () => {},
+    }));
     useEffect(() => onReady({ hasTorch: true }), [onReady]);
+    useEffect(() => {
+      if (!isActive) {
+        onStopped();
+      }
+    }, [isActive, onStopped]);
     return null;
   }
 
   const camera: FakeCamera = {
     isGranted: true,
+    hasSnapshots: false,
+    captureSnapshot: jest.fn(() =>
+      camera.hasSnapshots
+        ? capturePhoto()
+        : Promise.reject(
+            new Error('captureSnapshot requires hasSnapshots=true'),
+          ),
+    ),
     hasPermission: () => camera.isGranted,
     requestPermission: async () => camera.isGranted,
     openSystemSettings: jest.fn(),

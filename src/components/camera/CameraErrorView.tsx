@@ -1,18 +1,22 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
 import { Screen, ScreenScrollView } from '../ui/layout/Screen';
 import { StatusMessage } from '../ui/layout/StatusMessage';
 import { ActionButton } from '../ui/primitives/ActionButton';
-import { ScannerTopBar } from './ScannerTopBar';
 
 interface CameraErrorViewProps {
   session: CameraSession;
+  header: ReactNode;
+  typePriceLabel: string | undefined;
   onTypePrice(): void;
 }
 
 /** Replaces a scanner whose camera is denied or unavailable. */
 export function CameraErrorView({
   session,
+  header,
+  typePriceLabel,
   onTypePrice,
 }: CameraErrorViewProps) {
   const { t } = useTranslation();
@@ -31,12 +35,12 @@ export function CameraErrorView({
           onPress: session.restartCamera,
         };
   return (
-    <Screen header={<ScannerTopBar session={session} />}>
+    <Screen header={header}>
       <ScreenScrollView>
         <StatusMessage icon="camera-off-outline" title={title} body={body}>
           <ActionButton {...recoveryAction} />
           <ActionButton
-            label={t('scanner.typePrice')}
+            label={typePriceLabel ?? t('scanner.typePrice')}
             variant="secondary"
             onPress={onTypePrice}
           />

@@ -1,11 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  Image,
-  KeyboardAvoidingView,
-  StatusBar,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CameraSession } from '../../hooks/scanning/useCameraSession';
 import { useServices } from '../../hooks/shared/contexts';
@@ -19,18 +13,27 @@ import { ScannerTopBar } from './ScannerTopBar';
 interface ScannerLayoutProps
   extends PropsWithChildren, Pick<CameraViewProps, 'onCodeScanned'> {
   session: CameraSession;
+  /** Replaces the active trip's total in the top bar. */
+  title?: string;
+  /** Keeps the panel, and what was typed in it, when the camera is lost. */
+  hasResult?: boolean;
   /** A still image that covers the live picture. */
   frozenImageUri?: string;
   /** Drawn over the picture, in view coordinates. */
   annotations?: ReactNode;
+  /** Defaults to "Type price". */
+  typePriceLabel?: string;
   onTypePrice(): void;
 }
 
 /** The camera with the running total above it. `children` is a `ScannerPanel`. */
 export function ScannerLayout({
   session,
+  title,
+  hasResult = false,
   frozenImageUri,
   annotations,
+  typePriceLabel,
   onTypePrice,
   onCodeScanned,
   children,
@@ -39,15 +42,22 @@ export function ScannerLayout({
   const { camera } = useServices();
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const { status, geometry } = session;
+  const topBar = <ScannerTopBar session={session} title={title} />;
 
-  if (status === 'denied' || status === 'unavailable') {
-    return <CameraErrorView session={session} onTypePrice={onTypePrice} />;
+  if ((status === 'denied' || status === 'unavailable') && !hasResult) {
+    return (
+      <CameraErrorView
+        session={session}
+        header={topBar}
+        typePriceLabel={typePriceLabel}
+        onTypePrice={onTypePrice}
+      />
+    );
   }
   return (
     <View onLayout={session.handleLayout} style={styles.screen}>
-      {session.isFocused && <StatusBar barStyle="light-content" />}
       <View style={StyleSheet.absoluteFill}>
-        {status !== 'requesting' && (
+        {session.hasCamera && (
           <camera.View {...session.viewProps} onCodeScanned={onCodeScanned} />
         )}
         {frozenImageUri !== undefined && (
@@ -62,9 +72,7 @@ export function ScannerLayout({
       <FramingOverlay box={geometry.framingBox} onFocus={session.focusAt} />
       {annotations}
       <KeyboardAvoidingView behavior="padding" style={styles.controls}>
-        <View style={[styles.topBar, { paddingTop }]}>
-          <ScannerTopBar session={session} />
-        </View>
+        <View style={[styles.topBar, { paddingTop }]}>{topBar}</View>
         <FontScaleLimitProvider>{children}</FontScaleLimitProvider>
       </KeyboardAvoidingView>
     </View>

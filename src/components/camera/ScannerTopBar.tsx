@@ -5,17 +5,43 @@ import { useStackNavigation } from '../../hooks/shared/routes';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useActiveTrip } from '../../hooks/trips/useActiveTrip';
 import { FontScaleLimitProvider } from '../../theme/appTheme';
-import { space } from '../../theme/tokens';
+import { size, space } from '../../theme/tokens';
 import { BudgetIndicator } from '../budget/BudgetIndicator';
 import { AppText } from '../ui/primitives/AppText';
 import { Card } from '../ui/primitives/Card';
 import { IconButton } from '../ui/primitives/IconButton';
 
-export function ScannerTopBar({ session }: { session: CameraSession }) {
+function TripTotal() {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const formatAmount = useAmountFormatter();
   const { trip, budgetStatus } = useActiveTrip();
+  return (
+    <Card
+      tone={budgetStatus.level === 'overLimit' ? 'danger' : 'plain'}
+      style={styles.card}
+    >
+      <AppText variant="label" isCentered>
+        {t('budget.totalOfLimit', {
+          total: formatAmount(trip.totalMinor),
+          limit: formatAmount(trip.budgetMinor),
+        })}
+      </AppText>
+      <BudgetIndicator
+        status={budgetStatus}
+        indicatorStyle={trip.indicatorStyle}
+      />
+    </Card>
+  );
+}
+
+interface ScannerTopBarProps {
+  session: CameraSession;
+  title: string | undefined;
+}
+
+export function ScannerTopBar({ session, title }: ScannerTopBarProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { isTorchOn } = session.viewProps;
 
   return (
@@ -26,21 +52,15 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
           label={t('common.close')}
           onPress={navigation.goBack}
         />
-        <Card
-          tone={budgetStatus.level === 'overLimit' ? 'danger' : 'plain'}
-          style={styles.total}
-        >
-          <AppText variant="label" isCentered>
-            {t('budget.totalOfLimit', {
-              total: formatAmount(trip.totalMinor),
-              limit: formatAmount(trip.budgetMinor),
-            })}
-          </AppText>
-          <BudgetIndicator
-            status={budgetStatus}
-            indicatorStyle={trip.indicatorStyle}
-          />
-        </Card>
+        {title === undefined ? (
+          <TripTotal />
+        ) : (
+          <Card style={[styles.card, styles.title]}>
+            <AppText role="heading" variant="label" isCentered>
+              {title}
+            </AppText>
+          </Card>
+        )}
         <IconButton
           icon="flashlight"
           label={t('scanner.torch')}
@@ -57,7 +77,8 @@ export function ScannerTopBar({ session }: { session: CameraSession }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  total: {
+  title: { minHeight: size.touchTarget, justifyContent: 'center' },
+  card: {
     flex: 1,
     gap: 0,
     paddingTop: 6,

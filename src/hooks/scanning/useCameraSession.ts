@@ -6,14 +6,15 @@ import type { Point } from '../../modules/geometry/types';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../shared/contexts';
 import { useMeasuredSize } from '../shared/useMeasuredSize';
+import { useCameraExit } from './useCameraExit';
 
 export type CameraSession = ReturnType<typeof useCameraSession>;
 
 type CameraStatus =
   'requesting' | 'denied' | 'starting' | 'ready' | 'unavailable';
 
-/** The camera's permission, life cycle, torch and geometry, for both scanners. */
-export function useCameraSession() {
+/** The camera's permission, life cycle, torch and geometry, for every camera screen. */
+export function useCameraSession(calculateBox = calculateFramingBox) {
   const { camera } = useServices();
   const handle = useRef<CameraHandle>(null);
   const isFocused = useIsFocused();
@@ -26,6 +27,11 @@ export function useCameraSession() {
   const windowSize = useWindowDimensions();
   const [measuredSize, handleLayout] = useMeasuredSize();
   const viewSize = measuredSize ?? windowSize;
+  const hasCamera = status === 'starting' || status === 'ready';
+  const isVisible = isFocused && isInForeground;
+  const { isExiting, onStopped } = useCameraExit({
+    isRunning: hasCamera && isVisible,
+  });
 
   useEffect(() => {
     const applyPermission = (isGranted: boolean) =>
@@ -46,19 +52,27 @@ export function useCameraSession() {
     return () => subscription.remove();
   }, [camera]);
 
+  function getHandle(): CameraHandle {
+    if (!handle.current) {
+      throw new Error('A capture requires a mounted camera view');
+    }
+    return handle.current;
+  }
+
   return {
     status,
-    isFocused,
+    hasCamera,
     hasTorch,
     geometry: {
       viewSize,
-      framingBox: calculateFramingBox(viewSize),
+      framingBox: calculateBox(viewSize),
     },
     handleLayout,
     viewProps: {
       ref: handle,
-      isActive: isFocused && isInForeground,
+      isActive: isVisible && !isExiting,
       isTorchOn,
+      onStopped,
       onReady: useCallback((capabilities: { hasTorch: boolean }) => {
         setHasTorch(capabilities.hasTorch);
         setStatus('ready');
@@ -69,8 +83,7 @@ export function useCameraSession() {
     restartCamera: () => setStatus('starting'),
     openSystemSettings: () => camera.openSystemSettings(),
     focusAt: (point: Point) => handle.current?.focusAt(point),
-    capturePhoto: () =>
-      handle.current?.capturePhoto() ??
-      Promise.reject(new Error('capturePhoto requires a mounted camera view')),
+    capturePhoto: async () => getHandle().capturePhoto(),
+    captureSnapshot: async () => getHandle().captureSnapshot(),
   };
 }

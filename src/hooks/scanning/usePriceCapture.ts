@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { hasErrorCode } from '../../data/errors';
 import { identifyError } from '../../data/identifyError';
+import { EMPTY_READING } from '../../modules/priceTags/tagPricing';
 import type { PriceTagReading } from '../../modules/priceTags/types';
-import { EMPTY_READING, scanPriceTag } from '../../scanning/scanPriceTag';
+import { scanPriceTag } from '../../scanning/scanPriceTag';
 import { useServices } from '../shared/contexts';
 import { usePreferences } from '../shared/usePreferences';
 import type { CameraSession } from './useCameraSession';

@@ -15,8 +15,6 @@ export function useScannedItemWriter(tripId: string) {
   const settings = usePreferences();
   const writeTrip = useTripWriter();
 
-  // An earlier toast would cover the scanner's panel.
-  useEffect(hideNotices, []);
   // Undo must not outlive the scanner, after which its item can be edited. A
   // replacing screen is exempt, because the write before it can show a warning.
   useEffect(

@@ -24,6 +24,8 @@ export const priceScanner = {
     loyalty: 'With card',
     quantityTier: 'Bulk price',
     multiBuy: 'Multi-buy',
+    mealDeal: 'Meal deal',
+    beforeTax: 'Before tax',
     previous: 'Old price',
   },
   leftAfter: '{{amount}} left after this',

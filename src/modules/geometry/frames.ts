@@ -56,3 +56,10 @@ export function scaleFrame(frame: Frame, scale: number): Frame {
     height: frame.height * scale,
   };
 }
+
+/** The smallest frame that contains every point. */
+export function getBoundingFrame(points: readonly Point[]): Frame {
+  return points
+    .map(({ x, y }) => ({ left: x, top: y, width: 0, height: 0 }))
+    .reduce(mergeFrames);
+}
