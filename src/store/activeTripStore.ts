@@ -1,27 +1,32 @@
 import { createStore } from 'zustand/vanilla';
-import type {
-  ItemRepository,
-  ItemWriteResult,
-  Storage,
-  TripRepository,
-} from '../data/repositories';
-import type { Item, Trip, TripWithItems } from '../modules/trips/types';
+import { ignoreError } from '../data/errors';
+import type { Storage } from '../data/repositories';
+import type { TripWriteResult } from '../data/types';
+import type { Item, TripWithItems } from '../modules/trips/types';
 
 export interface ActiveTripState
   extends
     Pick<
-      TripRepository,
+      Storage['trips'],
       'startTrip' | 'updateTrip' | 'finishTrip' | 'reopenTrip' | 'deleteTrip'
     >,
     Pick<
-      ItemRepository,
-      'addItem' | 'updateItem' | 'deleteItem' | 'restoreItem'
+      Storage['items'],
+      | 'addItem'
+      | 'updateItem'
+      | 'stepItemQuantity'
+      | 'deleteItem'
+      | 'restoreItems'
     > {
   activeTrip: TripWithItems | null;
   reloadActiveTrip(): Promise<void>;
+  restoreItem(item: Item): Promise<TripWriteResult>;
 }
 
-/** State changes only after a write has committed, so it always matches the database. */
+/**
+ * State changes only after a write has committed, so it always matches the
+ * database. Writes to a finished trip pass through here too, for `onHistoryChanged`.
+ */
 export async function createActiveTripStore(
   { trips, items }: Pick<Storage, 'trips' | 'items'>,
   onHistoryChanged: () => void,
@@ -29,18 +34,21 @@ export async function createActiveTripStore(
   const initialTrip = await trips.getActiveTrip();
 
   return createStore<ActiveTripState>((set, get) => {
-    const getItems = () => get().activeTrip?.items ?? [];
-    const getOtherItems = ({ id }: Item) =>
-      getItems().filter(item => item.id !== id);
-    const publishTrip = (trip: Trip, tripItems: Item[]) =>
+    function publishWrite<Result extends TripWriteResult>(
+      result: Result,
+      deletedItemId?: string,
+    ) {
+      const { trip, changedItems } = result;
+      if (trip.state === 'completed') {
+        onHistoryChanged();
+        return result;
+      }
+      const changedIds = new Set(changedItems.map(item => item.id));
+      const tripItems = (get().activeTrip?.items ?? [])
+        .filter(({ id }) => id !== deletedItemId && !changedIds.has(id))
+        .concat(changedItems)
+        .sort((first, second) => second.itemNumber - first.itemNumber);
       set({ activeTrip: { trip, items: tripItems } });
-
-    function publishItem(result: ItemWriteResult) {
-      const tripItems = [result.item, ...getOtherItems(result.item)];
-      publishTrip(
-        result.trip,
-        tripItems.sort((first, second) => second.itemNumber - first.itemNumber),
-      );
       return result;
     }
 
@@ -58,12 +66,15 @@ export async function createActiveTripStore(
       },
       async startTrip(draft) {
         const trip = await trips.startTrip(draft);
-        publishTrip(trip, []);
+        set({ activeTrip: { trip, items: [] } });
         return trip;
       },
-      async updateTrip(tripId, draft) {
-        const result = await trips.updateTrip(tripId, draft);
-        publishTrip(result.trip, getItems());
+      async updateTrip(tripId, changes) {
+        const result = publishWrite(await trips.updateTrip(tripId, changes));
+        if (result.trip.state === 'completed' && changes.storeName) {
+          // A corrected spelling also renames the active trip's store.
+          await get().reloadActiveTrip().catch(ignoreError);
+        }
         return result;
       },
       async finishTrip(tripId) {
@@ -82,14 +93,16 @@ export async function createActiveTripStore(
         releaseTrip(tripId);
       },
       addItem: (...parameters) =>
-        items.addItem(...parameters).then(publishItem),
+        items.addItem(...parameters).then(publishWrite),
       updateItem: (...parameters) =>
-        items.updateItem(...parameters).then(publishItem),
-      restoreItem: item => items.restoreItem(item).then(publishItem),
+        items.updateItem(...parameters).then(publishWrite),
+      stepItemQuantity: (...parameters) =>
+        items.stepItemQuantity(...parameters).then(publishWrite),
+      restoreItems: (...parameters) =>
+        items.restoreItems(...parameters).then(publishWrite),
+      restoreItem: item => get().restoreItems(item.tripId, [item]),
       async deleteItem(itemId) {
-        const result = await items.deleteItem(itemId);
-        publishTrip(result.trip, getOtherItems(result.item));
-        return result;
+        return publishWrite(await items.deleteItem(itemId), itemId);
       },
     };
   });

@@ -1,12 +1,20 @@
+import { LANGUAGE_PREFERENCES } from '../modules/languages/languages';
 import { THEME_PREFERENCES, type Settings } from '../modules/settings/types';
 import type { FlagStorage } from '../services/device';
 
 /** A copy of the settings that are needed before, or without, the database. */
-export type StartupFlags = Pick<Settings, 'theme' | 'onboardingDone'>;
+export type StartupFlags = Pick<
+  Settings,
+  'language' | 'theme' | 'onboardingDone'
+>;
 
 export function readStartupFlags(flagStorage: FlagStorage): StartupFlags {
   const storedTheme = flagStorage.getString('theme');
+  const storedLanguage = flagStorage.getString('language');
   return {
+    language:
+      LANGUAGE_PREFERENCES.find(language => language === storedLanguage) ??
+      'auto',
     theme: THEME_PREFERENCES.find(theme => theme === storedTheme) ?? 'auto',
     onboardingDone: flagStorage.getString('onboardingDone') === 'true',
   };
@@ -17,6 +25,7 @@ export function writeStartupFlags(
   flags: StartupFlags,
 ): void {
   try {
+    flagStorage.setString('language', flags.language);
     flagStorage.setString('theme', flags.theme);
     flagStorage.setString('onboardingDone', String(flags.onboardingDone));
   } catch {

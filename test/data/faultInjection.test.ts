@@ -1,4 +1,4 @@
-import { setAsideStorage } from '../../src/data/openStorage';
+import { createNextGeneration } from '../../src/data/openStorage';
 import { createBackupBytes, restoreBackupBytes } from './support/backupFiles';
 import { expectErrorCode, readState } from './support/deviceState';
 import { interceptSteps, failAtEachStep } from './support/faults';
@@ -32,7 +32,7 @@ beforeAll(async () => {
   await device.completeTrip({ storeName: 'Secret 1' }, [
     { photo: 'set aside' },
   ]);
-  await setAsideStorage(device);
+  await createNextGeneration(device);
   await device.restart();
   completedTrip = await device.completeTrip(
     { storeName: 'Secret 2', time: '2026-06-01' },

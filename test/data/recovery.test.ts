@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { MIGRATIONS } from '../../src/data/database/migrations';
 import { identifyError } from '../../src/data/identifyError';
-import { setAsideStorage } from '../../src/data/openStorage';
+import { createNextGeneration } from '../../src/data/openStorage';
 import { createFakeFileSystem } from '../fakes/fileSystem';
 import {
   expectErrorCode,
@@ -64,7 +64,7 @@ test.each([
     await expectErrorCode(openTestDevice(device), code);
     await expectErrorCode(openTestDevice(device), code);
 
-    await setAsideStorage(device);
+    await createNextGeneration(device);
     const freshDevice = await openTestDevice(device);
     await freshDevice.startTrip({ storeName: 'Fresh' });
     await freshDevice.restart();
@@ -124,7 +124,7 @@ test.each([
 });
 
 test('Delete all data leaves no text in any file and keeps the preferences', async () => {
-  await setAsideStorage(device);
+  await createNextGeneration(device);
   await device.restart();
   device.sqlDriver.writeFile(`${DATABASE_NAME}-journal`, Buffer.from('secret'));
   const settings = await device.storage.settings.updateSettings({

@@ -6,10 +6,14 @@ import {
   headerSchema,
   MANIFEST_ENTRY_NAME,
   manifestSchema,
-  tripFileSchema,
   type BackupManifest,
 } from '../../modules/backup/format';
-import type { TripRecord } from '../../modules/backup/records';
+import {
+  tripRecordSchema,
+  version1TripSchema,
+  type TripRecord,
+} from '../../modules/backup/records';
+import { upgradeTripRecord } from '../../modules/backup/upgradeTripRecord';
 import type { FileSystem } from '../../services/fileSystem';
 import { StorageError } from '../errors';
 import type { ReportProgress } from './progress';
@@ -106,7 +110,12 @@ export async function openBackupReader(
     manifest: validateEntry(MANIFEST_ENTRY_NAME, manifestJson, manifestSchema),
     async readTrips(entryName) {
       const json = parseJson(await readEntry(entryName));
-      return validateEntry(entryName, json, tripFileSchema);
+      return version === 1
+        ? validateEntry(entryName, json, z.array(version1TripSchema)).map(
+            trip =>
+              upgradeTripRecord(trip, Math.max(0, Date.parse(trip.startedAt))),
+          )
+        : validateEntry(entryName, json, z.array(tripRecordSchema));
     },
     readPhoto: photoFileName => readEntry(getPhotoEntryName(photoFileName)),
   };

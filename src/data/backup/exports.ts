@@ -10,11 +10,11 @@ import {
   preferencesSchema,
   type BackupManifest,
 } from '../../modules/backup/format';
-import { serializeTripRecord } from '../../modules/backup/records';
+import { tripRecordSchema } from '../../modules/backup/records';
 import type { Item, Trip } from '../../modules/trips/types';
 import type { SqlExecutor } from '../../services/sql';
 import { getSettings } from '../operations/settings';
-import type { TransferOptions } from '../repositories';
+import type { TransferOptions } from '../types';
 import { selectItems } from '../rows/itemRows';
 import { selectValue } from '../rows/statements';
 import { selectTrips } from '../rows/tripRows';
@@ -22,7 +22,7 @@ import type { StorageContext } from '../storageContext';
 import { createProgressReporter, type ReportProgress } from './progress';
 import { createZipWriter, type ZipWriter } from './zipWriter';
 
-type StoredTrip = Trip & { lastItemNumber: number };
+type StoredTrip = Trip & { revision: string };
 
 const TRIPS_PER_QUERY = 10;
 const CHUNK_TEXT_LENGTH = 128_000;
@@ -47,7 +47,7 @@ async function exportTrips(
       sql,
       `WHERE id > ? ORDER BY id LIMIT ${TRIPS_PER_QUERY}`,
       [trips[trips.length - 1]?.id ?? ''],
-      'lastItemNumber',
+      'lastItemNumber, revision, sequence',
     );
     const pageItems = await selectItems(
       sql,
@@ -121,7 +121,13 @@ export async function createBackup(
               }
             }
           }
-          return serializeTripRecord({ ...trip, items: items.reverse() });
+          return JSON.stringify(
+            tripRecordSchema.parse({
+              ...trip,
+              revision: JSON.parse(trip.revision),
+              items: items.reverse(),
+            }),
+          );
         },
         writeChunk: records =>
           addJsonEntry(

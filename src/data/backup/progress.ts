@@ -1,5 +1,5 @@
 import { StorageError } from '../errors';
-import type { TransferOptions } from '../repositories';
+import type { TransferOptions } from '../types';
 
 /** Rejects with `cancelled` once the signal is aborted. Omit `ratio` to check only that. */
 export type ReportProgress = (ratio?: number) => Promise<void>;

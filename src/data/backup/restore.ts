@@ -1,11 +1,12 @@
 import { getTripEntryName } from '../../modules/backup/format';
-import type { ItemRecord, TripRecord } from '../../modules/backup/records';
+import type { ItemRecord } from '../../modules/backup/itemRecord';
+import type { TripRecord } from '../../modules/backup/records';
 import type { SqlExecutor } from '../../services/sql';
-import { ignoreError } from '../errors';
-import type { BackupSummary, TransferOptions } from '../repositories';
+import { ignoreError, StorageError } from '../errors';
+import type { TransferOptions } from '../types';
 import { mergeSettings } from '../rows/settingsRow';
 import { selectValue, selectValues } from '../rows/statements';
-import { assertCanActivate, insertTrips } from '../rows/tripRows';
+import { insertTrips, selectActiveTripId } from '../rows/tripRows';
 import type { StorageContext } from '../storageContext';
 import {
   createRecordError,
@@ -13,6 +14,15 @@ import {
   type BackupReader,
 } from './backupReader';
 import { createProgressReporter } from './progress';
+
+export interface BackupSummary {
+  createdAt: string;
+  tripCount: number;
+  itemCount: number;
+  photoCount: number;
+  newTripCount: number;
+  restoresSettings: boolean;
+}
 
 /** Receives the validated records that are not on the device. */
 interface RestoreTarget {
@@ -37,9 +47,13 @@ async function selectStoredIds(
 /** Returns a function that rejects a second use of an id or of the active state. */
 function createUniquenessCheck() {
   const usedKeys = new Set<string>();
-  return (entryName: string, trips: TripRecord[], takenIds: Set<string>) => {
+  return (
+    entryName: string,
+    trips: TripRecord[],
+    existingItemIds: Set<string>,
+  ) => {
     function claimKey(key: string, path: PropertyKey[]) {
-      if (usedKeys.has(key) || takenIds.has(key)) {
+      if (usedKeys.has(key) || existingItemIds.has(key)) {
         throw createRecordError(entryName, {
           path,
           message: `${key} is not unique`,
@@ -80,11 +94,14 @@ async function scanBackup(
     const storedTripIds = await selectStoredIds(sql, 'trips', trips);
     const newTrips = trips.filter(trip => !storedTripIds.has(trip.id));
     const newItems = newTrips.flatMap(trip => trip.items);
-    const takenIds = await selectStoredIds(sql, 'items', newItems);
-    assertUnique(entryName, trips, takenIds);
+    const existingItemIds = await selectStoredIds(sql, 'items', newItems);
+    assertUnique(entryName, trips, existingItemIds);
     const activeTrip = newTrips.find(trip => trip.state === 'active');
-    if (activeTrip) {
-      await assertCanActivate(sql, activeTrip.id);
+    if (activeTrip && (await selectActiveTripId(sql))) {
+      throw new StorageError(
+        'activeTripExists',
+        `Trip ${activeTrip.id} would be a second active trip`,
+      );
     }
     await target?.addTrips(newTrips);
     summary.tripCount += trips.length;

@@ -1,17 +1,30 @@
-import type { SqlConnection } from '../../services/sql';
+import type { SqlConnection, SqlExecutor } from '../../services/sql';
+import { executeStatements } from '../rows/statements';
 import { INITIAL_SCHEMA } from './initialSchema';
+import { VERSION_2_SCHEMA } from './version2Schema';
 
-/** The statements at index N upgrade schema version N to N + 1. Append only. */
-export const MIGRATIONS = [INITIAL_SCHEMA];
+type Migration = (tx: SqlExecutor, currentTime: Date) => Promise<void>;
+
+/** The function at index N upgrades schema version N to N + 1. Append only. */
+export const MIGRATIONS: Migration[] = [
+  tx => executeStatements(tx, INITIAL_SCHEMA),
+  async tx => {
+    await executeStatements(tx, VERSION_2_SCHEMA);
+    await tx.execute(
+      'ALTER TABLE trips ADD sequence INTEGER NOT NULL DEFAULT 0',
+    );
+  },
+];
 
 /** Applies every migration after `version` in one transaction. */
 export function migrateDatabase(
   database: SqlConnection,
   version: number,
+  currentTime: Date,
 ): Promise<void> {
   return database.transaction(async tx => {
-    for (const statement of MIGRATIONS.slice(version).flat()) {
-      await tx.execute(statement);
+    for (const applyMigration of MIGRATIONS.slice(version)) {
+      await applyMigration(tx, currentTime);
     }
     await tx.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
   });

@@ -4,11 +4,12 @@ import { listPhotoFileNames } from '../files/photoFiles';
 import { selectValue } from '../rows/statements';
 import { getDatabaseName, type GenerationServices } from './generations';
 import { migrateDatabase, MIGRATIONS } from './migrations';
-import { wrapConnection } from './wrapConnection';
 
 const CONNECTION_PRAGMAS = [
   // Also syncs the journal's directory, so a commit survives a power loss.
   'synchronous = EXTRA',
+  // On iOS, fsync alone leaves the data in the drive's cache.
+  'fullfsync = ON',
   'secure_delete = ON',
   // SQLite finds no writable temporary directory on Android.
   'temp_store = MEMORY',
@@ -49,10 +50,9 @@ async function readSchemaVersion(
 export async function openDatabase(
   { sqlDriver, fileSystem }: GenerationServices,
   generation: number,
+  currentTime = new Date(),
 ): Promise<SqlConnection> {
-  const database = wrapConnection(
-    await sqlDriver.openDatabase(getDatabaseName(generation)),
-  );
+  const database = await sqlDriver.openDatabase(getDatabaseName(generation));
   try {
     const version = await readSchemaVersion(database, () =>
       listPhotoFileNames(fileSystem, generation),
@@ -61,7 +61,7 @@ export async function openDatabase(
       await database.execute(`PRAGMA ${pragma}`);
     }
     if (version < MIGRATIONS.length) {
-      await migrateDatabase(database, version);
+      await migrateDatabase(database, version, currentTime);
     }
     // Set after migrating, so that rebuilding a table cascades no deletion.
     await database.execute('PRAGMA foreign_keys = ON');

@@ -1,4 +1,4 @@
-import { getPhotoFileName } from '../../modules/backup/records';
+import { getPhotoFileName } from '../../modules/backup/itemRecord';
 import type { Item } from '../../modules/trips/types';
 import { deleteTemporaryFile } from '../../services/deleteTemporaryFile';
 import type { FileSystem } from '../../services/fileSystem';

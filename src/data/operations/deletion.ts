@@ -1,13 +1,18 @@
 import { deleteEarlierGenerations } from '../database/generations';
 import { ignoreError } from '../errors';
+import {
+  deleteAllTagPictures,
+  sweepTagPictures,
+} from '../receipts/tagPictureFiles';
 import type { StorageContext } from '../storageContext';
 
-export async function deleteOrphanFiles({
-  photoFiles,
-  temporaryFiles,
-}: StorageContext): Promise<void> {
-  await temporaryFiles.deleteStaleFiles();
-  await photoFiles.deleteOrphans();
+/** Deletes unreferenced pictures and earlier launches' temporary files. */
+export async function deleteOrphanFiles(
+  context: StorageContext,
+): Promise<void> {
+  await context.temporaryFiles.deleteStaleFiles();
+  await context.photoFiles.deleteOrphans();
+  await sweepTagPictures(context);
 }
 
 export async function deleteAllData(context: StorageContext): Promise<void> {
@@ -15,6 +20,7 @@ export async function deleteAllData(context: StorageContext): Promise<void> {
   // Nothing sweeps set-aside data, so it must be gone before the rows are.
   await deleteEarlierGenerations(context, generation);
   await temporaryFiles.deleteAllFiles();
+  await deleteAllTagPictures(context.fileSystem);
   // Items and stores follow by cascade and trigger; secure_delete zeroes them.
   await database.execute('DELETE FROM trips');
   await photoFiles.deleteAllFiles();

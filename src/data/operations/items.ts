@@ -1,114 +1,79 @@
 import {
+  exceedsMaxAmount,
   getPhotoFileName,
-  itemRecordSchema,
   type ItemRecord,
-} from '../../modules/backup/records';
-import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
-import type { Item, ItemDraft } from '../../modules/trips/types';
-import type { SqlExecutor } from '../../services/sql';
-import { hasErrorCode, ignoreError, StorageError } from '../errors';
-import { identifyError } from '../identifyError';
-import type { ItemWriteResult, PhotoChange } from '../repositories';
+} from '../../modules/backup/itemRecord';
+import { multiplyAmount } from '../../modules/checkout/amounts';
+import { EMPTY_LINE_SUMS } from '../../modules/checkout/lineSums';
+import { toMinorAmount } from '../../modules/money/minorUnits';
+import { stepQuantity } from '../../modules/money/pricing';
+import { resolveTaxRateIndex } from '../../modules/trips/taxRates';
+import type { Item, ItemDraft, Trip } from '../../modules/trips/types';
+import { StorageError } from '../errors';
+import {
+  discardTagPicture,
+  restoreTagPicture,
+} from '../receipts/tagPictureFiles';
 import { createId } from '../rows/createId';
-import { insertItems, selectItems, toItemColumns } from '../rows/itemRows';
-import { selectValue, updateRow } from '../rows/statements';
-import { requireActiveTrip, updateWarningFlags } from '../rows/tripRows';
+import { requireItem, selectItemsById } from '../rows/itemRows';
 import type { StorageContext } from '../storageContext';
+import type { ItemWriteResult, PhotoChange, TripWriteResult } from '../types';
+import { createSaveEdit, repriceOfferGroups } from '../writes/itemEdit';
+import { commitWithPhoto } from '../writes/photoChange';
+import {
+  applyTripEdit,
+  runTripTransaction,
+  type TripTransaction,
+} from '../writes/tripEdit';
+
+interface SaveOptions {
+  /** Joins that item's offer group, which is created when it has none. */
+  groupWithItemId?: string;
+}
+
+interface AddOptions extends SaveOptions {
+  /** The state that the trip must have; `active` when omitted. */
+  tripState?: Trip['state'];
+}
 
 const KEEP_PHOTO: PhotoChange = { type: 'keep' };
 
-async function requireItem(sql: SqlExecutor, itemId: string): Promise<Item> {
-  const [item] = await selectItems(sql, 'id = ?', [itemId]);
-  if (!item) {
-    throw new StorageError('notFound', `No item has id ${itemId}`);
-  }
-  return item;
-}
-
-/** Rejects, which rolls the write back, unless the item's trip is active. */
-async function completeWrite(
-  tx: SqlExecutor,
-  item: Item,
+async function saveItem(
+  transaction: TripTransaction,
+  draft: ItemRecord,
+  previousItem: Item | null,
+  { groupWithItemId }: SaveOptions,
 ): Promise<ItemWriteResult> {
-  const result = await updateWarningFlags(tx, item.tripId);
+  const result = await applyTripEdit(
+    transaction,
+    await createSaveEdit(transaction, draft, previousItem, groupWithItemId),
+  );
+  const item = await requireItem(transaction.tx, draft.id);
   return { ...result, item, photoFailure: null };
 }
 
-async function insertItem(tx: SqlExecutor, tripId: string, item: ItemRecord) {
-  const trip = await requireActiveTrip(tx, tripId);
-  if (trip.itemCount >= MAX_ITEMS_PER_TRIP) {
-    throw new StorageError(
-      'itemLimitReached',
-      `Trip ${tripId} has the maximum of ${MAX_ITEMS_PER_TRIP} items`,
-    );
-  }
-  await insertItems(tx, [{ ...trip, items: [item] }]);
-}
-
-/** Stages a new photo, commits `writeRow`, and only then changes the photo file. */
-async function saveItem(
-  { database, fileSystem, photoFiles }: StorageContext,
-  item: ItemRecord,
-  photoChange: PhotoChange,
-  writeRow: (tx: SqlExecutor, item: ItemRecord) => Promise<void>,
-): Promise<ItemWriteResult> {
-  const photoFileName = getPhotoFileName(item.id);
-  const commit = (record: ItemRecord) =>
-    database.transaction(async tx => {
-      await writeRow(tx, itemRecordSchema.parse(record));
-      return completeWrite(tx, await requireItem(tx, item.id));
-    });
-
-  if (photoChange.type === 'keep') {
-    return commit(item);
-  }
-  if (photoChange.type === 'remove') {
-    const result = await commit({ ...item, photoFileName: null });
-    await photoFiles.deleteFile(photoFileName);
-    return result;
-  }
-  const photoRevision = item.photoRevision + 1;
-  const itemWithPhoto = { ...item, photoFileName, photoRevision };
-  const photoFailure = await photoFiles
-    .stageImage(itemWithPhoto, photoChange.sourcePath)
-    .then(
-      () => null,
-      async error => toPhotoFailure(await identifyError(error, fileSystem)),
-    );
-  try {
-    const result = await commit(photoFailure ? item : itemWithPhoto);
-    return { ...result, photoFailure };
-  } finally {
-    await photoFiles.resolveStagedFiles().catch(ignoreError);
-  }
-}
-
-function toPhotoFailure(error: unknown): ItemWriteResult['photoFailure'] {
-  return hasErrorCode(error, 'diskFull') ? 'diskFull' : 'unreadable';
-}
-
-export async function addItem(
+export function addItem(
   context: StorageContext,
   tripId: string,
   draft: ItemDraft,
   photoChange: PhotoChange = KEEP_PHOTO,
+  options: AddOptions = {},
 ): Promise<ItemWriteResult> {
   const currentTime = context.getCurrentTime();
-  const lastItemNumber = await selectValue<number>(
-    context.database,
-    'SELECT lastItemNumber FROM trips WHERE id = ?',
-    [tripId],
-  );
-  const item = {
-    ...draft,
-    id: createId(currentTime),
-    itemNumber: (lastItemNumber ?? 0) + 1,
-    photoFileName: null,
-    photoRevision: 0,
-    createdAt: currentTime.toISOString(),
-  };
-  return saveItem(context, item, photoChange, (tx, record) =>
-    insertItem(tx, tripId, record),
+  const target = { tripId, state: options.tripState ?? 'active' };
+  const id = createId(currentTime);
+  const noPhoto = { id, photoFileName: null, photoRevision: 0 };
+  return commitWithPhoto(context, noPhoto, photoChange, photo =>
+    runTripTransaction(context, target, transaction => {
+      const item = {
+        ...draft,
+        ...EMPTY_LINE_SUMS,
+        ...photo,
+        itemNumber: transaction.lastItemNumber + 1,
+        createdAt: currentTime.toISOString(),
+      };
+      return saveItem(transaction, item, null, options);
+    }),
   );
 }
 
@@ -117,38 +82,96 @@ export async function updateItem(
   itemId: string,
   changes: Partial<ItemDraft>,
   photoChange: PhotoChange = KEEP_PHOTO,
+  options: SaveOptions = {},
 ): Promise<ItemWriteResult> {
   const storedItem = await requireItem(context.database, itemId);
   // A whole, possibly outdated `Item` is assignable to `changes`.
-  const { id, photoFileName, photoRevision } = storedItem;
-  const item = { ...storedItem, ...changes, id, photoFileName, photoRevision };
-  return saveItem(context, item, photoChange, (tx, record) =>
-    updateRow(tx, 'items', id, toItemColumns(record)),
+  const { tripId, grossMinor, netMinor, savedMinor, depositTotalMinor } =
+    storedItem;
+  const totals = { grossMinor, netMinor, savedMinor, depositTotalMinor };
+  return commitWithPhoto(context, storedItem, photoChange, photo =>
+    runTripTransaction(context, { tripId, state: 'active' }, transaction => {
+      const item = { ...storedItem, ...changes, ...totals, ...photo };
+      return saveItem(transaction, item, storedItem, options);
+    }),
   );
 }
 
-export function deleteItem(
-  { database, photoFiles }: StorageContext,
+/** Adds `step` to the stored quantity, so that quick successive calls all count. */
+export async function stepItemQuantity(
+  context: StorageContext,
   itemId: string,
+  step: number,
 ): Promise<ItemWriteResult> {
-  photoFiles.retainFile(getPhotoFileName(itemId));
-  return database.transaction(async tx => {
-    const item = await requireItem(tx, itemId);
-    await tx.execute('DELETE FROM items WHERE id = ?', [itemId]);
-    return completeWrite(tx, item);
-  });
+  const item = await requireItem(context.database, itemId);
+  const quantity = stepQuantity(item.quantity, step);
+  if (quantity === null || exceedsMaxAmount({ ...item, quantity })) {
+    throw new StorageError(
+      'quantityOutOfRange',
+      `quantity=${item.quantity} plus step=${step} exceeds a limit`,
+    );
+  }
+  const grossMinor = multiplyAmount(item.unitPriceMinor, quantity, 2);
+  if (
+    step < 0 &&
+    item.discountType === 'fixed' &&
+    toMinorAmount(item.discountValue) > grossMinor
+  ) {
+    throw new StorageError(
+      'discountAboveGross',
+      `discountValue=${item.discountValue} exceeds grossMinor=${grossMinor}`,
+    );
+  }
+  return updateItem(context, itemId, { quantity });
 }
 
-/** Restoring an item that exists changes nothing, so a double tap on Undo is safe. */
-export function restoreItem(
-  { database }: StorageContext,
-  item: Item,
+/** The result's `item` is the argument for `restoreItems`. */
+export async function deleteItem(
+  context: StorageContext,
+  itemId: string,
 ): Promise<ItemWriteResult> {
-  return database.transaction(async tx => {
-    const [storedItem] = await selectItems(tx, 'id = ?', [item.id]);
-    if (!storedItem) {
-      await insertItem(tx, item.tripId, item);
-    }
-    return completeWrite(tx, storedItem ?? item);
-  });
+  const item = await requireItem(context.database, itemId);
+  const edit = { previousItems: [item], nextItems: [] };
+  context.photoFiles.retainFile(getPhotoFileName(itemId));
+  const result = await runTripTransaction(
+    context,
+    { tripId: item.tripId, state: 'active' },
+    async transaction =>
+      applyTripEdit(transaction, await repriceOfferGroups(transaction, edit)),
+  );
+  await discardTagPicture(context, itemId);
+  return { ...result, item, photoFailure: null };
+}
+
+/**
+ * Undoes `deleteItem` for all of `items` or none, with their numbers, photos and
+ * amounts. An item that exists is skipped, so a double tap on Undo is safe.
+ */
+export async function restoreItems(
+  context: StorageContext,
+  tripId: string,
+  items: Item[],
+): Promise<TripWriteResult> {
+  const result = await runTripTransaction(
+    context,
+    { tripId, state: 'active' },
+    async transaction => {
+      const missingItems = new Map(items.map(item => [item.id, item]));
+      for (const { id } of await selectItemsById(transaction.tx, items)) {
+        missingItems.delete(id);
+      }
+      const nextItems = Array.from(missingItems.values(), item => ({
+        ...item,
+        taxRateIndex: resolveTaxRateIndex(item.taxRateIndex, transaction.trip),
+      }));
+      return applyTripEdit(
+        transaction,
+        await repriceOfferGroups(transaction, { previousItems: [], nextItems }),
+      );
+    },
+  );
+  for (const item of items) {
+    await restoreTagPicture(context, item.id);
+  }
+  return result;
 }

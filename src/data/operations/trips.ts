@@ -1,24 +1,45 @@
-import dayjs from 'dayjs';
-import { resetWarnings } from '../../modules/budget/budgetWarnings';
-import type { Trip, TripDraft, TripWithItems } from '../../modules/trips/types';
+import { tripRecordSchema } from '../../modules/backup/records';
+import { EMPTY_LINE_SUMS } from '../../modules/checkout/lineSums';
+import { calculateTripTotals } from '../../modules/checkout/tripTotals';
+import { toVisibleName } from '../../modules/trips/names';
+import { DEFAULT_TRIP_FIELDS } from '../../modules/trips/tripDefaults';
+import type {
+  StorePreferences,
+  Trip,
+  TripChanges,
+  TripDraft,
+  TripWithItems,
+} from '../../modules/trips/types';
 import type { SqlExecutor } from '../../services/sql';
 import { StorageError } from '../errors';
-import type { TripWriteResult } from '../repositories';
-import { createId } from '../rows/createId';
+import { sweepTagPictures } from '../receipts/tagPictureFiles';
+import { createId, createRandomId } from '../rows/createId';
 import { selectItems } from '../rows/itemRows';
-import { buildSearch, selectValues, updateRow } from '../rows/statements';
-import { getStoreKey, insertStores } from '../rows/storeRows';
+import { buildSearch, selectValues } from '../rows/statements';
+import { getStoreKey } from '../rows/storeRows';
 import {
-  assertCanActivate,
   insertTrips,
-  requireActiveTrip,
+  requireTrip,
+  selectActiveTripId,
   selectTrips,
-  updateWarningFlags,
 } from '../rows/tripRows';
 import type { StorageContext } from '../storageContext';
+import type { TripWriteResult } from '../types';
+import { createChangesEdit } from '../writes/tripChanges';
+import { applyTripEdit, runTripTransaction } from '../writes/tripEdit';
 
 async function loadItems(sql: SqlExecutor, trip: Trip): Promise<TripWithItems> {
   return { trip, items: await selectItems(sql, 'tripId = ?', [trip.id]) };
+}
+
+async function assertCanActivate(sql: SqlExecutor, tripId: string) {
+  const activeTripId = await selectActiveTripId(sql);
+  if (activeTripId !== null && activeTripId !== tripId) {
+    throw new StorageError(
+      'activeTripExists',
+      `Trip ${tripId} cannot become active while trip ${activeTripId} is`,
+    );
+  }
 }
 
 export async function getActiveTrip({
@@ -36,102 +57,129 @@ export async function getTrip(
   return trip ? loadItems(database, trip) : null;
 }
 
-export function startTrip(
-  { database, getCurrentTime }: StorageContext,
+/** The values of the latest trip to `storeName`, or of the latest without a store. */
+export async function getStorePreferences(
+  { database }: StorageContext,
+  storeName: string | null,
+): Promise<(StorePreferences & Pick<Trip, 'budgetMinor'>) | null> {
+  const [trip] = await selectTrips(
+    database,
+    'WHERE trips.storeKey IS ? ORDER BY sequence DESC LIMIT 1',
+    [getStoreKey(toVisibleName(storeName))],
+  );
+  if (!trip) {
+    return null;
+  }
+  const { budgetMinor, taxRates, isTaxedByDefault, usesCardPrices } = trip;
+  return { budgetMinor, taxRates, isTaxedByDefault, usesCardPrices };
+}
+
+/** Preferences that `draft` omits come from `getStorePreferences`. */
+export async function startTrip(
+  context: StorageContext,
   draft: TripDraft,
 ): Promise<Trip> {
-  const currentTime = getCurrentTime();
+  const currentTime = context.getCurrentTime();
   const id = createId(currentTime);
-  return database.transaction(async tx => {
+  const writerId = createRandomId();
+  const preferences =
+    (await getStorePreferences(context, draft.storeName)) ??
+    DEFAULT_TRIP_FIELDS;
+  const fields = {
+    ...draft,
+    ...DEFAULT_TRIP_FIELDS,
+    storeName: toVisibleName(draft.storeName),
+    taxRates: draft.taxRates ?? preferences.taxRates,
+    isTaxedByDefault: draft.isTaxedByDefault ?? preferences.isTaxedByDefault,
+    usesCardPrices: draft.usesCardPrices ?? preferences.usesCardPrices,
+  };
+  return context.database.transaction(async tx => {
     await assertCanActivate(tx, id);
-    await insertTrips(tx, [
-      {
-        ...draft,
-        id,
-        state: 'active',
-        startedAt: currentTime.toISOString(),
-        completedAt: null,
-        hasWarnedNearLimit: false,
-        hasWarnedOverLimit: false,
-        lastItemNumber: 0,
-        items: [],
-      },
-    ]);
-    return requireActiveTrip(tx, id);
+    const record = tripRecordSchema.parse({
+      ...fields,
+      ...calculateTripTotals(EMPTY_LINE_SUMS, fields, 2),
+      id,
+      state: 'active',
+      startedAt: currentTime.toISOString(),
+      completedAt: null,
+      hasWarnedNearLimit: false,
+      hasWarnedOverLimit: false,
+      lastItemNumber: 0,
+      revision: { [writerId]: 1 },
+      sequence: currentTime.getTime(),
+      items: [],
+    });
+    await insertTrips(tx, [record], { writerId });
+    return (await requireTrip(tx, id)).trip;
   });
 }
 
+/** Changes an active or a finished trip. */
 export function updateTrip(
-  { database }: StorageContext,
+  context: StorageContext,
   tripId: string,
-  { storeName, budgetMinor, indicatorStyle }: TripDraft,
+  changes: TripChanges,
 ): Promise<TripWriteResult> {
-  return database.transaction(async tx => {
-    const trip = await requireActiveTrip(tx, tripId);
-    const storeKey = getStoreKey(storeName);
-    // Retyping the trip's own store in another case is a spelling correction.
-    await insertStores(tx, [storeName], {
-      replacesSpelling: storeKey === getStoreKey(trip.storeName),
-    });
-    await updateRow(tx, 'trips', tripId, {
-      storeKey,
-      budgetMinor,
-      indicatorStyle,
-      ...(budgetMinor > trip.budgetMinor &&
-        resetWarnings({ ...trip, budgetMinor }, trip)),
-    });
-    return updateWarningFlags(tx, tripId);
-  });
+  return runTripTransaction(context, { tripId }, async transaction =>
+    applyTripEdit(transaction, await createChangesEdit(transaction, changes)),
+  );
 }
 
-/** A trip that was reopened from an earlier day keeps its `completedAt`. */
-export function finishTrip(
-  { database, getCurrentTime }: StorageContext,
+/** A reopened trip keeps its `completedAt`. */
+export async function finishTrip(
+  context: StorageContext,
   tripId: string,
 ): Promise<Trip> {
-  const currentTime = getCurrentTime();
-  return database.transaction(async tx => {
-    const trip = await requireActiveTrip(tx, tripId);
-    if (trip.itemCount === 0) {
-      throw new StorageError('emptyTrip', `Trip ${tripId} has no items`);
-    }
-    const completedAt =
-      trip.completedAt === null ||
-      dayjs(trip.completedAt).isSame(currentTime, 'day')
-        ? currentTime.toISOString()
-        : trip.completedAt;
-    const changes = { state: 'completed', completedAt } as const;
-    await updateRow(tx, 'trips', tripId, changes);
-    return { ...trip, ...changes };
-  });
+  const { trip } = await runTripTransaction(
+    context,
+    { tripId, state: 'active' },
+    async transaction => {
+      if (transaction.trip.itemCount === 0) {
+        throw new StorageError('emptyTrip', `Trip ${tripId} has no items`);
+      }
+      const completedAt =
+        transaction.trip.completedAt ?? context.getCurrentTime().toISOString();
+      return applyTripEdit(transaction, {
+        fields: { state: 'completed', completedAt },
+      });
+    },
+  );
+  await sweepTagPictures(context);
+  return trip;
 }
 
 export function reopenTrip(
-  { database }: StorageContext,
+  context: StorageContext,
   tripId: string,
 ): Promise<TripWithItems> {
-  return database.transaction(async tx => {
-    await assertCanActivate(tx, tripId);
-    await updateRow(tx, 'trips', tripId, { state: 'active' });
-    return loadItems(tx, await requireActiveTrip(tx, tripId));
+  return runTripTransaction(context, { tripId }, async transaction => {
+    await assertCanActivate(transaction.tx, tripId);
+    const fields = { state: 'active' } as const;
+    const { trip } = await applyTripEdit(transaction, { fields });
+    return loadItems(transaction.tx, trip);
   });
 }
 
 export async function deleteTrip(
-  { database, photoFiles }: StorageContext,
+  context: StorageContext,
   tripId: string,
 ): Promise<void> {
+  const { database, photoFiles } = context;
   const photoFileNames = await selectValues<string>(
     database,
     'SELECT photoFileName FROM items WHERE tripId = ? AND photoFileName IS NOT NULL',
     [tripId],
   );
-  await database.execute('DELETE FROM trips WHERE id = ?', [tripId]);
+  await database.transaction(async tx => {
+    await tx.execute('DELETE FROM trips WHERE id = ?', [tripId]);
+  });
   for (const fileName of photoFileNames) {
     await photoFiles.deleteFile(fileName);
   }
+  await sweepTagPictures(context);
 }
 
+/** Past stores that match `searchText`, most recently used first. */
 export function suggestStoreNames(
   { database }: StorageContext,
   searchText: string,
@@ -141,7 +189,7 @@ export function suggestStoreNames(
   return selectValues(
     database,
     `SELECT name FROM stores WHERE ${buildCondition('searchKey')}
-     ORDER BY (SELECT max(startedAt) FROM trips WHERE storeKey = stores.storeKey) DESC
+     ORDER BY (SELECT max(sequence) FROM trips WHERE storeKey = stores.storeKey) DESC
      LIMIT ?1`,
     [limit, ...words],
   );

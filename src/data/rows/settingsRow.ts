@@ -3,18 +3,35 @@ import { toStorableText } from '../../modules/text/storableText';
 import type { SqlExecutor } from '../../services/sql';
 import { insertRows, type RowOf } from './statements';
 
+const COLUMNS = [
+  'language',
+  'theme',
+  'currencySymbol',
+  'symbolPosition',
+  'decimalDelimiter',
+  'fractionDigits',
+  'defaultIndicator',
+  'isLiveReadingOn',
+  'monthlyBudgetMinor',
+  'onboardingDone',
+  'lastBackupAt',
+  'dismissedReminderTripCount',
+] as const;
+
 /** The row is absent, and `defaultSettings` applies, until the first change. */
 export async function selectSettings(
   sql: SqlExecutor,
   defaultSettings: Settings,
 ): Promise<Settings> {
   const [row] = await sql.execute<RowOf<Settings>>(
-    `SELECT theme, currencySymbol, symbolPosition, decimalDelimiter,
-       fractionDigits, defaultIndicator, onboardingDone, lastBackupAt
-     FROM settings`,
+    `SELECT ${COLUMNS} FROM settings`,
   );
   return row
-    ? { ...row, onboardingDone: row.onboardingDone === 1 }
+    ? {
+        ...row,
+        isLiveReadingOn: row.isLiveReadingOn === 1,
+        onboardingDone: row.onboardingDone === 1,
+      }
     : defaultSettings;
 }
 
@@ -31,14 +48,8 @@ export async function mergeSettings(
   await insertRows(tx, 'settings', [
     {
       id: 1,
-      theme: settings.theme,
+      ...Object.fromEntries(COLUMNS.map(column => [column, settings[column]])),
       currencySymbol: toStorableText(settings.currencySymbol),
-      symbolPosition: settings.symbolPosition,
-      decimalDelimiter: settings.decimalDelimiter,
-      fractionDigits: settings.fractionDigits,
-      defaultIndicator: settings.defaultIndicator,
-      onboardingDone: settings.onboardingDone,
-      lastBackupAt: settings.lastBackupAt,
     },
   ]);
   return selectSettings(tx, defaultSettings);

@@ -2,15 +2,17 @@ import { splitSearchWords } from '../../modules/text/textKeys';
 import { MAX_ITEM_NAME_LENGTH } from '../../modules/trips/limits';
 import type { SqlExecutor, SqlValue } from '../../services/sql';
 
-type Table = 'settings' | 'stores' | 'trips' | 'items';
-
 /** Keys are column names from this layer's code, never from input. */
 export type ColumnValues = Record<string, SqlValue>;
 
-/** `Entity` as SQLite returns it, with 0 or 1 for each boolean. */
-export type RowOf<Entity> = {
-  [Key in keyof Entity]: Entity[Key] extends boolean ? number : Entity[Key];
-};
+type ColumnOf<Value> = Value extends boolean
+  ? number
+  : Value extends object
+    ? string
+    : Value;
+
+/** `Entity` as SQLite returns it: 0 or 1 for a boolean, JSON for an object. */
+export type RowOf<Entity> = { [Key in keyof Entity]: ColumnOf<Entity[Key]> };
 
 /** Resolves the values of a statement that has one result column. */
 export async function selectValues<Value extends SqlValue>(
@@ -28,10 +30,19 @@ export async function selectValue<Value extends SqlValue>(
   return (await selectValues<Value>(...query))[0] ?? null;
 }
 
+export async function executeStatements(
+  tx: SqlExecutor,
+  statements: string[],
+): Promise<void> {
+  for (const statement of statements) {
+    await tx.execute(statement);
+  }
+}
+
 /** Sends any number of rows as one JSON parameter, in one call to the driver. */
 export async function insertRows(
   tx: SqlExecutor,
-  table: Table,
+  table: string,
   rows: ColumnValues[],
   conflictClause = '',
 ): Promise<void> {
@@ -50,15 +61,28 @@ export async function insertRows(
 
 export async function updateRow(
   tx: SqlExecutor,
-  table: Table,
+  table: string,
   id: string,
   changes: ColumnValues,
 ): Promise<void> {
   const assignments = Object.keys(changes).map(column => `${column} = ?`);
+  if (assignments.length === 0) {
+    return;
+  }
   await tx.execute(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [
     ...Object.values(changes),
     id,
   ]);
+}
+
+/** Assigning only these leaves unaffected indexes and triggers alone. */
+export function findChangedColumns(
+  previous: ColumnValues,
+  next: ColumnValues,
+): ColumnValues {
+  return Object.fromEntries(
+    Object.entries(next).filter(([name, value]) => previous[name] !== value),
+  );
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { StorageError } from '../../data/errors';
+import type { ItemWriteResult } from '../../data/types';
 import {
   MAX_BACKUP_ENTRY_COUNT,
   MAX_BACKUP_UNPACKED_BYTES,
@@ -13,19 +14,23 @@ export function describeError(t: TFunction, error: unknown): string | null {
   if (!(error instanceof StorageError)) {
     return null;
   }
-  switch (error.code) {
-    case 'itemLimitReached':
-      return t('errors.itemLimitReached', { maximum: MAX_ITEMS_PER_TRIP });
-    case 'invalidBackupRecord':
-      return t('errors.invalidBackupRecord', {
-        location: error.recordPath ?? '',
-      });
-    case 'backupTooLarge':
-      return t('errors.backupTooLarge', {
-        entryCount: MAX_BACKUP_ENTRY_COUNT,
-        gigabytes: MAX_BACKUP_UNPACKED_BYTES / BYTES_PER_GIGABYTE,
-      });
-    default:
-      return t(`errors.${error.code}`);
+  return t(`errors.${error.code}`, {
+    maximum: MAX_ITEMS_PER_TRIP,
+    location: error.recordPath ?? '',
+    entryCount: MAX_BACKUP_ENTRY_COUNT,
+    gigabytes: MAX_BACKUP_UNPACKED_BYTES / BYTES_PER_GIGABYTE,
+  });
+}
+
+/** Returns null when the write stored its photo or had none to store. */
+export function describePhotoFailure(
+  t: TFunction,
+  { photoFailure, item }: Partial<ItemWriteResult>,
+): string | null {
+  if (!photoFailure) {
+    return null;
   }
+  return item?.photoFileName
+    ? t(`errors.photoReplaceFailures.${photoFailure}`)
+    : t(`errors.photoFailures.${photoFailure}`);
 }

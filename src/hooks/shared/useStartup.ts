@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { setAsideStorage } from '../../data/openStorage';
+import { createNextGeneration } from '../../data/openStorage';
 import type { Services } from '../../services/services';
 import { openAppRuntime, type AppRuntime } from '../../store/appRuntime';
 import { readStartupFlags } from '../../store/startupFlags';
@@ -46,8 +46,8 @@ function useRuntimeMaintenance(runtime: AppRuntime | null) {
 export function useStartup(services: Services) {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
   const [attempt, setAttempt] = useState({ shouldSetAside: false });
-  const [theme, setTheme] = useState(
-    () => readStartupFlags(services.flagStorage).theme,
+  const [{ theme, language }, setFlags] = useState(() =>
+    readStartupFlags(services.flagStorage),
   );
 
   useEffect(() => {
@@ -57,13 +57,11 @@ export function useStartup(services: Services) {
       async () => {
         setState({ status: 'loading' });
         if (attempt.shouldSetAside) {
-          await setAsideStorage(services);
+          await createNextGeneration(services);
         }
         const runtime = await openAppRuntime(services, reportFailure);
-        setTheme(runtime.settingsStore.getState().settings.theme);
-        runtime.settingsStore.subscribe(({ settings }) =>
-          setTheme(settings.theme),
-        );
+        setFlags(runtime.settingsStore.getState().settings);
+        runtime.settingsStore.subscribe(({ settings }) => setFlags(settings));
         setState({ status: 'ready', runtime });
         return runtime;
       },
@@ -82,6 +80,7 @@ export function useStartup(services: Services) {
   return {
     state,
     theme,
+    language,
     retryStartup: () => setAttempt({ shouldSetAside: false }),
     startWithEmptyStorage: () => setAttempt({ shouldSetAside: true }),
   };

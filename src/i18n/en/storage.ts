@@ -48,6 +48,10 @@ export const errors = {
   emptyTrip: 'A trip needs at least one item.',
   itemLimitReached:
     'A trip can hold at most {{maximum}} items. Finish it and start another.',
+  listLimitReached: 'The shopping list is full.',
+  quantityOutOfRange: 'The quantity cannot go any further.',
+  discountAboveGross:
+    'The discount would be more than the price. Open the item to lower it first.',
   notFound: 'That item or trip is no longer open.',
   diskFull:
     'That could not be saved because storage is full. Free some space and try again.',
@@ -57,6 +61,14 @@ export const errors = {
   cancelled: 'Cancelled. Nothing was changed.',
   notBackup:
     'This file is not a TagTally backup. Choose the zip file that “Save a backup” made.',
+  encryptedBackup:
+    'This file is protected by a password. Unzip it, zip it again without one, and choose the new file.',
+  unsupportedCompression:
+    'This zip file uses a compression that TagTally cannot read. Unzip it and zip it again with the standard one (Deflate).',
+  invalidBackupEncoding:
+    'The text in {{location}} is not UTF-8, so its names would be garbled. Save that file as UTF-8, or choose the original backup.',
+  backupTripTooLong:
+    'A trip in this backup has more than {{maximum}} items: {{location}}.',
   truncatedBackup:
     'This backup is incomplete or damaged. Copy it to this phone again.',
   newerBackup:
@@ -68,6 +80,11 @@ export const errors = {
     diskFull: 'Storage is full, so the item was saved without the photo.',
     unreadable:
       'That picture could not be read, so the item was saved without the photo.',
+  },
+  photoReplaceFailures: {
+    diskFull: 'Storage is full, so the item was saved with its earlier photo.',
+    unreadable:
+      'That picture could not be read, so the item was saved with its earlier photo.',
   },
 } as const;
 

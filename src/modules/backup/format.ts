@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { z } from 'zod';
+import { LANGUAGE_PREFERENCES } from '../languages/languages';
 import { DECIMAL_DELIMITERS, SYMBOL_POSITIONS } from '../money/types';
 import {
   MAX_CURRENCY_SYMBOL_LENGTH,
@@ -7,9 +8,13 @@ import {
 } from '../settings/types';
 import { toStorableText } from '../text/storableText';
 import { INDICATOR_STYLES } from '../trips/types';
-import { createTextSchema, timestampSchema, tripRecordSchema } from './records';
+import {
+  amountSchema,
+  createTextSchema,
+  timestampSchema,
+} from './valueSchemas';
 
-export const BACKUP_HEADER = { format: 'tagtally-backup', version: 1 } as const;
+export const BACKUP_HEADER = { format: 'tagtally-backup', version: 2 } as const;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
 
 /** The part of the manifest that every version shares. */
@@ -18,6 +23,7 @@ export const headerSchema = z.object({
   version: z.int().positive(),
 });
 
+/** The fields with a default are absent in version 1. */
 export const preferencesSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
   currencySymbol: createTextSchema(MAX_CURRENCY_SYMBOL_LENGTH).refine(
@@ -27,6 +33,9 @@ export const preferencesSchema = z.object({
   decimalDelimiter: z.enum(DECIMAL_DELIMITERS),
   fractionDigits: z.literal([0, 2]),
   defaultIndicator: z.enum(INDICATOR_STYLES),
+  language: z.enum(LANGUAGE_PREFERENCES).default('auto'),
+  isLiveReadingOn: z.boolean().default(true),
+  monthlyBudgetMinor: amountSchema.positive().nullable().default(null),
 });
 
 export const manifestSchema = headerSchema.extend({
@@ -36,8 +45,6 @@ export const manifestSchema = headerSchema.extend({
 });
 
 export type BackupManifest = z.infer<typeof manifestSchema>;
-
-export const tripFileSchema = z.array(tripRecordSchema);
 
 /** `fileNumber` starts at 1. */
 export function getTripEntryName(fileNumber: number): string {

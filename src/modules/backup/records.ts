@@ -1,108 +1,72 @@
 import { z } from 'zod';
-import { CODE_FORMATS } from '../codes/types';
+import { MAX_TAX_RATES } from '../checkout/limits';
+import { sumLines } from '../checkout/lineSums';
+import type { PricedLine, TripTotals } from '../checkout/types';
 import {
-  MAX_AMOUNT_MINOR,
-  MAX_PERCENT,
-  MAX_QUANTITY,
-  MIN_QUANTITY,
-  QUANTITY_DECIMALS,
-} from '../money/limits';
-import { calculateGrossMinor, isDiscountAboveGross } from '../money/pricing';
-import { DISCOUNT_TYPES, type ItemPricing } from '../money/types';
-import {
-  countCharacters,
-  MAX_CODE_LENGTH,
-  MAX_ITEM_NAME_LENGTH,
+  MAX_ADJUSTMENTS_PER_TRIP,
   MAX_ITEMS_PER_TRIP,
-  MAX_NOTES_LENGTH,
   MAX_STORE_NAME_LENGTH,
 } from '../trips/limits';
-import { INDICATOR_STYLES, ITEM_SOURCES } from '../trips/types';
+import { INDICATOR_STYLES } from '../trips/types';
+import { itemRecordSchema, version1ItemSchema } from './itemRecord';
+import {
+  amountSchema,
+  counterSchema,
+  createTextSchema,
+  idSchema,
+  percentSchema,
+  reportAt,
+  sumSchema,
+  timestampSchema,
+} from './valueSchemas';
 
-/** An item's id names its photo file, so an id can contain no path syntax. */
-const idSchema = z.string().regex(/^[0-9a-z]{1,64}$/);
-const counterSchema = z.int32().nonnegative();
-const amountSchema = z.int().nonnegative().max(MAX_AMOUNT_MINOR);
+const adjustmentSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('percentCoupon'), percent: percentSchema }),
+  z.object({
+    type: z.literal('voucher'),
+    amountMinor: amountSchema,
+    isBottleReturn: z.boolean().optional(),
+  }),
+  z.object({ type: z.literal('fee'), amountMinor: amountSchema }),
+]);
 
-/** The years 1900–2199. */
-export const timestampSchema = z.iso
-  .datetime({ precision: 3 })
-  .regex(/^(19|20|21)/);
+const DRAFT_FIELDS = {
+  storeName: createTextSchema(MAX_STORE_NAME_LENGTH).nullable(),
+  budgetMinor: amountSchema.positive(),
+  indicatorStyle: z.enum(INDICATOR_STYLES),
+  startedAt: timestampSchema,
+  completedAt: timestampSchema.nullable(),
+};
 
-export function createTextSchema(maxLength: number) {
-  return z
-    .string()
+const CHECKOUT_FIELDS = {
+  taxRates: z.array(percentSchema).max(MAX_TAX_RATES),
+  adjustments: z
+    .array(adjustmentSchema)
+    .max(MAX_ADJUSTMENTS_PER_TRIP)
     .refine(
-      text => text.length <= maxLength || countCharacters(text) <= maxLength,
-    );
-}
+      entries =>
+        entries.filter(entry => entry.type === 'percentCoupon').length <= 1,
+    ),
+  isTaxedByDefault: z.boolean(),
+  usesCardPrices: z.boolean(),
+  paidMinor: amountSchema.nullable(),
+};
 
-/** Attributes a cross-field rule to `field`, and skips it after an earlier issue. */
-function reportAt(field: string): z.core.$ZodCustomParams {
-  return { path: [field], when: ({ issues }) => issues.length === 0 };
-}
+/** Validates each saved trip, so that every stored trip can be restored. */
+export const editableTripSchema = z.object({
+  ...DRAFT_FIELDS,
+  ...CHECKOUT_FIELDS,
+});
 
-function hasValidDiscount(pricing: ItemPricing): boolean {
-  return pricing.discountType === 'percent'
-    ? Number(pricing.discountValue) <= MAX_PERCENT
-    : !isDiscountAboveGross(pricing);
-}
-
-export function getPhotoFileName(itemId: string): string {
-  return `${itemId}.jpg`;
-}
-
-/** Also validates each saved item, so that every stored item can be restored. */
-export const itemRecordSchema = z
+export const version1TripSchema = z
   .object({
     id: idSchema,
-    itemNumber: counterSchema.positive(),
-    name: createTextSchema(MAX_ITEM_NAME_LENGTH).nullable(),
-    unitPriceMinor: amountSchema,
-    quantity: z
-      .number()
-      .min(MIN_QUANTITY)
-      .max(MAX_QUANTITY)
-      .refine(value => Number(value.toFixed(QUANTITY_DECIMALS)) === value),
-    discountType: z.enum(DISCOUNT_TYPES),
-    discountValue: z.string().regex(/^\d{1,9}(\.\d{1,2})?$/),
-    notes: createTextSchema(MAX_NOTES_LENGTH).nullable(),
-    codeValue: createTextSchema(MAX_CODE_LENGTH).nullable(),
-    codeFormat: z.enum(CODE_FORMATS).nullable(),
-    productKey: createTextSchema(MAX_CODE_LENGTH).nullable(),
-    source: z.enum(ITEM_SOURCES),
-    needsPrice: z.boolean(),
-    photoFileName: z.string().nullable(),
-    photoRevision: counterSchema,
-    createdAt: timestampSchema,
-  })
-  .refine(
-    item => calculateGrossMinor(item) <= MAX_AMOUNT_MINOR,
-    reportAt('quantity'),
-  )
-  .refine(hasValidDiscount, reportAt('discountValue'))
-  .refine(
-    item => !item.needsPrice || item.unitPriceMinor === 0,
-    reportAt('needsPrice'),
-  )
-  .refine(
-    item => [null, getPhotoFileName(item.id)].includes(item.photoFileName),
-    reportAt('photoFileName'),
-  );
-
-export const tripRecordSchema = z
-  .object({
-    id: idSchema,
-    storeName: createTextSchema(MAX_STORE_NAME_LENGTH).nullable(),
-    budgetMinor: amountSchema.positive(),
-    indicatorStyle: z.enum(INDICATOR_STYLES),
     state: z.enum(['active', 'completed']),
-    startedAt: timestampSchema,
-    completedAt: timestampSchema.nullable(),
+    ...DRAFT_FIELDS,
     hasWarnedNearLimit: z.boolean(),
     hasWarnedOverLimit: z.boolean(),
     lastItemNumber: counterSchema,
-    items: z.array(itemRecordSchema).max(MAX_ITEMS_PER_TRIP),
+    items: z.array(version1ItemSchema).max(MAX_ITEMS_PER_TRIP),
   })
   .refine(
     trip => trip.state === 'active' || trip.completedAt !== null,
@@ -119,16 +83,47 @@ export const tripRecordSchema = z
     reportAt('lastItemNumber'),
   );
 
-/** Records omit every derived value: net prices, totals, counts and keys. */
-export type ItemRecord = z.infer<typeof itemRecordSchema>;
-export type TripRecord = z.infer<typeof tripRecordSchema>;
-
-const RECORD_FIELDS = Object.keys({
-  ...tripRecordSchema.shape,
-  ...itemRecordSchema.shape,
-});
-
-/** Writes JSON without the fields of `trip` that are not part of a record. */
-export function serializeTripRecord(trip: TripRecord): string {
-  return JSON.stringify(trip, RECORD_FIELDS);
+/** Adds up stored amounts and recalculates none. */
+function hasBalancedTotals(trip: TripTotals & { items: PricedLine[] }) {
+  const sums = sumLines(trip.items);
+  const chargedMinor =
+    sums.netMinor + trip.taxMinor + sums.depositTotalMinor + trip.feeMinor;
+  return (
+    trip.grossMinor === sums.grossMinor &&
+    trip.discountMinor === sums.grossMinor - sums.netMinor &&
+    trip.depositTotalMinor === sums.depositTotalMinor &&
+    trip.totalMinor === chargedMinor - trip.couponMinor - trip.voucherMinor
+  );
 }
+
+export const tripRecordSchema = version1TripSchema
+  .safeExtend({
+    ...CHECKOUT_FIELDS,
+    revision: z.record(idSchema, counterSchema),
+    sequence: sumSchema,
+    grossMinor: sumSchema,
+    discountMinor: sumSchema,
+    couponMinor: sumSchema,
+    taxes: z
+      .array(
+        z.object({
+          rate: percentSchema,
+          baseMinor: sumSchema,
+          taxMinor: sumSchema,
+        }),
+      )
+      .max(MAX_TAX_RATES),
+    taxMinor: sumSchema,
+    depositTotalMinor: sumSchema,
+    feeMinor: sumSchema,
+    voucherMinor: sumSchema,
+    totalMinor: sumSchema,
+    savedMinor: sumSchema,
+    items: z.array(itemRecordSchema).max(MAX_ITEMS_PER_TRIP),
+  })
+  .refine(hasBalancedTotals, reportAt('totalMinor'));
+
+export type Version1TripRecord = z.infer<typeof version1TripSchema>;
+
+/** Holds the calculated amounts too, because they are facts; omits counts and keys. */
+export type TripRecord = z.infer<typeof tripRecordSchema>;

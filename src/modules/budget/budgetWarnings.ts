@@ -12,8 +12,9 @@ export interface WarningFlags {
 }
 
 /**
- * Returns the warning that `usage` triggers and the flags to store. Each warning
- * fires once; a jump past both thresholds fires only `overLimit`.
+ * Returns the warning that `usage` triggers and the flags to store. A warning
+ * fires once and is re-armed when the total falls below its threshold. A jump
+ * past both thresholds fires only `overLimit`.
  */
 export function evaluateWarnings(
   usage: BudgetUsage,
@@ -25,20 +26,8 @@ export function evaluateWarnings(
   return {
     warning: level === 'within' || hasWarned ? null : level,
     flags: {
-      hasWarnedNearLimit: flags.hasWarnedNearLimit || level !== 'within',
-      hasWarnedOverLimit: flags.hasWarnedOverLimit || level === 'overLimit',
+      hasWarnedNearLimit: level !== 'within',
+      hasWarnedOverLimit: level === 'overLimit',
     },
-  };
-}
-
-/** After a budget increase, clears the flag of each threshold that `usage` is below. */
-export function resetWarnings(
-  usage: BudgetUsage,
-  flags: WarningFlags,
-): WarningFlags {
-  const level = getBudgetLevel(usage);
-  return {
-    hasWarnedNearLimit: flags.hasWarnedNearLimit && level !== 'within',
-    hasWarnedOverLimit: flags.hasWarnedOverLimit && level === 'overLimit',
   };
 }

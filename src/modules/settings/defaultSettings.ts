@@ -17,6 +17,7 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
     currency: currencyCode,
   }).format(1);
   return {
+    language: 'auto',
     theme: 'auto',
     currencySymbol:
       currencySymbolSchema.safeParse(currencySymbolMap[currencyCode]).data ??
@@ -25,7 +26,10 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
     decimalDelimiter: decimalSeparator === ',' ? ',' : '.',
     fractionDigits: WHOLE_NUMBER_CURRENCIES.has(currencyCode) ? 0 : 2,
     defaultIndicator: 'bar',
+    isLiveReadingOn: true,
+    monthlyBudgetMinor: null,
     onboardingDone: false,
     lastBackupAt: null,
+    dismissedReminderTripCount: 0,
   };
 }

@@ -1,4 +1,5 @@
-import type { CurrencyFormat } from '../money/types';
+import type { LanguagePreference } from '../languages/languages';
+import type { CurrencySettings, MinorAmount } from '../money/types';
 import type { IndicatorStyle, IsoTimestamp } from '../trips/types';
 
 export const THEME_PREFERENCES = ['light', 'dark', 'auto'] as const;
@@ -6,11 +7,16 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export const MAX_CURRENCY_SYMBOL_LENGTH = 4;
 
-export interface Settings extends CurrencyFormat {
+export interface Settings extends CurrencySettings {
+  language: LanguagePreference;
   theme: ThemePreference;
   defaultIndicator: IndicatorStyle;
+  isLiveReadingOn: boolean;
+  monthlyBudgetMinor: MinorAmount | null;
   onboardingDone: boolean;
   lastBackupAt: IsoTimestamp | null;
+  /** How many finished trips were in no backup when the reminder was dismissed. */
+  dismissedReminderTripCount: number;
 }
 
 export interface DeviceLocale {

@@ -1,13 +1,22 @@
-import { hasRoundingDiscount, NO_DISCOUNT } from '../money/pricing';
+import { DEFAULT_PRICING } from '../checkout/itemPricing';
+import { hasRoundingDiscount } from '../money/pricing';
+import { getDefaultTaxRateIndex, type TaxPreferences } from './taxRates';
 import type { Item, ItemDraft } from './types';
 
-/** A draft without `unitPriceMinor` needs a price. */
-export function createItemDraft(fields: Partial<ItemDraft> = {}): ItemDraft {
+/**
+ * A draft without `unitPriceMinor` needs a price, and one without `taxRateIndex`
+ * takes the default of `trip`.
+ */
+export function createItemDraft(
+  fields: Partial<ItemDraft> = {},
+  trip?: TaxPreferences,
+): ItemDraft {
   return {
     name: null,
     notes: null,
-    quantity: 1,
-    ...NO_DISCOUNT,
+    ...DEFAULT_PRICING,
+    taxRateIndex: trip ? getDefaultTaxRateIndex(trip) : null,
+    packageSize: null,
     codeValue: null,
     codeFormat: null,
     productKey: null,

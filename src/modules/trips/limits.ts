@@ -1,4 +1,5 @@
 export const MAX_ITEMS_PER_TRIP = 500;
+export const MAX_ADJUSTMENTS_PER_TRIP = 100;
 
 /** Text limits count Unicode code points, as SQLite's length() does. */
 export const MAX_ITEM_NAME_LENGTH = 120;

@@ -12,14 +12,18 @@ import { createFakeSqlDriver } from '../../fakes/sqlDriver';
 export const DATABASE_NAME = 'tagtally-1.db';
 
 export const DEFAULT_SETTINGS: Settings = {
+  language: 'auto',
   theme: 'auto',
   currencySymbol: '$',
   symbolPosition: 'before',
   decimalDelimiter: '.',
   fractionDigits: 2,
   defaultIndicator: 'bar',
+  isLiveReadingOn: true,
+  monthlyBudgetMinor: null,
   onboardingDone: false,
   lastBackupAt: null,
+  dismissedReminderTripCount: 0,
 };
 
 export const TRANSFER_OPTIONS = {
