@@ -7,6 +7,7 @@ import * as items from './operations/items';
 import * as purchases from './operations/purchases';
 import * as settings from './operations/settings';
 import * as trips from './operations/trips';
+import * as products from './products/operations';
 import * as tagPictures from './receipts/tagPictures';
 import type { StorageContext } from './storageContext';
 
@@ -61,6 +62,7 @@ export function createRepositories(
     items: bindModule({ ...items, ...purchases }),
     history: bindModule(history),
     analytics: bindModule(analytics),
+    products: bindModule(products),
     tagPictures: bindModule(tagPictures),
     backups: bindModule({ ...backupWriter, ...restore }),
     ...bindModule({ ...deletion, close: () => context.database.close() }),

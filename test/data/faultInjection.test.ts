@@ -86,7 +86,7 @@ const SCENARIOS = {
   deleteItem: { write: deleteItem },
   restoreItem: {
     prepare: deleteItem,
-    write: device => device.storage.items.restoreItem(item),
+    write: device => device.storage.items.restoreItems(item.tripId, [item]),
   },
   deleteAllData: { write: deleteAllData },
   restoreBackup: { write: restoreBackup },

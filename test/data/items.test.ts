@@ -78,8 +78,8 @@ test('item numbers are never reused, and Undo restores the position once', async
   await device.storage.items.deleteItem(item.id);
   await device.restart();
   await device.addItem(trip.id);
-  await device.storage.items.restoreItem(item);
-  await device.storage.items.restoreItem(item);
+  await device.storage.items.restoreItems(item.tripId, [item]);
+  await device.storage.items.restoreItems(item.tripId, [item]);
   const { items } = await device.storage.trips.getActiveTrip();
   expect(items).toMatchObject([{ itemNumber: 3 }, item, { itemNumber: 1 }]);
 });
@@ -93,7 +93,7 @@ test('concurrent additions queue up to the item limit, which Undo also obeys', a
   expect(results.at(-1).trip.totalMinor).toBe(100 * MAX_ITEMS_PER_TRIP);
   await expectErrorCode(device.addItem(trip.id), 'itemLimitReached');
   await expectErrorCode(
-    device.storage.items.restoreItem(item),
+    device.storage.items.restoreItems(item.tripId, [item]),
     'itemLimitReached',
   );
 });

@@ -73,7 +73,9 @@ describe('the orphan sweep', () => {
   test('spares a photo for Undo until the next launch', async () => {
     await device.storage.items.deleteItem(item.id);
     await device.storage.deleteOrphanFiles();
-    const restored = await device.storage.items.restoreItem(item);
+    const restored = await device.storage.items.restoreItems(item.tripId, [
+      item,
+    ]);
     expect(device.readPhoto(restored.item)).toBe('first');
 
     await device.storage.items.deleteItem(item.id);

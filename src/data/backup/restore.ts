@@ -4,6 +4,7 @@ import type { TripRecord } from '../../modules/backup/records';
 import type { SqlExecutor } from '../../services/sql';
 import { ignoreError, StorageError } from '../errors';
 import type { TransferOptions } from '../types';
+import { refreshProducts } from '../products/refreshProducts';
 import { mergeSettings } from '../rows/settingsRow';
 import { selectValue, selectValues } from '../rows/statements';
 import { insertTrips, selectActiveTripId } from '../rows/tripRows';
@@ -150,6 +151,7 @@ export async function restoreBackup(
       if (summary.restoresSettings) {
         await mergeSettings(tx, defaultSettings, reader.manifest.settings);
       }
+      await refreshProducts(tx);
       await reportProgress(1);
       return summary;
     });

@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlExecutor } from '../../services/sql';
+import { addProductSchema } from '../products/schema';
 import { executeStatements } from '../rows/statements';
 import { INITIAL_SCHEMA } from './initialSchema';
 import { VERSION_2_SCHEMA } from './version2Schema';
@@ -8,11 +9,10 @@ type Migration = (tx: SqlExecutor, currentTime: Date) => Promise<void>;
 /** The function at index N upgrades schema version N to N + 1. Append only. */
 export const MIGRATIONS: Migration[] = [
   tx => executeStatements(tx, INITIAL_SCHEMA),
-  async tx => {
+  async (tx, currentTime) => {
     await executeStatements(tx, VERSION_2_SCHEMA);
-    await tx.execute(
-      'ALTER TABLE trips ADD sequence INTEGER NOT NULL DEFAULT 0',
-    );
+    await addProductSchema(tx, currentTime);
+    await tx.execute('CREATE INDEX tripsByStore ON trips (storeKey, sequence)');
   },
 ];
 

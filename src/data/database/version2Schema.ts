@@ -116,7 +116,6 @@ const INDEXES_AND_TRIGGERS = [
   `CREATE INDEX tripsByCompletion
     ON trips (completedAt, id, storeKey, spentMinor, savedMinor, budgetMinor)
     WHERE state = 'completed'`,
-  'CREATE INDEX tripsByStore ON trips (storeKey, startedAt)',
   'CREATE INDEX tripsWithoutBackup ON trips (state) WHERE isBackedUp = 0',
   'CREATE INDEX itemsBySearchKey ON items (tripId, searchKey)',
   `CREATE INDEX itemsByPrice

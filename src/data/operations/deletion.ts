@@ -1,5 +1,7 @@
 import { deleteEarlierGenerations } from '../database/generations';
 import { ignoreError } from '../errors';
+import { deleteUnusedProductEdits } from '../products/editRows';
+import { refreshProducts } from '../products/refreshProducts';
 import {
   deleteAllTagPictures,
   sweepTagPictures,
@@ -22,7 +24,11 @@ export async function deleteAllData(context: StorageContext): Promise<void> {
   await temporaryFiles.deleteAllFiles();
   await deleteAllTagPictures(context.fileSystem);
   // Items and stores follow by cascade and trigger; secure_delete zeroes them.
-  await database.execute('DELETE FROM trips');
+  await database.transaction(async tx => {
+    await tx.execute('DELETE FROM trips');
+    await refreshProducts(tx);
+    await deleteUnusedProductEdits(tx);
+  });
   await photoFiles.deleteAllFiles();
   await database.execute('VACUUM').catch(ignoreError);
 }

@@ -12,10 +12,14 @@ import type {
 } from '../../modules/trips/types';
 import type { SqlExecutor } from '../../services/sql';
 import { StorageError } from '../errors';
+import { deleteUnusedProductEdits } from '../products/editRows';
+import { refreshProducts } from '../products/refreshProducts';
+import { buildSearchCondition } from '../products/search';
+import { selectNextTripSequence } from '../products/tripSequence';
 import { sweepTagPictures } from '../receipts/tagPictureFiles';
 import { createId, createRandomId } from '../rows/createId';
 import { selectItems } from '../rows/itemRows';
-import { buildSearch, selectValues } from '../rows/statements';
+import { selectValues } from '../rows/statements';
 import { getStoreKey } from '../rows/storeRows';
 import {
   insertTrips,
@@ -106,7 +110,7 @@ export async function startTrip(
       hasWarnedOverLimit: false,
       lastItemNumber: 0,
       revision: { [writerId]: 1 },
-      sequence: currentTime.getTime(),
+      sequence: await selectNextTripSequence(tx, currentTime),
       items: [],
     });
     await insertTrips(tx, [record], { writerId });
@@ -137,6 +141,7 @@ export async function finishTrip(
       if (transaction.trip.itemCount === 0) {
         throw new StorageError('emptyTrip', `Trip ${tripId} has no items`);
       }
+      await deleteUnusedProductEdits(transaction.tx);
       const completedAt =
         transaction.trip.completedAt ?? context.getCurrentTime().toISOString();
       return applyTripEdit(transaction, {
@@ -172,6 +177,8 @@ export async function deleteTrip(
   );
   await database.transaction(async tx => {
     await tx.execute('DELETE FROM trips WHERE id = ?', [tripId]);
+    await refreshProducts(tx);
+    await deleteUnusedProductEdits(tx);
   });
   for (const fileName of photoFileNames) {
     await photoFiles.deleteFile(fileName);
@@ -185,12 +192,16 @@ export function suggestStoreNames(
   searchText: string,
   limit: number,
 ): Promise<string[]> {
-  const { words, buildCondition } = buildSearch(searchText, 2);
+  const { condition, parameters } = buildSearchCondition(
+    searchText,
+    'searchKey',
+    2,
+  );
   return selectValues(
     database,
-    `SELECT name FROM stores WHERE ${buildCondition('searchKey')}
+    `SELECT name FROM stores WHERE ${condition}
      ORDER BY (SELECT max(sequence) FROM trips WHERE storeKey = stores.storeKey) DESC
      LIMIT ?1`,
-    [limit, ...words],
+    [limit, ...parameters],
   );
 }

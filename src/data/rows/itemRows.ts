@@ -1,10 +1,12 @@
 import type { ItemRecord } from '../../modules/backup/itemRecord';
 import type { TripRecord } from '../../modules/backup/records';
+import { createIdentityKey } from '../../modules/products/identity';
 import { toStorableText } from '../../modules/text/storableText';
 import { createSearchKey } from '../../modules/text/textKeys';
 import type { Item } from '../../modules/trips/types';
 import type { SqlExecutor, SqlValue } from '../../services/sql';
 import { StorageError } from '../errors';
+import { ITEM_PRODUCT_ID } from '../products/identityRows';
 import {
   assertStoredTimestamps,
   parseJsonColumn,
@@ -20,6 +22,7 @@ export function toItemColumns(item: ItemRecord): ColumnValues {
   return {
     name,
     searchKey: name && createSearchKey(name),
+    baseIdentityKey: createIdentityKey({ name, productKey }),
     unitPriceMinor: item.unitPriceMinor,
     quantityThousandths: Math.round(item.quantity * 1000),
     saleUnit: item.saleUnit,
@@ -56,6 +59,7 @@ export function insertItems(
       id: item.id,
       tripId: trip.id,
       storeKey,
+      tripSequence: trip.sequence,
       itemNumber: item.itemNumber,
       createdAt: item.createdAt,
       ...toItemColumns(item),
@@ -86,7 +90,7 @@ export async function selectItems(
        offer, offerGroup, depositMinor, taxRateIndex, referencePriceMinor, packageSize,
        grossMinor, netMinor, savedMinor, depositTotalMinor, notes, codeValue, codeFormat,
        productKey, source, needsPrice, photoFileName, photoRevision, createdAt,
-       NULL AS productId
+       ${ITEM_PRODUCT_ID} AS productId
      FROM items WHERE ${condition} ORDER BY tripId DESC, itemNumber DESC`,
     parameters,
   );

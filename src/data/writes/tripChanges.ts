@@ -5,13 +5,14 @@ import {
   type TaxPreferences,
 } from '../../modules/trips/taxRates';
 import type { IsoTimestamp, TripChanges } from '../../modules/trips/types';
+import { selectTripSequenceAt } from '../products/tripSequence';
 import { selectItems } from '../rows/itemRows';
 import { getStoreKey, insertStores } from '../rows/storeRows';
 import type { ItemEdit, TripEdit, TripTransaction } from './tripEdit';
 
 /** Moves `startedAt` along, and gives the trip its position among the purchases. */
 async function createDateFields(
-  { trip }: TripTransaction,
+  { tx, trip }: TripTransaction,
   completedAt: IsoTimestamp | null,
 ) {
   if (!trip.completedAt || !completedAt || completedAt === trip.completedAt) {
@@ -22,7 +23,7 @@ async function createDateFields(
   return {
     startedAt: new Date(startTimeMs).toISOString(),
     completedAt,
-    sequence: Math.max(0, startTimeMs),
+    sequence: await selectTripSequenceAt(tx, trip.id, completedAt),
   };
 }
 

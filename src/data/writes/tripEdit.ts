@@ -20,6 +20,7 @@ import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
 import type { Trip } from '../../modules/trips/types';
 import type { SqlExecutor } from '../../services/sql';
 import { StorageError } from '../errors';
+import { refreshProducts } from '../products/refreshProducts';
 import { createRandomId } from '../rows/createId';
 import {
   insertItems,
@@ -176,6 +177,7 @@ export async function applyTripEdit(
     writerId,
     isBackedUp: false,
   });
+  await refreshProducts(tx);
   return {
     trip: (await requireTrip(tx, trip.id)).trip,
     warning: trip.state === 'active' ? warning : null,
