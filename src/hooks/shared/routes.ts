@@ -11,7 +11,7 @@ import type { ItemDraft } from '../../modules/trips/types';
 
 export type TabRoutes = {
   Shop: undefined;
-  History: undefined;
+  History: { showsAllTrips: true } | undefined;
   Analytics: undefined;
   Settings: undefined;
 };
