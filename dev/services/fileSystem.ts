@@ -45,6 +45,16 @@ export function createFileSystem(
     return enqueueCall(api => api.writeBlob(path, blob));
   }
 
+  function readBytes(path: string, offset: number, length: number) {
+    return enqueueCall(api => api.readBytes(path, offset, length));
+  }
+
+  async function appendBytes(path: string, bytes: Uint8Array) {
+    assertFreeSpace();
+    imageUrls.invalidatePath(path);
+    await enqueueCall(api => api.appendBytes(path, bytes));
+  }
+
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
     temporaryDirectory: TEMPORARY_DIRECTORY,
@@ -64,21 +74,20 @@ export function createFileSystem(
       imageUrls.invalidatePath(destinationPath);
       return enqueueCall(api => api.moveFile(sourcePath, destinationPath));
     },
-    deletePath(path) {
+    async deletePath(path) {
       imageUrls.invalidatePath(path);
-      return enqueueCall(api => api.deletePath(path));
+      await enqueueCall(api => api.deletePath(path));
     },
     getFileSize: path => enqueueCall(api => api.getFileSize(path)),
-    readBytes: (path, offset, length) =>
-      enqueueCall(api => api.readBytes(path, offset, length)),
-    async appendBytes(path, bytes) {
-      assertFreeSpace();
-      imageUrls.invalidatePath(path);
-      await enqueueCall(api => api.appendBytes(path, bytes));
-    },
+    getFileDigest: path => enqueueCall(api => api.getFileDigest(path)),
+    readBytes,
+    appendBytes,
+    appendFileRange: async (destinationPath, { path, offset, length }) =>
+      appendBytes(destinationPath, await readBytes(path, offset, length)),
     async getFreeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-      return store.getState().diskFull ? 0 : quota - usage;
+      const { diskFull } = store.getState();
+      return diskFull ? 0 : quota - usage;
     },
     getImageUri: async (path, revision) =>
       `${await imageUrls.getUrl(path)}#v=${revision}`,

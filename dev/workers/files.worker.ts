@@ -67,6 +67,14 @@ const filesApi = {
     return (await getFile(path)).size;
   },
 
+  async getFileDigest(path: string) {
+    const content = await (await getFile(path)).arrayBuffer();
+    const digest = await crypto.subtle.digest('SHA-256', content);
+    return Array.from(new Uint8Array(digest), byte =>
+      byte.toString(16).padStart(2, '0'),
+    ).join('');
+  },
+
   async readBytes(path: string, offset: number, length: number) {
     const file = await getFile(path);
     const end = offset + length;

@@ -1,3 +1,9 @@
+export interface FileRange {
+  path: string;
+  offset: number;
+  length: number;
+}
+
 /** Every service exchanges absolute paths without a `file://` scheme. */
 export interface FileSystem {
   /** Persistent, and excluded from system backups. Can move between launches. */
@@ -18,6 +24,10 @@ export interface FileSystem {
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
   /** Creates a missing file. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Like `readBytes` and `appendBytes`, but no JavaScript loop visits the bytes. */
+  appendFileRange(path: string, source: FileRange): Promise<void>;
+  /** The SHA-256 of the content in hexadecimal, calculated natively. */
+  getFileDigest(path: string): Promise<string>;
   getFreeBytes(): Promise<number>;
   /** A URI for `Image` that differs for each `revision`, bypassing its cache. */
   getImageUri(path: string, revision: number): Promise<string>;

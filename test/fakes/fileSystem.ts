@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { createHash } from 'node:crypto';
 import { posix } from 'node:path';
 import type { FileSystem } from '../../src/services/fileSystem';
 
@@ -85,8 +86,17 @@ export function createFakeFileSystem({
         throw new Error('write failed: ENOSPC (No space left on device)');
       }
     },
+    appendFileRange: async (path, source) =>
+      appendBytes(
+        path,
+        await readBytes(source.path, source.offset, source.length),
+      ),
+    getFileDigest: async path =>
+      createHash('sha256').update(readFile(path)).digest('hex'),
     getFreeBytes: async () => fileSystem.freeBytes,
     getImageUri: async (path, revision) => `file://${path}?v=${revision}`,
   };
+  // The originals, so that a test's spies see `appendFileRange` as one call.
+  const { readBytes, appendBytes } = fileSystem;
   return fileSystem;
 }

@@ -29,6 +29,30 @@ describeEachPlatform(() => {
     expect(await fileSystem.readBytes(path, 99, 0)).toHaveLength(0);
   });
 
+  test('appends a range of another file, and nothing for an empty range', async () => {
+    const sourcePath = `${CONTAINER}/Documents/a.jpg`;
+    writeFile(sourcePath, 'abcdefg');
+    for (const [offset, length] of [
+      [1, 4],
+      [2, 0],
+      [6, 1],
+    ]) {
+      await fileSystem.appendFileRange(path, {
+        path: sourcePath,
+        offset,
+        length,
+      });
+    }
+    expect(String(disk.entries.get(path))).toBe('bcdeg');
+  });
+
+  test('the digest is the SHA-256 of the content', async () => {
+    writeFile(path, 'abc');
+    expect(await fileSystem.getFileDigest(path)).toBe(
+      'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+    );
+  });
+
   test('moves a file, but never over another', async () => {
     const photoPath = `${fileSystem.documentDirectory}/a.jpg`;
     await fileSystem.makeDirectory(fileSystem.documentDirectory);

@@ -131,12 +131,12 @@ export async function readZipDirectory(
   });
 }
 
-export async function readPackedBytes(
+export async function readDataOffset(
   readRange: ReadRange,
-  { headerOffset, packedSize }: ZipEntry,
-): Promise<Uint8Array> {
+  { headerOffset }: ZipEntry,
+): Promise<number> {
   const header = await readRange(headerOffset, LOCAL_HEADER_SIZE);
   const headerSize =
     LOCAL_HEADER_SIZE + readUint(header, 26, 2) + readUint(header, 28, 2);
-  return readRange(headerOffset + headerSize, packedSize);
+  return headerOffset + headerSize;
 }

@@ -1,8 +1,8 @@
 import { Inflate } from 'fflate';
 import type { FileSystem } from '../../services/fileSystem';
-import { StorageError } from '../errors';
+import { hasErrorCode, StorageError } from '../errors';
 import {
-  readPackedBytes,
+  readDataOffset,
   readZipDirectory,
   type ReadRange,
   type ZipEntry,
@@ -13,11 +13,16 @@ import {
   COMPRESSION_METHODS,
 } from './zipFormat';
 
+/** An entry that cannot be unpacked causes `encryptedBackup` or `unsupportedCompression`. */
 interface ZipReader {
   entryNames: string[];
   unpackedBytes: number;
   /** Rejects with `truncatedBackup` when the entry is missing or fails its checksum. */
   readEntry(name: string): Promise<Uint8Array>;
+  /** The unpacked size according to the directory, or null for a missing entry. */
+  getEntrySize(name: string): number | null;
+  /** Resolves false, having written nothing, when the entry is missing or fails its checksum. */
+  extractEntry(name: string, destinationPath: string): Promise<boolean>;
 }
 
 /** Deflate expands at most 1,032 times, which bounds the memory of one step. */
@@ -43,23 +48,36 @@ function inflateBytes(packedBytes: Uint8Array, size: number) {
   }
 }
 
-async function unpackEntry(readRange: ReadRange, entry: ZipEntry) {
-  const { name, method, isEncrypted, size } = entry;
-  if (isEncrypted || !Object.values(COMPRESSION_METHODS).includes(method)) {
+function assertSupported({ name, method, isEncrypted }: ZipEntry): void {
+  if (isEncrypted) {
+    throw new StorageError('encryptedBackup', `${name} is encrypted`);
+  }
+  if (!Object.values(COMPRESSION_METHODS).includes(method)) {
     throw new StorageError(
-      'notBackup',
-      `${name} is unreadable: isEncrypted=${isEncrypted}, method=${method}`,
+      'unsupportedCompression',
+      `${name} must be stored or deflated, received method=${method}`,
     );
   }
-  assertWithinLimits({ entryBytes: size });
-  const packedBytes = await readPackedBytes(readRange, entry);
-  const bytes =
-    method === COMPRESSION_METHODS.deflate
-      ? inflateBytes(packedBytes, size)
-      : packedBytes;
-  return bytes?.length === size && calculateCrc32(bytes) === entry.crc32
-    ? bytes
+}
+
+/** Resolves null when the content fails its size or CRC-32 check. */
+async function unpackEntry(readRange: ReadRange, entry: ZipEntry) {
+  assertWithinLimits({ entryBytes: entry.size });
+  const offset = await readDataOffset(readRange, entry);
+  const packedBytes = await readRange(offset, entry.packedSize);
+  const isStored = entry.method === COMPRESSION_METHODS.store;
+  const bytes = isStored ? packedBytes : inflateBytes(packedBytes, entry.size);
+  return bytes?.length === entry.size && calculateCrc32(bytes) === entry.crc32
+    ? { bytes, offset, isStored }
     : null;
+}
+
+/** A damaged local header can point outside the file. */
+function ignoreInvalidRange(error: unknown): null {
+  if (hasErrorCode(error, 'truncatedBackup')) {
+    return null;
+  }
+  throw error;
 }
 
 /** Holds one entry's content in memory at a time. */
@@ -86,19 +104,44 @@ export async function openZipReader(
   assertWithinLimits({ unpackedBytes });
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
 
+  function findEntry(name: string) {
+    const entry = entriesByName.get(name);
+    if (entry) {
+      assertSupported(entry);
+    }
+    return entry;
+  }
+
+  async function readContent(name: string) {
+    const entry = findEntry(name);
+    return entry && unpackEntry(readRange, entry).catch(ignoreInvalidRange);
+  }
+
   return {
     entryNames: [...entriesByName.keys()],
     unpackedBytes,
+    getEntrySize: name => findEntry(name)?.size ?? null,
     async readEntry(name) {
-      const entry = entriesByName.get(name);
-      const bytes = entry && (await unpackEntry(readRange, entry));
-      if (!bytes) {
+      const content = await readContent(name);
+      if (!content) {
         throw new StorageError(
           'truncatedBackup',
           `${name} is missing or corrupt`,
         );
       }
-      return bytes;
+      return content.bytes;
+    },
+    async extractEntry(name, destinationPath) {
+      const content = await readContent(name);
+      if (!content) {
+        return false;
+      }
+      const { bytes, offset, isStored } = content;
+      const source = { path, offset, length: bytes.length };
+      await (isStored
+        ? fileSystem.appendFileRange(destinationPath, source)
+        : fileSystem.appendBytes(destinationPath, bytes));
+      return true;
     },
   };
 }

@@ -1,16 +1,22 @@
-import { deflateSync, Zip, type ZipInputFile } from 'fflate';
-import type { FileSystem } from '../../services/fileSystem';
+import { deflateSync, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import type { FileRange, FileSystem } from '../../services/fileSystem';
 import {
   assertWithinLimits,
   calculateCrc32,
   COMPRESSION_METHODS,
 } from './zipFormat';
 
+type WriteBytes = (bytes: Uint8Array) => Promise<void>;
+
 export interface ZipWriter {
-  addEntry(
+  /** Deflates `bytes`. */
+  addEntry(name: string, bytes: Uint8Array, method?: string): Promise<void>;
+  /** Stores the file at `sourcePath`, which the file system copies natively. */
+  addFile(name: string, sourcePath: string, crc32: number): Promise<void>;
+  /** Deflates what `produce` writes, in constant memory. Exempt from the backup limits. */
+  addStream(
     name: string,
-    bytes: Uint8Array,
-    method: keyof typeof COMPRESSION_METHODS,
+    produce: (writeBytes: WriteBytes) => Promise<void>,
   ): Promise<void>;
   /** Appends the central directory. */
   close(): Promise<void>;
@@ -22,6 +28,7 @@ export function createZipWriter(
   path: string,
 ): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
+  const sourcesByPlaceholder = new WeakMap<Uint8Array, FileRange>();
   const totals = { entryCount: 0, unpackedBytes: 0 };
   const zip = new Zip((error, chunk) => {
     if (error) {
@@ -32,25 +39,51 @@ export function createZipWriter(
 
   async function flushChunks() {
     for (const chunk of pendingChunks.splice(0)) {
-      await fileSystem.appendBytes(path, chunk);
+      const source = sourcesByPlaceholder.get(chunk);
+      await (source
+        ? fileSystem.appendFileRange(path, source)
+        : fileSystem.appendBytes(path, chunk));
     }
   }
 
+  // Zip retains each entry, and a ZipDeflate would retain its buffers too.
+  function addPackedEntry(entry: ZipInputFile, data: Uint8Array<ArrayBuffer>) {
+    totals.entryCount += 1;
+    totals.unpackedBytes += entry.size;
+    assertWithinLimits({ ...totals, entryBytes: entry.size });
+    zip.add(entry);
+    entry.ondata?.(null, data, true);
+    return flushChunks();
+  }
+
   return {
-    async addEntry(name, bytes, method) {
-      totals.entryCount += 1;
-      totals.unpackedBytes += bytes.length;
-      assertWithinLimits({ ...totals, entryBytes: bytes.length });
-      // Zip retains each entry, and a ZipDeflate would retain its buffers too.
-      const entry: ZipInputFile = {
-        filename: name,
-        size: bytes.length,
-        crc: calculateCrc32(bytes),
-        compression: COMPRESSION_METHODS[method],
-      };
+    addEntry: async (filename, bytes) =>
+      addPackedEntry(
+        {
+          filename,
+          size: bytes.length,
+          crc: calculateCrc32(bytes),
+          compression: COMPRESSION_METHODS.deflate,
+        },
+        deflateSync(bytes),
+      ),
+    async addFile(filename, sourcePath, crc) {
+      const size = await fileSystem.getFileSize(sourcePath);
+      // Zip reads only a chunk's length, and emits the same array.
+      const placeholder = new Uint8Array(size);
+      const source = { path: sourcePath, offset: 0, length: size };
+      sourcesByPlaceholder.set(placeholder, source);
+      const compression = COMPRESSION_METHODS.store;
+      await addPackedEntry({ filename, size, crc, compression }, placeholder);
+    },
+    async addStream(name, produce) {
+      const entry = new ZipDeflate(name, { level: 1 });
       zip.add(entry);
-      const data = method === 'deflate' ? deflateSync(bytes) : bytes.slice();
-      entry.ondata?.(null, data, true);
+      await produce(bytes => {
+        entry.push(bytes);
+        return flushChunks();
+      });
+      entry.push(new Uint8Array(), true);
       await flushChunks();
     },
     async close() {

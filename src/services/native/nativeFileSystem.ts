@@ -1,6 +1,6 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import * as RNFS from 'react-native-fs';
-import type { FileSystem } from '../fileSystem';
+import type { FileRange, FileSystem } from '../fileSystem';
 import { DOCUMENT_DIRECTORY } from './dataDirectories';
 import { convertPathToUri } from './fileUri';
 import { assertFreeSpace, getFreeBytes } from './freeSpace';
@@ -12,6 +12,22 @@ async function restorePurgedDirectory(path: string): Promise<void> {
   }
 }
 
+async function readBase64({ path, offset, length }: FileRange) {
+  // With length=0, iOS would read to the end of the file.
+  return length === 0 ? '' : RNFS.read(path, length, offset, 'base64');
+}
+
+async function appendBase64(path: string, base64: string): Promise<void> {
+  try {
+    await restorePurgedDirectory(path);
+    await RNFS.appendFile(path, base64, 'base64');
+  } catch (error) {
+    // iOS reports a full disk as ENOENT, or as an error without a cause.
+    await assertFreeSpace();
+    throw error;
+  }
+}
+
 export function createNativeFileSystem(): FileSystem {
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
@@ -20,6 +36,7 @@ export function createNativeFileSystem(): FileSystem {
     exists: RNFS.exists,
     deletePath: RNFS.unlink,
     getFileSize: async path => (await RNFS.stat(path)).size,
+    getFileDigest: path => RNFS.hash(path, 'sha256'),
     getFreeBytes,
     getImageUri: async (path, revision) =>
       `${convertPathToUri(path)}?v=${revision}`,
@@ -38,22 +55,10 @@ export function createNativeFileSystem(): FileSystem {
       await RNFS.moveFile(sourcePath, destinationPath);
     },
 
-    async readBytes(path, offset, length) {
-      // With length=0, iOS would read to the end of the file.
-      return length === 0
-        ? new Uint8Array(0)
-        : toByteArray(await RNFS.read(path, length, offset, 'base64'));
-    },
-
-    async appendBytes(path, bytes) {
-      try {
-        await restorePurgedDirectory(path);
-        await RNFS.appendFile(path, fromByteArray(bytes), 'base64');
-      } catch (error) {
-        // iOS reports a full disk as ENOENT, or as an error without a cause.
-        await assertFreeSpace();
-        throw error;
-      }
-    },
+    readBytes: async (path, offset, length) =>
+      toByteArray(await readBase64({ path, offset, length })),
+    appendBytes: (path, bytes) => appendBase64(path, fromByteArray(bytes)),
+    appendFileRange: async (path, source) =>
+      appendBase64(path, await readBase64(source)),
   };
 }

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 
 /** The space and the percent sign expose a missing or repeated URI conversion. */
@@ -97,6 +98,8 @@ export const fileModule = {
       Platform.OS === 'ios' && length === 0 ? undefined : position + length;
     return getEntry(path).subarray(position, end).toString('base64');
   },
+  hash: async (path, algorithm) =>
+    createHash(algorithm).update(getEntry(path)).digest('hex'),
   async appendFile(path, base64) {
     getEntry(getParent(path));
     if (disk.freeBytes === 0) {
