@@ -1,6 +1,6 @@
 import { describeEachPlatform, nativeModules } from './mocks/nativeModules';
 import { screen } from '@testing-library/react-native';
-import { CODE_FORMATS } from '../../src/modules/codes/types';
+import { findCodeFormat } from '../../src/modules/codes/codeFormat';
 import { TEMPORARY_DIRECTORY } from '../../src/services/native/temporaryFiles';
 import { readText } from '../native/projectFiles';
 import { CONTAINER_URI, createNativeError, disk } from './mocks/fileModule';
@@ -83,15 +83,19 @@ describeEachPlatform(platform => {
     expect(screen.root.props.enableBufferCompression).toBe(false);
   });
 
-  test("requests exactly the code formats that the platform's source parses", () => {
+  test("requests each type in the platform's source that has a code format", () => {
     renderCamera({ onCodeScanned() {} });
     const source = readText(
       `node_modules/react-native-vision-camera/${CODE_TYPE_PARSERS[platform]}`,
     );
     const { photo, video, codeScannerOptions } = screen.root.props;
     expect([photo, video]).toEqual([undefined, undefined]);
-    expect(codeScannerOptions.codeTypes).toEqual(
-      CODE_FORMATS.filter(format => source.includes(`"${format}"`)),
+    const parsedTypes = Array.from(
+      source.matchAll(/"([\w-]+)"(?::| ->)/g),
+      match => match[1],
+    );
+    expect([...codeScannerOptions.codeTypes].sort()).toEqual(
+      parsedTypes.filter(findCodeFormat).sort(),
     );
   });
 

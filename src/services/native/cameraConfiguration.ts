@@ -26,9 +26,14 @@ export function getDeviceFilter(): DeviceFilter {
 
 /** ML Kit decodes no DataBar, and Android throws when one is requested. */
 export function listCodeTypes(): CodeType[] {
-  return CODE_FORMATS.filter(
-    format => Platform.OS === 'ios' || !format.startsWith('gs1-data-bar'),
-  );
+  return Platform.OS === 'ios'
+    ? [
+        ...CODE_FORMATS,
+        'itf-14',
+        'gs1-data-bar-limited',
+        'gs1-data-bar-expanded',
+      ]
+    : CODE_FORMATS.filter(format => format !== 'gs1-data-bar');
 }
 
 /**
