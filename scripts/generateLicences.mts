@@ -3,9 +3,11 @@ import { dirname, join } from 'node:path';
 
 /** Runs after each install, so the About screen always matches the lock file. */
 const OUTPUT_PATH = 'src/generated/licences.json';
+const MIT_TEMPLATE_PATH = 'node_modules/react/LICENSE';
 
 interface Manifest {
   license?: string;
+  author?: string | { name: string };
   dependencies?: Record<string, string>;
 }
 
@@ -22,9 +24,25 @@ function unwrapParagraphs(text: string): string {
     .join('\n\n');
 }
 
+/** For a package that is published without its licence file. */
+function createMitText(name: string, { license, author }: Manifest): string {
+  const holder =
+    typeof author === 'string' ? author.replace(/ [<(].*/, '') : author?.name;
+  if (license !== 'MIT' || !holder) {
+    throw new Error(
+      `${name} has no licence file, so it needs license=MIT and an author, received license=${license}, author=${holder}`,
+    );
+  }
+  return readFileSync(MIT_TEMPLATE_PATH, 'utf8').replace(
+    /^Copyright .*$/m,
+    `Copyright (c) ${holder}`,
+  );
+}
+
 function readLicence(name: string) {
   const directory = join('node_modules', name);
-  const identifier = readManifest(directory).license;
+  const manifest = readManifest(directory);
+  const identifier = manifest.license;
   if (!identifier) {
     throw new Error(`package.json of ${name} has no license field`);
   }
@@ -34,7 +52,7 @@ function readLicence(name: string) {
   return {
     name,
     identifier,
-    text: unwrapParagraphs(texts.join('\n\n') || identifier),
+    text: unwrapParagraphs(texts.join('\n\n') || createMitText(name, manifest)),
   };
 }
 
