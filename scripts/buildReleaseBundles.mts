@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { relative, sep } from 'node:path';
+import { runMetro } from './runMetro.mts';
 
 const PLATFORMS = ['android', 'ios'];
 const DEVELOPMENT_DIRECTORY = /^(dev|test|benchmarks)\//;
@@ -63,22 +64,9 @@ function buildBundle(platform: string): void {
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
-  execFileSync(
-    process.execPath,
-    [
-      'node_modules/react-native/cli.js',
-      'bundle',
-      `--platform=${platform}`,
-      '--entry-file=index.js',
-      '--dev=false',
-      // As in the Gradle and Xcode builds, hermesc optimizes instead.
-      '--minify=false',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${sourceMapPath}`,
-      `--assets-dest=${outputDirectory}`,
-    ],
-    { stdio: 'inherit' },
-  );
+  runMetro(platform, 'index.js', bundlePath, [
+    `--sourcemap-output=${sourceMapPath}`,
+  ]);
   assertProductionSources(sourceMapPath);
   execFileSync(
     HERMESC_PATH,

@@ -1,0 +1,4 @@
+import { runCase, type Case } from './operations';
+import { registerMain } from './registerMain';
+
+registerMain((cases: Case[]) => cases.map(runCase));
