@@ -6,6 +6,7 @@ import type {
   AnalyticsRange,
   AnalyticsReport,
   ExpensiveItem,
+  PriceChange,
   StoreSpending,
 } from '../../modules/analytics/types';
 import {
@@ -16,12 +17,15 @@ import {
 } from '../../modules/history/months';
 import { MAX_AMOUNT_MINOR } from '../../modules/money/limits';
 import type { SqlExecutor } from '../../services/sql';
+import { ITEM_PRODUCT_ID } from '../products/identityRows';
 import { selectValue } from '../rows/statements';
 import type { StorageContext } from '../storageContext';
 import { selectHistorySpan, selectMonthSummaries } from './history';
+import { getSettings } from './settings';
 
 const TOP_STORE_COUNT = 5;
 const EXPENSIVE_ITEM_COUNT = 10;
+const PRICE_CHANGES_PER_DIRECTION = 3;
 const TRIP_IN_RANGE =
   "state = 'completed' AND completedAt >= ?1 AND completedAt < ?2";
 
@@ -30,7 +34,7 @@ type NullableFields<Name extends string> = Record<Name, string | null>;
 function selectTopStores(sql: SqlExecutor, { start, end }: TimeRange) {
   return sql.execute<StoreSpending>(
     `SELECT (SELECT name FROM stores WHERE storeKey = trips.storeKey) AS storeName,
-       sum(totalMinor) AS totalMinor, count(*) AS tripCount
+       sum(spentMinor) AS totalMinor, count(*) AS tripCount
      FROM trips INDEXED BY tripsByCompletion WHERE ${TRIP_IN_RANGE}
      GROUP BY storeKey ORDER BY 2 DESC, storeKey NULLS LAST LIMIT ${TOP_STORE_COUNT}`,
     [start, end],
@@ -39,7 +43,7 @@ function selectTopStores(sql: SqlExecutor, { start, end }: TimeRange) {
 
 /**
  * Reads the price index downwards once: each statement resumes after the last
- * result and skips the items that share a product key or a name with a result.
+ * result and skips the items that share a product or a name with a result.
  */
 async function selectExpensiveItems(
   sql: SqlExecutor,
@@ -51,21 +55,22 @@ async function selectExpensiveItems(
     [start, end],
   );
   const items: ExpensiveItem[] = [];
-  const productKeys: (string | null)[] = [];
   const searchKeys: (string | null)[] = [];
   while (tripIds?.min && items.length < EXPENSIVE_ITEM_COUNT) {
     const previous = items[items.length - 1];
     const [row] = await sql.execute<
-      ExpensiveItem & NullableFields<'productKey' | 'searchKey'>
+      ExpensiveItem & NullableFields<'searchKey'>
     >(
-      `SELECT items.id, tripId, itemNumber, name, unitPriceMinor, productKey, searchKey,
+      `SELECT items.id, tripId, itemNumber, unitPriceMinor, saleUnit, searchKey,
+         ${ITEM_PRODUCT_ID} AS productId,
+         ifnull((SELECT name FROM productEdits WHERE identityKey = items.identityKey), name) AS name,
          (SELECT name FROM stores WHERE storeKey = trips.storeKey) AS storeName,
          completedAt AS purchasedAt
        FROM items INDEXED BY itemsByPrice CROSS JOIN trips ON trips.id = tripId
        WHERE needsPrice = 0 AND ${TRIP_IN_RANGE} AND +tripId BETWEEN ?3 AND ?4
          AND (unitPriceMinor, tripId, itemNumber) < (?5, ?6, ?7)
-         AND (productKey IN (SELECT value FROM json_each(?8))) IS NOT TRUE
-         AND (searchKey IN (SELECT value FROM json_each(?9))) IS NOT TRUE
+         AND (searchKey IN (SELECT value FROM json_each(?8))) IS NOT TRUE
+         AND (productId IN (SELECT value FROM json_each(?9))) IS NOT TRUE
        ORDER BY unitPriceMinor DESC, tripId DESC, itemNumber DESC LIMIT 1`,
       [
         start,
@@ -75,41 +80,84 @@ async function selectExpensiveItems(
         previous?.unitPriceMinor ?? MAX_AMOUNT_MINOR + 1,
         previous?.tripId ?? '',
         previous?.itemNumber ?? 0,
-        JSON.stringify(productKeys),
         JSON.stringify(searchKeys),
+        JSON.stringify(items.map(item => item.productId)),
       ],
     );
     if (!row) {
       break;
     }
-    const { productKey, searchKey, ...item } = row;
+    const { searchKey, ...item } = row;
     items.push(item);
-    productKeys.push(productKey);
     searchKeys.push(searchKey);
   }
   return items;
 }
 
-export async function getReport(
+async function selectReportSpan(
   { database, getCurrentTime }: StorageContext,
   range: AnalyticsRange,
-): Promise<AnalyticsReport> {
-  const span = getReportSpan(
+) {
+  return getReportSpan(
     range,
     getMonthKey(getCurrentTime()),
     await selectHistorySpan(database),
   );
+}
+
+export async function getReport(
+  context: StorageContext,
+  range: AnalyticsRange,
+): Promise<AnalyticsReport> {
+  const { database } = context;
+  const { fractionDigits } = await getSettings(context);
+  const span = await selectReportSpan(context, range);
   const timeRange = getMonthRange(...span);
   const months = await selectMonthSummaries(database, listMonths(...span));
   const overBudgetTripCount = await selectValue<number>(
     database,
-    `SELECT count(*) FROM trips WHERE ${TRIP_IN_RANGE} AND totalMinor > budgetMinor`,
+    `SELECT count(*) FROM trips WHERE ${TRIP_IN_RANGE} AND spentMinor > budgetMinor`,
     [timeRange.start, timeRange.end],
   );
   return {
-    ...calculateReportTotals(months),
+    ...calculateReportTotals(months, fractionDigits),
     overBudgetTripCount: overBudgetTripCount ?? 0,
     topStores: await selectTopStores(database, timeRange),
     expensiveItems: await selectExpensiveItems(database, timeRange),
   };
+}
+
+/** The largest rises, then the largest falls. Each product appears with its largest change. */
+export async function listPriceChanges(
+  context: StorageContext,
+  range: AnalyticsRange,
+): Promise<PriceChange[]> {
+  const { start, end } = getMonthRange(
+    ...(await selectReportSpan(context, range)),
+  );
+  // The price follows the purchase order in one text, so min and max select it in one pass.
+  const orderedPrice =
+    "printf('%016d%010d%d', tripSequence, itemNumber, unitPriceMinor)";
+  return context.database.execute(
+    `WITH prices AS (
+       SELECT productId, trips.storeKey, saleUnit,
+         CAST(substr(min(${orderedPrice}), 27) AS INTEGER) AS firstPriceMinor,
+         CAST(substr(max(${orderedPrice}), 27) AS INTEGER) AS unitPriceMinor
+       FROM trips INDEXED BY tripsByCompletion CROSS JOIN items ON tripId = trips.id
+       CROSS JOIN productIdentities USING (identityKey)
+       WHERE ${TRIP_IN_RANGE} AND unitPriceMinor > 0 GROUP BY 1, 2, 3),
+     ratios AS (
+       SELECT *, 1.0 * (unitPriceMinor - firstPriceMinor) / firstPriceMinor AS changeRatio
+       FROM prices WHERE unitPriceMinor <> firstPriceMinor),
+     changes AS (
+       SELECT *, row_number() OVER (PARTITION BY changeRatio > 0
+         ORDER BY magnitude DESC, productId) AS position
+       FROM (SELECT *, max(abs(changeRatio)) AS magnitude FROM ratios GROUP BY productId))
+     SELECT productId, (SELECT name FROM products WHERE id = productId) AS name,
+       (SELECT name FROM stores WHERE storeKey = changes.storeKey) AS storeName,
+       saleUnit, firstPriceMinor, unitPriceMinor, changeRatio
+     FROM changes WHERE position <= ${PRICE_CHANGES_PER_DIRECTION}
+     ORDER BY changeRatio < 0, position`,
+    [start, end],
+  );
 }

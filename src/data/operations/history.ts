@@ -14,25 +14,32 @@ import type {
   MonthSpan,
   MonthSummary,
 } from '../../modules/history/types';
+import { createSearchKey } from '../../modules/text/textKeys';
 import type { SqlExecutor } from '../../services/sql';
-import { buildSearch, selectValues } from '../rows/statements';
+import { buildSearch } from '../products/search';
+import { requireTimestamp } from '../products/timestamps';
+import { selectValues } from '../rows/statements';
 import { selectTrips } from '../rows/tripRows';
 import type { StorageContext } from '../storageContext';
 
 const ALL_TIME: TimeRange = { start: '0000', end: '9999' };
 
+function getStoredMonth(timestamp: string): MonthKey {
+  return getMonthKey(requireTimestamp(timestamp));
+}
+
 /** Resolves null when no trip is completed. */
 export async function selectHistorySpan(
   sql: SqlExecutor,
 ): Promise<MonthSpan | null> {
-  const [firstTime, lastTime] = await selectValues<string | null>(
+  const [firstTime = null, lastTime = null] = await selectValues<string | null>(
     sql,
     `SELECT min(completedAt) FROM trips WHERE state = 'completed'
      UNION ALL SELECT max(completedAt) FROM trips WHERE state = 'completed'`,
   );
-  return firstTime && lastTime
-    ? [getMonthKey(firstTime), getMonthKey(lastTime)]
-    : null;
+  return firstTime === null || lastTime === null
+    ? null
+    : [getStoredMonth(firstTime), getStoredMonth(lastTime)];
 }
 
 /** One summary for each of `months`, in the same order. */
@@ -42,8 +49,8 @@ export function selectMonthSummaries(
 ): Promise<MonthSummary[]> {
   return sql.execute(
     `SELECT value ->> 'month' AS month,
-       coalesce(sum(totalMinor), 0) AS totalMinor,
-       coalesce(sum(discountMinor), 0) AS discountMinor,
+       coalesce(sum(spentMinor), 0) AS totalMinor,
+       coalesce(sum(savedMinor), 0) AS savedMinor,
        count(completedAt) AS tripCount
      FROM json_each(?) AS months LEFT JOIN trips ON state = 'completed'
        AND completedAt >= value ->> 'start' AND completedAt < value ->> 'end'
@@ -52,26 +59,50 @@ export function selectMonthSummaries(
   );
 }
 
+/** The unknown store's search key is bound to ?5, and the words from ?6. */
+function buildTripSearch(searchText: string) {
+  const { parameters, buildConditions } = buildSearch(searchText, 6);
+  const storeConditions = buildConditions('ifnull(stores.searchKey, ?5)');
+  const itemConditions = buildConditions('items.searchKey');
+  const fromItems =
+    'FROM items INDEXED BY itemsBySearchKey WHERE tripId = trips.id';
+  const conditions = itemConditions.map(
+    (condition, index) =>
+      `AND (${storeConditions[index]} OR EXISTS (SELECT 1 ${fromItems} AND ${condition}))`,
+  );
+  // A word that the store matches says little about which item was meant.
+  const scores = itemConditions.map(
+    (condition, index) => `${condition} * iif(${storeConditions[index]}, 1, 100)`,
+  );
+  return {
+    parameters,
+    conditions: conditions.join(' '),
+    matchedItemQuery: `(SELECT name ${fromItems} AND (${itemConditions.join(' OR ')})
+      ORDER BY ${scores.join(' + ')} DESC)`,
+  };
+}
+
 export async function listTrips(
   { database }: StorageContext,
-  { searchText, month }: HistoryFilter,
+  { searchText, unknownStoreName = '', month }: HistoryFilter,
   { cursor, limit }: { cursor: HistoryCursor | null; limit: number },
 ): Promise<HistoryPage> {
   const { start, end } = month === null ? ALL_TIME : getMonthRange(month);
   const { completedAt, id } = cursor ?? { completedAt: end, id: '' };
-  const { words, buildCondition } = buildSearch(searchText, 5);
-  const matchedItemQuery = `(SELECT name FROM items INDEXED BY itemsBySearchKey
-    WHERE tripId = trips.id AND ${buildCondition('searchKey')})`;
+  const { parameters, conditions, matchedItemQuery } =
+    buildTripSearch(searchText);
+  const searchParameters = conditions
+    ? [createSearchKey(unknownStoreName), ...parameters]
+    : [];
   const trips = await selectTrips<HistoryEntry>(
     database,
     `WHERE state = 'completed' AND completedAt >= ?1 AND (completedAt, id) < (?2, ?3)
-       AND (${buildCondition('stores.searchKey')} OR matchedItemName IS NOT NULL)
-     ORDER BY completedAt DESC, id DESC LIMIT ?4`,
-    [start, completedAt, id, limit + 1, ...words],
-    `${words.length > 0 ? matchedItemQuery : 'NULL'} AS matchedItemName`,
+       ${conditions} ORDER BY completedAt DESC, id DESC LIMIT ?4`,
+    [start, completedAt, id, limit + 1, ...searchParameters],
+    `${conditions ? matchedItemQuery : 'NULL'} AS matchedItemName`,
   );
   const entries = trips.slice(0, limit);
-  const months = new Set(entries.map(entry => getMonthKey(entry.completedAt)));
+  const months = new Set(entries.map(entry => getStoredMonth(entry.completedAt)));
   const lastEntry = trips.length > limit ? entries[limit - 1] : undefined;
   return {
     entries,
@@ -101,5 +132,5 @@ export async function getMonthSummary(
   month: MonthKey,
 ): Promise<MonthSummary> {
   const [summary] = await selectMonthSummaries(database, [month]);
-  return summary ?? { month, totalMinor: 0, discountMinor: 0, tripCount: 0 };
+  return summary ?? { month, totalMinor: 0, savedMinor: 0, tripCount: 0 };
 }

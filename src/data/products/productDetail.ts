@@ -16,8 +16,9 @@ import {
 } from './fragments';
 import { buildProductIdQuery } from './identityRows';
 import { buildSummaryColumns } from './productList';
-import { selectProducts } from './selectProducts';
+import { parsePurchase, selectProducts } from './selectProducts';
 import { selectStorePrices } from './storePrices';
+import { requireTimestamp } from './timestamps';
 
 /** The prices in the unit of `lastPurchase`, from `startTime` to that purchase. */
 async function selectPricePoints(
@@ -45,7 +46,9 @@ async function selectPricePoints(
         lastPurchase.purchasedAt,
       ],
     ));
-  return JSON.parse(json ?? '[]');
+  const points: PricePoint[] = JSON.parse(json ?? '[]');
+  points.forEach(point => requireTimestamp(point.purchasedAt));
+  return points;
 }
 
 /** `productId` can be an id that the product had before a rename or a merge. */
@@ -99,5 +102,5 @@ export async function listPurchases(
        ${LATEST_FIRST} LIMIT ?2 OFFSET ?3) ${LATEST_FIRST}`,
     [productId, limit, offset],
   );
-  return purchases.map(json => JSON.parse(json));
+  return purchases.map(parsePurchase);
 }

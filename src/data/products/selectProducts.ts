@@ -1,5 +1,13 @@
-import type { KnownProduct } from '../../modules/products/types';
+import type { KnownProduct, Purchase } from '../../modules/products/types';
 import type { SqlExecutor, SqlValue } from '../../services/sql';
+import { requireTimestamp } from './timestamps';
+
+/** Reads the result of a `buildPurchaseQuery`. */
+export function parsePurchase(json: string): Purchase {
+  const purchase: Purchase = JSON.parse(json);
+  requireTimestamp(purchase.purchasedAt);
+  return purchase;
+}
 
 /** Runs a statement whose `lastPurchase` column is a `buildPurchaseQuery`. */
 export async function selectProducts<
@@ -17,7 +25,7 @@ export async function selectProducts<
     row =>
       ({
         ...row,
-        lastPurchase: JSON.parse(row.lastPurchase ?? 'null'),
+        lastPurchase: row.lastPurchase && parsePurchase(row.lastPurchase),
       }) as Product,
   );
 }

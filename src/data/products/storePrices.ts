@@ -7,6 +7,7 @@ import {
   buildPurchaseQuery,
   LATEST_FIRST,
 } from './fragments';
+import { parsePurchase } from './selectProducts';
 
 /** The latest priced purchase at each store outside the trip `tripId`, latest first. */
 export async function selectStorePrices(
@@ -26,5 +27,5 @@ export async function selectStorePrices(
      CROSS JOIN items AS latest ON latest.rowid = ${rowId} ${LATEST_FIRST}`,
     [productId, getStoreKey(storeName), tripId],
   );
-  return purchases.map(json => JSON.parse(json));
+  return purchases.map(parsePurchase);
 }

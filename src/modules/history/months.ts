@@ -33,18 +33,15 @@ export function getMonthRange(
   };
 }
 
-/** Oldest first, both ends included. */
+/** Oldest first, both ends included. Empty when either end is not a month. */
 export function listMonths(
   firstMonth: MonthKey,
   lastMonth: MonthKey,
 ): MonthKey[] {
-  const months = [];
-  for (
-    let month = firstMonth;
-    month <= lastMonth;
-    month = addMonths(month, 1)
-  ) {
-    months.push(month);
-  }
-  return months;
+  const getMonthIndex = (month: MonthKey) =>
+    Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
+  return Array.from(
+    { length: getMonthIndex(lastMonth) - getMonthIndex(firstMonth) + 1 },
+    (_, monthOffset) => addMonths(firstMonth, monthOffset),
+  );
 }

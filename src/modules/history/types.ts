@@ -9,20 +9,23 @@ export type MonthSpan = [firstMonth: MonthKey, lastMonth: MonthKey];
 
 export interface MonthSummary {
   month: MonthKey;
+  /** The sum of the trips' `spentMinor`. */
   totalMinor: MinorAmount;
-  discountMinor: MinorAmount;
+  savedMinor: MinorAmount;
   tripCount: number;
 }
 
 export interface HistoryFilter {
-  /** Matches store and item names; empty text matches every trip. */
+  /** Each word matches the store or an item; empty text matches every trip. */
   searchText: string;
+  /** The name under which `searchText` finds the trips without a store. */
+  unknownStoreName?: string;
   month: MonthKey | null;
 }
 
 export interface HistoryEntry extends Trip {
   completedAt: IsoTimestamp;
-  /** The name of an item that matches the filter's `searchText`. */
+  /** The name of the item that best matches the filter's `searchText`. */
   matchedItemName: string | null;
 }
 
