@@ -1,7 +1,12 @@
-export interface SampleProduct {
+import type { ItemDraft } from '../../src/modules/trips/types';
+
+export interface SampleProduct extends Partial<
+  Pick<ItemDraft, 'offer' | 'depositMinor' | 'packageSize'>
+> {
   name: string;
+  /** The current price at a store with a `priceFactor` of 1. */
   priceMinor: number;
-  /** Null for goods that are sold by weight. */
+  /** Null for goods that are sold by the kilogram. */
   ean13: string | null;
 }
 
@@ -80,6 +85,38 @@ const OCCASIONAL_PRICES = {
   'Water filter cartridges': 2149,
 };
 
+const PRODUCT_DETAILS: Record<string, Partial<SampleProduct>> = {
+  'Chopped tomatoes': {
+    offer: { type: 'multiBuy', count: 3, totalMinor: 150 },
+    packageSize: { amount: 400, unit: 'g' },
+  },
+  'Greek yoghurt 500 g': {
+    offer: { type: 'multiBuy', count: 2, totalMinor: 300 },
+  },
+  'Margherita pizza': {
+    offer: { type: 'buyGet', buyCount: 1, getCount: 1, percent: '50' },
+  },
+  'Oat drink 1 L': {
+    offer: {
+      type: 'quantityTier',
+      tiers: [{ minQuantity: 3, unitPriceMinor: 149 }],
+    },
+  },
+  'Orange juice 1 L': { depositMinor: 25 },
+  'Sparkling water, 6': {
+    depositMinor: 150,
+    packageSize: { amount: 9000, unit: 'ml' },
+  },
+};
+
+/** Their combinations name 6,160 products. */
+const RARE_NAME_PARTS = [
+  'Alder Brightwell Casa-Verde Dunmore Elmfield Fjordly Goldcrest Hartley’s Ivybridge Juniper Kestrel',
+  'classic organic smoked spicy light honey lemon',
+  'crackers crisps dressing granola marinade mustard noodles nuts olives pesto popcorn pretzels relish sardines sausages tofu',
+  '150g 200g 350g 500g 750g',
+].map(words => words.split(' '));
+
 /** GS1 reserves the prefix 952 for examples, so no code names a real product. */
 function createEan13(productNumber: number): string {
   const digits = `9521234${String(productNumber).padStart(5, '0')}`;
@@ -98,6 +135,7 @@ function listProducts(
     name,
     priceMinor,
     ean13: firstProductNumber ? createEan13(firstProductNumber + index) : null,
+    ...PRODUCT_DETAILS[name],
   }));
 }
 
@@ -106,3 +144,12 @@ export const EVERYDAY_PRODUCTS = [
   ...listProducts(PRICES_PER_KILOGRAM),
 ];
 export const OCCASIONAL_PRODUCTS = listProducts(OCCASIONAL_PRICES, 200);
+
+/** The lengths of the lists of name parts are coprime, so each `index` has its own name. */
+export function createRareProduct(index: number): SampleProduct {
+  return {
+    name: RARE_NAME_PARTS.map(words => words[index % words.length]).join(' '),
+    priceMinor: 149 + ((index * 37) % 60) * 10,
+    ean13: createEan13(1000 + index),
+  };
+}

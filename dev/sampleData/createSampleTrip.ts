@@ -1,10 +1,9 @@
-import { createId } from '../../src/data/rows/createId';
-import type { ItemRecord, TripRecord } from '../../src/modules/backup/records';
+import type { TripRecord } from '../../src/modules/backup/records';
 import { evaluateWarnings } from '../../src/modules/budget/budgetWarnings';
-import {
-  calculateNetMinor,
-  NO_DISCOUNT,
-} from '../../src/modules/money/pricing';
+import { sumLines } from '../../src/modules/checkout/lineSums';
+import { calculateTripTotals } from '../../src/modules/checkout/tripTotals';
+import type { Adjustment } from '../../src/modules/checkout/types';
+import { DEFAULT_TRIP_FIELDS } from '../../src/modules/trips/tripDefaults';
 import { INDICATOR_STYLES } from '../../src/modules/trips/types';
 import {
   EVERYDAY_PRODUCTS,
@@ -12,21 +11,25 @@ import {
   SAMPLE_STORES,
   type SampleProduct,
 } from './catalog';
+import { createSampleItem, createSeededId } from './createSampleItem';
 import type { Random } from './random';
 
 const MILLISECONDS_PER_ITEM = 95_000;
 const BUDGET_STEP_MINOR = 500;
-const NOTES = ['For Sunday lunch', 'Check the date', 'Cheaper than last time'];
 const NO_WARNINGS = { hasWarnedNearLimit: false, hasWarnedOverLimit: false };
-
-function createSeededId(random: Random, time: Date): string {
-  const getDigits = () => random.getInteger(36 ** 5, 36 ** 6 - 1).toString(36);
-  return createId(time, getDigits() + getDigits());
-}
+const ADJUSTMENTS: Adjustment[] = [
+  { type: 'percentCoupon', percent: '5' },
+  { type: 'voucher', amountMinor: 175, isBottleReturn: true },
+  { type: 'fee', amountMinor: 20 },
+];
 
 /** Repeats a product only when the catalog is exhausted. */
-function pickProducts(random: Random, count: number): SampleProduct[] {
-  const products: SampleProduct[] = [];
+function pickProducts(
+  random: Random,
+  count: number,
+  requiredProducts: SampleProduct[],
+): SampleProduct[] {
+  const products = [...requiredProducts];
   while (products.length < count) {
     const product = random.pickElement(
       random.getBoolean(0.07) ? OCCASIONAL_PRODUCTS : EVERYDAY_PRODUCTS,
@@ -41,80 +44,51 @@ function pickProducts(random: Random, count: number): SampleProduct[] {
   return products;
 }
 
-function pickDiscount(random: Random, product: SampleProduct) {
-  if (random.getBoolean(0.09)) {
-    const discountValue = random.pickElement(['10', '15', '20', '25', '50']);
-    return { discountType: 'percent', discountValue } as const;
-  }
-  return product.priceMinor > 250 && random.getBoolean(0.1)
-    ? ({ discountType: 'fixed', discountValue: '0.50' } as const)
-    : NO_DISCOUNT;
-}
-
-function createSampleItem(
-  random: Random,
-  product: SampleProduct,
-  position: { itemNumber: number; time: Date; priceFactor: number },
-): ItemRecord {
-  const { name, priceMinor, ean13 } = product;
-  const codeValue = random.getBoolean(0.6) ? ean13 : null;
-  return {
-    id: createSeededId(random, position.time),
-    itemNumber: position.itemNumber,
-    name,
-    unitPriceMinor:
-      Math.round((priceMinor * position.priceFactor) / 10) * 10 - 1,
-    quantity: ean13
-      ? random.pickElement([1, 1, 1, 1, 1, 1, 1, 2, 2, 3])
-      : random.getInteger(300, 1400) / 1000,
-    ...pickDiscount(random, product),
-    notes: random.getBoolean(0.03) ? random.pickElement(NOTES) : null,
-    codeValue,
-    codeFormat: codeValue ? 'ean-13' : null,
-    productKey: codeValue && `0${codeValue}`,
-    source: codeValue ? 'code' : random.pickElement(['ocr', 'ocr', 'manual']),
-    needsPrice: false,
-    photoFileName: null,
-    photoRevision: 0,
-    createdAt: position.time.toISOString(),
-  };
-}
-
 export function createSampleTrip(
   random: Random,
   completionTime: Date,
   itemCount: number,
+  requiredProducts: SampleProduct[] = [],
 ): TripRecord {
   const { name: storeName, priceFactor } = random.pickElement(SAMPLE_STORES);
+  const products = pickProducts(random, itemCount, requiredProducts);
   const getItemTime = (itemNumber: number) =>
     new Date(
       completionTime.getTime() -
-        (itemCount + 1 - itemNumber) * MILLISECONDS_PER_ITEM,
+        (products.length + 1 - itemNumber) * MILLISECONDS_PER_ITEM,
     );
-  const items = pickProducts(random, itemCount).map((product, index) =>
+  const items = products.map((product, index) =>
     createSampleItem(random, product, {
       itemNumber: index + 1,
       time: getItemTime(index + 1),
       priceFactor,
     }),
   );
-  const totalMinor = items.reduce(
-    (sum, item) => sum + calculateNetMinor(item),
-    0,
-  );
-  const plannedMinor = (totalMinor * random.getInteger(84, 140)) / 100;
+  const pricing = {
+    ...DEFAULT_TRIP_FIELDS,
+    adjustments: random.getBoolean(0.15)
+      ? [random.pickElement(ADJUSTMENTS)]
+      : [],
+  };
+  const totals = calculateTripTotals(sumLines(items), pricing, 2);
+  const plannedMinor = (totals.totalMinor * random.getInteger(84, 140)) / 100;
   const budgetMinor =
-    Math.ceil(plannedMinor / BUDGET_STEP_MINOR) * BUDGET_STEP_MINOR;
+    (Math.floor(plannedMinor / BUDGET_STEP_MINOR) + 1) * BUDGET_STEP_MINOR;
+  const startTime = getItemTime(0);
   return {
-    id: createSeededId(random, getItemTime(0)),
+    ...pricing,
+    ...totals,
+    id: createSeededId(random, startTime),
     storeName,
     budgetMinor,
     indicatorStyle: random.pickElement(INDICATOR_STYLES),
     state: 'completed',
-    startedAt: getItemTime(0).toISOString(),
+    startedAt: startTime.toISOString(),
     completedAt: completionTime.toISOString(),
-    ...evaluateWarnings({ totalMinor, budgetMinor }, NO_WARNINGS).flags,
-    lastItemNumber: itemCount,
+    ...evaluateWarnings({ ...totals, budgetMinor }, NO_WARNINGS).flags,
+    revision: { sample: 1 },
+    sequence: startTime.getTime(),
+    lastItemNumber: items.length,
     items,
   };
 }

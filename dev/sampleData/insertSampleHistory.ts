@@ -4,8 +4,14 @@ import {
   type GenerationServices,
 } from '../../src/data/database/generations';
 import { openDatabase } from '../../src/data/database/openDatabase';
+import { refreshProducts } from '../../src/data/products/refreshProducts';
 import { selectValue } from '../../src/data/rows/statements';
 import { insertTrips } from '../../src/data/rows/tripRows';
+import {
+  createRareProduct,
+  EVERYDAY_PRODUCTS,
+  OCCASIONAL_PRODUCTS,
+} from './catalog';
 import { createSampleTrip } from './createSampleTrip';
 import { createRandom, type Random } from './random';
 
@@ -15,6 +21,8 @@ interface SampleHistoryOptions {
   tripCount: number;
   /** Varies from 4 to 28 when omitted. */
   itemsPerTrip?: number;
+  /** Products that were bought once extend the catalog to this many. */
+  productCount?: number;
 }
 
 const TRIPS_PER_BATCH = 50;
@@ -36,6 +44,21 @@ function createCompletionTimes(
   }).sort((first, second) => first.getTime() - second.getTime());
 }
 
+/** The share of the rare products that the trip at `tripIndex` includes. */
+function listRareProducts(
+  { tripCount, productCount = 0 }: SampleHistoryOptions,
+  tripIndex: number,
+) {
+  const rareCount =
+    productCount - EVERYDAY_PRODUCTS.length - OCCASIONAL_PRODUCTS.length;
+  const getOffset = (index: number) =>
+    Math.floor((rareCount * index) / tripCount);
+  return Array.from(
+    { length: getOffset(tripIndex + 1) - getOffset(tripIndex) },
+    (_, index) => createRareProduct(getOffset(tripIndex) + index),
+  );
+}
+
 /** Adds completed trips to the current database, which must be closed. */
 export async function insertSampleHistory(
   services: GenerationServices,
@@ -49,15 +72,18 @@ export async function insertSampleHistory(
       const lastRowId = await selectValue(tx, 'SELECT max(rowid) FROM items');
       const random = createRandom(Number(lastRowId) + 1);
       const times = createCompletionTimes(random, options);
+      let tripIndex = 0;
       const createTrip = (time: Date) =>
         createSampleTrip(
           random,
           time,
           options.itemsPerTrip ?? random.getInteger(4, 28),
+          listRareProducts(options, tripIndex++),
         );
       while (times.length > 0) {
         await insertTrips(tx, times.splice(0, TRIPS_PER_BATCH).map(createTrip));
       }
+      await refreshProducts(tx);
     });
   } finally {
     await database.close();

@@ -17,14 +17,17 @@ export const TripRow = memo(({ trip }: { trip: HistoryEntry }) => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const format = usePreferences();
-  const { formatDayAndMonth } = useDateFormatter();
-  const status = calculateBudgetStatus(trip);
+  const { formatDate } = useDateFormatter();
+  const status = calculateBudgetStatus({
+    ...trip,
+    totalMinor: trip.spentMinor,
+  });
   return (
     <ListRowButton
       leading={<Icon name="storefront-outline" color="brandText" />}
       title={trip.storeName ?? t('trip.unknownStore')}
-      subtitle={`${formatDayAndMonth(trip.completedAt)} · ${t('trip.limitOf', { amount: formatAmount(trip.budgetMinor, format) })}`}
-      amount={formatAmount(trip.totalMinor, format)}
+      subtitle={`${formatDate(trip.completedAt)} · ${t('trip.limitOf', { amount: formatAmount(trip.budgetMinor, format) })}`}
+      amount={formatAmount(trip.spentMinor, format)}
       badge={{
         label: describeBalance(t, status, format),
         tone: status.level === 'overLimit' ? 'danger' : 'success',

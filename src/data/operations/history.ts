@@ -17,16 +17,12 @@ import type {
 import { createSearchKey } from '../../modules/text/textKeys';
 import type { SqlExecutor } from '../../services/sql';
 import { buildSearch } from '../products/search';
-import { requireTimestamp } from '../products/timestamps';
+import { assertStoredTimestamps } from '../rows/columns';
 import { selectValues } from '../rows/statements';
 import { selectTrips } from '../rows/tripRows';
 import type { StorageContext } from '../storageContext';
 
 const ALL_TIME: TimeRange = { start: '0000', end: '9999' };
-
-function getStoredMonth(timestamp: string): MonthKey {
-  return getMonthKey(requireTimestamp(timestamp));
-}
 
 /** Resolves null when no trip is completed. */
 export async function selectHistorySpan(
@@ -37,9 +33,10 @@ export async function selectHistorySpan(
     `SELECT min(completedAt) FROM trips WHERE state = 'completed'
      UNION ALL SELECT max(completedAt) FROM trips WHERE state = 'completed'`,
   );
+  assertStoredTimestamps(firstTime, lastTime);
   return firstTime === null || lastTime === null
     ? null
-    : [getStoredMonth(firstTime), getStoredMonth(lastTime)];
+    : [getMonthKey(firstTime), getMonthKey(lastTime)];
 }
 
 /** One summary for each of `months`, in the same order. */
@@ -72,7 +69,8 @@ function buildTripSearch(searchText: string) {
   );
   // A word that the store matches says little about which item was meant.
   const scores = itemConditions.map(
-    (condition, index) => `${condition} * iif(${storeConditions[index]}, 1, 100)`,
+    (condition, index) =>
+      `${condition} * iif(${storeConditions[index]}, 1, 100)`,
   );
   return {
     parameters,
@@ -102,7 +100,7 @@ export async function listTrips(
     `${conditions ? matchedItemQuery : 'NULL'} AS matchedItemName`,
   );
   const entries = trips.slice(0, limit);
-  const months = new Set(entries.map(entry => getStoredMonth(entry.completedAt)));
+  const months = new Set(entries.map(entry => getMonthKey(entry.completedAt)));
   const lastEntry = trips.length > limit ? entries[limit - 1] : undefined;
   return {
     entries,

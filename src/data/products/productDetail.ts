@@ -6,6 +6,7 @@ import type {
   Purchase,
 } from '../../modules/products/types';
 import type { SqlExecutor } from '../../services/sql';
+import { assertStoredTimestamps } from '../rows/columns';
 import { selectValue, selectValues } from '../rows/statements';
 import type { StorageContext } from '../storageContext';
 import {
@@ -18,7 +19,6 @@ import { buildProductIdQuery } from './identityRows';
 import { buildSummaryColumns } from './productList';
 import { parsePurchase, selectProducts } from './selectProducts';
 import { selectStorePrices } from './storePrices';
-import { requireTimestamp } from './timestamps';
 
 /** The prices in the unit of `lastPurchase`, from `startTime` to that purchase. */
 async function selectPricePoints(
@@ -47,7 +47,7 @@ async function selectPricePoints(
       ],
     ));
   const points: PricePoint[] = JSON.parse(json ?? '[]');
-  points.forEach(point => requireTimestamp(point.purchasedAt));
+  points.forEach(point => assertStoredTimestamps(point.purchasedAt));
   return points;
 }
 

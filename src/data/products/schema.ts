@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../services/sql';
+import { executeStatements } from '../rows/statements';
 import { migrateItemKeys, migrateStoreKeys } from './migrateKeys';
 import { refreshProducts } from './refreshProducts';
 
@@ -86,21 +87,15 @@ const TABLES = [
     SELECT DISTINCT identityKey FROM items WHERE identityKey IS NOT NULL`,
 ];
 
-async function executeAll(tx: SqlExecutor, statements: string[]) {
-  for (const statement of statements) {
-    await tx.execute(statement);
-  }
-}
-
 /** The part of schema 2 that holds products. Derives them from the existing items. */
 export async function addProductSchema(
   tx: SqlExecutor,
   currentTime: Date,
 ): Promise<void> {
-  await executeAll(tx, COLUMNS);
+  await executeStatements(tx, COLUMNS);
   await tx.execute(ASSIGN_TRIP_SEQUENCES, [currentTime.toISOString()]);
   await migrateStoreKeys(tx);
   await migrateItemKeys(tx);
-  await executeAll(tx, TABLES);
+  await executeStatements(tx, TABLES);
   await refreshProducts(tx);
 }

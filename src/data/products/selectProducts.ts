@@ -1,11 +1,11 @@
 import type { KnownProduct, Purchase } from '../../modules/products/types';
 import type { SqlExecutor, SqlValue } from '../../services/sql';
-import { requireTimestamp } from './timestamps';
+import { assertStoredTimestamps } from '../rows/columns';
 
 /** Reads the result of a `buildPurchaseQuery`. */
 export function parsePurchase(json: string): Purchase {
   const purchase: Purchase = JSON.parse(json);
-  requireTimestamp(purchase.purchasedAt);
+  assertStoredTimestamps(purchase.purchasedAt);
   return purchase;
 }
 

@@ -21,8 +21,10 @@ export type ExpensiveItem = Pick<
   Pick<Item, 'id' | 'itemNumber' | 'name' | 'productId'>;
 
 /** The first and the last price of a product in a range, at one store and in one unit. */
-export interface PriceChange
-  extends Pick<Purchase, 'storeName' | 'unitPriceMinor' | 'saleUnit'> {
+export interface PriceChange extends Pick<
+  Purchase,
+  'storeName' | 'unitPriceMinor' | 'saleUnit'
+> {
   productId: string;
   name: string | null;
   firstPriceMinor: MinorAmount;

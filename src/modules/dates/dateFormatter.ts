@@ -48,6 +48,12 @@ export function createDateFormatter({
         : formatDateWithYear(timestamp),
     formatTimeRange: (start: IsoTimestamp, end: IsoTimestamp) =>
       `${formatDateTime(start)} – ${dayjs(start).isSame(end, 'day') ? formatTime(end) : formatDateTime(end)}`,
+    formatLongDate: createFormat({
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+    formatWeekday: createFormat({ weekday: 'narrow' }),
     formatMonthName: createMonthFormat({ month: 'long' }),
     formatShortMonthName: createMonthFormat({ month: 'short' }),
     formatMonth: createMonthFormat({ month: 'long', year: 'numeric' }),

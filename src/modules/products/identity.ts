@@ -1,4 +1,4 @@
-import { isStoreAssignedKey } from '../codes/productKeys';
+import { isStoreAssignedKey, normalizeProductKey } from '../codes/productKeys';
 import { foldText } from '../text/foldText';
 import { removePunctuation } from '../text/textKeys';
 
@@ -19,7 +19,7 @@ export function createIdentityKey({
   productKey?: string | null;
 }): string | null {
   if (productKey) {
-    return `${isStoreAssignedKey(productKey) ? 's' : 'c'}:${productKey}`;
+    return `${isStoreAssignedKey(productKey) ? 's' : 'c'}:${normalizeProductKey(productKey)}`;
   }
   const nameKey = createNameKey(name ?? '');
   return nameKey ? `n:${nameKey}` : null;

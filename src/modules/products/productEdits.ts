@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { countCharacters, MAX_ITEM_NAME_LENGTH } from '../trips/limits';
+import { createTextSchema } from '../backup/valueSchemas';
+import { MAX_ITEM_NAME_LENGTH } from '../trips/limits';
 
 /**
  * The result of a rename or a merge for each identity that it covered. Identities
@@ -7,13 +8,8 @@ import { countCharacters, MAX_ITEM_NAME_LENGTH } from '../trips/limits';
  */
 export const productEditsSchema = z.array(
   z.object({
-    identityKey: z.string().regex(/^[cns]:./s),
-    name: z
-      .string()
-      .trim()
-      .min(1)
-      .refine(name => countCharacters(name) <= MAX_ITEM_NAME_LENGTH)
-      .nullable(),
+    identityKey: z.string().regex(/^[cns]:/),
+    name: createTextSchema(MAX_ITEM_NAME_LENGTH).trim().min(1).nullable(),
     revision: z.int().nonnegative(),
   }),
 );
