@@ -1,6 +1,7 @@
 import {
   createSearchKey,
   createStoreKey,
+  parseSearchText,
 } from '../../../src/modules/text/textKeys';
 
 test.each([
@@ -36,8 +37,23 @@ test.each([
   ['خبز', 'خُبْز', true],
   ['ハン', 'パン', false],
   ['दल', 'दाल', false],
+  ['oil', 'Toilet roll', false],
+  ['milch', 'Vollmilch', true],
+  ['cocacola', 'Coca Cola Zero', true],
+  ['coca-cola', 'Coca Cola', true],
+  ['coca col', 'Coca-Cola', true],
+  ['pear', 'Pea risotto', false],
+  ['hui', 'L’huile', true],
+  ['3.5%', 'Milch 3,5%', true],
+  ['35%', 'Milch 3,5%', false],
+  ['50%', 'Rice 500 g', false],
+  ['500g', 'Rice 500 g', true],
+  ['salt & pepper', 'Salt and pepper', true],
+  ['eggs,milk', 'Milk and eggs', true],
+  ['-', 'Milk', false],
 ])('searching %j in %j gives %s', (searchText, name, expected) => {
-  expect(createSearchKey(name).includes(createSearchKey(searchText))).toBe(
-    expected,
+  const isMatch = parseSearchText(searchText).every(({ substrings }) =>
+    substrings.some(substring => createSearchKey(name).includes(substring)),
   );
+  expect(isMatch).toBe(expected);
 });
