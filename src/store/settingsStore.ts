@@ -4,6 +4,7 @@ import {
   createDateFormatter,
   type DateFormatter,
 } from '../modules/dates/dateFormatter';
+import { resolveLanguageTag } from '../modules/languages/languages';
 import { readDigitGrouping } from '../modules/money/digitGrouping';
 import type { DigitGrouping } from '../modules/money/types';
 import type { DeviceLocale, Settings } from '../modules/settings/types';
@@ -14,10 +15,20 @@ export interface SettingsState {
   settings: Settings;
   locale: DeviceLocale;
   digitGrouping: DigitGrouping;
+  /** Follows the interface language, whereas amounts follow `locale`. */
   dateFormatter: DateFormatter;
   updateSettings(changes: Partial<Settings>): Promise<Settings>;
   reloadSettings(): Promise<Settings>;
   reloadLocale(): void;
+}
+
+function deriveState(
+  settings: Settings,
+  { locale, digitGrouping }: Pick<SettingsState, 'locale' | 'digitGrouping'>,
+) {
+  const languageTag = resolveLanguageTag(settings.language, locale.languageTag);
+  const dateFormatter = createDateFormatter({ ...locale, languageTag });
+  return { settings, locale, digitGrouping, dateFormatter };
 }
 
 export async function createSettingsStore(
@@ -32,26 +43,21 @@ export async function createSettingsStore(
 
   function readLocale() {
     const locale = systemPreferences.getLocale();
-    return {
-      locale,
-      digitGrouping: readDigitGrouping(locale.languageTag),
-      dateFormatter: createDateFormatter(locale),
-    };
+    return { locale, digitGrouping: readDigitGrouping(locale.languageTag) };
   }
 
-  return createStore<SettingsState>(set => {
+  return createStore<SettingsState>((set, get) => {
     function publishSettings(settings: Settings) {
-      set({ settings });
+      set(deriveState(settings, get()));
       writeStartupFlags(flagStorage, settings);
       return settings;
     }
     return {
-      settings: initialSettings,
-      ...readLocale(),
+      ...deriveState(initialSettings, readLocale()),
       updateSettings: changes =>
         repository.updateSettings(changes).then(publishSettings),
       reloadSettings: () => repository.getSettings().then(publishSettings),
-      reloadLocale: () => set(readLocale()),
+      reloadLocale: () => set(deriveState(get().settings, readLocale())),
     };
   });
 }
