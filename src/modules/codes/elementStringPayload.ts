@@ -1,4 +1,5 @@
 import { parseBarcode } from 'gs1-barcode-parser-mod';
+import type { AmountSyntax } from '../money/types';
 import { GTIN_AI, readGs1Elements, type Gs1Element } from './gs1Elements';
 import type { ProductDetails } from './productDetails';
 
@@ -30,12 +31,16 @@ function parseSegment(segment: string): Gs1Element[] {
  */
 export function readElementStringPayload(
   payload: string,
+  syntax: AmountSyntax,
   { hasGs1Prefix }: { hasGs1Prefix: boolean },
 ): ProductDetails | null {
   if (!/^\(?\d{2}/.test(payload)) {
     return null;
   }
-  const details = readGs1Elements(splitSegments(payload).flatMap(parseSegment));
+  const details = readGs1Elements(
+    splitSegments(payload).flatMap(parseSegment),
+    syntax,
+  );
   const isDeclared = hasGs1Prefix || BRACKETED_AI.test(payload);
   return details.gtin || (isDeclared && details.priceMinor) ? details : null;
 }

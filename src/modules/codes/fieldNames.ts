@@ -1,4 +1,4 @@
-/** Names are in lower case, without spaces, hyphens and underscores. */
+/** Names are folded, without spaces, hyphens and underscores. */
 function createNameSet(names: string): ReadonlySet<string> {
   return new Set(names.split(/\s+/));
 }
@@ -9,8 +9,13 @@ export const SALE_PRICE_FIELDS = createNameSet(
 );
 
 export const PRICE_FIELDS = createNameSet(
-  `price itemprice productprice sellingprice cost preis prix precio preço preco
+  `price itemprice productprice sellingprice cost preis prix precio preco
    prezzo prijs pris hinta cena fiyat harga цена 価格 价格 가격`,
+);
+
+export const CURRENCY_FIELDS = createNameSet(
+  `currency currencycode pricecurrency cur curr ccy wahrung waehrung devise moneda
+   moeda valuta waluta`,
 );
 
 export const MINOR_PRICE_FIELDS = createNameSet(

@@ -1,7 +1,10 @@
 import { AMOUNT_DECIMALS } from '../money/limits';
+import { getTypedDecimals } from '../money/parseNumber';
 import type { AmountSyntax, MinorAmount } from '../money/types';
+import { foldText } from '../text/foldText';
 import { startsWithMeasure } from './amountContext';
 import {
+  CURRENCY_FIELDS,
   GENERIC_NAME_FIELDS,
   GTIN_FIELDS,
   MINOR_PRICE_FIELDS,
@@ -13,19 +16,15 @@ import {
   UNIT_FIELDS,
 } from './fieldNames';
 import { expandUpcE, GTIN_LENGTH, normalizeGtin } from './gtin';
-import {
-  readFormattedPrice,
-  readNumericPrice,
-  readScaledPrice,
-} from './prices';
+import { isLocalCurrency, readNumericPrice, readScaledPrice } from './prices';
 import { getUniqueValue, type ProductDetails } from './productDetails';
-import { findTextPrice } from './textPrice';
+import { readFieldPrice } from './textPrice';
 
 /** Only JSON has numeric values. */
 export type Field = [name: string, value: string | number];
 
 export function normalizeFieldName(name: string): string {
-  return name.toLowerCase().replace(/[\s_-]/g, '');
+  return foldText(name).replace(/[\s_-]/g, '');
 }
 
 export function isPriceField(name: string): boolean {
@@ -63,17 +62,17 @@ function isPricedByMeasure(fields: Field[]): boolean {
 function readPrice(fields: Field[], syntax: AmountSyntax): MinorAmount | null {
   const readMajorPrice = ([, value]: Field) =>
     typeof value === 'number'
-      ? readNumericPrice(value)
-      : (readFormattedPrice(value, syntax) ?? findTextPrice(value, syntax));
+      ? readNumericPrice(value, syntax)
+      : readFieldPrice(value, syntax);
   const readMinorPrice = ([, value]: Field) =>
-    readScaledPrice(String(value), AMOUNT_DECIMALS);
+    readScaledPrice(String(value), AMOUNT_DECIMALS, syntax);
   return (
     getUniqueValue(
       selectFields(fields, SALE_PRICE_FIELDS).map(readMajorPrice),
     ) ??
     getUniqueValue(selectFields(fields, PRICE_FIELDS).map(readMajorPrice)) ??
-    // The minor unit of a currency without cents is undefined.
-    (syntax.fractionDigits === 0
+    // The minor unit of other currencies is not a hundredth.
+    (getTypedDecimals(syntax) !== AMOUNT_DECIMALS
       ? null
       : getUniqueValue(
           selectFields(fields, MINOR_PRICE_FIELDS).map(readMinorPrice),
@@ -107,12 +106,16 @@ export function readFields(
     ([, value]) => isProduct && /\D/.test(String(value)),
   );
   const isVariableMeasure = isPricedByMeasure(fields);
+  const isForeign = selectFields(fields, CURRENCY_FIELDS).some(
+    ([, value]) => value !== '' && !isLocalCurrency(String(value), syntax),
+  );
   return {
     gtin,
     name:
       readName(selectFields(fields, NAME_FIELDS)) ??
       readName(genericNameFields),
-    priceMinor: isVariableMeasure ? null : readPrice(fields, syntax),
+    priceMinor:
+      isVariableMeasure || isForeign ? null : readPrice(fields, syntax),
     isVariableMeasure,
   };
 }

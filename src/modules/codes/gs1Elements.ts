@@ -1,6 +1,6 @@
-import type { MinorAmount } from '../money/types';
+import type { AmountSyntax, MinorAmount } from '../money/types';
 import { normalizeGtin } from './gtin';
-import { readScaledPrice } from './prices';
+import { isLocalCurrency, readScaledPrice } from './prices';
 import {
   getUniqueValue,
   NO_DETAILS,
@@ -17,15 +17,27 @@ const CURRENCY_CODE_LENGTH = 3;
 /** Variable count, net weight, net volume and price per unit of measure. */
 const VARIABLE_MEASURE_AI = /^(30|(31[056]|320|35[67]|36[01]|395)\d|8005)$/;
 
-function readPrice([ai, value]: Gs1Element): MinorAmount | null {
-  return readScaledPrice(
-    PRICE_WITH_CURRENCY_AI.test(ai) ? value.slice(CURRENCY_CODE_LENGTH) : value,
-    Number(ai.slice(-1)),
-  );
+function readPrice(
+  [ai, value]: Gs1Element,
+  syntax: AmountSyntax,
+): MinorAmount | null {
+  const currency = PRICE_WITH_CURRENCY_AI.test(ai)
+    ? value.slice(0, CURRENCY_CODE_LENGTH)
+    : '';
+  return currency === '' || isLocalCurrency(currency, syntax)
+    ? readScaledPrice(
+        value.slice(currency.length),
+        Number(ai.slice(-1)),
+        syntax,
+      )
+    : null;
 }
 
 /** An invalid GTIN marks `elements` as corrupt, so their price is discarded too. */
-export function readGs1Elements(elements: Gs1Element[]): ProductDetails {
+export function readGs1Elements(
+  elements: Gs1Element[],
+  syntax: AmountSyntax,
+): ProductDetails {
   const gtins = elements
     .filter(([ai]) => ai === GTIN_AI)
     .map(([, value]) => normalizeGtin(value));
@@ -37,7 +49,9 @@ export function readGs1Elements(elements: Gs1Element[]): ProductDetails {
     gtin,
     name: null,
     priceMinor: getUniqueValue(
-      elements.filter(([ai]) => PRICE_AI.test(ai)).map(readPrice),
+      elements
+        .filter(([ai]) => PRICE_AI.test(ai))
+        .map(element => readPrice(element, syntax)),
     ),
     isVariableMeasure: elements.some(([ai]) => VARIABLE_MEASURE_AI.test(ai)),
   };

@@ -8,9 +8,11 @@ import { findNumbers } from '../money/numberGrammar';
 import type { AmountSyntax } from '../money/types';
 import type { AmountContext } from './amountContext';
 
-interface MarkedAmount extends AmountContext {
+export interface MarkedAmount extends AmountContext {
   /** The number with its currency marker. */
   text: string;
+  startIndex: number;
+  endIndex: number;
   isLocalCurrency: boolean;
 }
 
@@ -26,7 +28,7 @@ interface NumberToken extends AmountContext {
 }
 
 const CONTEXT_LENGTH = 40;
-const CENTS = /[.,](\d\d|-+)$/;
+const CENTS = /[.,]\d\d$/;
 
 /** A character class of the Latin, Greek, Cyrillic, Hebrew, Arabic and Thai letters. */
 const LETTERS =
@@ -42,6 +44,7 @@ const SUFFIX_PATTERNS = [
   new RegExp(`^( ?)((?:[A-Z]{1,3})?${SIGN})`),
   new RegExp(`^( ?)(${WORD})(?![\\d${LETTERS}])`),
 ];
+const MAJOR_UNIT_SIGNS: Partial<Record<string, string>> = { '¢': '$', p: '£' };
 /** These signs never precede their number, and they also end words: "공원 3". */
 const SUFFIX_ONLY_SIGN = /[元円원]/;
 /** Text that makes the digits after it the end of a longer token: "B12", ".50". */
@@ -77,6 +80,8 @@ function readPrefixed(
     !SUFFIX_ONLY_SIGN.test(marker)
     ? {
         text: marker + gap + digits,
+        startIndex: index - prefixLength,
+        endIndex: index + digits.length,
         before: before.slice(0, -prefixLength),
         after,
         isLocalCurrency: isLocalCurrencyMarker(marker, syntax),
@@ -91,13 +96,19 @@ function readSuffixed(
   syntax: AmountSyntax,
 ): Candidate | null {
   const [, gap = '', marker = ''] = matchFirst(SUFFIX_PATTERNS, after);
+  const suffixLength = gap.length + marker.length;
   return isSuffixMarker(digits, marker, syntax.currencySymbol) &&
     !TOKEN_START.test(before)
     ? {
         text: digits + gap + marker,
+        startIndex: index,
+        endIndex: index + digits.length + suffixLength,
         before,
-        after: after.slice(gap.length + marker.length),
-        isLocalCurrency: isLocalCurrencyMarker(marker, syntax),
+        after: after.slice(suffixLength),
+        isLocalCurrency: isLocalCurrencyMarker(
+          MAJOR_UNIT_SIGNS[marker] ?? marker,
+          syntax,
+        ),
         markerIndex: index + digits.length + gap.length,
         score: calculateScore(digits, gap),
       }

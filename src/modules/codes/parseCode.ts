@@ -24,8 +24,9 @@ interface CodeContext {
  */
 export function parseCode(
   { format, value }: ScannedCode,
-  { region, syntax }: CodeContext,
+  context: CodeContext,
 ): ParsedCode {
+  const syntax = { ...context.syntax, region: context.region };
   if (countCharacters(value) > MAX_CODE_LENGTH) {
     return { status: 'rejected', reason: 'tooLong' };
   }
@@ -40,11 +41,13 @@ export function parseCode(
   const { gtin, name, priceMinor, isVariableMeasure } =
     readRetailPayload(payload, format) ??
     (isUnpricedPayload(payload) ? NO_DETAILS : null) ??
-    readElementStringPayload(payload, { hasGs1Prefix: hasGs1Prefix(value) }) ??
+    readElementStringPayload(payload, syntax, {
+      hasGs1Prefix: hasGs1Prefix(value),
+    }) ??
     readJsonPayload(payload, syntax) ??
     readUrlPayload(payload, syntax) ??
     readTextPayload(payload, syntax);
-  const label = gtin === null ? null : readWeighedLabel(gtin, region);
+  const label = gtin === null ? null : readWeighedLabel(gtin, syntax);
   const productKey = label?.productKey ?? gtin ?? payload;
   const isWeighedGoods =
     priceMinor === null && (label !== null || isVariableMeasure);

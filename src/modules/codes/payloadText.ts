@@ -1,3 +1,4 @@
+import { collapseSpaces } from '../text/foldText';
 import { MAX_ITEM_NAME_LENGTH } from '../trips/limits';
 
 /** Anything except white space, control characters and zero-width spaces. */
@@ -30,6 +31,6 @@ export function hasGs1Prefix(value: string): boolean {
 
 /** Returns one line of at most `MAX_ITEM_NAME_LENGTH` code points. */
 export function formatItemName(text: string): string {
-  const line = text.replace(CONTROL_CHARACTER, ' ').replace(/\s+/g, ' ').trim();
+  const line = collapseSpaces(text.replace(CONTROL_CHARACTER, ' '));
   return Array.from(line).slice(0, MAX_ITEM_NAME_LENGTH).join('').trim();
 }

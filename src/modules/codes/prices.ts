@@ -1,26 +1,33 @@
+import currencies from 'currency-codes/data';
+import { roundToStep } from '../checkout/amounts';
+import { isLocalCurrencyMarker } from '../money/currencyMarkers';
 import { MAX_AMOUNT_MINOR } from '../money/limits';
-import { toMinorAmount } from '../money/minorUnits';
+import { ExactDecimal } from '../money/minorUnits';
 import { parseAmount } from '../money/parseNumber';
 import type { AmountSyntax, MinorAmount } from '../money/types';
 
-/** Zero, negative and over-limit amounts are not prices. */
-function validatePrice(amountMinor: MinorAmount): MinorAmount | null {
+/** Rounds to the currency's step. Zero, negative and over-limit amounts give null. */
+export function readNumericPrice(
+  majorAmount: number | string,
+  { fractionDigits }: AmountSyntax,
+): MinorAmount | null {
+  const amountMinor = roundToStep(
+    ExactDecimal.mul(majorAmount, 100),
+    fractionDigits,
+  );
   return amountMinor > 0 && amountMinor <= MAX_AMOUNT_MINOR
     ? amountMinor
     : null;
-}
-
-export function readNumericPrice(majorAmount: number): MinorAmount | null {
-  return validatePrice(toMinorAmount(majorAmount));
 }
 
 /** digits="1295", decimals=1 gives 12950. */
 export function readScaledPrice(
   digits: string,
   decimals: number,
+  syntax: AmountSyntax,
 ): MinorAmount | null {
   return /^\d{1,15}$/.test(digits)
-    ? validatePrice(toMinorAmount(`${digits}e-${decimals}`))
+    ? readNumericPrice(`${digits}e-${decimals}`, syntax)
     : null;
 }
 
@@ -30,5 +37,16 @@ export function readFormattedPrice(
   syntax: AmountSyntax,
 ): MinorAmount | null {
   const { value } = parseAmount(text, syntax);
-  return value === undefined ? null : validatePrice(value);
+  return value === undefined ? null : readNumericPrice(value / 100, syntax);
+}
+
+/** `currency` is a marker, or an alphabetic or numeric ISO 4217 code. */
+export function isLocalCurrency(
+  currency: string,
+  syntax: AmountSyntax,
+): boolean {
+  const code = currencies.find(
+    ({ number }) => number === currency.padStart(3, '0'),
+  )?.code;
+  return isLocalCurrencyMarker(code ?? currency.toUpperCase(), syntax);
 }

@@ -26,7 +26,7 @@ export function readUrlPayload(
   const fields = readFields(parameters, syntax);
   const pathGtin = DIGITAL_LINK_PATH.exec(path)?.[1];
   const link = pathGtin
-    ? readGs1Elements([[GTIN_AI, pathGtin], ...parameters])
+    ? readGs1Elements([[GTIN_AI, pathGtin], ...parameters], syntax)
     : NO_DETAILS;
   return {
     gtin: link.gtin ?? fields.gtin,

@@ -1,4 +1,4 @@
-import type { MinorAmount } from '../money/types';
+import type { AmountSyntax, MinorAmount } from '../money/types';
 import { shortenGtin } from './gtin';
 import { readScaledPrice } from './prices';
 import { hasInStorePrefix, normalizeProductKey } from './productKeys';
@@ -39,13 +39,13 @@ const LAYOUTS_BY_REGION: Record<string, LabelLayout[]> = {
 /** Returns null when `gtin` has no in-store prefix. */
 export function readWeighedLabel(
   gtin: string,
-  region: string,
+  syntax: AmountSyntax,
 ): WeighedLabel | null {
   if (!hasInStorePrefix(gtin)) {
     return null;
   }
   const digits = shortenGtin(gtin);
-  const layout = LAYOUTS_BY_REGION[region.toUpperCase()]?.find(
+  const layout = LAYOUTS_BY_REGION[syntax.region?.toUpperCase() ?? '']?.find(
     ({ prefixes, mask }) => prefixes.includes(digits.slice(0, -mask.length)),
   );
   if (!layout) {
@@ -58,6 +58,6 @@ export function readWeighedLabel(
       .join('');
   return {
     productKey: digits.slice(0, -mask.length) + selectDigits('I'),
-    priceMinor: readScaledPrice(selectDigits('P'), priceDecimals),
+    priceMinor: readScaledPrice(selectDigits('P'), priceDecimals, syntax),
   };
 }

@@ -20,16 +20,20 @@ const LOCAL_SPELLINGS: Record<string, string> = {
   CAD: 'C$ CA$',
   CHF: 'Fr SFr',
   CNY: '元 RMB CN¥',
+  CRC: '¢',
   CZK: 'Kc',
   EUR: 'euro euros',
+  GHS: '₵ ¢ GH¢',
   HKD: 'HK$',
-  INR: 'Rs',
+  INR: 'Rs ₨',
   JOD: 'د.ا د.أ',
   JPY: '円 JP¥',
   KRW: '원',
   KWD: 'د.ك',
+  LKR: 'Rs',
   LYD: 'ل.د د.ل',
   MXN: 'MX$',
+  NPR: 'Rs',
   NZD: 'NZ$',
   OMR: 'RO ر.ع',
   PKR: 'Rs',
@@ -75,27 +79,27 @@ function findCurrencyCodes(marker: string): string[] {
 
 /**
  * The ISO 4217 codes that `currencySymbol` can mean: "$" is MXN in Mexico, and any
- * dollar or peso in Germany. A code begins with the ISO 3166-1 code of its region.
+ * dollar or peso in Germany. An unknown symbol means the currency of `region`.
  */
 export function findLocalCurrencyCodes({
   currencySymbol,
-  region = '',
+  region,
 }: LocalCurrency): string[] {
   const codes = findCurrencyCodes(currencySymbol);
-  const regionCodes = codes.filter(code =>
-    code.startsWith(region.toUpperCase()),
-  );
+  // A national currency's code begins with the ISO 3166-1 code of its region.
+  const regionCodes = (
+    codes.length > 0 ? codes : Object.keys(currencySymbolMap)
+  ).filter(code => code.slice(0, 2) === region?.toUpperCase());
   return regionCodes.length > 0 ? regionCodes : codes;
 }
 
-/** True for dinars and rials of 1,000 subunits. The region decides for an unknown symbol. */
+/** True for dinars and rials of 1,000 subunits. */
 export function hasThreeDecimals(currency: LocalCurrency): boolean {
   const codes = findLocalCurrencyCodes(currency);
-  return codes.length > 0
-    ? codes.every(code => THREE_DECIMAL_CURRENCIES.includes(code))
-    : THREE_DECIMAL_CURRENCIES.some(
-        code => code.slice(0, 2) === currency.region,
-      );
+  return (
+    codes.length > 0 &&
+    codes.every(code => THREE_DECIMAL_CURRENCIES.includes(code))
+  );
 }
 
 /** True when `text` is `currencySymbol` or another marker of its currency. */
@@ -138,6 +142,6 @@ export function isMinorUnitMarker(
 ): boolean {
   return (
     text !== currencySymbol &&
-    (/^[¢￠]$/.test(text) || (text === 'p' && currencySymbol === '£'))
+    (text === '¢' || (text === 'p' && currencySymbol === '£'))
   );
 }

@@ -107,6 +107,11 @@ export function getTypedDecimals(syntax: AmountSyntax): number {
     : syntax.fractionDigits;
 }
 
+/** Without cents a fraction is still accepted, so that a stored one can be saved again. */
+export function getMaxDecimals(syntax: AmountSyntax): number {
+  return Math.max(getTypedDecimals(syntax), AMOUNT_DECIMALS);
+}
+
 /**
  * Reads typed or pasted text as minor units. Either decimal mark is accepted;
  * "$1,234.56", "1.234,56 €" and "1 234,56" all give 123456.
@@ -120,7 +125,7 @@ export function parseAmount(text: string, syntax: AmountSyntax): ParsedNumber {
   const result = parseNumber(number, {
     min: 0,
     max: MAX_AMOUNT_MINOR / 100,
-    maxDecimals: Math.max(getTypedDecimals(syntax), AMOUNT_DECIMALS),
+    maxDecimals: getMaxDecimals(syntax),
     thousandsMarks: getThousandsMarks(syntax),
   });
   return result.error ? result : { value: toMinorAmount(result.value) };

@@ -1,3 +1,7 @@
+import {
+  isStoreAssignedKey,
+  normalizeProductKey,
+} from '../../../src/modules/codes/productKeys';
 import { appendCheckDigit, EAN_13, GTIN, parseProduct } from './parsePayload';
 
 describe('retail barcodes', () => {
@@ -128,17 +132,21 @@ describe('weighed-goods labels', () => {
   );
 
   test.each([
-    ['BR', '206081492875'],
-    ['', '206081492875'],
-    ['US', '206081492875'],
-    ['DE', '206081492875'],
-    ['DE', '022081492875'],
-    ['GB', '020081492875'],
+    ['FR', '286005004067', '2860050'],
+    ['FR', '286005012310', '2860050'],
+    ['', '206081492875', '2060814'],
+    ['US', '206081492875', '2060814'],
+    ['DE', '206081492875', '2060814'],
+    ['DE', '022081492875', '220814'],
+    ['GB', '020081492875', '200814'],
   ])(
-    '%j has no layout for %s, so the whole GTIN is the key',
-    (region, digits) => {
+    '%j has no layout for %s, so the key is %s',
+    (region, digits, productKey) => {
+      expect(normalizeProductKey(`0${appendCheckDigit(digits)}`)).toBe(
+        productKey,
+      );
       expect(parseLabel(digits, region)).toMatchObject({
-        productKey: `0${appendCheckDigit(digits)}`,
+        productKey,
         isWeighedGoods: true,
         suggestedPriceMinor: null,
       });
@@ -153,4 +161,30 @@ describe('weighed-goods labels', () => {
       suggestedPriceMinor: null,
     });
   });
+});
+
+test.each([
+  ['ean-13', '286005004067', true],
+  ['upc-a', '21234580749', true],
+  ['upc-a', '41234500006', true],
+  ['ean-13', '041234500006', true],
+  ['ean-8', '2045048', true],
+  ['ean-8', '0045048', true],
+  ['ean-8', '4012347', false],
+  ['ean-13', '401234567013', false],
+  ['upc-a', '02123450000', false],
+  ['itf', '2401234567013', false],
+] as const)('%s %s is store-assigned: %s', (format, digits, expected) => {
+  const { productKey } = parseProduct(appendCheckDigit(digits), { format });
+  expect(isStoreAssignedKey(productKey)).toBe(expected);
+});
+
+test.each([
+  ['itf', '15400141288763', '15400141288763'],
+  ['itf', '40123479', null],
+  ['gs1-data-bar', '0100896247001111', '00896247001111'],
+  ['gs1-data-bar', '(01)00896247001111', '00896247001111'],
+  ['gs1-data-bar', '00896247001111', '00896247001111'],
+] as const)('%s %s has GTIN %s', (format, value, expected) => {
+  expect(parseProduct(value, { format }).gtin).toBe(expected);
 });
