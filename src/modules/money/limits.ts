@@ -8,3 +8,4 @@ export const QUANTITY_DECIMALS = 3;
 
 export const MAX_PERCENT = 100;
 export const PERCENT_DECIMALS = 2;
+export const TAX_RATE_DECIMALS = 4;

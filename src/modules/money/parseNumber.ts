@@ -146,11 +146,14 @@ export function parseQuantity(typedText: string): ParsedNumber {
   });
 }
 
-export function parsePercent(text: string): ParsedNumber {
+export function parsePercent(
+  text: string,
+  maxDecimals = PERCENT_DECIMALS,
+): ParsedNumber {
   return parseNumber(normalizeText(text).replace(/^% ?| ?%$/, ''), {
     min: 0,
     max: MAX_PERCENT,
-    maxDecimals: PERCENT_DECIMALS,
+    maxDecimals,
     thousandsMarks: '',
   });
 }
