@@ -1,86 +1,150 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ItemFormOutput } from '../../modules/forms/itemForm';
+import type { ItemWriteResult } from '../../data/types';
+import {
+  toItemFormValues,
+  type ItemFormOutput,
+} from '../../modules/forms/itemForm';
 import { createItemDraft } from '../../modules/trips/items';
 import { getFallbackName } from '../scanning/codeNames';
-import type { ScannedTag, StackRoutes } from '../shared/routes';
-import { useFinalAction } from '../shared/useExclusiveAction';
+import { useStackNavigation } from '../shared/routes';
+import { usePreferences } from '../shared/usePreferences';
 import { useActiveTrip } from '../trips/useActiveTrip';
 import { useTripWriter } from '../trips/useTripWriter';
+import type { ItemEditorParams } from './itemEditorParams';
 import { useDeleteItem } from './useDeleteItem';
+import { useItemAddedNotice } from './useItemAddedNotice';
 import { useItemForm } from './useItemForm';
+import { useItemPrefill } from './useItemPrefill';
+import { useLinePreview } from './useLinePreview';
 import { usePhotoDraft } from './usePhotoDraft';
-import { useProductHistory } from './useProductHistory';
-import { useScannedPricing } from './useScannedPricing';
+import { useKnownProduct, useProductCode } from './useProductHistory';
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 export function useItemEditor({
   itemId,
   newItem,
   scannedTag,
-}: StackRoutes['ItemEditor']) {
+  returnTo,
+}: ItemEditorParams) {
   const { t } = useTranslation();
-  const { trip, items } = useActiveTrip();
+  const navigation = useStackNavigation();
+  const format = usePreferences();
+  const activeTrip = useActiveTrip();
+  const { trip } = activeTrip;
   // A snapshot keeps the screen unchanged while it closes after Save or Delete.
-  const [item] = useState(() => items.find(({ id }) => id === itemId));
-  const draft = item ?? createItemDraft(newItem);
-  const { form, fields, pricing } = useItemForm(draft, {
-    isPriceOptional: item?.needsPrice ?? false,
-  });
-  const photo = usePhotoDraft(item);
-  const { product, lastPurchase } = useProductHistory(draft, trip.storeName);
-  const closeEditor = useUnsavedChangesGuard({
-    hasChanges: form.formState.isDirty || photo.change.type !== 'keep',
-  });
-  const writeTrip = useTripWriter();
-  const deleteItem = useDeleteItem();
-  const applyPricing = useScannedPricing(form, draft);
-
-  const applyScannedTag = useEffectEvent((tag: ScannedTag) => {
-    const name = form.getValues('name');
-    if (
-      tag.name &&
-      (name === '' || (product && name === getFallbackName(t, product)))
-    ) {
-      form.setValue('name', tag.name, { shouldDirty: true });
-    }
-    applyPricing(tag.pricing);
-    if (tag.weightUnit !== undefined) {
-      form.setFocus('quantity');
-    }
-  });
-  useEffect(() => scannedTag && applyScannedTag(scannedTag), [scannedTag]);
-
-  const closeAfterWrite = useFinalAction(
-    async (write: () => Promise<unknown>) => {
-      const hasSucceeded = Boolean(await write());
-      if (hasSucceeded) {
-        closeEditor();
-      }
-      return hasSucceeded;
+  const [item] = useState(() =>
+    activeTrip.items.find(({ id }) => id === itemId),
+  );
+  const draft = item ?? createItemDraft(newItem, trip);
+  const needsWeight =
+    draft.saleUnit !== 'each' && (item ?? newItem)?.quantity === undefined;
+  const form = useItemForm(
+    {
+      ...toItemFormValues(draft, format),
+      ...(needsWeight && { quantity: '' }),
     },
+    { needsPrice: item?.needsPrice ?? false },
+  );
+  const photo = usePhotoDraft(item);
+  const productCode = useProductCode(draft);
+  const prefill = useItemPrefill(form, {
+    trip,
+    scannedTag,
+    initialScan: {
+      ...(draft.source === 'ocr' && draft),
+      quantity: 1,
+      name: productCode && getFallbackName(t, productCode),
+    },
+  });
+  // A manual item has its key from a suggestion, which another name no longer means.
+  const isOwnKey = draft.source !== 'manual' || form.values.name === draft.name;
+  const productKey = (isOwnKey && draft.productKey) || prefill.productKey;
+  const knownProduct = useKnownProduct(
+    { productKey, name: productKey === null ? form.values.name : null },
+    { storeName: trip.storeName, excludedItemId: item?.id },
   );
 
-  function writeItem(output: ItemFormOutput) {
-    return writeTrip(actions =>
-      item
-        ? actions.updateItem(item.id, output, photo.change)
-        : actions.addItem(trip.id, { ...draft, ...output }, photo.change),
-    );
+  const { isWriting, runWrite, closeScreen } = useUnsavedChangesGuard({
+    hasChanges: form.formState.isDirty || photo.change.type !== 'keep',
+  });
+  // After its write the line is in the trip, and would otherwise count twice.
+  const basket = useRef(activeTrip);
+  basket.current = isWriting ? basket.current : activeTrip;
+  const line = useLinePreview(basket.current, form.pricing, item?.id);
+
+  const writeTrip = useTripWriter();
+  const deleteItem = useDeleteItem();
+  const createNotice = useItemAddedNotice();
+  const [addedCount, setAddedCount] = useState(0);
+
+  function submitItem(
+    onSaved: () => void,
+    options?: { createNotice: typeof createNotice; position: 'top' },
+  ) {
+    return form.handleSubmit((output: ItemFormOutput) =>
+      runWrite(async () => {
+        const groupMember = line.joinedGroup?.members[0];
+        const fields = {
+          ...output,
+          productKey,
+          offerGroup: groupMember?.offerGroup ?? null,
+        };
+        const grouping = { groupWithItemId: groupMember?.id };
+        const result = await writeTrip<ItemWriteResult>(
+          actions =>
+            item
+              ? actions.updateItem(item.id, fields, photo.change, grouping)
+              : actions.addItem(
+                  trip.id,
+                  { ...draft, ...fields },
+                  photo.change,
+                  grouping,
+                ),
+          options,
+        );
+        if (result) {
+          onSaved();
+        }
+      }),
+    )();
+  }
+
+  function startNextItem() {
+    navigation.replaceParams({});
+    form.reset(toItemFormValues(createItemDraft({}, trip), format));
+    photo.resetPhoto();
+    prefill.resetPrefill();
+    setAddedCount(count => count + 1);
   }
 
   return {
     trip,
-    fields,
-    pricing,
+    form,
+    line,
     photo,
-    lastPurchase,
-    suggestedPriceMinor: product?.suggestedPriceMinor ?? null,
+    prefill,
+    knownProduct,
+    productCode,
+    isWriting,
+    addedCount,
+    isNewItem: !item,
     /** A product that is already listed without a price leads with "Scan price" instead of the keyboard. */
-    shouldFocusPrice: !item && !scannedTag,
-    saveItem: form.handleSubmit(output =>
-      closeAfterWrite(() => writeItem(output)),
-    ),
-    deleteItem: item && (() => closeAfterWrite(() => deleteItem(item.id))),
+    shouldFocusPrice:
+      !item &&
+      form.values.unitPrice === '' &&
+      scannedTag?.unitPriceMinor === undefined,
+    saveItem: () =>
+      submitItem(() =>
+        closeScreen(returnTo && (() => navigation.replace(returnTo))),
+      ),
+    saveAndAddNext: () =>
+      submitItem(startNextItem, { createNotice, position: 'top' }),
+    deleteItem: () =>
+      runWrite(async () => {
+        if (item && (await deleteItem(item.id))) {
+          closeScreen();
+        }
+      }),
   };
 }

@@ -1,67 +1,76 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, type FieldPathByValue } from 'react-hook-form';
 import {
   createItemFormSchemas,
-  toItemFormValues,
+  type ItemFormOutput,
+  type ItemFormValues,
 } from '../../modules/forms/itemForm';
-import {
-  PERCENT_DECIMALS,
-  QUANTITY_DECIMALS,
-} from '../../modules/money/limits';
-import type { DiscountType } from '../../modules/money/types';
-import type { ItemDraft } from '../../modules/trips/types';
-import { toTextInput, useNumberInput } from '../shared/formInputs';
+import { useNumberInput, type NumberInput } from '../shared/formInputs';
 import { useErrorMap } from '../shared/useErrorMap';
 import { usePreferences } from '../shared/usePreferences';
 
-export type ItemFields = ReturnType<typeof useItemForm>['fields'];
+export type ItemForm = ReturnType<typeof useItemForm>;
+export type TextFieldPath = FieldPathByValue<ItemFormValues, string | null>;
 
 export function useItemForm(
-  draft: ItemDraft,
-  { isPriceOptional }: { isPriceOptional: boolean },
+  defaultValues: ItemFormValues,
+  { needsPrice }: { needsPrice: boolean },
 ) {
   const format = usePreferences();
-  const { formSchema, pricingSchema } = useMemo(
-    () => createItemFormSchemas({ format, isPriceOptional }),
-    [format, isPriceOptional],
-  );
-  const form = useForm({
-    defaultValues: toItemFormValues(draft, format),
-    resolver: zodResolver(formSchema, { error: useErrorMap() }),
+  const parseOptions = { error: useErrorMap() };
+  const form = useForm<ItemFormValues, unknown, ItemFormOutput>({
+    defaultValues,
+    resolver: (...parameters) =>
+      zodResolver(formSchema, parseOptions)(...parameters),
   });
-  const { control } = form;
-  // These fields' messages depend on the gross price, so they are validated again with it.
-  const rules = { deps: ['quantity' as const, 'discountValue' as const] };
-  const discountType = useController({
-    control,
-    rules,
-    name: 'discountType',
-  }).field;
-
-  const fields = {
-    unitPrice: useNumberInput(
-      useController({ control, rules, name: 'unitPrice' }),
-      format.fractionDigits,
-    ),
-    name: toTextInput(useController({ control, name: 'name' })),
-    quantity: useNumberInput(
-      useController({ control, rules, name: 'quantity' }),
-      QUANTITY_DECIMALS,
-    ),
-    discountValue: useNumberInput(
-      useController({ control, name: 'discountValue' }),
-      discountType.value === 'fixed' ? format.fractionDigits : PERCENT_DECIMALS,
-    ),
-    notes: toTextInput(useController({ control, name: 'notes' })),
-    discountType: discountType.value,
-    setDiscountType: (type: DiscountType) => discountType.onChange(type),
-  };
+  const values: ItemFormValues = form.watch();
+  const { saleUnit } = values;
+  const isPriceOptional = needsPrice || values.offer.type === 'multiBuy';
+  const { formSchema, pricingSchema } = useMemo(
+    () => createItemFormSchemas({ format, saleUnit, isPriceOptional }),
+    [format, saleUnit, isPriceOptional],
+  );
+  const { data: pricing, error } = pricingSchema.safeParse(
+    values,
+    parseOptions,
+  );
 
   return {
-    form,
-    fields,
+    ...form,
+    values,
     /** Undefined while a pricing field is invalid. */
-    pricing: pricingSchema.safeParse(form.getValues()).data,
+    pricing,
+    updateValues: (changes: Partial<ItemFormValues>) =>
+      form.setValues(changes, { shouldDirty: true }),
+    findPricingError: (name: TextFieldPath) =>
+      error?.issues.find(issue => issue.path.join('.') === name)?.message,
+  };
+}
+
+/** The start of "0.5" or "1/2". */
+const INCOMPLETE_NUMBER = /^[0.,]*$|\/$/;
+
+/** A pricing field. Before Save, it reports any text that further typing cannot complete. */
+export function usePricingInput(
+  { control, formState, findPricingError }: ItemForm,
+  name: TextFieldPath,
+  maxDecimals: number,
+): NumberInput {
+  const { field, fieldState } = useController({ control, name });
+  const value = field.value ?? '';
+  const input = useNumberInput(
+    { field: { ...field, value }, fieldState },
+    maxDecimals,
+  );
+  const isIncomplete =
+    value === '' ||
+    (input.isFocused && maxDecimals > 0 && INCOMPLETE_NUMBER.test(value));
+  return {
+    ...input,
+    error:
+      isIncomplete && !formState.isSubmitted
+        ? undefined
+        : findPricingError(name),
   };
 }

@@ -51,6 +51,7 @@ export function usePhotoDraft(item: Item | undefined) {
     sources,
     error,
     pickPhoto,
+    resetPhoto: () => setChange({ type: 'keep' }),
     removePhoto: () => setChange({ type: storedFile ? 'remove' : 'keep' }),
   };
 }

@@ -4,9 +4,8 @@ import type {
   Offer,
   SaleUnit,
 } from '../../modules/checkout/types';
-import { getScaleUnit } from '../../modules/checkout/units';
+import { getScaleUnit, toScaleValue } from '../../modules/checkout/units';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-import { ExactDecimal } from '../../modules/money/minorUnits';
 import { usePreferences } from '../shared/usePreferences';
 
 type UnitPrice = Pick<ItemPricing, 'unitPriceMinor' | 'saleUnit'>;
@@ -46,7 +45,7 @@ export function usePricingText() {
   /** "3", "2.37 lb" or "250 g". */
   function formatQuantity({ quantity, saleUnit }: Quantity) {
     const digits = formatDecimal(
-      ExactDecimal.mul(quantity, saleUnit === '100g' ? 100 : 1).toNumber(),
+      toScaleValue(quantity, saleUnit),
       format.decimalDelimiter,
     );
     return saleUnit === 'each'

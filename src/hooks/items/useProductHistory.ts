@@ -1,43 +1,37 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { parseCode } from '../../modules/codes/parseCode';
+import type { ProductReference } from '../../modules/products/types';
 import type { ItemDraft } from '../../modules/trips/types';
 import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
-import { usePreferences, useRegion } from '../shared/usePreferences';
+import { usePreferences } from '../shared/usePreferences';
 
-/** What an item's code and earlier purchases tell about its price. */
-export function useProductHistory(
-  draft: ItemDraft & { id?: string },
-  storeName: string | null,
-) {
-  const { id: excludedItemId, productKey, codeFormat, codeValue } = draft;
-  const { items } = useRuntime().storage;
+/** What an item's code tells about its product. */
+export function useProductCode({ codeFormat, codeValue }: ItemDraft) {
   const syntax = usePreferences();
-  const region = useRegion();
-  const parsedCode = useMemo(
+  const code = useMemo(
     () =>
       codeFormat && codeValue
         ? parseCode(
             { format: codeFormat, value: codeValue },
-            { region, syntax },
+            { region: syntax.region, syntax },
           )
         : null,
-    [codeFormat, codeValue, region, syntax],
+    [codeFormat, codeValue, syntax],
   );
-  const product = parsedCode?.status === 'product' ? parsedCode : null;
-  const purchaseQuery = useQuery({
-    queryKey: queryKeys.createPurchaseKey(
-      'lastPurchase',
-      productKey,
-      storeName,
-      excludedItemId,
-    ),
-    queryFn:
-      productKey === null || product?.isWeighedGoods
-        ? skipToken
-        : () =>
-            items.findLastPurchase({ productKey, storeName, excludedItemId }),
+  return code?.status === 'product' ? code : null;
+}
+
+export function useKnownProduct(
+  reference: ProductReference,
+  options: { storeName: string | null; excludedItemId?: string },
+) {
+  const { products } = useRuntime().storage;
+  const { data = null } = useQuery({
+    queryKey: queryKeys.createPurchaseKey('knownProduct', reference, options),
+    queryFn: () => products.recallProduct(reference, options),
+    placeholderData: keepPreviousData,
   });
-  return { product, lastPurchase: purchaseQuery.data ?? null };
+  return data;
 }

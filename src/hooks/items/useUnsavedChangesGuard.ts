@@ -1,9 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useStackNavigation } from '../shared/routes';
 import { useConfirmDiscard } from '../shared/useConfirmDiscard';
+import { useExclusiveAction } from '../shared/useExclusiveAction';
 
-/** Asks before the screen closes with changes. Returns a function that closes it without asking. */
+/**
+ * Asks before the screen closes with changes. A pending write can no longer be
+ * discarded, so the screen stays until it has settled.
+ */
 export function useUnsavedChangesGuard({
   hasChanges,
 }: {
@@ -12,15 +16,27 @@ export function useUnsavedChangesGuard({
   const navigation = useStackNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isClosing = useRef(false);
+  const [isWriting, setIsWriting] = useState(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isClosing.current || (await confirmDiscard())) {
+  usePreventRemove(hasChanges || isWriting, async ({ data }) => {
+    if (isClosing.current || (!isWriting && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
   });
 
-  return function closeScreen() {
-    isClosing.current = true;
-    navigation.goBack();
+  return {
+    /** Stays true during the exit animation, in which the screen still receives taps. */
+    isWriting,
+    runWrite: useExclusiveAction(async (write: () => Promise<void>) => {
+      if (!isClosing.current) {
+        setIsWriting(true);
+        await write().finally(() => setIsWriting(isClosing.current));
+      }
+    }),
+    /** Runs `navigate` without asking. */
+    closeScreen(navigate: () => void = navigation.goBack) {
+      isClosing.current = true;
+      navigate();
+    },
   };
 }

@@ -4,6 +4,7 @@ import { roundToStep } from './amounts';
 import type {
   BuyGetOffer,
   FractionDigits,
+  ItemPricing,
   MultiBuyOffer,
   Offer,
   QuantityTierOffer,
@@ -76,4 +77,26 @@ export function getNextOfferQuantity(
   const setSize = getSetSize(offer);
   const nextQuantity = Math.ceil(quantity / setSize) * setSize;
   return nextQuantity > quantity ? nextQuantity : null;
+}
+
+/** How far the `lines` of one group are into `offer`. */
+export function getOfferProgress(
+  offer: Offer,
+  lines: Pick<ItemPricing, 'unitPriceMinor' | 'quantity'>[],
+) {
+  const quantity = ExactDecimal.sum(...lines.map(line => line.quantity));
+  const priceMinor = Math.max(...lines.map(line => line.unitPriceMinor));
+  const isTier = offer.type === 'quantityTier';
+  const threshold = isTier
+    ? Math.min(...offer.tiers.map(tier => tier.minQuantity))
+    : getSetSize(offer);
+  return {
+    /** Until the offer first applies. */
+    missingQuantity: Math.max(0, -quantity.minus(threshold).toNumber()),
+    /** The units outside full sets. */
+    extraCount: isTier ? 0 : quantity.toNumber() % threshold,
+    isCheaper: isTier
+      ? getTierPrice(offer, priceMinor, Infinity) < priceMinor
+      : offer.type === 'buyGet' || offer.totalMinor < offer.count * priceMinor,
+  };
 }

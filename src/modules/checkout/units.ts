@@ -1,3 +1,4 @@
+import { MAX_QUANTITY, MIN_QUANTITY, QUANTITY_DECIMALS } from '../money/limits';
 import { ExactDecimal } from '../money/minorUnits';
 import type { MinorAmount } from '../money/types';
 import { roundToStep } from './amounts';
@@ -51,4 +52,29 @@ export function calculateComparisonPrice(
 /** The unit that a scale shows for goods priced per `saleUnit`. */
 export function getScaleUnit(saleUnit: MeasuredUnit) {
   return saleUnit === '100g' ? 'g' : saleUnit;
+}
+
+/** `quantity` as a scale shows it: 2.5 of `100g` gives 250. */
+export function toScaleValue(quantity: number, saleUnit: SaleUnit): number {
+  return ExactDecimal.mul(quantity, saleUnit === '100g' ? 100 : 1).toNumber();
+}
+
+/** The same mass or volume in `targetUnit`; null when the units measure different things. */
+export function convertQuantity(
+  quantity: number,
+  sourceUnit: SaleUnit,
+  targetUnit: SaleUnit,
+): number | null {
+  if (sourceUnit === 'each' || targetUnit === 'each') {
+    return sourceUnit === targetUnit ? quantity : null;
+  }
+  const source = UNIT_SIZES[sourceUnit];
+  const target = UNIT_SIZES[targetUnit];
+  return source.unit === target.unit
+    ? ExactDecimal.mul(quantity, source.amount)
+        .dividedBy(target.amount)
+        .toDecimalPlaces(QUANTITY_DECIMALS)
+        .clampedTo(MIN_QUANTITY, MAX_QUANTITY)
+        .toNumber()
+    : null;
 }

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import type { ItemPricing, SaleUnit } from '../checkout/types';
+import { toScaleValue } from '../checkout/units';
+import { parseSaleQuantity } from '../measures/parseSaleQuantity';
 import {
   formatAmount,
   formatDecimal,
@@ -13,28 +16,32 @@ import {
   PERCENT_DECIMALS,
   QUANTITY_DECIMALS,
 } from '../money/limits';
-import { parseAmount, parsePercent, parseQuantity } from '../money/parseNumber';
+import { parseAmount, parsePercent } from '../money/parseNumber';
 import type { CurrencyFormat, NumberError, ParsedNumber } from '../money/types';
 import { countCharacters } from '../trips/limits';
 import { toZodIssue, type FieldIssue, type IssueReason } from './issues';
 
+type FieldError = NumberError | 'wrongUnit';
+
 interface NumberFieldRules {
-  parse(text: string): ParsedNumber;
+  parse(text: string): ParsedNumber<FieldError>;
   example: string;
-  maxDecimals: number;
+  precisionIssue: FieldIssue;
   emptyReason: IssueReason;
   rangeIssue: FieldIssue;
 }
 
+function createPrecisionIssue(maxDecimals: number): FieldIssue {
+  return { reason: 'tooManyDecimals', values: { maxDecimals } };
+}
+
 function createNumberSchema(rules: NumberFieldRules) {
-  const issues: Record<NumberError, FieldIssue> = {
+  const issues: Record<FieldError, FieldIssue> = {
     empty: { reason: rules.emptyReason },
     unreadable: { reason: 'unreadable', values: { example: rules.example } },
     negative: { reason: 'negative' },
-    tooManyDecimals: {
-      reason: 'tooManyDecimals',
-      values: { maxDecimals: rules.maxDecimals },
-    },
+    tooManyDecimals: rules.precisionIssue,
+    wrongUnit: { reason: 'wrongUnit' },
     outOfRange: rules.rangeIssue,
   };
   return z.string().transform((text, context) => {
@@ -57,7 +64,7 @@ export function createAmountSchema(
       format.fractionDigits === 0 ? 34900 : 349,
       format,
     ),
-    maxDecimals: AMOUNT_DECIMALS,
+    precisionIssue: createPrecisionIssue(AMOUNT_DECIMALS),
     emptyReason,
     rangeIssue: {
       reason: 'amountTooLarge',
@@ -66,30 +73,71 @@ export function createAmountSchema(
   });
 }
 
-export function createQuantitySchema({ decimalDelimiter }: CurrencyFormat) {
+/** The text of a quantity field, which is in the scale's own unit. */
+export function formatQuantityInput(
+  { quantity, saleUnit }: Pick<ItemPricing, 'quantity' | 'saleUnit'>,
+  { decimalDelimiter }: CurrencyFormat,
+): string {
+  return formatDecimal(toScaleValue(quantity, saleUnit), decimalDelimiter);
+}
+
+export function getQuantityDecimals(saleUnit: SaleUnit): number {
+  return saleUnit === '100g' ? 1 : QUANTITY_DECIMALS;
+}
+
+export function createQuantitySchema(
+  format: CurrencyFormat,
+  saleUnit: SaleUnit,
+) {
+  const formatQuantity = (quantity: number) =>
+    formatQuantityInput({ quantity, saleUnit }, format);
   return createNumberSchema({
-    parse: parseQuantity,
-    example: formatDecimal(0.75, decimalDelimiter),
-    maxDecimals: QUANTITY_DECIMALS,
-    emptyReason: 'quantityRequired',
+    parse: text => parseSaleQuantity(text, saleUnit),
+    example: formatQuantity(2.5),
+    precisionIssue:
+      saleUnit === '100g'
+        ? { reason: 'gramsRequired' }
+        : createPrecisionIssue(QUANTITY_DECIMALS),
+    emptyReason:
+      saleUnit === 'each' || saleUnit === 'l'
+        ? 'quantityRequired'
+        : 'weightRequired',
     rangeIssue: {
       reason: 'range',
       values: {
-        minimum: formatDecimal(MIN_QUANTITY, decimalDelimiter),
-        maximum: MAX_QUANTITY,
+        minimum: formatQuantity(MIN_QUANTITY),
+        maximum: formatQuantity(MAX_QUANTITY),
       },
     },
+  });
+}
+
+/** A whole number of units. */
+export function createCountSchema() {
+  return z.string().transform((text, context) => {
+    const { value } = parseSaleQuantity(text, 'each');
+    if (value === undefined || !Number.isInteger(value)) {
+      context.addIssue(
+        toZodIssue({
+          reason: 'countRequired',
+          values: { maximum: MAX_QUANTITY },
+        }),
+      );
+      return z.NEVER;
+    }
+    return value;
   });
 }
 
 export function createPercentSchema(
   { decimalDelimiter }: CurrencyFormat,
   emptyReason: IssueReason,
+  maxDecimals = PERCENT_DECIMALS,
 ) {
   return createNumberSchema({
-    parse: parsePercent,
+    parse: text => parsePercent(text, maxDecimals),
     example: formatDecimal(12.5, decimalDelimiter),
-    maxDecimals: PERCENT_DECIMALS,
+    precisionIssue: createPrecisionIssue(maxDecimals),
     emptyReason,
     rangeIssue: {
       reason: 'range',

@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { multiplyAmount } from '../checkout/amounts';
+import { DEFAULT_PRICING, isCountedLine } from '../checkout/itemPricing';
+import { deriveUnitPrice } from '../checkout/offers';
+import type { DiscountType, ItemPricing, SaleUnit } from '../checkout/types';
 import {
   formatAmount,
   formatDecimal,
@@ -6,12 +10,7 @@ import {
 } from '../money/formatNumber';
 import { MAX_AMOUNT_MINOR } from '../money/limits';
 import { toDecimalText, toMinorAmount } from '../money/minorUnits';
-import {
-  calculateGrossMinor,
-  isDiscountAboveGross,
-  NO_DISCOUNT,
-} from '../money/pricing';
-import type { CurrencyFormat, DiscountType, ItemPricing } from '../money/types';
+import type { CurrencyFormat } from '../money/types';
 import { MAX_ITEM_NAME_LENGTH, MAX_NOTES_LENGTH } from '../trips/limits';
 import type { ItemDraft } from '../trips/types';
 import {
@@ -19,27 +18,40 @@ import {
   createOptionalTextSchema,
   createPercentSchema,
   createQuantitySchema,
+  formatQuantityInput,
 } from './fieldSchemas';
 import { toZodIssue } from './issues';
+import {
+  createOfferSchema,
+  toOfferFormValues,
+  type OfferFormValues,
+} from './offerForm';
 
-interface PricingFormValues {
+export interface ItemFormValues extends Pick<
+  ItemDraft,
+  | 'saleUnit'
+  | 'offerGroup'
+  | 'taxRateIndex'
+  | 'referencePriceMinor'
+  | 'packageSize'
+> {
   unitPrice: string;
   quantity: string;
-  discountType: DiscountType;
-  discountValue: string;
-}
-
-export interface ItemFormValues extends PricingFormValues {
+  discount: { type: DiscountType; value: string };
+  offer: OfferFormValues;
+  /** Null hides the field. */
+  deposit: string | null;
   name: string;
   notes: string;
 }
 
 export type PricingFormOutput = ItemPricing & Pick<ItemDraft, 'needsPrice'>;
 export type ItemFormOutput = PricingFormOutput &
-  Pick<ItemDraft, 'name' | 'notes'>;
+  Pick<ItemDraft, 'name' | 'notes' | 'packageSize'>;
 
 interface ItemFormOptions {
   format: CurrencyFormat;
+  saleUnit: SaleUnit;
   /** A blank price then gives `needsPrice` instead of an error. */
   isPriceOptional: boolean;
 }
@@ -48,108 +60,144 @@ export const itemNameSchema = createOptionalTextSchema(MAX_ITEM_NAME_LENGTH);
 
 /** Returns the violation of a rule that spans several fields. */
 function findPricingIssue(pricing: ItemPricing, format: CurrencyFormat) {
-  const grossMinor = calculateGrossMinor(pricing);
+  const { unitPriceMinor, quantity, offer, discountType } = pricing;
+  const grossMinor = multiplyAmount(unitPriceMinor, quantity, 2);
   if (grossMinor > MAX_AMOUNT_MINOR) {
     const maximum = formatAmount(MAX_AMOUNT_MINOR, format);
     return toZodIssue({ reason: 'lineTotalTooLarge', values: { maximum } }, [
       'quantity',
     ]);
   }
-  if (isDiscountAboveGross(pricing)) {
-    const gross = formatAmount(grossMinor, format);
+  if (offer && offer.type !== 'quantityTier' && !isCountedLine(pricing)) {
+    return toZodIssue({ reason: 'offerNeedsPieces' }, ['quantity']);
+  }
+  const roundedGrossMinor = multiplyAmount(
+    unitPriceMinor,
+    quantity,
+    format.fractionDigits,
+  );
+  if (
+    discountType === 'fixed' &&
+    toMinorAmount(pricing.discountValue) > roundedGrossMinor
+  ) {
+    const gross = formatAmount(roundedGrossMinor, format);
     return toZodIssue({ reason: 'discountTooLarge', values: { gross } }, [
-      'discountValue',
+      'discount',
+      'value',
     ]);
   }
   return null;
 }
 
+function createDiscountSchema(format: CurrencyFormat) {
+  return z.discriminatedUnion('type', [
+    z.object({
+      type: z.literal('none'),
+      value: z.string().transform(() => DEFAULT_PRICING.discountValue),
+    }),
+    z.object({
+      type: z.literal('percent'),
+      value: createPercentSchema(format, 'discountRequired').transform(String),
+    }),
+    z.object({
+      type: z.literal('fixed'),
+      value: createAmountSchema(format, 'discountRequired').transform(
+        toDecimalText,
+      ),
+    }),
+  ]);
+}
+
 function createPricingSchema({
   format,
+  saleUnit,
   isPriceOptional,
-}: ItemFormOptions): z.ZodType<PricingFormOutput, PricingFormValues> {
-  const unitPrice = z
+}: ItemFormOptions) {
+  const amount = createAmountSchema(format, 'priceRequired');
+  const optionalAmount = z
     .string()
-    .transform(text => (isPriceOptional && text.trim() === '' ? null : text))
-    .pipe(createAmountSchema(format, 'priceRequired').nullable());
-  const quantity = createQuantitySchema(format);
-  const createVariant = <Type extends DiscountType>(
-    type: Type,
-    discountValue: z.ZodType<string, string>,
-  ) =>
-    z.object({
-      unitPrice,
-      quantity,
-      discountType: z.literal(type),
-      discountValue,
-    });
-
+    .nullable()
+    .transform(text => text?.trim() || null)
+    .pipe(amount.nullable());
   return z
-    .discriminatedUnion('discountType', [
-      createVariant(
-        'none',
-        z.string().transform(() => NO_DISCOUNT.discountValue),
-      ),
-      createVariant(
-        'percent',
-        createPercentSchema(format, 'discountRequired').transform(String),
-      ),
-      createVariant(
-        'fixed',
-        createAmountSchema(format, 'discountRequired').transform(toDecimalText),
-      ),
-    ])
-    .transform(({ unitPrice: priceMinor, ...fields }, context) => {
-      const pricing = {
-        ...fields,
-        unitPriceMinor: priceMinor ?? 0,
-        needsPrice: priceMinor === null,
-      };
-      const issue = findPricingIssue(pricing, format);
-      if (issue) {
-        context.addIssue(issue);
-      }
-      return pricing;
-    });
+    .object({
+      unitPrice: isPriceOptional ? optionalAmount : amount,
+      quantity: createQuantitySchema(format, saleUnit),
+      offer: createOfferSchema(format, saleUnit),
+      discount: createDiscountSchema(format),
+      deposit: optionalAmount,
+      offerGroup: z.string().nullable(),
+      taxRateIndex: z.number().nullable(),
+      referencePriceMinor: z.number().nullable(),
+    })
+    .transform(
+      (
+        { unitPrice, discount, deposit, ...fields },
+        context,
+      ): PricingFormOutput => {
+        const priceMinor =
+          unitPrice ??
+          (fields.offer?.type === 'multiBuy'
+            ? deriveUnitPrice(fields.offer, format.fractionDigits)
+            : null);
+        const pricing = {
+          ...fields,
+          saleUnit,
+          unitPriceMinor: priceMinor ?? 0,
+          needsPrice: priceMinor === null,
+          discountType: discount.type,
+          discountValue: discount.value,
+          depositMinor: deposit ?? 0,
+        };
+        const issue = findPricingIssue(pricing, format);
+        if (issue) {
+          context.addIssue(issue);
+        }
+        return pricing;
+      },
+    );
 }
 
 /** `pricingSchema` alone gives the live net price, whatever the text fields hold. */
 export function createItemFormSchemas(options: ItemFormOptions) {
   const pricingSchema = createPricingSchema(options);
-  const formSchema: z.ZodType<ItemFormOutput, ItemFormValues> =
-    pricingSchema.and(
-      z.object({
-        name: itemNameSchema,
-        notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
-      }),
-    );
+  const detailSchema = z.object({
+    name: itemNameSchema,
+    notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
+    packageSize: z.custom<ItemDraft['packageSize']>(),
+  });
+  const formSchema: z.ZodType<ItemFormOutput, ItemFormValues> = z.preprocess(
+    (values: ItemFormValues) => values,
+    pricingSchema.and(detailSchema),
+  );
   return { pricingSchema, formSchema };
-}
-
-export function toPricingFormValues(
-  pricing: ItemPricing,
-  format: CurrencyFormat,
-): PricingFormValues {
-  const { discountType, discountValue } = pricing;
-  return {
-    unitPrice: formatPlainAmount(pricing.unitPriceMinor, format),
-    quantity: formatDecimal(pricing.quantity, format.decimalDelimiter),
-    discountType,
-    discountValue: {
-      none: '',
-      percent: formatDecimal(discountValue, format.decimalDelimiter),
-      fixed: formatPlainAmount(toMinorAmount(discountValue), format),
-    }[discountType],
-  };
 }
 
 export function toItemFormValues(
   draft: ItemDraft,
   format: CurrencyFormat,
 ): ItemFormValues {
+  const { discountType, discountValue, depositMinor } = draft;
   return {
-    ...toPricingFormValues(draft, format),
-    ...(draft.needsPrice && { unitPrice: '' }),
+    unitPrice: draft.needsPrice
+      ? ''
+      : formatPlainAmount(draft.unitPriceMinor, format),
+    saleUnit: draft.saleUnit,
+    quantity: formatQuantityInput(draft, format),
+    discount: {
+      type: discountType,
+      value: {
+        none: '',
+        percent: formatDecimal(discountValue, format.decimalDelimiter),
+        fixed: formatPlainAmount(toMinorAmount(discountValue), format),
+      }[discountType],
+    },
+    offer: toOfferFormValues(draft, format),
+    offerGroup: draft.offerGroup,
+    deposit: depositMinor > 0 ? formatPlainAmount(depositMinor, format) : null,
+    taxRateIndex: draft.taxRateIndex,
+    referencePriceMinor: draft.referencePriceMinor,
+    packageSize: draft.packageSize,
     name: draft.name ?? '',
     notes: draft.notes ?? '',
   };

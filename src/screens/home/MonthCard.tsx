@@ -17,7 +17,7 @@ import { space } from '../../theme/tokens';
 
 export function MonthCard({ summary }: { summary: MonthSummary }) {
   const { t } = useTranslation();
-  const { month, totalMinor, discountMinor, tripCount } = summary;
+  const { month, totalMinor, savedMinor: discountMinor, tripCount } = summary;
   const formatAmount = useAmountFormatter();
   const { formatMonthName } = useDateFormatter();
   const openNewTrip = useOpenNewTrip();

@@ -1,46 +1,50 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormField } from '../../components/ui/fields/FormField';
-import { TextField } from '../../components/ui/fields/TextField';
+import { UnitTextField } from '../../components/ui/fields/UnitTextField';
 import { Row } from '../../components/ui/layout/Row';
-import { AppText } from '../../components/ui/primitives/AppText';
 import { ChoiceGroup } from '../../components/ui/primitives/ChoiceGroup';
-import type { ItemFields } from '../../hooks/items/useItemForm';
+import { usePricingInput, type ItemForm } from '../../hooks/items/useItemForm';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { DISCOUNT_TYPES } from '../../modules/money/types';
+import { DISCOUNT_TYPES } from '../../modules/checkout/types';
+import { PERCENT_DECIMALS } from '../../modules/money/limits';
+import { getTypedDecimals } from '../../modules/money/parseNumber';
 import { createStyleHook } from '../../theme/appTheme';
 
-export function DiscountField({ fields }: { fields: ItemFields }) {
+export function DiscountField({ form }: { form: ItemForm }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { currencySymbol } = usePreferences();
-  const { discountType, setDiscountType } = fields;
-  const { inputProps, error } = fields.discountValue;
+  const format = usePreferences();
+  const { discount } = form.values;
+  const isFixed = discount.type === 'fixed';
+  const input = usePricingInput(
+    form,
+    'discount.value',
+    isFixed ? getTypedDecimals(format) : PERCENT_DECIMALS,
+  );
   return (
-    <FormField label={t('item.discount')} error={error}>
+    <FormField label={t('item.discount')} error={input.error}>
       <Row>
         <View style={styles.types}>
           <ChoiceGroup
             label={t('item.discount')}
             options={DISCOUNT_TYPES}
-            value={discountType}
+            value={discount.type}
             getOptionLabel={type => t(`itemEditor.discountTypes.${type}`)}
-            onChange={setDiscountType}
+            onChange={type =>
+              type !== discount.type &&
+              form.updateValues({ discount: { type, value: '' } })
+            }
           />
         </View>
-        {discountType !== 'none' && (
-          <TextField
-            {...inputProps}
+        {discount.type !== 'none' && (
+          <UnitTextField
+            key={discount.type}
+            input={input}
             label={t('itemEditor.discountValue')}
-            placeholder="0"
-            autoFocus={inputProps.value === ''}
-            hasError={error !== undefined}
-            textAlign="right"
-            trailing={
-              <AppText color="mutedText">
-                {discountType === 'percent' ? '%' : currencySymbol}
-              </AppText>
-            }
+            autoFocus={discount.value === ''}
+            unit={isFixed ? format.currencySymbol : '%'}
+            unitPosition={isFixed ? format.symbolPosition : 'after'}
             frameStyle={styles.field}
           />
         )}

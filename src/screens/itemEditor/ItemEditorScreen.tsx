@@ -1,79 +1,105 @@
 import { useTranslation } from 'react-i18next';
-import { AmountField } from '../../components/ui/fields/AmountField';
-import { LabeledTextField } from '../../components/ui/fields/LabeledTextField';
 import { Screen, ScreenScrollView } from '../../components/ui/layout/Screen';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { useItemEditor } from '../../hooks/items/useItemEditor';
+import { useKeyboardReset } from '../../hooks/items/useKeyboardReset';
 import type { ScreenProps } from '../../hooks/shared/routes';
 import { DiscountField } from './DiscountField';
 import { NetPriceBar } from './NetPriceBar';
+import { OfferCard } from './OfferCard';
 import { PhotoField } from './PhotoField';
-import { PriceHints } from './PriceHints';
+import { PriceField } from './PriceField';
+import { LabelPriceButton, PriceHistoryHint } from './PriceHints';
+import { DepositField, PricingOptions } from './PricingOptions';
 import { QuantityField } from './QuantityField';
+import { ItemTextField, NameSuggestions } from './TextFields';
 
 export function ItemEditorScreen({
   navigation,
   route,
 }: ScreenProps<'ItemEditor'>) {
   const { t } = useTranslation();
-  const { trip, fields, saveItem, deleteItem, ...editor } = useItemEditor(
-    route.params,
-  );
+  const {
+    trip,
+    form,
+    line,
+    prefill,
+    knownProduct,
+    productCode,
+    isNewItem,
+    saveItem,
+    ...editor
+  } = useItemEditor(route.params);
+  const canAutoFocus = useKeyboardReset();
   const header = (
     <TitleBar
-      title={deleteItem ? t('itemEditor.editTitle') : t('itemEditor.newTitle')}
+      title={t(isNewItem ? 'itemEditor.newTitle' : 'itemEditor.editTitle')}
       subtitle={trip.storeName ?? t('trip.untitled')}
       onBack={navigation.goBack}
     >
-      {deleteItem && (
+      {!isNewItem && (
         <ActionButton
           isCompact
           variant="danger"
           label={t('common.delete')}
-          onPress={deleteItem}
+          onPress={editor.deleteItem}
         />
       )}
     </TitleBar>
   );
+  const footer = (
+    <NetPriceBar
+      key={editor.addedCount}
+      totals={line.totals}
+      needsPrice={form.pricing?.needsPrice ?? false}
+      budgetMinor={trip.budgetMinor}
+      onSave={saveItem}
+      onSaveAndAddNext={
+        isNewItem && !route.params.returnTo ? editor.saveAndAddNext : undefined
+      }
+    />
+  );
 
   return (
-    <Screen
-      header={header}
-      footer={<NetPriceBar pricing={editor.pricing} onSave={saveItem} />}
-    >
-      <ScreenScrollView>
-        <AmountField
-          label={t('item.unitPrice')}
-          input={fields.unitPrice}
-          autoFocus={editor.shouldFocusPrice}
-          onSubmitEditing={() => saveItem()}
+    <Screen header={header} footer={footer} isBusy={editor.isWriting}>
+      {/* Mounting again scrolls to the top and repeats the automatic focus. */}
+      <ScreenScrollView key={`${editor.addedCount} ${canAutoFocus}`}>
+        <PriceField
+          form={form}
+          autoFocus={canAutoFocus && editor.shouldFocusPrice}
+          onSubmit={saveItem}
         />
-        <PriceHints
-          unitPrice={fields.unitPrice}
-          lastPurchase={editor.lastPurchase}
-          suggestedPriceMinor={editor.suggestedPriceMinor}
-          onScanPrice={() =>
-            navigation.navigate('PriceScanner', { target: 'editor' })
-          }
+        <LabelPriceButton
+          form={form}
+          priceMinor={productCode?.suggestedPriceMinor ?? null}
         />
-        <LabeledTextField
-          label={t('item.name')}
-          input={fields.name}
-          placeholder={t('itemEditor.namePlaceholder')}
-        />
+        <ItemTextField form={form} name="name" />
+        {prefill.shouldSuggest && (
+          <NameSuggestions
+            searchText={form.values.name}
+            trip={trip}
+            onSelect={prefill.selectProduct}
+          />
+        )}
+        {knownProduct && (
+          <PriceHistoryHint
+            form={form}
+            product={knownProduct}
+            isWeighedPack={productCode?.isWeighedGoods ?? false}
+          />
+        )}
         <QuantityField
-          input={fields.quantity}
-          weightUnit={route.params.scannedTag?.weightUnit}
+          form={form}
+          canAutoFocus={canAutoFocus}
+          onSubmit={saveItem}
         />
-        <DiscountField fields={fields} />
+        <OfferCard form={form} line={line} />
+        <DepositField form={form} />
+        <DiscountField form={form} />
+        <PricingOptions form={form} taxRates={trip.taxRates} />
         <PhotoField photo={editor.photo} />
-        <LabeledTextField
-          multiline
-          label={t('item.notes')}
-          input={fields.notes}
-          placeholder={t('itemEditor.notesPlaceholder')}
-        />
+        <ItemTextField form={form} name="notes" />
       </ScreenScrollView>
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BalanceAfterItem } from '../../components/budget/BalanceAfterItem';
 import { createNeedsPriceBadge } from '../../components/trips/useItemRow';
-import { Row } from '../../components/ui/layout/Row';
+import { Row, rowItem } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import {
   AmountText,
@@ -10,36 +11,33 @@ import {
 } from '../../components/ui/primitives/AppText';
 import { Badge } from '../../components/ui/primitives/Badge';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import type { PricingFormOutput } from '../../modules/forms/itemForm';
-import {
-  calculateGrossMinor,
-  calculateNetMinor,
-} from '../../modules/money/pricing';
+import type { LinePreview } from '../../modules/checkout/previewLine';
+import type { MinorAmount } from '../../modules/money/types';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 
 interface NetPriceProps {
   /** Undefined while a pricing field is invalid. */
-  pricing: PricingFormOutput | undefined;
+  totals: LinePreview | undefined;
+  needsPrice: boolean;
 }
 
-function NetPrice({ pricing }: NetPriceProps) {
+function NetPrice({ totals, needsPrice }: NetPriceProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const maxWidth = useAppTheme().contentWidth / 2;
   const formatAmount = useAmountFormatter();
-  if (!pricing) {
+  if (!totals) {
     return (
       <AppText variant="title" color="mutedText">
         –
       </AppText>
     );
   }
-  if (pricing.needsPrice) {
+  if (needsPrice) {
     return <Badge {...createNeedsPriceBadge(t)} />;
   }
-  const netMinor = calculateNetMinor(pricing);
-  const grossMinor = calculateGrossMinor(pricing);
+  const { netMinor, grossMinor } = totals;
   return (
     <>
       <AmountText testID="net-price" variant="title" maxWidth={maxWidth}>
@@ -60,42 +58,69 @@ function NetPrice({ pricing }: NetPriceProps) {
   );
 }
 
+interface NetPriceBarProps extends NetPriceProps {
+  budgetMinor: MinorAmount;
+  onSave(): void;
+  onSaveAndAddNext?(): void;
+}
+
 export function NetPriceBar({
-  pricing,
+  budgetMinor,
   onSave,
-}: NetPriceProps & { onSave(): void }) {
+  onSaveAndAddNext,
+  ...price
+}: NetPriceBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <View accessible style={styles.summary}>
-        <Caption>{t('item.netPrice')}</Caption>
-        <Row style={styles.amounts}>
-          <NetPrice pricing={pricing} />
-        </Row>
+      <Row accessible style={styles.summary}>
+        <View style={styles.price}>
+          <Caption>{t('item.netPrice')}</Caption>
+          <Row style={styles.amounts}>
+            <NetPrice {...price} />
+          </Row>
+        </View>
+        {price.totals && !price.needsPrice && (
+          <View style={styles.balance}>
+            <BalanceAfterItem
+              totalMinor={price.totals.tripTotalMinor}
+              budgetMinor={budgetMinor}
+            />
+          </View>
+        )}
+      </Row>
+      <View style={styles.buttons}>
+        {onSaveAndAddNext && (
+          <ActionButton
+            variant="secondary"
+            label={t('itemEditor.saveAndAddNext')}
+            onPress={onSaveAndAddNext}
+            style={styles.addNextButton}
+          />
+        )}
+        <ActionButton
+          label={t('common.save')}
+          onPress={onSave}
+          style={rowItem.grow}
+        />
       </View>
-      <ActionButton
-        label={t('common.save')}
-        onPress={onSave}
-        style={styles.saveButton}
-      />
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ palette, pageMargin }) => ({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.sm,
     marginTop: -space.md,
     marginHorizontal: -pageMargin,
-    paddingTop: space.md,
+    paddingTop: space.sm,
     paddingHorizontal: pageMargin,
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  summary: { flex: 1 },
+  summary: { alignItems: 'flex-end', rowGap: 0 },
+  price: { maxWidth: '100%' },
   amounts: {
     minHeight: 30,
     justifyContent: 'flex-start',
@@ -103,5 +128,7 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     rowGap: 0,
   },
   gross: { textDecorationLine: 'line-through' },
-  saveButton: { width: '46%' },
+  balance: { maxWidth: '100%', paddingBottom: space.xs },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  addNextButton: { flexShrink: 1 },
 }));

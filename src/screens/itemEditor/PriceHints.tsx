@@ -4,96 +4,121 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { Badge, type BadgeProps } from '../../components/ui/primitives/Badge';
-import type { FormInput } from '../../hooks/shared/formInputs';
+import type { ItemForm } from '../../hooks/items/useItemForm';
+import { usePricingText } from '../../hooks/items/usePricingText';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { usePreferences } from '../../hooks/shared/usePreferences';
+import { changeSaleUnit } from '../../modules/forms/itemPrefill';
 import {
   formatAmount,
   formatPlainAmount,
 } from '../../modules/money/formatNumber';
 import { parseAmount } from '../../modules/money/parseNumber';
 import type { CurrencyFormat, MinorAmount } from '../../modules/money/types';
-import type { ProductPurchase } from '../../modules/trips/types';
+import { compareWithHistory } from '../../modules/products/priceComparison';
+import type { KnownProduct } from '../../modules/products/types';
+import { space } from '../../theme/tokens';
 
-function comparePrices(
+function describeDifference(
   t: TFunction,
-  priceMinor: MinorAmount | undefined,
-  lastPriceMinor: MinorAmount,
+  differenceMinor: MinorAmount,
   format: CurrencyFormat,
 ): BadgeProps {
-  if (priceMinor === undefined) {
-    return {
-      label: t('itemEditor.lastPrice', {
-        amount: formatAmount(lastPriceMinor, format),
-      }),
-      tone: 'brand',
-    };
-  }
-  if (priceMinor === lastPriceMinor) {
+  if (differenceMinor === 0) {
     return { label: t('itemEditor.samePrice'), tone: 'brand' };
   }
-  const difference = formatAmount(
-    Math.abs(priceMinor - lastPriceMinor),
-    format,
-  );
-  return priceMinor > lastPriceMinor
-    ? {
-        label: t('itemEditor.priceUp', { amount: difference }),
-        tone: 'warning',
-      }
-    : {
-        label: t('itemEditor.priceDown', { amount: difference }),
-        tone: 'success',
-      };
+  const amount = formatAmount(Math.abs(differenceMinor), format);
+  return differenceMinor > 0
+    ? { label: t('itemEditor.priceUp', { amount }), tone: 'warning' }
+    : { label: t('itemEditor.priceDown', { amount }), tone: 'success' };
 }
 
-interface PriceHintsProps {
-  unitPrice: FormInput;
-  lastPurchase: ProductPurchase | null;
-  suggestedPriceMinor: MinorAmount | null;
-  onScanPrice(): void;
+interface PriceHistoryHintProps {
+  form: ItemForm;
+  product: KnownProduct;
+  /** The price is that of one weighed pack, which says nothing about another. */
+  isWeighedPack: boolean;
 }
 
-/** Ways to fill the price without typing, and its change since the last purchase. */
-export function PriceHints({
-  unitPrice: { inputProps },
-  lastPurchase,
-  suggestedPriceMinor,
-  onScanPrice,
-}: PriceHintsProps) {
+/** The change since the last purchase, and a link to all of them. */
+export function PriceHistoryHint({
+  form,
+  product,
+  isWeighedPack,
+}: PriceHistoryHintProps) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const format = usePreferences();
-  const priceMinor = parseAmount(inputProps.value, format).value;
+  const { formatUnitPrice } = usePricingText();
+  const { productId, lastPurchase } = product;
+  if (!lastPurchase) {
+    return null;
+  }
+  const unitPriceMinor = parseAmount(form.values.unitPrice, format).value;
+  const differenceMinor =
+    unitPriceMinor === undefined
+      ? null
+      : compareWithHistory(
+          { ...form.values, unitPriceMinor },
+          { ...product, recentPrices: [] },
+        ).differenceMinor;
+  const badge: BadgeProps =
+    differenceMinor === null
+      ? {
+          label: t('itemEditor.lastPrice', {
+            amount: formatUnitPrice(lastPurchase),
+          }),
+          tone: 'brand',
+        }
+      : describeDifference(t, differenceMinor, format);
   return (
-    <Row style={styles.hints}>
-      {lastPurchase && (
-        <Badge
-          {...comparePrices(t, priceMinor, lastPurchase.unitPriceMinor, format)}
-        />
-      )}
-      {suggestedPriceMinor !== null && suggestedPriceMinor !== priceMinor && (
-        <ActionButton
-          isCompact
-          label={t('itemEditor.useLabelPrice', {
-            amount: formatAmount(suggestedPriceMinor, format),
-          })}
-          onPress={() =>
-            inputProps.onChangeText(
-              formatPlainAmount(suggestedPriceMinor, format),
-            )
-          }
-        />
-      )}
+    <Row style={styles.history}>
+      {!isWeighedPack && <Badge {...badge} />}
       <ActionButton
         isCompact
-        variant="accent"
-        icon="line-scan"
-        label={t('trip.scanPrice')}
-        onPress={onScanPrice}
+        variant="link"
+        icon="chart-line"
+        label={t('itemEditor.priceHistory')}
+        onPress={() => navigation.navigate('Product', { productId })}
       />
     </Row>
   );
 }
 
+/** Fills the price with the one that a weighed-goods code holds. */
+export function LabelPriceButton({
+  form,
+  priceMinor,
+}: {
+  form: ItemForm;
+  priceMinor: MinorAmount | null;
+}) {
+  const { t } = useTranslation();
+  const format = usePreferences();
+  if (
+    priceMinor === null ||
+    priceMinor === parseAmount(form.values.unitPrice, format).value
+  ) {
+    return null;
+  }
+  return (
+    <ActionButton
+      isCompact
+      label={t('itemEditor.useLabelPrice', {
+        amount: formatAmount(priceMinor, format),
+      })}
+      onPress={() =>
+        form.updateValues({
+          unitPrice: formatPlainAmount(priceMinor, format),
+          ...changeSaleUnit(form.values, 'each', format),
+        })
+      }
+      style={styles.labelPrice}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  hints: { justifyContent: 'center' },
+  history: { marginVertical: -space.xs, rowGap: 0 },
+  labelPrice: { alignSelf: 'center' },
 });

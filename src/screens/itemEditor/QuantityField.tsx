@@ -1,50 +1,64 @@
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/ui/fields/FormField';
 import { QuantityStepper } from '../../components/ui/fields/QuantityStepper';
-import { TextField } from '../../components/ui/fields/TextField';
-import { AppText } from '../../components/ui/primitives/AppText';
-import type { NumberInput } from '../../hooks/shared/formInputs';
+import { UnitTextField } from '../../components/ui/fields/UnitTextField';
+import { WeightField } from '../../components/ui/fields/WeightField';
+import { usePricingInput, type ItemForm } from '../../hooks/items/useItemForm';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { formatDecimal } from '../../modules/money/formatNumber';
-import { parseQuantity } from '../../modules/money/parseNumber';
+import {
+  formatQuantityInput,
+  getQuantityDecimals,
+} from '../../modules/forms/fieldSchemas';
+import { parseSaleQuantity } from '../../modules/measures/parseSaleQuantity';
 import { createStyleHook } from '../../theme/appTheme';
 
 interface QuantityFieldProps {
-  input: NumberInput;
-  weightUnit: string | undefined;
+  form: ItemForm;
+  canAutoFocus: boolean;
+  onSubmit(): void;
 }
 
 export function QuantityField({
-  input: { inputProps, error },
-  weightUnit,
+  form,
+  canAutoFocus,
+  onSubmit,
 }: QuantityFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { decimalDelimiter } = usePreferences();
+  const format = usePreferences();
+  const { saleUnit, unitPrice, quantity: text } = form.values;
+  const input = usePricingInput(
+    form,
+    'quantity',
+    getQuantityDecimals(saleUnit),
+  );
+  if (saleUnit !== 'each') {
+    return (
+      <WeightField
+        input={input}
+        saleUnit={saleUnit}
+        autoFocus={canAutoFocus && text === '' && unitPrice !== ''}
+        onSubmitEditing={onSubmit}
+      />
+    );
+  }
   return (
-    <>
-      <FormField isInline label={t('item.quantity')} error={error}>
-        <QuantityStepper
-          quantity={parseQuantity(inputProps.value).value ?? 0}
-          onChange={quantity =>
-            inputProps.onChangeText(formatDecimal(quantity, decimalDelimiter))
-          }
-        >
-          <TextField
-            {...inputProps}
-            label={t('item.quantity')}
-            hasError={error !== undefined}
-            textAlign="center"
-            frameStyle={styles.field}
-          />
-        </QuantityStepper>
-      </FormField>
-      {weightUnit !== undefined && (
-        <AppText variant="detail" color="secondaryText">
-          {t('itemEditor.weightHint', { unit: weightUnit })}
-        </AppText>
-      )}
-    </>
+    <FormField isInline label={t('item.quantity')} error={input.error}>
+      <QuantityStepper
+        quantity={parseSaleQuantity(text, saleUnit).value ?? 0}
+        onChange={quantity =>
+          input.inputProps.onChangeText(
+            formatQuantityInput({ quantity, saleUnit }, format),
+          )
+        }
+      >
+        <UnitTextField
+          input={input}
+          label={t('item.quantity')}
+          frameStyle={styles.field}
+        />
+      </QuantityStepper>
+    </FormField>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import type { NumberInput } from '../../../hooks/shared/formInputs';
 import { usePreferences } from '../../../hooks/shared/usePreferences';
@@ -7,6 +7,7 @@ import { parseAmount } from '../../../modules/money/parseNumber';
 import { createStyleHook, useAppTheme } from '../../../theme/appTheme';
 import { radius, size, space } from '../../../theme/tokens';
 import { calculateFittingScale } from '../../../theme/useTextStyle';
+import { Row } from '../layout/Row';
 import { AppText, Caption } from '../primitives/AppText';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FormField } from './FormField';
@@ -16,11 +17,17 @@ interface AmountFieldProps extends Pick<
   'label' | 'autoFocus' | 'onSubmitEditing'
 > {
   input: NumberInput;
+  /** A compact button opposite the caption. */
+  action?: ReactNode;
+  /** Controls below the amount. */
+  children?: ReactNode;
 }
 
 /** The large amount entry at the top of a form. */
 export function AmountField({
   input: { inputProps, error, isFocused },
+  action,
+  children,
   ...props
 }: AmountFieldProps) {
   const styles = useStyles();
@@ -59,7 +66,10 @@ export function AmountField({
           error !== undefined && styles.invalid,
         ]}
       >
-        <Caption>{props.label}</Caption>
+        <Row style={action ? styles.captionBar : null}>
+          <Caption>{props.label}</Caption>
+          {action}
+        </Row>
         <View
           style={[
             styles.line,
@@ -96,6 +106,7 @@ export function AmountField({
             />
           </View>
         </View>
+        {children}
       </Pressable>
     </FormField>
   );
@@ -114,6 +125,14 @@ const useStyles = createStyleHook(({ palette }) => ({
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.field,
+  },
+  captionBar: {
+    alignSelf: 'stretch',
+    marginTop: -space.md,
+    marginBottom: -space.sm,
+    paddingLeft: space.xs,
+    rowGap: 0,
+    zIndex: 1,
   },
   focused: { borderColor: palette.brandText },
   invalid: { borderColor: palette.dangerFill },

@@ -5,10 +5,9 @@ import {
   type MeasuredUnit,
 } from '../../../modules/checkout/units';
 import { createStyleHook } from '../../../theme/appTheme';
-import { AppText } from '../primitives/AppText';
 import type { BareInputProps } from './BareInput';
 import { FormField } from './FormField';
-import { TextField } from './TextField';
+import { UnitTextField } from './UnitTextField';
 
 interface WeightFieldProps extends Pick<
   BareInputProps,
@@ -19,26 +18,18 @@ interface WeightFieldProps extends Pick<
 }
 
 /** A weight or volume in the scale's own unit: grams for a price per 100 g. */
-export function WeightField({
-  input: { inputProps, error },
-  saleUnit,
-  ...props
-}: WeightFieldProps) {
+export function WeightField({ input, saleUnit, ...props }: WeightFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(saleUnit === 'l' ? 'pricing.volume' : 'pricing.weight');
   const unit = t(`pricing.units.${getScaleUnit(saleUnit)}`);
   return (
-    <FormField isInline label={label} error={error}>
-      <TextField
-        {...inputProps}
+    <FormField isInline label={label} error={input.error}>
+      <UnitTextField
         {...props}
+        input={input}
         label={label}
-        accessibilityHint={unit}
-        placeholder="0"
-        hasError={error !== undefined}
-        textAlign="right"
-        trailing={<AppText color="mutedText">{unit}</AppText>}
+        unit={unit}
         frameStyle={styles.field}
       />
     </FormField>
