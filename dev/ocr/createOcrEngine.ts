@@ -1,6 +1,18 @@
-import { PaddleOcrService, type OrtModule } from 'paddleocr';
+import {
+  DetectionService,
+  Image,
+  type OrtInferenceSession,
+  type OrtModule,
+} from 'paddleocr';
 import type { Size } from '../../src/modules/geometry/types';
 import type { RecognizedLine } from '../../src/modules/priceTags/types';
+import type { RecognitionOptions } from '../../src/services/priceReader';
+import { assembleLine, type Quadrilateral } from './assembleLine';
+import {
+  createLineRecognizer,
+  type RecognizedCharacter,
+} from './createLineRecognizer';
+import { cropLetterbox } from './cropLetterbox';
 
 interface OcrEngineOptions {
   ort: Pick<typeof import('onnxruntime-web'), 'InferenceSession' | 'Tensor'>;
@@ -15,11 +27,39 @@ interface RgbaImage extends Size {
 }
 
 export interface OcrEngine {
-  /** Line frames only; PP-OCR has no word frames. */
-  recognizeLines(image: RgbaImage): Promise<RecognizedLine[]>;
+  /** The lines from top to bottom. A word's frame is as tall as its line. */
+  recognizeLines(
+    image: RgbaImage,
+    options?: RecognitionOptions,
+  ): Promise<RecognizedLine[]>;
 }
 
-const DETECTION_MAX_EDGE = 960;
+const DEFAULT_DETECTION_EDGE = 960;
+const MIN_BOX_SCORE = 0.5;
+/** PaddleOCR's own default for dropping a line. */
+const MIN_MEAN_PROBABILITY = 0.5;
+/** A box that is less tall than this multiple of its width holds one upright character. */
+const MIN_VERTICAL_TEXT_RATIO = 3;
+/** `cropRotated` turns a box on its side from 1.5 times as tall as wide. */
+const ROTATED_WIDTH_RATIO = 1.35;
+
+function cropLine(image: Image, cornerPoints: Quadrilateral): Image {
+  const crop = image.cropRotated(cornerPoints);
+  const [topLeft, topRight] = cornerPoints;
+  const width = Math.hypot(topRight.x - topLeft.x, topRight.y - topLeft.y);
+  const isRotated = crop.width > width * ROTATED_WIDTH_RATIO;
+  return isRotated && crop.width < crop.height * MIN_VERTICAL_TEXT_RATIO
+    ? crop.rotateClockwise()
+    : crop;
+}
+
+function isLegible(characters: RecognizedCharacter[]): boolean {
+  const total = characters.reduce(
+    (sum, { probability }) => sum + probability,
+    0,
+  );
+  return total > characters.length * MIN_MEAN_PROBABILITY;
+}
 
 /** Wraps PP-OCRv4. Uses no DOM or Node API, so it runs in a worker and in Node. */
 export async function createOcrEngine({
@@ -28,41 +68,49 @@ export async function createOcrEngine({
   recognitionModel,
   dictionary,
 }: OcrEngineOptions): Promise<OcrEngine> {
-  const service = await PaddleOcrService.createInstance({
-    // paddleocr declares looser tensor signatures than onnxruntime's overloads.
-    ort: ort as unknown as OrtModule,
-    detection: {
-      modelBuffer: detectionModel,
-      channelOrder: 'bgr',
-      maxSideLength: DETECTION_MAX_EDGE,
-    },
-    recognition: {
-      modelBuffer: recognitionModel,
-      channelOrder: 'bgr',
-      // The model's last class is the space, which the dictionary file omits.
-      charactersDictionary: [...dictionary.split(/\r?\n/), ' '],
-    },
-  });
+  // paddleocr declares looser tensor signatures than onnxruntime's overloads.
+  const detector = new DetectionService(
+    ort as unknown as OrtModule,
+    (await ort.InferenceSession.create(
+      detectionModel,
+    )) as unknown as OrtInferenceSession,
+    { channelOrder: 'bgr', boxScoreThreshold: MIN_BOX_SCORE },
+  );
+  const recognizeCharacters = createLineRecognizer(
+    ort,
+    await ort.InferenceSession.create(recognitionModel),
+    dictionary,
+  );
 
   return {
-    async recognizeLines({ data, width, height }) {
-      const results = await service.recognize({
-        data: new Uint8Array(data.buffer, data.byteOffset, data.byteLength),
-        width,
-        height,
+    async recognizeLines({ data, width, height }, options) {
+      const bytes = new Uint8Array(
+        data.buffer,
+        data.byteOffset,
+        data.byteLength,
+      );
+      const { content, left, top } = cropLetterbox(
+        new Image(width, height, 4, bytes),
+      );
+      const boxes = await detector.run(content, {
+        maxSideLength: options?.detectionEdge ?? DEFAULT_DETECTION_EDGE,
       });
-      return results
-        .filter(({ text }) => text.trim() !== '')
-        .map(({ text, box }) => ({
-          text,
-          height: box.height,
-          frame: {
-            left: box.x,
-            top: box.y,
-            width: box.width,
-            height: box.height,
-          },
-        }));
+      const lines: RecognizedLine[] = [];
+      for (const { points } of boxes.sort(
+        (first, second) => first.y - second.y,
+      )) {
+        const cornerPoints = points!.map(({ x, y }) => ({
+          x: x + left,
+          y: y + top,
+        })) as Quadrilateral;
+        const characters = await recognizeCharacters(
+          cropLine(content, points!),
+        );
+        if (isLegible(characters)) {
+          lines.push(assembleLine(cornerPoints, characters));
+        }
+      }
+      return lines;
     },
   };
 }

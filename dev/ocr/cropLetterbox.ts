@@ -1,10 +1,11 @@
+import { Image } from 'paddleocr';
 import type { Frame } from '../../src/modules/geometry/types';
 
 /** The brightest channel value that JPEG noise gives a black pixel. */
 const MAX_PADDING_VALUE = 12;
 
 /** The bounds of the pixels that are not black; the whole image when all are. */
-export function findContentFrame({ data, width, height }: ImageData): Frame {
+function findContentFrame({ data, width, height }: Image): Frame {
   let left = width;
   let top = height;
   let right = -1;
@@ -28,4 +29,16 @@ export function findContentFrame({ data, width, height }: ImageData): Frame {
   return right < 0
     ? { left: 0, top: 0, width, height }
     : { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
+
+/** Removes the black bars of an RGBA image, which would take most of the detector's resolution. */
+export function cropLetterbox(image: Image) {
+  const { left, top, width, height } = findContentFrame(image);
+  // `Image.crop` copies pixel by pixel, which is slow.
+  const bytes = new Uint8Array(width * height * 4);
+  for (let row = 0; row < height; row++) {
+    const offset = ((top + row) * image.width + left) * 4;
+    bytes.set(image.data.subarray(offset, offset + width * 4), row * width * 4);
+  }
+  return { content: new Image(width, height, 4, bytes), left, top };
 }
