@@ -1,0 +1,161 @@
+import { sumValues } from '../../checkout/amounts';
+import { getCenter, getRight } from '../../geometry/frames';
+import type { Frame, Point } from '../../geometry/types';
+import type { RecognizedLine } from '../../priceTags/types';
+import { findMedian, sortBy } from '../collections';
+import type { Fragment } from './types';
+
+interface TextBox {
+  text: string;
+  center: Point;
+  width: number;
+  height: number;
+  /** The reading direction in radians, clockwise from the x axis. */
+  angle: number;
+}
+
+const QUARTER_TURN = Math.PI / 2;
+const SKEW_STEP = Math.PI / 360;
+const MAX_SKEW_STEPS = 30;
+/** A shorter text has a box too square to show its direction. */
+const MIN_DIRECTED_LENGTH = 5;
+
+function rotatePoint({ x, y }: Point, angle: number): Point {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Grows as `values` gather in clusters narrower than `tolerance`. */
+function scoreClustering(values: number[], tolerance: number): number {
+  const sortedValues = Float64Array.from(values).sort();
+  return sortedValues.reduce((score, value, index) => {
+    const gap = value - (sortedValues[index - 1] ?? -Infinity);
+    return score + Math.max(0, 1 - gap / tolerance) ** 2;
+  }, 0);
+}
+
+/** The angle at which axis-aligned frames line up best in rows and columns. */
+function estimateFrameSkew(frames: Frame[]): number {
+  const tolerance = findMedian(frames.map(frame => frame.height)) / 2;
+  const centers = frames.map(getCenter);
+  const listEdges = (getX: (frame: Frame) => number) =>
+    frames.map(frame => ({ x: getX(frame), y: getCenter(frame).y }));
+  const leftEdges = listEdges(frame => frame.left);
+  const rightEdges = listEdges(getRight);
+  const angles = Array.from(
+    { length: 2 * MAX_SKEW_STEPS + 1 },
+    (_, index) => (index - MAX_SKEW_STEPS) * SKEW_STEP,
+  );
+  const scoreAngle = (angle: number) => {
+    const slope = Math.tan(angle);
+    const projectX = ({ x, y }: Point) => x + y * slope;
+    return (
+      scoreClustering(
+        centers.map(({ x, y }) => y - x * slope),
+        tolerance,
+      ) +
+      scoreClustering(leftEdges.map(projectX), tolerance) +
+      scoreClustering(rightEdges.map(projectX), tolerance)
+    );
+  };
+  return sortBy(angles, angle => Math.abs(angle) - scoreAngle(angle))[0] ?? 0;
+}
+
+function createFrameBox(text: string, frame: Frame, angle: number): TextBox {
+  const skewHeight = frame.width * Math.abs(Math.tan(angle));
+  const characterWidth = Math.min(frame.height, frame.width / text.length);
+  const height = Math.max(frame.height - skewHeight, characterWidth);
+  return { text, center: getCenter(frame), width: frame.width, height, angle };
+}
+
+function createCornerBox({
+  text,
+  cornerPoints,
+}: RecognizedLine): TextBox | null {
+  const [topLeft, topRight, bottomRight, bottomLeft] = cornerPoints ?? [];
+  if (!topLeft || !topRight || !bottomRight || !bottomLeft) {
+    return null;
+  }
+  const run = topRight.x - topLeft.x + bottomRight.x - bottomLeft.x;
+  const rise = topRight.y - topLeft.y + bottomRight.y - bottomLeft.y;
+  return {
+    text,
+    center: {
+      x: (topLeft.x + topRight.x + bottomRight.x + bottomLeft.x) / 4,
+      y: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
+    },
+    width: Math.hypot(run, rise) / 2,
+    height: Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y),
+    angle: Math.atan2(rise, run),
+  };
+}
+
+function createBoxes(lines: RecognizedLine[]): TextBox[] {
+  const cornerBoxes = lines.flatMap(line => createCornerBox(line) ?? []);
+  const frames = lines.flatMap(line => line.frame ?? []);
+  if (cornerBoxes.length >= frames.length) {
+    return cornerBoxes;
+  }
+  const angle = estimateFrameSkew(frames);
+  return lines.flatMap(({ text, frame }) =>
+    frame ? createFrameBox(text, frame, angle) : [],
+  );
+}
+
+/** The median direction, taken around the mean so that it cannot wrap at 180°. */
+function findDominantAngle(boxes: TextBox[]): number {
+  const sumComponent = (project: (angle: number) => number) =>
+    sumValues(boxes.map(box => box.width * project(box.angle)));
+  const meanAngle = Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos));
+  const offsets = boxes.map(box => Math.asin(Math.sin(box.angle - meanAngle)));
+  return meanAngle + findMedian(offsets);
+}
+
+function hasDirection(box: TextBox): boolean {
+  return box.text.length >= MIN_DIRECTED_LENGTH;
+}
+
+function rotateUpright(boxes: TextBox[]): Fragment[] {
+  const dominantAngle = findDominantAngle(boxes.filter(hasDirection));
+  return boxes.map(({ text, center, width, height, angle }) => {
+    const { x, y } = rotatePoint(center, -dominantAngle);
+    const slope = Math.tan(angle - dominantAngle);
+    return {
+      text,
+      left: x - width / 2,
+      right: x + width / 2,
+      y,
+      height: Math.max(1, height),
+      slope: Math.abs(slope) < 0.5 ? slope : 0,
+    };
+  });
+}
+
+/**
+ * Rotates `lines` so that their text runs horizontally. Boxes that are taller
+ * than wide belong to a photo taken sideways, and give one result for each side.
+ * Lines without geometry are taken as rows, in their order.
+ */
+export function deskewLines(lines: RecognizedLine[]): Fragment[][] {
+  const boxes = createBoxes(lines);
+  if (boxes.length === 0) {
+    const geometry = { left: 0, right: 1, height: 1, slope: 0 };
+    return [lines.map(({ text }, y) => ({ text, y, ...geometry }))];
+  }
+  const aspectRatios = boxes
+    .filter(hasDirection)
+    .map(box => box.height / box.width);
+  if (findMedian(aspectRatios) <= 1) {
+    return [rotateUpright(boxes)];
+  }
+  return [QUARTER_TURN, -QUARTER_TURN].map(turn =>
+    rotateUpright(
+      boxes.map(box => ({
+        ...box,
+        width: box.height,
+        height: box.width,
+        angle: box.angle + turn,
+      })),
+    ),
+  );
+}

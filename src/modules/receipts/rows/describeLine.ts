@@ -1,0 +1,73 @@
+import { findNumbers, readDecimal } from '../../money/numberGrammar';
+import { MAX_QUANTITY } from '../../money/limits';
+import type { MinorAmount } from '../../money/types';
+import type { Row } from './types';
+import { hasName } from './words';
+
+const NAME_SEARCH_ROWS = 2;
+const LEADING_COUNT = /^\(?([1-9]\d?)(?:\)| ?[x*] | (?=[A-Za-z]{2})) ?/i;
+/** An article number with any flag after it, at the start or end of a word. */
+const ARTICLE_NUMBER = /\d{6,}(?: ?[A-Z]{1,2}$)?|^\d{3,5} (?:\d{3,5} )?/g;
+/** "2 x 0,99", "1UN X13,20", "0,99 x 2", "1*1,99=" or a bare unit price, to the end. */
+const TRAILING_QUANTITY =
+  /(?:(?<![^ ])[\d.,]+ ?[a-z]{0,3}\.? ?[x*@] ?\D?| \D?)\d*[.,]\d\d(?: ?[x*] ?[\d.,]+|\W*|\W?\/\w+)$/i;
+
+function cleanName(label: string): string {
+  const name = label
+    .replace(TRAILING_QUANTITY, '')
+    .replace(ARTICLE_NUMBER, ' ')
+    .replace(/^[\s*#%_.:+-]+|[\s*#_:=/-]+$/g, '')
+    .replace(/\s+/g, ' ');
+  return hasName(name) ? name : label;
+}
+
+/** A number in `text` that gives `amountMinor` when multiplied by another one. */
+function findFactor(text: string, amountMinor: MinorAmount): number | null {
+  const numbers = findNumbers(text).map(number => ({
+    value: Number(readDecimal(number.text)),
+    hasCents: /[.,]\d\d$/.test(number.text),
+  }));
+  for (const [index, first] of numbers.entries()) {
+    for (const second of numbers.slice(index + 1)) {
+      const productMinor = first.value * second.value * 100;
+      const { value } = first.hasCents && !second.hasCents ? second : first;
+      if (
+        Math.abs(productMinor - Math.abs(amountMinor)) < 1 &&
+        value <= MAX_QUANTITY
+      ) {
+        return value;
+      }
+    }
+  }
+  return null;
+}
+
+/**
+ * Finds the name and quantity of the charge in `rows[index]`. Either can stand
+ * in a neighbouring row, unless `isCharged` says that it is a line of its own.
+ */
+export function describeLine(
+  rows: Row[],
+  { index, amountMinor }: { index: number; amountMinor: MinorAmount },
+  isCharged: (rowIndex: number) => boolean,
+): { text: string; quantity: number | null } {
+  const getFreeText = (rowIndex: number) =>
+    isCharged(rowIndex) ? '' : (rows[rowIndex]?.text ?? '');
+  const ownLabel = rows[index]?.label ?? '';
+  let label = ownLabel;
+  for (let step = 1; step <= NAME_SEARCH_ROWS && !hasName(label); step++) {
+    if (isCharged(index - step)) {
+      break;
+    }
+    label = getFreeText(index - step);
+  }
+  const name = cleanName(hasName(label) ? label : ownLabel);
+  const count = LEADING_COUNT.exec(name)?.[1];
+  const factor = [ownLabel, getFreeText(index + 1), getFreeText(index - 1)]
+    .map(text => findFactor(text, amountMinor))
+    .find(Boolean);
+  return {
+    text: name.replace(LEADING_COUNT, ''),
+    quantity: factor ?? (count ? Number(count) : null),
+  };
+}
