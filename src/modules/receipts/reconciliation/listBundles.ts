@@ -1,0 +1,87 @@
+import type { MinorAmount } from '../../money/types';
+import { groupBy } from '../collections';
+import { sumAmounts, type PairingState } from './pairingState';
+import type { Charge, IndexedLine } from './types';
+
+/** Charges or lines that may correspond to the other side only as a whole. */
+export interface Bundle<Part> {
+  parts: Part[];
+  amountMinor: MinorAmount;
+  words: string[];
+}
+
+/** Bounds the bundles of one name, which a receipt can repeat on every line. */
+const MAX_REPEATS = 24;
+
+/** Each free charge alone, then those that share a name or a group key. */
+export function listChargeBundles(state: PairingState): Bundle<Charge>[] {
+  const charges = state.listFreeCharges();
+  const memberships = charges.flatMap(charge =>
+    [...charge.groupKeys, ...(charge.name ? [`name ${charge.name}`] : [])].map(
+      key => ({ key, charge }),
+    ),
+  );
+  const groups = [...groupBy(memberships, ({ key }) => key).values()]
+    .filter(group => group.length > 1)
+    .map(group => group.map(({ charge }) => charge));
+  return [...charges.map(charge => [charge]), ...groups].map(parts => ({
+    parts,
+    amountMinor: sumAmounts(parts),
+    words: state.getWords(parts[0]?.name ?? null),
+  }));
+}
+
+/** The free discounts that are printed directly below `line`. */
+export function listDiscountsBelow(
+  state: PairingState,
+  line: IndexedLine,
+): IndexedLine[] {
+  const discounts = [];
+  for (let index = line.index + 1; ; index++) {
+    const next = state.lines[index];
+    if (!next || !['discount', 'deposit'].includes(next.kind)) {
+      return discounts;
+    }
+    if (next.kind === 'discount' && state.isFree(next)) {
+      discounts.push(next);
+    }
+  }
+}
+
+/** Runs of `lines` whose length is one of `sizes`, and all of them together. */
+function listRuns(lines: IndexedLine[], sizes: number[]): IndexedLine[][] {
+  const runs = sizes
+    .filter(size => size > 1 && size < lines.length && size <= MAX_REPEATS)
+    .flatMap(size =>
+      lines.slice(size - 1).map((_, index) => lines.slice(index, index + size)),
+    );
+  return lines.length > 1 ? [...runs, lines] : [];
+}
+
+/** Each free line alone, then repeats of one name; each with and without its discounts. */
+export function listLineBundles(state: PairingState): Bundle<IndexedLine>[] {
+  const lines = state.listFreeLines();
+  const sizes = [
+    ...new Set(state.listFreeCharges().map(charge => charge.unitCount)),
+  ];
+  const repeats = groupBy(
+    lines.filter(line => line.amountMinor > 0),
+    line => state.getWords(line.text).join(''),
+  );
+  const runs = [...repeats.values()].flatMap(group => listRuns(group, sizes));
+  return [...lines.map(line => [line]), ...runs].flatMap(run => {
+    const discounts = run.flatMap(line =>
+      line.kind === 'item' ? listDiscountsBelow(state, line) : [],
+    );
+    const discountCounts = new Set([
+      discounts.length,
+      Math.min(1, discounts.length),
+      0,
+    ]);
+    return [...discountCounts].map(count => {
+      const parts = [...run, ...discounts.slice(0, count)];
+      const words = state.getWords(run[0]?.text ?? null);
+      return { parts, amountMinor: sumAmounts(parts), words };
+    });
+  });
+}
