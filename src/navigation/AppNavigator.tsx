@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { NewTripProvider } from '../components/trips/NewTripProvider';
 import { useRuntime } from '../hooks/shared/contexts';
 import type { StackRoutes } from '../hooks/shared/routes';
 import { AboutScreen } from '../screens/about/AboutScreen';
@@ -44,7 +45,7 @@ export function AppNavigator() {
         activeTripStore.getState().activeTrip ? ACTIVE_TRIP_STATE : undefined
       }
     >
-      <Stack.Navigator
+      <NewTripProvider><Stack.Navigator
         screenOptions={{
           headerShown: false,
           statusBarStyle: isDark ? 'light' : 'dark',
@@ -70,7 +71,7 @@ export function AppNavigator() {
         ) : (
           <Stack.Screen name="Onboarding" component={FirstLaunchScreen} />
         )}
-      </Stack.Navigator>
+      </Stack.Navigator></NewTripProvider>
     </NavigationContainer>
   );
 }

@@ -9,6 +9,7 @@ import { Icon } from '../components/ui/primitives/Icon';
 import { Touchable } from '../components/ui/primitives/Touchable';
 import { useStackNavigation, type TabRoutes } from '../hooks/shared/routes';
 import { useHasActiveTrip } from '../hooks/trips/useActiveTrip';
+import { useCapacityCheck } from '../hooks/trips/useCapacityCheck';
 import { createStyleHook, useAppTheme } from '../theme/appTheme';
 import { radius, size, space } from '../theme/tokens';
 
@@ -61,11 +62,12 @@ function CenterButton() {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const hasActiveTrip = useHasActiveTrip();
+const checkCapacity = useCapacityCheck();
   const openNewTrip = useOpenNewTrip();
 
   function openPriceScanner() {
     navigation.navigate('ActiveTrip', undefined, { pop: true });
-    navigation.navigate('PriceScanner', { target: 'trip' });
+if (checkCapacity()) { navigation.navigate('PriceScanner', { target: 'trip' }); }
   }
 
   return (

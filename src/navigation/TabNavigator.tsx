@@ -2,7 +2,6 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { NewTripProvider } from '../components/trips/NewTripProvider';
 import type { ScreenProps, TabRoutes } from '../hooks/shared/routes';
 import { useHasActiveTrip } from '../hooks/trips/useActiveTrip';
 import { SpendingAnalyticsScreen } from '../screens/analytics/SpendingAnalyticsScreen';
@@ -27,7 +26,7 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
   }
 
   return (
-    <NewTripProvider>
+    
       <Tabs.Navigator
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false }}
@@ -41,6 +40,6 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
         <Tabs.Screen name="Analytics" component={SpendingAnalyticsScreen} />
         <Tabs.Screen name="Settings" component={PreferencesScreen} />
       </Tabs.Navigator>
-    </NewTripProvider>
+    
   );
 }

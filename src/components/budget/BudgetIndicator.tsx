@@ -24,7 +24,8 @@ const LEVEL_FILLS = {
   nearLimit: 'warningFill',
   overLimit: 'dangerFill',
 } as const;
-const MARKER_SIZE = 22;
+const MARKER_WIDTH = 4;
+const MARKER_HEIGHT = 18;
 
 function GradientScale({ ratio }: { ratio: number }) {
   const styles = useStyles();
@@ -58,11 +59,11 @@ function GradientScale({ ratio }: { ratio: number }) {
         />
       </Svg>
       <View style={styles.markerTrack}>
-        <Animated.View style={widthStyle} />
+        <Animated.View style={[styles.spent, widthStyle]} />
         <View
           testID="gradient-marker"
           style={[styles.marker, { backgroundColor }]}
-        />
+        /><View style={styles.unspent} />
       </View>
     </>
   );
@@ -104,20 +105,15 @@ export function BudgetIndicator({
 
 const useStyles = createStyleHook(({ palette }) => ({
   indicator: {
-    height: MARKER_SIZE,
+    height: MARKER_HEIGHT,
     alignSelf: 'stretch',
     justifyContent: 'center',
   },
   markerTrack: {
     ...StyleSheet.absoluteFill,
-    right: MARKER_SIZE,
     flexDirection: 'row',
   },
-  marker: {
-    width: MARKER_SIZE,
-    borderRadius: radius.full,
-    borderWidth: 3,
-    borderColor: palette.onBrand,
-    boxShadow: `0 1px 4px ${palette.cameraScrim}`,
-  },
+marker: { width: MARKER_WIDTH, borderRadius: 1 },
+spent: { flexShrink: 1 },
+unspent: { flex: 1, height: PROGRESS_BAR_HEIGHT, alignSelf: 'center', opacity: 0.8, borderTopRightRadius: radius.full, borderBottomRightRadius: radius.full, backgroundColor: palette.track },
 }));

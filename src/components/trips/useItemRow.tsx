@@ -1,86 +1,81 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useItemPhotoFile } from '../../hooks/items/usePhotoFile';
+import { usePricingText } from '../../hooks/items/usePricingText';
 import { getItemTitle } from '../../hooks/shared/descriptions';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-import { calculateDiscountMinor } from '../../modules/money/pricing';
-import type { CurrencyFormat } from '../../modules/money/types';
-import { isMultiBuyItem } from '../../modules/trips/items';
+import { toMinorAmount } from '../../modules/money/minorUnits';
 import type { Item } from '../../modules/trips/types';
-import type { ListRowProps } from '../ui/layout/ListRow';
 import type { BadgeProps } from '../ui/primitives/Badge';
-import { Icon } from '../ui/primitives/Icon';
-import { ItemPhoto } from './ItemPhoto';
 
-const SOURCE_ICONS = {
-  ocr: 'tag-outline',
-  code: 'barcode',
-  manual: 'pencil-outline',
-} as const;
+export type ItemRowContent = ReturnType<typeof useItemRow>;
 
 export function createNeedsPriceBadge(t: TFunction): BadgeProps {
   return { label: t('item.needsPrice'), tone: 'warning' };
 }
 
-function createDiscountBadge(
-  t: TFunction,
-  item: Item,
-  format: CurrencyFormat,
-): BadgeProps | undefined {
-  const discountMinor = calculateDiscountMinor(item);
-  if (discountMinor === 0) {
-    return undefined;
-  }
-  const discount =
-    item.discountType === 'percent'
-      ? t('budget.percent', {
-          percent: formatDecimal(item.discountValue, format.decimalDelimiter),
-        })
-      : formatAmount(discountMinor, format);
-  return { label: `−${discount}`, tone: 'success' };
-}
-
-function describePricing(
-  t: TFunction,
-  item: Item,
-  format: CurrencyFormat,
-): Pick<ListRowProps, 'subtitle' | 'amount' | 'badge'> {
-  const quantity = formatDecimal(item.quantity, format.decimalDelimiter);
-  if (item.needsPrice) {
-    return {
-      subtitle: t('item.quantityOf', { quantity }),
-      badge: createNeedsPriceBadge(t),
-    };
-  }
-  const amount = formatAmount(item.netMinor, format);
-  if (isMultiBuyItem(item)) {
-    return {
-      amount,
-      subtitle: t('priceScanner.multiBuy', { quantity: item.quantity, amount }),
-    };
-  }
-  return {
-    amount,
-    subtitle: `${quantity} × ${formatAmount(item.unitPriceMinor, format)}`,
-    badge: createDiscountBadge(t, item, format),
-  };
-}
-
-/** An item's appearance in the active trip and in a finished one. */
-export function useItemRow(item: Item): ListRowProps {
+function useSubtitle(item: Item): string {
   const { t } = useTranslation();
   const format = usePreferences();
-  const photoFile = useItemPhotoFile(item);
+  const { formatQuantity, formatUnitPrice } = usePricingText();
+  const quantity = formatQuantity(item);
+  if (item.needsPrice) {
+    return t('item.quantityOf', { quantity });
+  }
+  const repeatsAmount =
+    item.saleUnit === 'each' &&
+    item.quantity === 1 &&
+    item.netMinor === item.unitPriceMinor;
+  const amount = formatAmount(item.depositMinor, format);
+  return [
+    !repeatsAmount && `${quantity} × ${formatUnitPrice(item)}`,
+    item.depositMinor > 0 && t('item.plusDeposit', { amount }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function useBadges(item: Item): BadgeProps[] {
+  const { t } = useTranslation();
+  const format = usePreferences();
+  const { describeOffer } = usePricingText();
+  if (item.needsPrice) {
+    return [createNeedsPriceBadge(t)];
+  }
+  const labels: string[] = [];
+  if (item.offer) {
+    labels.push(describeOffer(item.offer, item.saleUnit));
+  }
+  if (item.discountType !== 'none' && Number(item.discountValue) > 0) {
+    const percent = formatDecimal(item.discountValue, format.decimalDelimiter);
+    const discount =
+      item.discountType === 'percent'
+        ? t('budget.percent', { percent })
+        : formatAmount(toMinorAmount(item.discountValue), format);
+    labels.push(`−${discount}`);
+  }
+  return labels.map(label => ({ label, tone: 'success' }));
+}
+
+/** An item's text in the active trip and in a finished one. Empty parts are "". */
+export function useItemRow(item: Item) {
+  const { t } = useTranslation();
+  const format = usePreferences();
+  const title = getItemTitle(t, item);
+  const subtitle = useSubtitle(item);
+  const badges = useBadges(item);
+  const amount = item.needsPrice ? '' : formatAmount(item.netMinor, format);
+  const badgeLabels = badges.map(badge => badge.label);
   return {
-    ...describePricing(t, item, format),
-    title: getItemTitle(t, item),
-    footnote: item.notes ?? undefined,
-    leading: photoFile ? (
-      <ItemPhoto file={photoFile} style={StyleSheet.absoluteFill} />
-    ) : (
-      <Icon name={SOURCE_ICONS[item.source]} color="brandText" />
-    ),
+    title,
+    subtitle,
+    amount,
+    badges,
+    notes: item.notes,
+    photoFile: useItemPhotoFile(item),
+    label: [title, subtitle, amount, ...badgeLabels, item.notes]
+      .filter(Boolean)
+      .join(', '),
   };
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { currencySymbolSchema } from '../../modules/settings/currencySymbol';
+import { useRuntime } from '../shared/contexts';
 import { useErrorMap } from '../shared/useErrorMap';
 import { usePreferences } from '../shared/usePreferences';
 import { useUpdatePreferences } from './useUpdatePreferences';
@@ -16,6 +17,8 @@ export function useCurrencySymbolInput() {
     previousSymbol: string;
     error?: string;
   } | null>(null);
+const { subscribeToReload } = useRuntime();
+useEffect(() => subscribeToReload(() => setEdit(null)), [subscribeToReload]);
 
   return {
     error: edit?.error,

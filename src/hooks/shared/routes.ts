@@ -1,5 +1,7 @@
 import {
+CommonActions,
   useNavigation,
+type NavigationState,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {
@@ -40,7 +42,7 @@ export type StackRoutes = {
     listEntry?: { name: string; quantity: number };
   };
   CodeScanner: undefined;
-  TripDetail: { tripId: string };
+  TripDetail: { tripId: string; isJustFinished?: boolean };
   ReceiptCheck: { tripId: string };
   Product: { productId: string };
   ShoppingList: undefined;
@@ -52,4 +54,15 @@ export type ScreenProps<Name extends keyof StackRoutes> =
 
 export function useStackNavigation() {
   return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}
+
+type StackScreen = { [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] } }[keyof StackRoutes];
+
+/** An action that replaces everything above the tabs, which keep their state, with `screens`. */
+export function replaceScreens(...screens: StackScreen[]) {
+  return (state: NavigationState) =>
+    CommonActions.reset({
+      index: screens.length,
+      routes: [...state.routes.slice(0, 1), ...screens],
+    } as Parameters<typeof CommonActions.reset>[0]);
 }

@@ -1,25 +1,30 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import type { TripChanges } from '../../modules/trips/types';
 import { queryKeys } from '../../store/queryKeys';
 import { useDialogStore, useRuntime } from '../shared/contexts';
 import { showNotices } from '../shared/notices';
-import { useStackNavigation } from '../shared/routes';
+import { replaceScreens, useStackNavigation } from '../shared/routes';
 import { useFinalAction } from '../shared/useExclusiveAction';
 import { useWriteRunner } from '../shared/useWriteRunner';
 import { useHasActiveTrip } from './useActiveTrip';
 
-export function useTripDetail(tripId: string) {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { storage, activeTripStore } = useRuntime();
-  const { reopenTrip, deleteTrip } = activeTripStore.getState();
-  const { showDialog } = useDialogStore().getState();
-  const hasActiveTrip = useHasActiveTrip();
-  const runWrite = useWriteRunner();
-  const tripQuery = useQuery({
+export function useTripQuery(tripId: string) {
+const { storage } = useRuntime();
+return useQuery({
     queryKey: queryKeys.createHistoryKey('trip', tripId),
     queryFn: () => storage.trips.getTrip(tripId),
   });
+}
+
+export function useTripDetailActions(tripId: string) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { activeTripStore } = useRuntime();
+  const { updateTrip, reopenTrip, deleteTrip } = activeTripStore.getState();
+  const { showDialog } = useDialogStore().getState();
+  const hasActiveTrip = useHasActiveTrip();
+  const runWrite = useWriteRunner();
 
   const requestReopen = useFinalAction(async () => {
     if (hasActiveTrip) {
@@ -31,7 +36,7 @@ export function useTripDetail(tripId: string) {
     }
     const isReopened = (await runWrite(reopenTrip(tripId))) !== null;
     if (isReopened) {
-      navigation.replace('ActiveTrip');
+      navigation.dispatch(replaceScreens({ name: 'ActiveTrip' }));
     }
     return isReopened;
   });
@@ -45,10 +50,11 @@ export function useTripDetail(tripId: string) {
       isDestructive: true,
     });
     if (isConfirmed && (await runWrite(deleteTrip(tripId))) !== null) {
-      navigation.goBack();
+// Back may have closed the screen during the write.
+if (navigation.isFocused()) { navigation.goBack(); }
       showNotices([{ text: t('tripDetail.deleted'), tone: 'success' }]);
     }
   }
 
-  return { tripQuery, requestReopen, requestDelete };
+  return { updateTrip: async (changes: TripChanges) => (await runWrite(updateTrip(tripId, changes))) !== null, requestReopen, requestDelete };
 }

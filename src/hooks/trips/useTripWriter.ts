@@ -70,7 +70,7 @@ export function useTripWriter() {
         : [];
       if (photoFailure) {
         notices.push({
-          text: t(`errors.photoFailures.${photoFailure}`),
+          text: t(result.item?.photoFileName ? `itemEditor.photoNotReplaced.${photoFailure}` : `errors.photoFailures.${photoFailure}`),
           tone: 'warning',
         });
       }

@@ -2,39 +2,58 @@ import { z } from 'zod';
 import { formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
 import { MAX_STORE_NAME_LENGTH } from '../trips/limits';
-import { INDICATOR_STYLES, type TripDraft } from '../trips/types';
+import { INDICATOR_STYLES, type Trip, type TripDraft } from '../trips/types';
 import { createAmountSchema, createOptionalTextSchema } from './fieldSchemas';
 import { toZodIssue } from './issues';
+import { createTaxFormSchema } from './tripTaxForm';
 
-export type TripFormValues = z.input<ReturnType<typeof createTripFormSchema>>;
+export type TripFormValues = z.input<ReturnType<typeof createTripSchema>>;
+export type NewTripFormValues = z.input<ReturnType<typeof createNewTripSchema>>;
+export type EditTripFormValues = z.input<
+  ReturnType<typeof createEditTripSchema>
+>;
 
-export function createTripFormSchema(format: CurrencyFormat) {
-  return z
-    .object({
-      budget: createAmountSchema(format, 'budgetRequired').pipe(
-        z
-          .number()
-          .refine(
-            amountMinor => amountMinor > 0,
-            toZodIssue({ reason: 'budgetRequired' }),
-          ),
-      ),
-      storeName: createOptionalTextSchema(MAX_STORE_NAME_LENGTH),
-      indicatorStyle: z.enum(INDICATOR_STYLES),
-    })
-    .transform(({ budget, ...fields }): TripDraft => ({
-      ...fields,
-      budgetMinor: budget,
-    }));
+const storeName = createOptionalTextSchema(MAX_STORE_NAME_LENGTH);
+
+function createTripSchema(format: CurrencyFormat) {
+  return z.object({
+    budgetMinor: createAmountSchema(format, 'budgetRequired').refine(
+      amountMinor => amountMinor > 0,
+      toZodIssue({ reason: 'budgetRequired' }),
+    ),
+    storeName,
+    indicatorStyle: z.enum(INDICATOR_STYLES),
+  });
 }
 
-export function toTripFormValues(
-  trip: TripDraft,
+/** Unless `isTaxEdited`, the draft omits the tax, so that the trip inherits its store's. */
+export function createNewTripSchema(format: CurrencyFormat) {
+  return createTripSchema(format)
+    .extend({ isTaxEdited: z.boolean() })
+    .and(createTaxFormSchema(format))
+    .transform(
+      ({ isTaxEdited, taxRates, isTaxedByDefault, ...draft }): TripDraft =>
+        isTaxEdited ? { ...draft, taxRates, isTaxedByDefault } : draft,
+    );
+}
+
+export function createEditTripSchema(format: CurrencyFormat) {
+  return createTripSchema(format).extend({ usesCardPrices: z.boolean() });
+}
+
+export const finishedTripSchema = z.object({
+  storeName,
+  completedAt: z.string(),
+});
+
+export function toEditTripFormValues(
+  trip: Trip,
   format: CurrencyFormat,
-): TripFormValues {
+): EditTripFormValues {
   return {
-    budget: formatPlainAmount(trip.budgetMinor, format),
+    budgetMinor: formatPlainAmount(trip.budgetMinor, format),
     storeName: trip.storeName ?? '',
     indicatorStyle: trip.indicatorStyle,
+    usesCardPrices: trip.usesCardPrices,
   };
 }

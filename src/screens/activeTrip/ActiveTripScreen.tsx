@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BudgetCard } from '../../components/budget/BudgetCard';
+import { TripTotalCard } from '../../components/breakdown/TripTotalCard';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
@@ -10,33 +10,30 @@ import type { ScreenProps } from '../../hooks/shared/routes';
 import { useActiveTripScreen } from '../../hooks/trips/useActiveTripScreen';
 import { useAppTheme } from '../../theme/appTheme';
 import { AddItemBar } from './AddItemBar';
-import { EditTripSheet } from './EditTripSheet';
 import { ItemList } from './ItemList';
-import { TripMenu } from './TripMenu';
+import { TripSheets, type OpenSheet } from './TripSheets';
 
 export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   const { t } = useTranslation();
-  const { trip, items, budgetStatus, unpricedCount, ...actions } =
+  const { trip, items, isEnding, unpricedCount, ...actions } =
     useActiveTripScreen();
   const { isShort } = useAppTheme();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | null>(null);
-  const unmountSheet = () => setOpenSheet(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
 
   const budgetCard = (
-    <BudgetCard status={budgetStatus} indicatorStyle={trip.indicatorStyle}>
+    <TripTotalCard trip={trip} onOpenBreakdown={() => setOpenSheet('breakdown')}>
       {unpricedCount > 0 && (
         <AppText variant="detail" color="warningText">
           {t('trip.unpricedWarning', { count: unpricedCount })}
         </AppText>
       )}
-    </BudgetCard>
+    </TripTotalCard>
   );
   const header = (
     <>
       <TitleBar
         title={trip.storeName ?? t('trip.untitled')}
         subtitle={t('common.items', { count: items.length })}
-        maxLines={2}
         onBack={navigation.goBack}
       >
         <ActionButton
@@ -56,28 +53,12 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   );
 
   return (
-    <Screen header={header} footer={<AddItemBar {...actions.addActions} />}>
+    <Screen isBusy={isEnding} header={header} footer={<AddItemBar {...actions.addActions} />}>
       <ItemList
         items={items}
         header={isShort ? budgetCard : null}
-        onEdit={actions.editItem}
-        onDelete={actions.deleteItem}
-      />
-      {openSheet === 'menu' && (
-        <TripMenu
-          title={trip.storeName ?? t('trip.untitled')}
-          onEdit={() => setOpenSheet('edit')}
-          onDiscard={actions.requestDiscard}
-          onClosed={unmountSheet}
-        />
-      )}
-      {openSheet === 'edit' && (
-        <EditTripSheet
-          trip={trip}
-          onSubmit={actions.updateTrip}
-          onClosed={unmountSheet}
-        />
-      )}
-    </Screen>
+        actions={actions.rowActions} />
+<TripSheets trip={trip} openSheet={openSheet} onChangeSheet={setOpenSheet} onSubmit={actions.updateTrip} onDiscard={actions.requestDiscard} />
+</Screen>
   );
 }

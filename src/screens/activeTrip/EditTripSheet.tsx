@@ -1,54 +1,48 @@
-import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
-import { TripSheet } from '../../components/trips/TripSheet';
-import { useConfirmDiscard } from '../../hooks/shared/useConfirmDiscard';
+import { TripFields } from '../../components/trips/TripFields';
+import { GuardedFormSheet } from '../../components/ui/overlays/FormSheet';
+import { SwitchRow } from '../../components/ui/primitives/SwitchRow';
 import { usePreferences } from '../../hooks/shared/usePreferences';
+import type { TripSheetProps } from '../../hooks/trips/tripSheetProps';
 import {
-  toTripFormValues,
-  type TripFormValues,
+  createEditTripSchema,
+  toEditTripFormValues,
+  type EditTripFormValues,
 } from '../../modules/forms/tripForm';
-import type { TripDraft } from '../../modules/trips/types';
 
-interface EditTripSheetProps {
-  trip: TripDraft;
-  onSubmit(draft: TripDraft): Promise<boolean>;
-  onClosed(): void;
+function CardPriceSwitch() {
+  const { t } = useTranslation();
+  const { field } = useController<EditTripFormValues, 'usesCardPrices'>({
+    name: 'usesCardPrices',
+  });
+  return (
+    <SwitchRow
+      label={t('tripForm.cardPrices')}
+      detail={t('tripForm.cardPricesHint')}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
 }
 
-/** Dismissed with changes, it asks first and opens again on "Keep editing". */
-export function EditTripSheet({
-  trip,
-  onSubmit,
-  onClosed,
-}: EditTripSheetProps) {
+export function EditTripSheet({ trip, onSubmit, onClosed }: TripSheetProps) {
   const { t } = useTranslation();
-  const storedValues = toTripFormValues(trip, usePreferences());
-  const confirmDiscard = useConfirmDiscard();
-  const [values, setValues] = useState<TripFormValues | null>(storedValues);
-
-  async function handleClosed(unsavedValues: TripFormValues | null) {
-    setValues(null);
-    if (
-      !unsavedValues ||
-      shallow(unsavedValues, storedValues) ||
-      (await confirmDiscard())
-    ) {
-      onClosed();
-    } else {
-      setValues(unsavedValues);
-    }
-  }
-
+  const format = usePreferences();
   return (
-    values && (
-      <TripSheet
-        title={t('tripForm.editTitle')}
-        submitLabel={t('common.save')}
-        initialValues={values}
-        onSubmit={onSubmit}
-        onClosed={handleClosed}
-      />
-    )
+    <GuardedFormSheet
+      title={t('tripForm.editTitle')}
+      schema={createEditTripSchema(format)}
+      initialValues={toEditTripFormValues(trip, format)}
+      onSubmit={onSubmit}
+      onClosed={onClosed}
+    >
+      {fieldProps => (
+        <>
+          <TripFields {...fieldProps} />
+          <CardPriceSwitch />
+        </>
+      )}
+    </GuardedFormSheet>
   );
 }

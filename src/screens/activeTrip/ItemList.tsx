@@ -5,15 +5,17 @@ import { FlatList } from 'react-native';
 import { ListCell } from '../../components/ui/layout/ListRow';
 import { useListProps } from '../../components/ui/layout/Screen';
 import { StatusMessage } from '../../components/ui/layout/StatusMessage';
+import type { ItemRowActions } from '../../hooks/trips/useActiveTripScreen';
 import type { Item } from '../../modules/trips/types';
-import { SwipeableItemRow, type ItemRowActions } from './SwipeableItemRow';
+import { SwipeableItemRow } from './SwipeableItemRow';
 
-interface ItemListProps extends ItemRowActions {
+interface ItemListProps {
+actions: ItemRowActions;
   items: Item[];
   header: ReactElement | null;
 }
 
-export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
+export function ItemList({ items, header, actions }: ItemListProps) {
   const { t } = useTranslation();
   const list = useRef<FlatList<Item>>(null);
   const newestItemNumber = items[0]?.itemNumber ?? 0;
@@ -35,12 +37,11 @@ export function ItemList({ items, header, onEdit, onDelete }: ItemListProps) {
         <SwipeableItemRow
           item={item}
           isNew={item.itemNumber > highestShownNumber.current}
-          onEdit={onEdit}
-          onDelete={onDelete}
+          actions={actions}
         />
       </ListCell>
     ),
-    [onEdit, onDelete],
+    [actions],
   );
 
   return (

@@ -1,7 +1,5 @@
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -11,21 +9,20 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { ItemRow } from '../../components/trips/ItemRow';
 import { useItemRow } from '../../components/trips/useItemRow';
-import { getRowLabel, ListRow } from '../../components/ui/layout/ListRow';
 import { Icon } from '../../components/ui/primitives/Icon';
-import { usePressedStyle } from '../../components/ui/primitives/Touchable';
+import { useExclusiveAction } from '../../hooks/shared/useExclusiveAction';
+import type { ItemRowActions } from '../../hooks/trips/useActiveTripScreen';
+import { isCountedLine } from '../../modules/checkout/itemPricing';
 import type { Item } from '../../modules/trips/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { ANIMATION_DURATION_MS, radius, space } from '../../theme/tokens';
+import { RowStepper, useStepperWidth } from './RowStepper';
 
 const DELETE_DISTANCE = 96;
 
-export interface ItemRowActions {
-  onEdit(item: Item): void;
-  /** Resolves whether the item was deleted. */
-  onDelete(itemId: string): Promise<boolean>;
-}
+interface SwipeableItemRowProps { item: Item; isNew: boolean; actions: ItemRowActions; }
 
 function DeleteBackground({ progress }: { progress: SharedValue<number> }) {
   const styles = useStyles();
@@ -59,22 +56,24 @@ export const SwipeableItemRow = memo(
   ({
     item,
     isNew,
-    onEdit,
-    onDelete,
-  }: ItemRowActions & { item: Item; isNew: boolean }) => {
+actions }: SwipeableItemRowProps) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const row = useItemRow(item);
-    const pressedStyle = usePressedStyle();
+    const stepperWidth = useStepperWidth(item.quantity);
     const entranceStyle = useEntranceStyle({ isNew });
     const swipeable = useRef<SwipeableMethods>(null);
+// A browser also reports the end of a mouse drag as a click.
+const isSwiping = useRef(false);
+const editItem = () => !isSwiping.current && actions.editItem(item.id);
 
-    async function deleteItem() {
-      if (!(await onDelete(item.id))) {
+    const deleteItem = useExclusiveAction(async () => {
+      if (!(await actions.deleteItem(item.id))) {
         swipeable.current?.close();
       }
-    }
+});
 
+const stepper = <RowStepper name={row.title} quantity={item.quantity} onStep={step => !isSwiping.current && actions.stepQuantity(item.id, step)} onRemove={() => !isSwiping.current && deleteItem()} />;
     return (
       <Animated.View style={entranceStyle}>
         <ReanimatedSwipeable
@@ -82,27 +81,12 @@ export const SwipeableItemRow = memo(
           rightThreshold={DELETE_DISTANCE}
           renderRightActions={renderDeleteBackground}
           onSwipeableWillOpen={deleteItem}
+onSwipeableOpenStartDrag={() => { isSwiping.current = true; }} onSwipeableClose={() => { isSwiping.current = false; }}
           containerStyle={styles.container}
         >
-          <Pressable
-            role="button"
-            // gesture-handler's Pressable maps no aria-* prop.
-            accessibilityLabel={getRowLabel(row)}
-            accessibilityActions={[
-              { name: 'activate' },
-              { name: 'delete', label: t('common.delete') },
-            ]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === 'delete' ? deleteItem() : onEdit(item)
-            }
-            onPress={() => onEdit(item)}
-          >
-            {({ pressed }) => (
-              <View style={pressed && pressedStyle}>
-                <ListRow {...row} />
-              </View>
-            )}
-          </Pressable>
+          <ItemRow row={row} control={isCountedLine(item) ? { element: stepper, width: stepperWidth } : undefined}
+accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('common.delete') }]}
+onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' ? deleteItem() : editItem()} onPress={editItem} />
         </ReanimatedSwipeable>
       </Animated.View>
     );

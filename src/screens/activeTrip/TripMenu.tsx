@@ -4,27 +4,27 @@ import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import { useSheet } from '../../hooks/shared/useSheet';
 
 interface TripMenuProps {
-  title: string;
   onEdit(): void;
+onOpenBreakdown(): void;
   onDiscard(): void;
   onClosed(): void;
 }
 
 export function TripMenu({
-  title,
-  onEdit,
+onEdit, onOpenBreakdown,
   onDiscard,
   onClosed,
 }: TripMenuProps) {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   return (
-    <BottomSheet controller={sheet} title={title}>
+    <BottomSheet controller={sheet} title={t('trip.menu')}>
       <MenuRow
         icon="pencil-outline"
         label={t('tripForm.editTitle')}
         onPress={() => sheet.closeSheet(onEdit)}
       />
+<MenuRow icon="ticket-percent-outline" label={t('trip.adjustments')} onPress={() => sheet.closeSheet(onOpenBreakdown)} />
       <MenuRow
         isDestructive
         icon="trash-can-outline"

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemPhoto } from '../../components/trips/ItemPhoto';
+import { ItemPricingDetails } from '../../components/trips/ItemRow';
 import { useItemRow } from '../../components/trips/useItemRow';
-import { Row } from '../../components/ui/layout/Row';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import {
   AmountText,
   AppText,
   Caption,
 } from '../../components/ui/primitives/AppText';
-import { Badge } from '../../components/ui/primitives/Badge';
-import { useItemPhotoFile } from '../../hooks/items/usePhotoFile';
+import { MenuRow } from '../../components/ui/primitives/MenuRow';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { useSheet } from '../../hooks/shared/useSheet';
 import type { Item } from '../../modules/trips/types';
 
@@ -35,25 +35,20 @@ export function ItemDetailSheet({
 }) {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
-  const photoFile = useItemPhotoFile(item);
-  const { title, subtitle, amount, badge } = useItemRow(item);
+const navigation = useStackNavigation();
+const row = useItemRow(item);
+const { title, amount, photoFile } = row;
+const { productId } = item;
   return (
     <BottomSheet controller={sheet} title={title}>
       {photoFile && (
         <ItemPhoto file={photoFile} resizeMode="contain" style={styles.photo} />
       )}
-      <Row accessible>
-        <View>
-          {amount !== undefined && (
-            <AmountText variant="display">{amount}</AmountText>
-          )}
-          <AppText color="mutedText">{subtitle}</AppText>
-        </View>
-        {badge && <Badge {...badge} />}
-      </Row>
+      <View accessible>{amount !== '' && <AmountText variant="display">{amount}</AmountText>}<ItemPricingDetails row={row} /></View>
       <Detail label={t('item.notes')} text={item.notes} />
       <Detail label={t('item.code')} text={item.codeValue} />
-    </BottomSheet>
+{productId !== null && <MenuRow icon="chart-line" label={t('item.priceHistory')} onPress={() => sheet.closeSheet(() => navigation.navigate('Product', { productId }))} />}
+</BottomSheet>
   );
 }
 

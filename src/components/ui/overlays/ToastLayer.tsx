@@ -43,7 +43,7 @@ export function ToastLayer({ children }: PropsWithChildren) {
   );
 }
 
-/** A pending Undo is hidden, with its timeout stopped, until the overlay closes. */
+/** A budget warning stays visible. A pending Undo is hidden, with its timeout stopped, until the overlay closes. */
 export function OverlayToastHost() {
   const toastRef = useToastRef();
   const setOverlayCount = useRequiredContext(
@@ -51,11 +51,9 @@ export function OverlayToastHost() {
     'OverlayCountContext',
   );
   useEffect(() => {
-    const { notices, position } = toastRef.current;
-    toastRef.current = {
-      position,
-      notices: notices.filter(notice => notice.onUndo),
-    };
+const toast = toastRef.current;
+retainNotices({ ...toast, position: 'top' }, notice => notice.warning !== undefined);
+toastRef.current = { ...toast, notices: toast.notices.filter(notice => notice.onUndo) };
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
   }, [setOverlayCount, toastRef]);

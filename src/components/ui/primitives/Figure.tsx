@@ -9,17 +9,19 @@ interface FigureProps {
   color?: ColorName;
   /** The first of two figures in a `Row`; the second then starts at the centre if it can. */
   isLeading?: boolean;
+  /** Smaller type, for three figures in a `Row`. */
+  isCompact?: boolean;
 }
 
-/** A captioned value . */
-export function Figure({ label, value, color, isLeading }: FigureProps) {
+/** A captioned value. */
+export function Figure({ label, value, color, isLeading, isCompact }: FigureProps) {
   return (
     <View
       accessible
       style={[styles.figure, isLeading ? styles.leading : styles.trailing]}
     >
       <Caption>{label}</Caption>
-      <AmountText variant="heading" color={color}>
+      <AmountText variant={isCompact ? 'strong' : 'heading'} color={color}>
         {value}
       </AmountText>
     </View>

@@ -5,12 +5,13 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends Omit<TouchableProps, 'style'> {
   icon: IconName;
+  iconSize?: number;
   label: string;
   variant?: 'outlined' | 'filled' | 'plain';
 }
 
 export function IconButton({
-  icon,
+  icon,iconSize,
   label,
   variant = 'outlined',
   ...props
@@ -22,7 +23,7 @@ export function IconButton({
       style={[styles.button, styles[variant]]}
       {...props}
     >
-      <Icon name={icon} color={variant === 'filled' ? 'onBrand' : 'text'} />
+      <Icon name={icon} size={iconSize} color={variant === 'filled' ? 'onBrand' : 'text'} />
     </Touchable>
   );
 }

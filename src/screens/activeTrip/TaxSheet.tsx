@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TaxFields } from '../../components/breakdown/TaxFields';
+import { GuardedFormSheet } from '../../components/ui/overlays/FormSheet';
+import { AppText } from '../../components/ui/primitives/AppText';
+import { SwitchRow } from '../../components/ui/primitives/SwitchRow';
+import { usePreferences } from '../../hooks/shared/usePreferences';
+import type { TripSheetProps } from '../../hooks/trips/tripSheetProps';
+import {
+  createTaxFormSchema,
+  toTaxFormValues,
+} from '../../modules/forms/tripTaxForm';
+
+export function TaxSheet({ trip, onSubmit, onClosed }: TripSheetProps) {
+  const { t } = useTranslation();
+  const format = usePreferences();
+  // A snapshot keeps the sheet unchanged while it closes after Save.
+  const [isNew] = useState(trip.taxRates.length === 0);
+  const [shouldTaxItems, setShouldTaxItems] = useState(isNew);
+  return (
+    <GuardedFormSheet
+      title={t('tax.title')}
+      schema={createTaxFormSchema(format)}
+      initialValues={toTaxFormValues(trip, format)}
+      focusedField={isNew ? 'firstTaxRate' : undefined}
+      onSubmit={tax => onSubmit({ ...tax, shouldTaxItems })}
+      onRemove={isNew ? undefined : () => onSubmit({ taxRates: [] })}
+      onClosed={onClosed}
+    >
+      {fieldProps => (
+        <>
+          <AppText variant="detail" color="secondaryText">
+            {t('tax.hint')}
+          </AppText>
+          <TaxFields label={t('tax.rate')} {...fieldProps} />
+          {isNew && trip.itemCount > 0 && (
+            <SwitchRow
+              label={t('tax.taxAddedItems')}
+              value={shouldTaxItems}
+              onChange={setShouldTaxItems}
+            />
+          )}
+        </>
+      )}
+    </GuardedFormSheet>
+  );
+}
