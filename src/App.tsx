@@ -16,8 +16,7 @@ import {
   ServicesContext,
 } from './hooks/shared/contexts';
 import { useStartup, type Startup } from './hooks/shared/useStartup';
-import { createTranslator } from './i18n/createTranslator';
-import { resolveLanguageTag } from './modules/languages/languages';
+import { useTranslator } from './hooks/shared/useTranslator';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './screens/recovery/CrashBoundary';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
@@ -51,14 +50,7 @@ function AppContent({ startup }: { startup: Startup }) {
 export function App({ services }: { services: Services }) {
   const startup = useStartup(services);
   const [dialogStore] = useState(createDialogStore);
-  const [translator] = useState(() =>
-    createTranslator(
-      resolveLanguageTag(
-        'auto',
-        services.systemPreferences.getLocale().languageTag,
-      ),
-    ),
-  );
+const translator = useTranslator(startup.language, services.systemPreferences);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -45,33 +45,38 @@ export function AppNavigator() {
         activeTripStore.getState().activeTrip ? ACTIVE_TRIP_STATE : undefined
       }
     >
-      <NewTripProvider><Stack.Navigator
-        screenOptions={{
-          headerShown: false,
-          statusBarStyle: isDark ? 'light' : 'dark',
-        }}
-      >
-        {onboardingDone ? (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
-            <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-            <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Group
-              screenOptions={{ animation: 'fade', statusBarStyle: 'light' }}
-            >
-              <Stack.Screen
-                name="PriceScanner"
-                component={PriceScannerScreen}
-              />
-              <Stack.Screen name="CodeScanner" component={CodeScannerScreen} />
-            </Stack.Group>
-          </>
-        ) : (
-          <Stack.Screen name="Onboarding" component={FirstLaunchScreen} />
-        )}
-      </Stack.Navigator></NewTripProvider>
+      <NewTripProvider>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            statusBarStyle: isDark ? 'light' : 'dark',
+          }}
+        >
+          {onboardingDone ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
+              <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+              <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Group
+                screenOptions={{ animation: 'fade', statusBarStyle: 'light', gestureEnabled: false }}
+              >
+                <Stack.Screen
+                  name="PriceScanner"
+                  component={PriceScannerScreen}
+                />
+                <Stack.Screen
+                  name="CodeScanner"
+                  component={CodeScannerScreen}
+                />
+              </Stack.Group>
+            </>
+          ) : (
+            <Stack.Screen name="Onboarding" component={FirstLaunchScreen} />
+          )}
+        </Stack.Navigator>
+      </NewTripProvider>
     </NavigationContainer>
   );
 }

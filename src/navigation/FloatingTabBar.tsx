@@ -62,12 +62,14 @@ function CenterButton() {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const hasActiveTrip = useHasActiveTrip();
-const checkCapacity = useCapacityCheck();
+  const checkCapacity = useCapacityCheck();
   const openNewTrip = useOpenNewTrip();
 
   function openPriceScanner() {
     navigation.navigate('ActiveTrip', undefined, { pop: true });
-if (checkCapacity()) { navigation.navigate('PriceScanner', { target: 'trip' }); }
+    if (checkCapacity()) {
+      navigation.navigate('PriceScanner', { target: 'trip' });
+    }
   }
 
   return (

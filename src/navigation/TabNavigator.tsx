@@ -26,20 +26,18 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
   }
 
   return (
-    
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenOptions={{ headerShown: false }}
-      >
-        <Tabs.Screen
-          name="Shop"
-          component={ShopScreen}
-          listeners={{ tabPress: openActiveTrip }}
-        />
-        <Tabs.Screen name="History" component={TripHistoryScreen} />
-        <Tabs.Screen name="Analytics" component={SpendingAnalyticsScreen} />
-        <Tabs.Screen name="Settings" component={PreferencesScreen} />
-      </Tabs.Navigator>
-    
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen
+        name="Shop"
+        component={ShopScreen}
+        listeners={{ tabPress: openActiveTrip }}
+      />
+      <Tabs.Screen name="History" component={TripHistoryScreen} />
+      <Tabs.Screen name="Analytics" component={SpendingAnalyticsScreen} />
+      <Tabs.Screen name="Settings" component={PreferencesScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -56,7 +56,7 @@ async function createAppRuntime(
     createActiveTripStore(storage, reloadHistory),
   ]);
   activeTripStore.subscribe(reloadPurchases);
-const reloadListeners = new Set<() => void>();
+  const reloadListeners = new Set<() => void>();
 
   return {
     storage,
@@ -69,15 +69,20 @@ const reloadListeners = new Set<() => void>();
     reloadPurchases,
     /** Follows a write that bypasses the stores: a restore or "Delete all data". */
     async reloadState() {
-reloadListeners.forEach(listener => listener());
+      reloadListeners.forEach(listener => listener());
       await Promise.all([
         settingsStore.getState().reloadSettings(),
         activeTripStore.getState().reloadActiveTrip(),
         reloadHistory(),
       ]);
     },
-/** For unsaved input that must not outlive `reloadState`. Returns the unsubscribe function. */
-subscribeToReload(listener: () => void) { reloadListeners.add(listener); return () => { reloadListeners.delete(listener); }; },
+    /** For unsaved input that must not outlive `reloadState`. Returns the unsubscribe function. */
+    subscribeToReload(listener: () => void) {
+      reloadListeners.add(listener);
+      return () => {
+        reloadListeners.delete(listener);
+      };
+    },
     /** The month, time zone or clock format can change while the app is in the background. */
     reloadCalendar() {
       settingsStore.getState().reloadLocale();

@@ -62,7 +62,9 @@ export function BreakdownRow(props: BreakdownRowProps) {
         </AppText>
         {onEdit && <Icon name="pencil-outline" color="brandText" size={18} />}
       </View>
-      <AmountText color={isReduction ? 'withinText' : 'text'}>{amount}</AmountText>
+      <AmountText color={isReduction ? 'withinText' : 'text'}>
+        {amount}
+      </AmountText>
     </Row>
   );
   return onEdit ? (

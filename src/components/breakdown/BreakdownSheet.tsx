@@ -7,7 +7,7 @@ import {
   listBreakdownLines,
   type BreakdownLine,
 } from '../../modules/breakdown/breakdownLines';
-import { MAX_ADJUSTMENTS } from '../../modules/trips/limits';
+import { MAX_ADJUSTMENTS_PER_TRIP } from '../../modules/trips/limits';
 import type { Trip } from '../../modules/trips/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
@@ -34,7 +34,11 @@ function getEditTarget(line: BreakdownLine): BreakdownTarget | null {
   return line.type === 'tax' ? 'tax' : null;
 }
 
-export function BreakdownSheet({ trip, onEdit, onClosed }: BreakdownSheetProps) {
+export function BreakdownSheet({
+  trip,
+  onEdit,
+  onClosed,
+}: BreakdownSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatAmount = useAmountFormatter();
@@ -43,10 +47,10 @@ export function BreakdownSheet({ trip, onEdit, onClosed }: BreakdownSheetProps) 
     sheet.closeSheet(() => onEdit?.(target));
 
   function addAdjustment() {
-    if (trip.adjustments.length < MAX_ADJUSTMENTS) {
+    if (trip.adjustments.length < MAX_ADJUSTMENTS_PER_TRIP) {
       openForm(trip.adjustments.length);
     } else {
-      const text = t('adjustment.limitReached', { maximum: MAX_ADJUSTMENTS });
+      const text = t('adjustment.limitReached', { maximum: MAX_ADJUSTMENTS_PER_TRIP });
       showNotices([{ text, tone: 'warning' }]);
     }
   }
@@ -68,7 +72,10 @@ export function BreakdownSheet({ trip, onEdit, onClosed }: BreakdownSheetProps) 
       controller={sheet}
       title={t('breakdown.title')}
       footer={
-        <ActionButton label={t('common.done')} onPress={() => sheet.closeSheet()} />
+        <ActionButton
+          label={t('common.done')}
+          onPress={() => sheet.closeSheet()}
+        />
       }
     >
       <View>{listBreakdownLines(trip).map(renderLine)}</View>
@@ -108,5 +115,9 @@ export function BreakdownSheet({ trip, onEdit, onClosed }: BreakdownSheetProps) 
 }
 
 const useStyles = createStyleHook(({ palette }) => ({
-  total: { paddingTop: space.md, borderTopWidth: 1, borderColor: palette.border },
+  total: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
 }));

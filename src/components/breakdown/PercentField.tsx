@@ -12,7 +12,11 @@ interface PercentFieldProps extends Partial<FirstFieldProps> {
   maxDecimals: number;
 }
 
-export function PercentField({ name, maxDecimals, ...props }: PercentFieldProps) {
+export function PercentField({
+  name,
+  maxDecimals,
+  ...props
+}: PercentFieldProps) {
   const styles = useStyles();
   const { inputProps, error } = useNumberInput(
     useController<Record<typeof name, string>>({ name }),

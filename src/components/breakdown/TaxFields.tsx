@@ -14,14 +14,21 @@ export function TaxFields(props: Partial<FirstFieldProps> & { label: string }) {
   const { t } = useTranslation();
   const { control } = useFormContext<TaxFormValues>();
   const { firstTaxRate, secondTaxRate } = useWatch({ control });
-  const taxedDefault = useController({ control, name: 'isTaxedByDefault' }).field;
+  const taxedDefault = useController({
+    control,
+    name: 'isTaxedByDefault',
+  }).field;
   const [hasSecondRate, setHasSecondRate] = useState(false);
   if (secondTaxRate && !hasSecondRate) {
     setHasSecondRate(true);
   }
   return (
     <>
-      <PercentField name="firstTaxRate" maxDecimals={TAX_RATE_DECIMALS} {...props} />
+      <PercentField
+        name="firstTaxRate"
+        maxDecimals={TAX_RATE_DECIMALS}
+        {...props}
+      />
       {hasSecondRate && (
         <PercentField
           name="secondTaxRate"
@@ -42,7 +49,7 @@ export function TaxFields(props: Partial<FirstFieldProps> & { label: string }) {
       )}
       {firstTaxRate !== '' && (
         <SwitchRow
-          label={t('tax.taxNewItems')}
+          label={t('tax.taxedByDefault')} detail={t('tax.taxedByDefaultHint')}
           value={taxedDefault.value}
           onChange={taxedDefault.onChange}
         />

@@ -39,12 +39,16 @@ function Total({ status, caption, onPressTotal }: TotalProps) {
   const label = caption ?? t('budget.total');
   const total = useAmountFormatter()(status.totalMinor);
   const percent =
-    status.percent > MAX_PERCENT_LABEL ? `>${MAX_PERCENT_LABEL}` : status.percent;
+    status.percent > MAX_PERCENT_LABEL
+      ? `>${MAX_PERCENT_LABEL}`
+      : status.percent;
   const content = (
     <>
       <View style={styles.caption}>
         <Caption>{label}</Caption>
-        {onPressTotal && <Icon name="chevron-right" color="mutedText" size={16} />}
+        {onPressTotal && (
+          <Icon name="chevron-right" color="mutedText" size={16} />
+        )}
       </View>
       <Row>
         <AmountText testID="trip-total" variant="total">
@@ -98,7 +102,11 @@ export function BudgetCard({
           value={formatAmount(status.budgetMinor)}
         />
         {savedMinor > 0 && (
-          <Figure isCompact label={t('budget.saved')} value={formatAmount(savedMinor)} />
+          <Figure
+            isCompact
+            label={t('budget.saved')}
+            value={formatAmount(savedMinor)}
+          />
         )}
       </Row>
       {children}

@@ -63,7 +63,8 @@ function GradientScale({ ratio }: { ratio: number }) {
         <View
           testID="gradient-marker"
           style={[styles.marker, { backgroundColor }]}
-        /><View style={styles.unspent} />
+        />
+        <View style={styles.unspent} />
       </View>
     </>
   );
@@ -113,7 +114,15 @@ const useStyles = createStyleHook(({ palette }) => ({
     ...StyleSheet.absoluteFill,
     flexDirection: 'row',
   },
-marker: { width: MARKER_WIDTH, borderRadius: 1 },
-spent: { flexShrink: 1 },
-unspent: { flex: 1, height: PROGRESS_BAR_HEIGHT, alignSelf: 'center', opacity: 0.8, borderTopRightRadius: radius.full, borderBottomRightRadius: radius.full, backgroundColor: palette.track },
+  marker: { width: MARKER_WIDTH, borderRadius: 1 },
+  spent: { flexShrink: 1 },
+  unspent: {
+    flex: 1,
+    height: PROGRESS_BAR_HEIGHT,
+    alignSelf: 'center',
+    opacity: 0.8,
+    borderTopRightRadius: radius.full,
+    borderBottomRightRadius: radius.full,
+    backgroundColor: palette.track,
+  },
 }));

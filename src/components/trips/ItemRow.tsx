@@ -40,7 +40,8 @@ export function ItemPricingDetails({ row }: { row: ItemRowContent }) {
 export function ItemRow({ row, control, ...props }: ItemRowProps) {
   const { contentWidth, fontScale } = useAppTheme();
   const amountWidth =
-    Math.max(estimateTextWidth(row.amount, 'strong'), MIN_AMOUNT_WIDTH) * fontScale;
+    Math.max(estimateTextWidth(row.amount, 'strong'), MIN_AMOUNT_WIDTH) *
+    fontScale;
   const controlWidth = control?.width ?? 0;
   const freeWidth =
     contentWidth -
@@ -58,14 +59,21 @@ export function ItemRow({ row, control, ...props }: ItemRowProps) {
       <Touchable aria-label={row.label} {...props}>
         <Card style={[styles.card, !isStacked && styles.line]}>
           <View style={[styles.line, !isStacked && styles.flexible]}>
-            {row.photoFile && <ItemPhoto file={row.photoFile} style={styles.photo} />}
+            {row.photoFile && (
+              <ItemPhoto file={row.photoFile} style={styles.photo} />
+            )}
             <View style={styles.flexible}>
               <AppText testID="user-text" variant="strong" numberOfLines={2}>
                 {row.title}
               </AppText>
               <ItemPricingDetails row={row} />
               {row.notes !== null && (
-                <AppText testID="user-text" variant="detail" color="brandText" numberOfLines={1}>
+                <AppText
+                  testID="user-text"
+                  variant="detail"
+                  color="brandText"
+                  numberOfLines={1}
+                >
                   {row.notes}
                 </AppText>
               )}
@@ -80,7 +88,9 @@ export function ItemRow({ row, control, ...props }: ItemRowProps) {
         <View
           style={[
             styles.control,
-            isInline ? { right: PADDING + amountWidth + space.xs } : styles.bottomControl,
+            isInline
+              ? { right: PADDING + amountWidth + space.xs }
+              : styles.bottomControl,
           ]}
         >
           {control.element}
@@ -91,7 +101,12 @@ export function ItemRow({ row, control, ...props }: ItemRowProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 60, paddingHorizontal: PADDING, paddingVertical: 10, gap: 0 },
+  card: {
+    minHeight: 60,
+    paddingHorizontal: PADDING,
+    paddingVertical: 10,
+    gap: 0,
+  },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   flexible: { flex: 1 },
   photo: { width: size.touchTarget, height: size.touchTarget },

@@ -8,14 +8,21 @@ import {
   isTaxAddedAtCheckout,
   toTaxFormValues,
 } from '../../modules/forms/tripTaxForm';
-import { formatAmount, formatPlainAmount } from '../../modules/money/formatNumber';
+import {
+  formatAmount,
+  formatPlainAmount,
+} from '../../modules/money/formatNumber';
 import type { StorePreferences } from '../../modules/trips/types';
 import { TaxFields } from '../breakdown/TaxFields';
 import type { FirstFieldProps } from '../ui/overlays/FormSheet';
 import { ActionButton } from '../ui/primitives/ActionButton';
 import { TripFields } from './TripFields';
 
-const TAX_FIELDS = ['firstTaxRate', 'secondTaxRate', 'isTaxedByDefault'] as const;
+const TAX_FIELDS = [
+  'firstTaxRate',
+  'secondTaxRate',
+  'isTaxedByDefault',
+] as const;
 
 /** The tax fields follow the chosen store until the shopper edits one of them. */
 function useStoreTax(preferences: StorePreferences | null) {
@@ -42,7 +49,12 @@ export function NewTripFields(props: FirstFieldProps) {
   const { t } = useTranslation();
   const format = usePreferences();
   const { control, setValue } = useFormContext<NewTripFormValues>();
-  const { storeName = '', budgetMinor, firstTaxRate, isTaxEdited } = useWatch({ control });
+  const {
+    storeName = '',
+    budgetMinor,
+    firstTaxRate,
+    isTaxEdited,
+  } = useWatch({ control });
   const preferences = useStorePreferences(storeName);
   const lastBudgetText =
     preferences && formatPlainAmount(preferences.budgetMinor, format);
@@ -63,9 +75,9 @@ export function NewTripFields(props: FirstFieldProps) {
           }
         />
       )}
-      {(isTaxAddedAtCheckout(format.region) || isTaxEdited || firstTaxRate !== '') && (
-        <TaxFields label={t('tripForm.tax')} />
-      )}
+      {(isTaxAddedAtCheckout(format.region) ||
+        isTaxEdited ||
+        firstTaxRate !== '') && <TaxFields label={t('tripForm.tax')} />}
     </TripFields>
   );
 }

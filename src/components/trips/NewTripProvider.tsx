@@ -22,7 +22,9 @@ import { NewTripFields } from './NewTripFields';
 
 type TripTemplate = Pick<TripDraft, 'storeName' | 'budgetMinor'>;
 
-const NewTripContext = createContext<((template?: TripTemplate) => void) | null>(null);
+const NewTripContext = createContext<
+  ((template?: TripTemplate) => void) | null
+>(null);
 
 export const useOpenNewTrip = () =>
   useRequiredContext(NewTripContext, 'NewTripContext');

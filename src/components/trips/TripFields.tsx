@@ -25,11 +25,18 @@ export function TripFields({
   const indicator = useController({ control, name: 'indicatorStyle' }).field;
   return (
     <>
-      <AmountField label={t('tripForm.budget')} input={budget} {...budgetProps} />
+      <AmountField
+        label={t('tripForm.budget')}
+        input={budget}
+        {...budgetProps}
+      />
       <StoreField />
       {children}
       <FormField label={t('tripForm.indicator')}>
-        <IndicatorPicker value={indicator.value} onChange={indicator.onChange} />
+        <IndicatorPicker
+          value={indicator.value}
+          onChange={indicator.onChange}
+        />
       </FormField>
     </>
   );

@@ -16,7 +16,7 @@ export function useDeleteItem() {
   const writeTrip = useTripWriter();
   return useCallback(
     async (itemId: string) => {
-      function createNotice({ item }: { item: Item }): Notice {
+      function createNotice(item: Item): Notice {
         const deletedItems = toastRef.current.notices
           .flatMap(notice => notice.deletedItems ?? [])
           .concat(item);
@@ -26,11 +26,13 @@ export function useDeleteItem() {
           tone: 'neutral',
           deletedItems,
           onUndo: () =>
-            writeTrip(actions => actions.restoreItems(item.tripId, deletedItems)),
+            writeTrip(actions =>
+              actions.restoreItems(item.tripId, deletedItems),
+            ),
         };
       }
       const result = await writeTrip(actions => actions.deleteItem(itemId), {
-        createNotice,
+createNotice: ({ item }) => createNotice(item),
       });
       return result !== null;
     },

@@ -17,8 +17,8 @@ export function useCurrencySymbolInput() {
     previousSymbol: string;
     error?: string;
   } | null>(null);
-const { subscribeToReload } = useRuntime();
-useEffect(() => subscribeToReload(() => setEdit(null)), [subscribeToReload]);
+  const { subscribeToReload } = useRuntime();
+  useEffect(() => subscribeToReload(() => setEdit(null)), [subscribeToReload]);
 
   return {
     error: edit?.error,

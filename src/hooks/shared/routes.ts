@@ -1,7 +1,7 @@
 import {
-CommonActions,
+  CommonActions,
   useNavigation,
-type NavigationState,
+  type NavigationState,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {
@@ -56,7 +56,9 @@ export function useStackNavigation() {
   return useNavigation<NativeStackNavigationProp<StackRoutes>>();
 }
 
-type StackScreen = { [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] } }[keyof StackRoutes];
+type StackScreen = {
+  [Name in keyof StackRoutes]: { name: Name; params?: StackRoutes[Name] };
+}[keyof StackRoutes];
 
 /** An action that replaces everything above the tabs, which keep their state, with `screens`. */
 export function replaceScreens(...screens: StackScreen[]) {

@@ -8,7 +8,9 @@ import { useCapacityCheck } from './useCapacityCheck';
 import { useTripEnding } from './useTripEnding';
 import { useTripWriter } from './useTripWriter';
 
-export type ItemRowActions = ReturnType<typeof useActiveTripScreen>['rowActions'];
+export type ItemRowActions = ReturnType<
+  typeof useActiveTripScreen
+>['rowActions'];
 
 export function useActiveTripScreen() {
   const navigation = useStackNavigation();
@@ -23,11 +25,14 @@ export function useActiveTripScreen() {
     unpricedCount: countUnpricedItems(items),
     ...useTripEnding({ trip, items }),
     updateTrip: async (changes: TripChanges) =>
-      (await writeTrip(actions => actions.updateTrip(trip.id, changes), { position: 'top' })) !== null,
+      (await writeTrip(actions => actions.updateTrip(trip.id, changes), {
+        position: 'top',
+      })) !== null,
     rowActions: useMemo(
       () => ({
         deleteItem,
-        editItem: (itemId: string) => navigation.navigate('ItemEditor', { itemId }),
+        editItem: (itemId: string) =>
+          navigation.navigate('ItemEditor', { itemId }),
         stepQuantity: (itemId: string, step: 1 | -1) =>
           writeTrip(actions => actions.stepItemQuantity(itemId, step)),
       }),
@@ -35,9 +40,11 @@ export function useActiveTripScreen() {
     ),
     addActions: {
       onScanPrice: () =>
-        checkCapacity() && navigation.navigate('PriceScanner', { target: 'trip' }),
+        checkCapacity() &&
+        navigation.navigate('PriceScanner', { target: 'trip' }),
       onScanCode: () => checkCapacity() && navigation.navigate('CodeScanner'),
-      onAddManually: () => checkCapacity() && navigation.navigate('ItemEditor', {}),
+      onAddManually: () =>
+        checkCapacity() && navigation.navigate('ItemEditor', {}),
     },
   };
 }

@@ -13,7 +13,9 @@ export function useCapacityCheck() {
   return function checkCapacity(): boolean {
     const lineCount = activeTripStore.getState().activeTrip?.items.length ?? 0;
     if (lineCount >= MAX_ITEMS_PER_TRIP) {
-      const text = t('errors.itemLimitReached', { maximum: MAX_ITEMS_PER_TRIP });
+      const text = t('errors.itemLimitReached', {
+        maximum: MAX_ITEMS_PER_TRIP,
+      });
       showNotices([{ text, tone: 'warning' }]);
     }
     return lineCount < MAX_ITEMS_PER_TRIP;

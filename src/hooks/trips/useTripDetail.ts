@@ -10,8 +10,8 @@ import { useWriteRunner } from '../shared/useWriteRunner';
 import { useHasActiveTrip } from './useActiveTrip';
 
 export function useTripQuery(tripId: string) {
-const { storage } = useRuntime();
-return useQuery({
+  const { storage } = useRuntime();
+  return useQuery({
     queryKey: queryKeys.createHistoryKey('trip', tripId),
     queryFn: () => storage.trips.getTrip(tripId),
   });
@@ -50,11 +50,18 @@ export function useTripDetailActions(tripId: string) {
       isDestructive: true,
     });
     if (isConfirmed && (await runWrite(deleteTrip(tripId))) !== null) {
-// Back may have closed the screen during the write.
-if (navigation.isFocused()) { navigation.goBack(); }
+      // Back may have closed the screen during the write.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
       showNotices([{ text: t('tripDetail.deleted'), tone: 'success' }]);
     }
   }
 
-  return { updateTrip: async (changes: TripChanges) => (await runWrite(updateTrip(tripId, changes))) !== null, requestReopen, requestDelete };
+  return {
+    updateTrip: async (changes: TripChanges) =>
+      (await runWrite(updateTrip(tripId, changes))) !== null,
+    requestReopen,
+    requestDelete,
+  };
 }

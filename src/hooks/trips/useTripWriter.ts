@@ -12,6 +12,7 @@ import { formatAmount } from '../../modules/money/formatNumber';
 import type { CurrencyFormat } from '../../modules/money/types';
 import type { ActiveTripState } from '../../store/activeTripStore';
 import { useRuntime, useServices, useToastRef } from '../shared/contexts';
+import { describePhotoFailure } from '../shared/describeError';
 import { describeBalance } from '../shared/descriptions';
 import { showNotices, type Notice } from '../shared/notices';
 import { usePreferences } from '../shared/usePreferences';
@@ -70,7 +71,7 @@ export function useTripWriter() {
         : [];
       if (photoFailure) {
         notices.push({
-          text: t(result.item?.photoFileName ? `itemEditor.photoNotReplaced.${photoFailure}` : `errors.photoFailures.${photoFailure}`),
+          text: describePhotoFailure(t, result),
           tone: 'warning',
         });
       }

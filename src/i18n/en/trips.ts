@@ -2,7 +2,8 @@ export const budget = {
   total: 'Total',
   limit: 'Limit',
   remaining: 'Remaining',
-balance: 'Balance', saved: 'Saved',
+  balance: 'Balance',
+  saved: 'Saved',
   indicator: 'Share of the limit spent',
   styles: {
     bar: 'Bar',
@@ -25,7 +26,10 @@ export const tripForm = {
   store: 'Store (optional)',
   storePlaceholder: 'Store name',
   indicator: 'Indicator',
-useLastLimit: 'Use last limit, {{amount}}', tax: 'Sales tax (optional)', cardPrices: 'Use card prices', cardPricesHint: 'Scans at this store start with the loyalty card’s price.',
+  useLastLimit: 'Use last limit, {{amount}}',
+  tax: 'Sales tax (optional)',
+  cardPrices: 'Use card prices',
+  cardPricesHint: 'Scans at this store start with the loyalty card’s price.',
 } as const;
 
 export const trip = {
@@ -33,7 +37,7 @@ export const trip = {
   unknownStore: 'Unknown store',
   limitOf: 'limit {{amount}}',
   menu: 'Trip menu',
-adjustments: 'Coupons, fees and tax',
+  adjustments: 'Coupons, fees and tax',
   finish: 'Finish',
   finishTitle: 'Finish this trip?',
   finishBody_one: '{{count}} item for {{total}} will be saved to History.',
@@ -59,7 +63,9 @@ adjustments: 'Coupons, fees and tax',
 
 export const tripDetail = {
   title: 'Trip',
-paid: 'Paid', edit: 'Change date or store', date: 'Date',
+  paid: 'Paid',
+  edit: 'Change date or store',
+  date: 'Date',
   reopen: 'Reopen',
   reopenBlockedTitle: 'Another trip is in progress',
   reopenBlockedBody:
@@ -80,7 +86,11 @@ export const item = {
   added: '{{description}} added',
   quantityRaised: 'Now {{quantity}} × {{name}}',
   removed: 'Removed {{name}}',
-remove: 'Remove {{name}}', oneMore: 'One more {{name}}', oneFewer: 'One fewer {{name}}', plusDeposit: '+ {{amount}} deposit', priceHistory: 'Price history',
+  remove: 'Remove {{name}}',
+  oneMore: 'One more {{name}}',
+  oneFewer: 'One fewer {{name}}',
+  plusDeposit: '+ {{amount}} deposit',
+  priceHistory: 'Price history',
   unitPrice: 'Unit price',
   name: 'Name',
   quantity: 'Quantity',
@@ -96,21 +106,48 @@ remove: 'Remove {{name}}', oneMore: 'One more {{name}}', oneFewer: 'One fewer {{
 } as const;
 
 export const breakdown = {
-  title: 'Your total', details: 'Details', includes: 'With {{extras}}',
-  extras: { tax: 'tax', deposits: 'deposits', voucher: 'coupons', bottleReturn: 'returned bottles', fee: 'fees' },
-  discounts: 'Offers and discounts', percentCoupon: 'Coupon, {{percent}}% off', tax: 'Sales tax, {{rate}}% of {{base}}', deposits: 'Deposits',
-  partlyUsed: '{{name}}, worth {{amount}}', toPay: 'To pay',
+  title: 'Your total',
+  details: 'Details',
+  includes: 'With {{extras}}',
+  extras: {
+    tax: 'tax',
+    deposits: 'deposits',
+    voucher: 'coupons',
+    bottleReturn: 'returned bottles',
+    fee: 'fees',
+  },
+  discounts: 'Offers and discounts',
+  percentCoupon: 'Coupon, {{percent}}% off',
+  tax: 'Sales tax, {{rate}}% of {{base}}',
+  deposits: 'Deposits',
+  partlyUsed: '{{name}}, worth {{amount}}',
+  toPay: 'To pay',
 } as const;
 
 export const adjustment = {
   title: 'Coupon or fee',
-  kinds: { voucher: 'Coupon', percentCoupon: 'Percent coupon', bottleReturn: 'Bottle voucher', fee: 'Fee' },
-  hints: { voucher: 'An amount off the total, after any tax.', percentCoupon: 'A percentage off every item, before any tax.', bottleReturn: 'The slip for bottles and cans that you returned.', fee: 'Bags, delivery or anything else added to the total.' },
-  amount: 'Amount', percent: 'Percent off',
+  kinds: {
+    voucher: 'Coupon',
+    percentCoupon: 'Percent coupon',
+    bottleReturn: 'Bottle voucher',
+    fee: 'Fee',
+  },
+  hints: {
+    voucher: 'An amount off the total, after any tax.',
+    percentCoupon: 'A percentage off every item, before any tax.',
+    bottleReturn: 'The slip for bottles and cans that you returned.',
+    fee: 'Bags, delivery or anything else added to the total.',
+  },
+  amount: 'Amount',
+  percent: 'Percent off',
   limitReached: 'A trip can hold at most {{maximum}} coupons and fees.',
 } as const;
 
 export const tax = {
-  title: 'Sales tax', hint: 'Only for tax that is added to the shelf price. It is remembered for this store.',
-  rate: 'Tax rate', secondRate: 'Second rate', addSecondRate: 'Add a second rate', taxNewItems: 'New items start as taxed', taxAddedItems: 'Tax the items already added',
+  title: 'Sales tax',
+  hint: 'Only for tax that is added to the shelf price. It is remembered for this store.',
+  rate: 'Tax rate',
+  secondRate: 'Second rate',
+  addSecondRate: 'Add a second rate',
+  taxedByDefault: 'Items start as taxed', taxedByDefaultHint: 'Open an item to change it for that item.',
 } as const;

@@ -4,7 +4,9 @@ export const DAYS_PER_WEEK = 7;
 const WEEK_COUNT = 6;
 
 const SUNDAY_FIRST_REGIONS =
-  'BR CA CO HK ID IL IN JP KE KR MX PE PH PK PR PT SA SG TH TW US VE ZA'.split(' ');
+  'BR CA CO HK ID IL IN JP KE KR MX PE PH PK PR PT SA SG TH TW US VE ZA'.split(
+    ' ',
+  );
 
 /**
  * Six whole weeks that cover the month of `date`, so that the calendar's height

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { formatDecimal } from '../money/formatNumber';
+import { TAX_RATE_DECIMALS } from '../money/limits';
 import type { CurrencyFormat } from '../money/types';
 import type { StorePreferences } from '../trips/types';
 import { createPercentSchema } from './fieldSchemas';
@@ -25,7 +26,7 @@ export function createTaxFormSchema(
   const rateSchema = z
     .string()
     .transform(text => text.trim() || '0')
-    .pipe(createPercentSchema(format, 'percentRequired'));
+    .pipe(createPercentSchema(format, 'percentRequired', TAX_RATE_DECIMALS));
   return z
     .object({
       firstTaxRate: rateSchema,

@@ -21,7 +21,10 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
 
   const budgetCard = (
-    <TripTotalCard trip={trip} onOpenBreakdown={() => setOpenSheet('breakdown')}>
+    <TripTotalCard
+      trip={trip}
+      onOpenBreakdown={() => setOpenSheet('breakdown')}
+    >
       {unpricedCount > 0 && (
         <AppText variant="detail" color="warningText">
           {t('trip.unpricedWarning', { count: unpricedCount })}
@@ -53,12 +56,23 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   );
 
   return (
-    <Screen isBusy={isEnding} header={header} footer={<AddItemBar {...actions.addActions} />}>
+    <Screen
+      isBusy={isEnding}
+      header={header}
+      footer={<AddItemBar {...actions.addActions} />}
+    >
       <ItemList
         items={items}
         header={isShort ? budgetCard : null}
-        actions={actions.rowActions} />
-<TripSheets trip={trip} openSheet={openSheet} onChangeSheet={setOpenSheet} onSubmit={actions.updateTrip} onDiscard={actions.requestDiscard} />
-</Screen>
+        actions={actions.rowActions}
+      />
+      <TripSheets
+        trip={trip}
+        openSheet={openSheet}
+        onChangeSheet={setOpenSheet}
+        onSubmit={actions.updateTrip}
+        onDiscard={actions.requestDiscard}
+      />
+    </Screen>
   );
 }

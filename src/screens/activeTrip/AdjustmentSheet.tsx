@@ -55,7 +55,11 @@ function AdjustmentFields({
           {...fieldProps}
         />
       ) : (
-        <AmountField label={t('adjustment.amount')} input={amount} {...fieldProps} />
+        <AmountField
+          label={t('adjustment.amount')}
+          input={amount}
+          {...fieldProps}
+        />
       )}
     </>
   );
@@ -86,12 +90,16 @@ export function AdjustmentSheet({
       initialValues={toAdjustmentFormValues(adjustment, format)}
       focusedField={adjustment ? undefined : 'amount'}
       onSubmit={output => onSubmit({ adjustments: replaceAdjustment(output) })}
-      onRemove={adjustment && (() => onSubmit({ adjustments: otherAdjustments }))}
+      onRemove={
+        adjustment && (() => onSubmit({ adjustments: otherAdjustments }))
+      }
       onClosed={onClosed}
     >
       {fieldProps => (
         <AdjustmentFields
-          allowsPercent={otherAdjustments.every(({ type }) => type !== 'percentCoupon')}
+          allowsPercent={otherAdjustments.every(
+            ({ type }) => type !== 'percentCoupon',
+          )}
           {...fieldProps}
         />
       )}

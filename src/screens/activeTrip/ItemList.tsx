@@ -10,7 +10,7 @@ import type { Item } from '../../modules/trips/types';
 import { SwipeableItemRow } from './SwipeableItemRow';
 
 interface ItemListProps {
-actions: ItemRowActions;
+  actions: ItemRowActions;
   items: Item[];
   header: ReactElement | null;
 }

@@ -24,7 +24,12 @@ export function useStepperWidth(quantity: number): number {
   );
 }
 
-export function RowStepper({ name, quantity, onStep, onRemove }: RowStepperProps) {
+export function RowStepper({
+  name,
+  quantity,
+  onStep,
+  onRemove,
+}: RowStepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

@@ -22,7 +22,11 @@ import { RowStepper, useStepperWidth } from './RowStepper';
 
 const DELETE_DISTANCE = 96;
 
-interface SwipeableItemRowProps { item: Item; isNew: boolean; actions: ItemRowActions; }
+interface SwipeableItemRowProps {
+  item: Item;
+  isNew: boolean;
+  actions: ItemRowActions;
+}
 
 function DeleteBackground({ progress }: { progress: SharedValue<number> }) {
   const styles = useStyles();
@@ -53,27 +57,33 @@ function useEntranceStyle({ isNew }: { isNew: boolean }) {
 }
 
 export const SwipeableItemRow = memo(
-  ({
-    item,
-    isNew,
-actions }: SwipeableItemRowProps) => {
+  ({ item, isNew, actions }: SwipeableItemRowProps) => {
     const styles = useStyles();
     const { t } = useTranslation();
     const row = useItemRow(item);
     const stepperWidth = useStepperWidth(item.quantity);
     const entranceStyle = useEntranceStyle({ isNew });
     const swipeable = useRef<SwipeableMethods>(null);
-// A browser also reports the end of a mouse drag as a click.
-const isSwiping = useRef(false);
-const editItem = () => !isSwiping.current && actions.editItem(item.id);
+    // A browser also reports the end of a mouse drag as a click.
+    const isSwiping = useRef(false);
+    const editItem = () => !isSwiping.current && actions.editItem(item.id);
 
     const deleteItem = useExclusiveAction(async () => {
       if (!(await actions.deleteItem(item.id))) {
         swipeable.current?.close();
       }
-});
+    });
 
-const stepper = <RowStepper name={row.title} quantity={item.quantity} onStep={step => !isSwiping.current && actions.stepQuantity(item.id, step)} onRemove={() => !isSwiping.current && deleteItem()} />;
+    const stepper = (
+      <RowStepper
+        name={row.title}
+        quantity={item.quantity}
+        onStep={step =>
+          !isSwiping.current && actions.stepQuantity(item.id, step)
+        }
+        onRemove={() => !isSwiping.current && deleteItem()}
+      />
+    );
     return (
       <Animated.View style={entranceStyle}>
         <ReanimatedSwipeable
@@ -81,12 +91,30 @@ const stepper = <RowStepper name={row.title} quantity={item.quantity} onStep={st
           rightThreshold={DELETE_DISTANCE}
           renderRightActions={renderDeleteBackground}
           onSwipeableWillOpen={deleteItem}
-onSwipeableOpenStartDrag={() => { isSwiping.current = true; }} onSwipeableClose={() => { isSwiping.current = false; }}
+          onSwipeableOpenStartDrag={() => {
+            isSwiping.current = true;
+          }}
+          onSwipeableClose={() => {
+            isSwiping.current = false;
+          }}
           containerStyle={styles.container}
         >
-          <ItemRow row={row} control={isCountedLine(item) ? { element: stepper, width: stepperWidth } : undefined}
-accessibilityActions={[{ name: 'activate' }, { name: 'delete', label: t('common.delete') }]}
-onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' ? deleteItem() : editItem()} onPress={editItem} />
+          <ItemRow
+            row={row}
+            control={
+              isCountedLine(item)
+                ? { element: stepper, width: stepperWidth }
+                : undefined
+            }
+            accessibilityActions={[
+              { name: 'activate' },
+              { name: 'delete', label: t('common.delete') },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'delete' ? deleteItem() : editItem()
+            }
+            onPress={editItem}
+          />
         </ReanimatedSwipeable>
       </Animated.View>
     );

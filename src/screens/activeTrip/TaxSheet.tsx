@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { TaxFields } from '../../components/breakdown/TaxFields';
 import { GuardedFormSheet } from '../../components/ui/overlays/FormSheet';
 import { AppText } from '../../components/ui/primitives/AppText';
-import { SwitchRow } from '../../components/ui/primitives/SwitchRow';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import type { TripSheetProps } from '../../hooks/trips/tripSheetProps';
 import {
@@ -16,14 +15,13 @@ export function TaxSheet({ trip, onSubmit, onClosed }: TripSheetProps) {
   const format = usePreferences();
   // A snapshot keeps the sheet unchanged while it closes after Save.
   const [isNew] = useState(trip.taxRates.length === 0);
-  const [shouldTaxItems, setShouldTaxItems] = useState(isNew);
   return (
     <GuardedFormSheet
       title={t('tax.title')}
       schema={createTaxFormSchema(format)}
       initialValues={toTaxFormValues(trip, format)}
       focusedField={isNew ? 'firstTaxRate' : undefined}
-      onSubmit={tax => onSubmit({ ...tax, shouldTaxItems })}
+      onSubmit={onSubmit}
       onRemove={isNew ? undefined : () => onSubmit({ taxRates: [] })}
       onClosed={onClosed}
     >
@@ -33,13 +31,7 @@ export function TaxSheet({ trip, onSubmit, onClosed }: TripSheetProps) {
             {t('tax.hint')}
           </AppText>
           <TaxFields label={t('tax.rate')} {...fieldProps} />
-          {isNew && trip.itemCount > 0 && (
-            <SwitchRow
-              label={t('tax.taxAddedItems')}
-              value={shouldTaxItems}
-              onChange={setShouldTaxItems}
-            />
-          )}
+          
         </>
       )}
     </GuardedFormSheet>

@@ -5,13 +5,14 @@ import { useSheet } from '../../hooks/shared/useSheet';
 
 interface TripMenuProps {
   onEdit(): void;
-onOpenBreakdown(): void;
+  onOpenBreakdown(): void;
   onDiscard(): void;
   onClosed(): void;
 }
 
 export function TripMenu({
-onEdit, onOpenBreakdown,
+  onEdit,
+  onOpenBreakdown,
   onDiscard,
   onClosed,
 }: TripMenuProps) {
@@ -24,7 +25,11 @@ onEdit, onOpenBreakdown,
         label={t('tripForm.editTitle')}
         onPress={() => sheet.closeSheet(onEdit)}
       />
-<MenuRow icon="ticket-percent-outline" label={t('trip.adjustments')} onPress={() => sheet.closeSheet(onOpenBreakdown)} />
+      <MenuRow
+        icon="ticket-percent-outline"
+        label={t('trip.adjustments')}
+        onPress={() => sheet.closeSheet(onOpenBreakdown)}
+      />
       <MenuRow
         isDestructive
         icon="trash-can-outline"

@@ -41,11 +41,21 @@ export function TripSheets({
       return <EditTripSheet {...formProps} onClosed={closeSheet} />;
     case 'breakdown':
       return (
-        <BreakdownSheet trip={formProps.trip} onEdit={onChangeSheet} onClosed={closeSheet} />
+        <BreakdownSheet
+          trip={formProps.trip}
+          onEdit={onChangeSheet}
+          onClosed={closeSheet}
+        />
       );
     case 'tax':
       return <TaxSheet {...formProps} onClosed={openBreakdown} />;
     default:
-      return <AdjustmentSheet {...formProps} index={openSheet} onClosed={openBreakdown} />;
+      return (
+        <AdjustmentSheet
+          {...formProps}
+          index={openSheet}
+          onClosed={openBreakdown}
+        />
+      );
   }
 }

@@ -7,17 +7,23 @@ import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { AmountText, Caption } from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
+import { SwitchRow } from '../../components/ui/primitives/SwitchRow';
 import { useCurrencySymbolInput } from '../../hooks/settings/useCurrencySymbolInput';
 import { usePricePreview } from '../../hooks/settings/usePricePreview';
+import { useUpdatePreferences } from '../../hooks/settings/useUpdatePreferences';
 import { useStackNavigation } from '../../hooks/shared/routes';
+import { usePreferences } from '../../hooks/shared/usePreferences';
 import { THEME_PREFERENCES } from '../../modules/settings/types';
 import { INDICATOR_STYLES } from '../../modules/trips/types';
 import { DataCard } from './DataCard';
+import { LanguageRow } from './LanguageRow';
 
 export function PreferencesScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const symbolInput = useCurrencySymbolInput();
+const { isLiveReadingOn } = usePreferences();
+const updatePreferences = useUpdatePreferences();
   const pricePreview = usePricePreview();
   return (
     <Screen
@@ -43,6 +49,7 @@ export function PreferencesScreen() {
             options={INDICATOR_STYLES}
             getOptionLabel={option => t(`budget.styles.${option}`)}
           />
+<LanguageRow />
         </Card>
         <Card>
           <Row>
@@ -51,6 +58,8 @@ export function PreferencesScreen() {
           </Row>
           <PriceFormatFields symbolInput={symbolInput} />
         </Card>
+<Card><Caption role="heading">{t('settings.scanning')}</Caption>
+<SwitchRow label={t('settings.liveReading')} detail={t('settings.liveReadingHint')} value={isLiveReadingOn} onChange={value => updatePreferences({ isLiveReadingOn: value })} /></Card>
         <DataCard />
         <Card>
           <MenuRow

@@ -5,8 +5,14 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { IconButton } from '../../components/ui/primitives/IconButton';
 import { Touchable } from '../../components/ui/primitives/Touchable';
-import { useDateFormatter, usePreferences } from '../../hooks/shared/usePreferences';
-import { DAYS_PER_WEEK, listCalendarDays } from '../../modules/calendar/calendarDays';
+import {
+  useDateFormatter,
+  usePreferences,
+} from '../../hooks/shared/usePreferences';
+import {
+  DAYS_PER_WEEK,
+  listCalendarDays,
+} from '../../modules/calendar/calendarDays';
 import type { IsoTimestamp } from '../../modules/trips/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { radius, size } from '../../theme/tokens';
@@ -49,7 +55,10 @@ export function DatePicker({ value, onChange }: DatePickerProps) {
         onPress={() => onChange(timestamp)}
         style={[styles.cell, isSelected && styles.selected]}
       >
-        <AppText color={isSelected ? 'onBrand' : 'text'} maxScale={MAX_CELL_SCALE}>
+        <AppText
+          color={isSelected ? 'onBrand' : 'text'}
+          maxScale={MAX_CELL_SCALE}
+        >
           {day.date()}
         </AppText>
       </Touchable>
@@ -64,7 +73,12 @@ export function DatePicker({ value, onChange }: DatePickerProps) {
           label={t('analytics.previousMonth')}
           onPress={() => setMonth(month.subtract(1, 'month'))}
         />
-        <AppText variant="strong" isCentered maxScale={MAX_CELL_SCALE} style={styles.month}>
+        <AppText
+          variant="strong"
+          isCentered
+          maxScale={MAX_CELL_SCALE}
+          style={styles.month}
+        >
           {formatMonth(month.format('YYYY-MM'))}
         </AppText>
         <IconButton
@@ -74,10 +88,18 @@ export function DatePicker({ value, onChange }: DatePickerProps) {
           onPress={() => setMonth(month.add(1, 'month'))}
         />
       </View>
-      <View role="radiogroup" aria-label={t('tripDetail.date')} style={styles.grid}>
+      <View
+        role="radiogroup"
+        aria-label={t('tripDetail.date')}
+        style={styles.grid}
+      >
         {days.slice(0, DAYS_PER_WEEK).map(day => (
           <View aria-hidden key={day.day()} style={styles.cell}>
-            <AppText variant="small" color="mutedText" maxScale={MAX_CELL_SCALE}>
+            <AppText
+              variant="small"
+              color="mutedText"
+              maxScale={MAX_CELL_SCALE}
+            >
               {formatWeekday(day.toISOString())}
             </AppText>
           </View>

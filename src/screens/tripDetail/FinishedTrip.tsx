@@ -19,7 +19,13 @@ import type { Item, TripWithItems } from '../../modules/trips/types';
 import { FinishedTripSheet } from './FinishedTripSheet';
 import { ItemDetailSheet } from './ItemDetailSheet';
 
-function PurchasedItemRow({ item, onOpen }: { item: Item; onOpen(item: Item): void }) {
+function PurchasedItemRow({
+  item,
+  onOpen,
+}: {
+  item: Item;
+  onOpen(item: Item): void;
+}) {
   return (
     <ListCell>
       <ItemRow row={useItemRow(item)} onPress={() => onOpen(item)} />
@@ -34,7 +40,9 @@ export function FinishedTrip({
 }: TripWithItems & { isJustFinished?: boolean }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { updateTrip, requestReopen, requestDelete } = useTripDetailActions(trip.id);
+  const { updateTrip, requestReopen, requestDelete } = useTripDetailActions(
+    trip.id,
+  );
   const { formatTimeRange } = useDateFormatter();
   const [openSheet, setOpenSheet] = useState<'breakdown' | 'edit' | Item>();
   const closeSheet = () => setOpenSheet(undefined);
@@ -42,7 +50,10 @@ export function FinishedTrip({
   const header = (
     <TitleBar
       title={trip.storeName ?? t('trip.unknownStore')}
-      subtitle={formatTimeRange(trip.startedAt, trip.completedAt ?? trip.startedAt)}
+      subtitle={formatTimeRange(
+        trip.startedAt,
+        trip.completedAt ?? trip.startedAt,
+      )}
       maxLines={3}
       onBack={navigation.goBack}
     >
@@ -55,7 +66,10 @@ export function FinishedTrip({
   );
   const summary = (
     <ListCell>
-      <TripTotalCard trip={trip} onOpenBreakdown={() => setOpenSheet('breakdown')} />
+      <TripTotalCard
+        trip={trip}
+        onOpenBreakdown={() => setOpenSheet('breakdown')}
+      />
       <SectionHeading title={t('common.items', { count: trip.unitCount })} />
     </ListCell>
   );
@@ -74,7 +88,11 @@ export function FinishedTrip({
         style={rowItem.growLeast}
       />
       {isJustFinished && (
-        <ActionButton label={t('common.done')} onPress={navigation.goBack} style={rowItem.grow} />
+        <ActionButton
+          label={t('common.done')}
+          onPress={navigation.goBack}
+          style={rowItem.grow}
+        />
       )}
     </Row>
   );
@@ -83,12 +101,20 @@ export function FinishedTrip({
       <FlatList
         {...useListProps()}
         data={items}
-        renderItem={({ item }) => <PurchasedItemRow item={item} onOpen={setOpenSheet} />}
+        renderItem={({ item }) => (
+          <PurchasedItemRow item={item} onOpen={setOpenSheet} />
+        )}
         ListHeaderComponent={summary}
       />
-      {openSheet === 'breakdown' && <BreakdownSheet trip={trip} onClosed={closeSheet} />}
+      {openSheet === 'breakdown' && (
+        <BreakdownSheet trip={trip} onClosed={closeSheet} />
+      )}
       {openSheet === 'edit' && (
-        <FinishedTripSheet trip={trip} onSubmit={updateTrip} onClosed={closeSheet} />
+        <FinishedTripSheet
+          trip={trip}
+          onSubmit={updateTrip}
+          onClosed={closeSheet}
+        />
       )}
       {typeof openSheet === 'object' && (
         <ItemDetailSheet item={openSheet} onClosed={closeSheet} />

@@ -9,7 +9,9 @@ import { DatePicker } from './DatePicker';
 
 function DateField() {
   const { t } = useTranslation();
-  const { field } = useController<{ completedAt: string }>({ name: 'completedAt' });
+  const { field } = useController<{ completedAt: string }>({
+    name: 'completedAt',
+  });
   return (
     <FormField label={t('tripDetail.date')}>
       <DatePicker value={field.value} onChange={field.onChange} />
@@ -17,7 +19,11 @@ function DateField() {
   );
 }
 
-export function FinishedTripSheet({ trip, onSubmit, onClosed }: TripSheetProps) {
+export function FinishedTripSheet({
+  trip,
+  onSubmit,
+  onClosed,
+}: TripSheetProps) {
   const { t } = useTranslation();
   return (
     <GuardedFormSheet

@@ -35,20 +35,33 @@ export function ItemDetailSheet({
 }) {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
-const navigation = useStackNavigation();
-const row = useItemRow(item);
-const { title, amount, photoFile } = row;
-const { productId } = item;
+  const navigation = useStackNavigation();
+  const row = useItemRow(item);
+  const { title, amount, photoFile } = row;
+  const { productId } = item;
   return (
     <BottomSheet controller={sheet} title={title}>
       {photoFile && (
         <ItemPhoto file={photoFile} resizeMode="contain" style={styles.photo} />
       )}
-      <View accessible>{amount !== '' && <AmountText variant="display">{amount}</AmountText>}<ItemPricingDetails row={row} /></View>
+      <View accessible>
+        {amount !== '' && <AmountText variant="display">{amount}</AmountText>}
+        <ItemPricingDetails row={row} />
+      </View>
       <Detail label={t('item.notes')} text={item.notes} />
       <Detail label={t('item.code')} text={item.codeValue} />
-{productId !== null && <MenuRow icon="chart-line" label={t('item.priceHistory')} onPress={() => sheet.closeSheet(() => navigation.navigate('Product', { productId }))} />}
-</BottomSheet>
+      {productId !== null && (
+        <MenuRow
+          icon="chart-line"
+          label={t('item.priceHistory')}
+          onPress={() =>
+            sheet.closeSheet(() =>
+              navigation.navigate('Product', { productId }),
+            )
+          }
+        />
+      )}
+    </BottomSheet>
   );
 }
 

@@ -7,7 +7,10 @@ import type { ScreenProps } from '../../hooks/shared/routes';
 import { useTripQuery } from '../../hooks/trips/useTripDetail';
 import { FinishedTrip } from './FinishedTrip';
 
-export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>) {
+export function TripDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TripDetail'>) {
   const { t } = useTranslation();
   const { tripId, isJustFinished } = route.params;
   const tripQuery = useTripQuery(tripId);
@@ -15,7 +18,11 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
     return <FinishedTrip {...tripQuery.data} isJustFinished={isJustFinished} />;
   }
   return (
-    <Screen header={<TitleBar title={t('tripDetail.title')} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <TitleBar title={t('tripDetail.title')} onBack={navigation.goBack} />
+      }
+    >
       <ScreenScrollView>
         {tripQuery.data === null ? (
           <StatusMessage

@@ -106,7 +106,10 @@ export function GuardedFormSheet<Values extends FieldValues, Output>({
   onClosed,
   ...props
 }: Omit<FormSheetProps<Values, Output>, 'onClosed'> & { onClosed(): void }) {
-  const { values, handleClosed } = useSheetDraft<Values>(initialValues, onClosed);
+  const { values, handleClosed } = useSheetDraft<Values>(
+    initialValues,
+    onClosed,
+  );
   return (
     values && (
       <FormSheet {...props} initialValues={values} onClosed={handleClosed} />

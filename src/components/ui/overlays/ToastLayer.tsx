@@ -51,9 +51,15 @@ export function OverlayToastHost() {
     'OverlayCountContext',
   );
   useEffect(() => {
-const toast = toastRef.current;
-retainNotices({ ...toast, position: 'top' }, notice => notice.warning !== undefined);
-toastRef.current = { ...toast, notices: toast.notices.filter(notice => notice.onUndo) };
+    const toast = toastRef.current;
+    retainNotices(
+      { ...toast, position: 'top' },
+      notice => notice.warning !== undefined,
+    );
+    toastRef.current = {
+      ...toast,
+      notices: toast.notices.filter(notice => notice.onUndo),
+    };
     setOverlayCount(count => count + 1);
     return () => setOverlayCount(count => count - 1);
   }, [setOverlayCount, toastRef]);

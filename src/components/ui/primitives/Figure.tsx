@@ -14,7 +14,13 @@ interface FigureProps {
 }
 
 /** A captioned value. */
-export function Figure({ label, value, color, isLeading, isCompact }: FigureProps) {
+export function Figure({
+  label,
+  value,
+  color,
+  isLeading,
+  isCompact,
+}: FigureProps) {
   return (
     <View
       accessible

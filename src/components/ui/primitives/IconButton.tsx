@@ -11,7 +11,8 @@ interface IconButtonProps extends Omit<TouchableProps, 'style'> {
 }
 
 export function IconButton({
-  icon,iconSize,
+  icon,
+  iconSize,
   label,
   variant = 'outlined',
   ...props
@@ -23,7 +24,11 @@ export function IconButton({
       style={[styles.button, styles[variant]]}
       {...props}
     >
-      <Icon name={icon} size={iconSize} color={variant === 'filled' ? 'onBrand' : 'text'} />
+      <Icon
+        name={icon}
+        size={iconSize}
+        color={variant === 'filled' ? 'onBrand' : 'text'}
+      />
     </Touchable>
   );
 }
