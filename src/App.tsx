@@ -50,7 +50,10 @@ function AppContent({ startup }: { startup: Startup }) {
 export function App({ services }: { services: Services }) {
   const startup = useStartup(services);
   const [dialogStore] = useState(createDialogStore);
-const translator = useTranslator(startup.language, services.systemPreferences);
+  const translator = useTranslator(
+    startup.language,
+    services.systemPreferences,
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

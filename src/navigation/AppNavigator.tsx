@@ -60,7 +60,11 @@ export function AppNavigator() {
               <Stack.Screen name="TripDetail" component={TripDetailScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Group
-                screenOptions={{ animation: 'fade', statusBarStyle: 'light', gestureEnabled: false }}
+                screenOptions={{
+                  animation: 'fade',
+                  statusBarStyle: 'light',
+                  gestureEnabled: false,
+                }}
               >
                 <Stack.Screen
                   name="PriceScanner"

@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 interface DialogRequest {
   title: string;
   body?: string;
-  dismissLabel: string;
+  /** Omitted for progress that cannot be cancelled. */
+  dismissLabel?: string;
   /** Omitted for a dialog that only informs. */
   confirmLabel?: string;
   isDestructive?: boolean;

@@ -50,7 +50,9 @@ export function BreakdownSheet({
     if (trip.adjustments.length < MAX_ADJUSTMENTS_PER_TRIP) {
       openForm(trip.adjustments.length);
     } else {
-      const text = t('adjustment.limitReached', { maximum: MAX_ADJUSTMENTS_PER_TRIP });
+      const text = t('adjustment.limitReached', {
+        maximum: MAX_ADJUSTMENTS_PER_TRIP,
+      });
       showNotices([{ text, tone: 'warning' }]);
     }
   }

@@ -49,7 +49,8 @@ export function TaxFields(props: Partial<FirstFieldProps> & { label: string }) {
       )}
       {firstTaxRate !== '' && (
         <SwitchRow
-          label={t('tax.taxedByDefault')} detail={t('tax.taxedByDefaultHint')}
+          label={t('tax.taxedByDefault')}
+          detail={t('tax.taxedByDefaultHint')}
           value={taxedDefault.value}
           onChange={taxedDefault.onChange}
         />

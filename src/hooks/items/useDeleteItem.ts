@@ -32,7 +32,7 @@ export function useDeleteItem() {
         };
       }
       const result = await writeTrip(actions => actions.deleteItem(itemId), {
-createNotice: ({ item }) => createNotice(item),
+        createNotice: ({ item }) => createNotice(item),
       });
       return result !== null;
     },

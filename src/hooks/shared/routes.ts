@@ -8,8 +8,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ItemPricing } from '../../modules/money/types';
-import type { ItemDraft } from '../../modules/trips/types';
+import type { ItemEditorParams } from '../items/itemEditorParams';
+import type { PriceScannerParams } from '../scanning/priceScannerParams';
 
 export type TabRoutes = {
   Shop: undefined;
@@ -18,29 +18,12 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** What the price scanner hands to the editor. */
-export interface ScannedTag {
-  name: string | null;
-  pricing: ItemPricing;
-  /** The unit of a per-weight price; the editor then asks for the quantity. */
-  weightUnit?: string;
-}
-
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ActiveTrip: undefined;
-  /** Edits `itemId`, or else creates an item from `newItem` on Save. */
-  ItemEditor: {
-    itemId?: string;
-    newItem?: Partial<ItemDraft>;
-    scannedTag?: ScannedTag;
-  };
-  /** With `editor`, the scan fills the editor below instead of adding an item. */
-  PriceScanner: {
-    target: 'trip' | 'editor';
-    listEntry?: { name: string; quantity: number };
-  };
+  ItemEditor: ItemEditorParams;
+  PriceScanner: PriceScannerParams;
   CodeScanner: undefined;
   TripDetail: { tripId: string; isJustFinished?: boolean };
   ReceiptCheck: { tripId: string };

@@ -17,7 +17,10 @@ export function useTranslator(
   );
   useLayoutEffect(() => {
     function applyLanguage() {
-      const languageTag = resolveLanguageTag(preference, getLocale().languageTag);
+      const languageTag = resolveLanguageTag(
+        preference,
+        getLocale().languageTag,
+      );
       if (languageTag !== translator.language) {
         translator.changeLanguage(languageTag);
       }

@@ -64,16 +64,14 @@ export function useTripWriter() {
       if (!result) {
         return null;
       }
-      const { trip, warning, photoFailure } = result;
+      const { trip, warning } = result;
       const status = calculateBudgetStatus(trip);
       const notices: Notice[] = warning
         ? [createWarningNotice(t, warning, status, settings)]
         : [];
+      const photoFailure = describePhotoFailure(t, result);
       if (photoFailure) {
-        notices.push({
-          text: describePhotoFailure(t, result),
-          tone: 'warning',
-        });
+        notices.push({ text: photoFailure, tone: 'warning' });
       }
       if (createNotice) {
         notices.push(createNotice(result));

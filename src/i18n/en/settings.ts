@@ -37,7 +37,12 @@ export const settings = {
     auto: 'Auto',
   },
   defaultIndicator: 'Default indicator',
-language: 'Language', automaticLanguage: 'Same as the phone', scanning: 'Scanning', liveReading: 'Live reading', liveReadingHint: 'Reads a price tag as soon as the camera sees it. Turn off to read only when you tap Capture.',
+  language: 'Language',
+  automaticLanguage: 'Same as the phone',
+  scanning: 'Scanning',
+  liveReading: 'Live reading',
+  liveReadingHint:
+    'Reads a price tag as soon as the camera sees it. Turn off to read only when you tap Capture.',
   prices: 'Prices',
   currencySymbol: 'Currency symbol',
   symbolPosition: 'Position',

@@ -149,5 +149,6 @@ export const tax = {
   rate: 'Tax rate',
   secondRate: 'Second rate',
   addSecondRate: 'Add a second rate',
-  taxedByDefault: 'Items start as taxed', taxedByDefaultHint: 'Open an item to change it for that item.',
+  taxedByDefault: 'Items start as taxed',
+  taxedByDefaultHint: 'Open an item to change it for that item.',
 } as const;

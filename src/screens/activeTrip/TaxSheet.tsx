@@ -31,7 +31,6 @@ export function TaxSheet({ trip, onSubmit, onClosed }: TripSheetProps) {
             {t('tax.hint')}
           </AppText>
           <TaxFields label={t('tax.rate')} {...fieldProps} />
-          
         </>
       )}
     </GuardedFormSheet>

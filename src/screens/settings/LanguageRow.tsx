@@ -25,7 +25,9 @@ const LANGUAGE_NAMES = {
 function useLanguageName() {
   const { t } = useTranslation();
   return (preference: LanguagePreference) =>
-    preference === 'auto' ? t('settings.automaticLanguage') : LANGUAGE_NAMES[preference];
+    preference === 'auto'
+      ? t('settings.automaticLanguage')
+      : LANGUAGE_NAMES[preference];
 }
 
 function LanguageSheet({ onClosed }: { onClosed(): void }) {
@@ -43,7 +45,11 @@ function LanguageSheet({ onClosed }: { onClosed(): void }) {
 
   return (
     <BottomSheet controller={sheet} title={t('settings.language')}>
-      <View role="radiogroup" aria-label={t('settings.language')} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('settings.language')}
+        style={styles.options}
+      >
         {LANGUAGE_PREFERENCES.map(language => (
           <Chip
             key={language}

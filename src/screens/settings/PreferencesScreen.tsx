@@ -22,8 +22,8 @@ export function PreferencesScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const symbolInput = useCurrencySymbolInput();
-const { isLiveReadingOn } = usePreferences();
-const updatePreferences = useUpdatePreferences();
+  const { isLiveReadingOn } = usePreferences();
+  const updatePreferences = useUpdatePreferences();
   const pricePreview = usePricePreview();
   return (
     <Screen
@@ -49,7 +49,7 @@ const updatePreferences = useUpdatePreferences();
             options={INDICATOR_STYLES}
             getOptionLabel={option => t(`budget.styles.${option}`)}
           />
-<LanguageRow />
+          <LanguageRow />
         </Card>
         <Card>
           <Row>
@@ -58,8 +58,15 @@ const updatePreferences = useUpdatePreferences();
           </Row>
           <PriceFormatFields symbolInput={symbolInput} />
         </Card>
-<Card><Caption role="heading">{t('settings.scanning')}</Caption>
-<SwitchRow label={t('settings.liveReading')} detail={t('settings.liveReadingHint')} value={isLiveReadingOn} onChange={value => updatePreferences({ isLiveReadingOn: value })} /></Card>
+        <Card>
+          <Caption role="heading">{t('settings.scanning')}</Caption>
+          <SwitchRow
+            label={t('settings.liveReading')}
+            detail={t('settings.liveReadingHint')}
+            value={isLiveReadingOn}
+            onChange={value => updatePreferences({ isLiveReadingOn: value })}
+          />
+        </Card>
         <DataCard />
         <Card>
           <MenuRow

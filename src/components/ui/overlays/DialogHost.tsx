@@ -55,20 +55,22 @@ export function DialogHost() {
             />
           )}
         </ScrollView>
-        <View style={styles.stack}>
-          {confirmLabel !== undefined && (
+        {dismissLabel !== undefined && (
+          <View style={styles.stack}>
+            {confirmLabel !== undefined && (
+              <ActionButton
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                onPress={confirmDialog}
+              />
+            )}
             <ActionButton
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'primary'}
-              onPress={confirmDialog}
+              label={dismissLabel}
+              variant="secondary"
+              onPress={dismissDialog}
             />
-          )}
-          <ActionButton
-            label={dismissLabel}
-            variant="secondary"
-            onPress={dismissDialog}
-          />
-        </View>
+          </View>
+        )}
       </Card>
     </Overlay>
   );
