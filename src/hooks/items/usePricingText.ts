@@ -82,7 +82,25 @@ export function usePricingText() {
     }
   }
 
+  /** `differenceMinor` is a price less the last one. */
+  function describePriceDifference(differenceMinor: number) {
+    if (differenceMinor === 0) {
+      return { label: t('itemEditor.samePrice'), tone: 'brand' } as const;
+    }
+    const amount = formatAmount(Math.abs(differenceMinor), format);
+    return differenceMinor > 0
+      ? ({
+          label: t('itemEditor.priceUp', { amount }),
+          tone: 'warning',
+        } as const)
+      : ({
+          label: t('itemEditor.priceDown', { amount }),
+          tone: 'success',
+        } as const);
+  }
+
   return {
+    describePriceDifference,
     formatUnitPrice,
     describeUnitPrice,
     describeSaleUnit,

@@ -70,6 +70,7 @@ export const itemEditor = {
 
 export const validation = {
   priceRequired: 'Enter a price.',
+  nameRequired: 'Enter a name.',
   budgetRequired: 'Enter a limit greater than 0.',
   quantityRequired: 'Enter a quantity.',
   weightRequired: 'Enter the weight.',

@@ -1,5 +1,6 @@
 export type IssueReason =
   | 'priceRequired'
+  | 'nameRequired'
   | 'budgetRequired'
   | 'quantityRequired'
   | 'weightRequired'

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
@@ -14,24 +13,10 @@ import {
   formatPlainAmount,
 } from '../../modules/money/formatNumber';
 import { parseAmount } from '../../modules/money/parseNumber';
-import type { CurrencyFormat, MinorAmount } from '../../modules/money/types';
+import type { MinorAmount } from '../../modules/money/types';
 import { compareWithHistory } from '../../modules/products/priceComparison';
 import type { KnownProduct } from '../../modules/products/types';
 import { space } from '../../theme/tokens';
-
-function describeDifference(
-  t: TFunction,
-  differenceMinor: MinorAmount,
-  format: CurrencyFormat,
-): BadgeProps {
-  if (differenceMinor === 0) {
-    return { label: t('itemEditor.samePrice'), tone: 'brand' };
-  }
-  const amount = formatAmount(Math.abs(differenceMinor), format);
-  return differenceMinor > 0
-    ? { label: t('itemEditor.priceUp', { amount }), tone: 'warning' }
-    : { label: t('itemEditor.priceDown', { amount }), tone: 'success' };
-}
 
 interface PriceHistoryHintProps {
   form: ItemForm;
@@ -49,7 +34,7 @@ export function PriceHistoryHint({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const format = usePreferences();
-  const { formatUnitPrice } = usePricingText();
+  const { formatUnitPrice, describePriceDifference } = usePricingText();
   const { productId, lastPurchase } = product;
   if (!lastPurchase) {
     return null;
@@ -70,7 +55,7 @@ export function PriceHistoryHint({
           }),
           tone: 'brand',
         }
-      : describeDifference(t, differenceMinor, format);
+      : describePriceDifference(differenceMinor);
   return (
     <Row style={styles.history}>
       {!isWeighedPack && <Badge {...badge} />}
