@@ -1,5 +1,5 @@
 import { getOverlapRatio, scaleFrame } from '../geometry/frames';
-import { getDigits } from './extractTokens';
+import { getDigits } from './amounts/extractTokens';
 import type { RecognizedLine } from './types';
 
 /** Frames that overlap by this share show the same print. */

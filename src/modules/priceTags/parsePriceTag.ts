@@ -1,15 +1,25 @@
 import type { Frame } from '../geometry/types';
 import type { AmountSyntax } from '../money/types';
-import { applyCaptions } from './applyCaptions';
-import { classifyAmounts, type Amount } from './classifyAmounts';
-import { extractTokens } from './extractTokens';
-import { inferUnitPrices } from './inferUnitPrices';
-import { joinSplitAmounts } from './joinSplitAmounts';
-import { joinSplitCounts } from './joinSplitCounts';
-import { foldCurrencySymbol, normalizeLines } from './normalizeLines';
-import { findWeightPrice, rankCandidates } from './rankCandidates';
-import { scoreAmounts } from './scoreAmounts';
-import { suggestName } from './suggestName';
+import { applyCaptions, findCaptions } from './amounts/applyCaptions';
+import { classifyAmounts } from './amounts/classifyAmounts';
+import { extractTokens } from './amounts/extractTokens';
+import { joinSplitAmounts } from './amounts/joinSplitAmounts';
+import { checkReductions } from './checks/checkReductions';
+import { checkUnitPrices } from './checks/checkUnitPrices';
+import { checkYenTax } from './checks/checkYenTax';
+import { joinSplitCounts } from './lines/joinSplitCounts';
+import { normalizeLines, type TagLine } from './lines/normalizeLines';
+import { extractPromotion } from './offers/extractPromotion';
+import { findDeposit } from './offers/findDeposit';
+import { inferOfferRoles } from './offers/inferOfferRoles';
+import { findGtin } from './product/findGtin';
+import { findSizes, selectSize } from './product/findSizes';
+import { suggestName } from './product/suggestName';
+import { createCandidates } from './ranking/createCandidates';
+import { findWeightPrices } from './ranking/findWeightPrices';
+import { rankPrices, selectPrices } from './ranking/rankPrices';
+import { scoreAmounts } from './ranking/scoreAmounts';
+import { createTagCurrency, type TagCurrency } from './tagCurrency';
 import { EMPTY_READING } from './tagPricing';
 import type { PriceTagReading, RecognizedLine } from './types';
 
@@ -19,53 +29,66 @@ export interface ParseOptions {
   framingBox?: Frame;
 }
 
-interface ParsedPriceTag {
-  reading: PriceTagReading;
-  /** False when the engine may have missed the price or a part of it. */
-  isConfident: boolean;
+/** Finds the amounts and their roles, and checks them against each other. */
+function readAmounts(lines: TagLine[], currency: TagCurrency) {
+  const tokens = joinSplitAmounts(extractTokens(lines), lines, currency);
+  const inlineAmounts = classifyAmounts(tokens, currency);
+  const captions = findCaptions(lines, inlineAmounts);
+  const sizes = findSizes(lines, inlineAmounts, captions);
+  let amounts = applyCaptions(inlineAmounts, captions);
+  amounts = checkUnitPrices(amounts, tokens, sizes, currency);
+  amounts = checkReductions(amounts, tokens);
+  amounts = checkYenTax(amounts, currency);
+  return { amounts, captions, sizes };
 }
 
-const MIN_CONFIDENT_WEIGHT = 0.8;
-const MIN_CONFIDENT_PROMINENCE = { marked: 0.85, unmarked: 1.1 };
-
-function isConfidentAmount({ form, token }: Amount): boolean {
-  return (
-    form.weight >= MIN_CONFIDENT_WEIGHT &&
-    token.prominence >=
-      MIN_CONFIDENT_PROMINENCE[token.marker ? 'marked' : 'unmarked']
-  );
-}
-
-export function parsePriceTag(
+function readTag(
   recognizedLines: RecognizedLine[],
-  options: ParseOptions,
-): ParsedPriceTag {
-  const currencySymbol = foldCurrencySymbol(options.syntax.currencySymbol);
-  const syntax = { ...options.syntax, currencySymbol };
-
-  const lines = joinSplitCounts(
-    normalizeLines(recognizedLines, currencySymbol),
+  { syntax, framingBox }: ParseOptions,
+): PriceTagReading {
+  const { fractionDigits, region } = syntax;
+  const currency = createTagCurrency(syntax);
+  const { promotion, lines } = extractPromotion(
+    joinSplitCounts(normalizeLines(recognizedLines, currency.symbol)),
+    syntax,
   );
-  const tokens = joinSplitAmounts(extractTokens(lines), lines, syntax);
-  const amounts = applyCaptions(classifyAmounts(tokens, syntax), lines);
-  const scoredAmounts = scoreAmounts(
-    inferUnitPrices(amounts, lines),
-    options.framingBox,
-  );
-  const ranked = rankCandidates(scoredAmounts, syntax);
-  const weightPrice = findWeightPrice(scoredAmounts, ranked);
+  const { amounts, captions, sizes } = readAmounts(lines, currency);
 
-  const unit = weightPrice?.context?.unit;
-  const price = weightPrice ?? ranked[0]?.amount;
+  const scoredAmounts = scoreAmounts(amounts, framingBox);
+  const byWeight = findWeightPrices(amounts, scoredAmounts, captions, currency);
+  const scoredPrices = selectPrices(
+    byWeight ? scoreAmounts(byWeight.amounts, framingBox) : scoredAmounts,
+  );
+  // Offers and deposits count whole units.
+  const sources = { promotion: byWeight ? null : promotion, fractionDigits };
+  const prices = rankPrices(
+    inferOfferRoles({ ...sources, prices: scoredPrices }),
+  );
+  const [price] = prices;
+  // The largest price locates the tag better than a small regular one.
+  const anchor = scoredPrices[0]?.token;
+  if (!price || !anchor) {
+    return EMPTY_READING;
+  }
+
+  const name = suggestName(lines, captions, anchor, currency.symbol);
+  const size = byWeight ? null : selectSize(sizes, price, name?.lines ?? []);
   return {
-    reading: {
-      ...EMPTY_READING,
-      candidates: unit ? [] : ranked.map(({ candidate }) => candidate),
-      weightPrice: unit ? { amountMinor: weightPrice.amountMinor, unit } : null,
-      suggestedName: price
-        ? suggestName(lines, price.token, currencySymbol)
-        : null,
-    },
-    isConfident: price !== undefined && isConfidentAmount(price),
+    candidates: createCandidates({ ...sources, prices, lines }),
+    saleUnit: byWeight?.saleUnit ?? 'each',
+    depositMinor: byWeight
+      ? 0
+      : findDeposit(amounts, price, size?.containerCount ?? 1),
+    packageSize: size?.size ?? null,
+    gtin: findGtin(lines, anchor, region),
+    suggestedName: name?.text ?? null,
+    nameScore: name?.score ?? 0,
+    isConfirmed: price.verdict === 'confirmed',
   };
+}
+
+export function parsePriceTag(lines: RecognizedLine[], options: ParseOptions) {
+  const reading = readTag(lines, options);
+  const isConfident = (reading.candidates[0]?.confidence ?? 0) >= 0.75;
+  return { ...reading, reading, isConfident };
 }

@@ -5,7 +5,6 @@ import type { PriceCandidate, PriceTagReading } from './types';
 export const EMPTY_READING: PriceTagReading = {
   candidates: [],
   saleUnit: 'each',
-  weightPrice: null,
   depositMinor: 0,
   packageSize: null,
   gtin: null,

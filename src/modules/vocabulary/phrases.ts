@@ -18,7 +18,7 @@ const VOCABULARIES: Partial<Record<string, string>>[] = [
 const PHRASE_SEPARATOR = /,\s+/;
 const TERM_REFERENCES = /\{[a-z]\w+\}/g;
 const WHOLE_TERM_REFERENCE = /^\{(\w+)\}$/;
-const OPTIONAL_SPACE = "[ .'-]{0,2}";
+const OPTIONAL_SPACE = "[\\s.'-]{0,2}";
 /** Matches anywhere except between two letters. */
 const WORD_BOUNDARY = '(?:(?<![a-zа-я])|(?![a-zа-я]))';
 /** Too long to occur inside another word by chance. */

@@ -8,14 +8,20 @@ type UnitTerm =
   | 'litre'
   | 'centilitre'
   | 'millilitre'
+  | 'gallon'
+  | 'quart'
   | 'otherMeasure'
   /** Any of the above. */
   | 'measure'
-  /** A price per one of these is the price of the item. Includes `each`. */
+  /** A price per one of these is the price of the item. Includes the next two. */
   | 'item'
   | 'each'
+  /** What a deposit is charged on. */
+  | 'container'
   /** A part of an item: "per roll". */
   | 'serving'
+  /** After the number of pieces in a pack: "24 ct". */
+  | 'packCount'
   | 'period'
   /** Only codes and abbreviations that are not also words, unlike "CUP" and "TOP". */
   | 'currency';
@@ -28,7 +34,8 @@ type ConnectorTerm =
   | 'article'
   | 'of'
   | 'price'
-  | 'buy'
+  /** Introduces the price without the offer: "2 for 5.00 or 2.99". */
+  | 'alternative'
   /** Between a count and its total: "3 for 5.00". */
   | 'multiBuy'
   /** After the count of a multi-buy that has no connector: "2 kpl 5,00". */
@@ -37,6 +44,31 @@ type ConnectorTerm =
   | 'lot'
   /** Between a measure and its price: "o kg sai por". */
   | 'unitPriceVerb';
+
+/** The parts of an offer on several units. */
+type OfferTerm =
+  /** Before its count: "buy 2". */
+  | 'buy'
+  /** After its count: "2 achetés". */
+  | 'bought'
+  | 'get'
+  | 'pay'
+  | 'free'
+  | 'halfPrice'
+  | 'forPriceOf'
+  /** Before the quantity at which a tier starts: "ab 3". */
+  | 'minimumCount'
+  | 'orMore';
+
+type NumberTerm =
+  | 'one'
+  | 'two'
+  | 'three'
+  | 'four'
+  | 'second'
+  | 'third'
+  | 'fourth'
+  | 'ordinalSuffix';
 
 /** Show that a number is not money. */
 type NonMoneyTerm =
@@ -50,6 +82,8 @@ type RoleTerm =
   | 'instalmentSuffix'
   | 'unitPriceLabel'
   | 'deposit'
+  /** Says that a deposit is part of the price. */
+  | 'included'
   | 'fee'
   | 'tax'
   | 'threshold'
@@ -60,6 +94,11 @@ type RoleTerm =
   | 'regular'
   | 'loyalty'
   | 'quantityTier'
+  /** The price of one unit beside an offer on several. */
+  | 'single'
+  /** Introduces an offer's price per unit: "soit 2,25". */
+  | 'average'
+  | 'mealDeal'
   /** "Reg. 4.99": the previous price on a sale tag, the regular one beside an offer. */
   | 'reference'
   /** India's maximum retail price, which applies unless a lower one is printed. */
@@ -73,5 +112,14 @@ type RoleTerm =
  * holds advertising and small print, which are not product names.
  */
 export type Vocabulary = Partial<
-  Record<UnitTerm | ConnectorTerm | NonMoneyTerm | RoleTerm | 'slogan', string>
+  Record<
+    | UnitTerm
+    | ConnectorTerm
+    | OfferTerm
+    | NumberTerm
+    | NonMoneyTerm
+    | RoleTerm
+    | 'slogan',
+    string
+  >
 >;

@@ -1,11 +1,5 @@
 import { parsePriceTag } from '../../../src/modules/priceTags/parsePriceTag';
-import {
-  createLine,
-  createSyntax,
-  readAmounts,
-  readTag,
-  stackLines,
-} from './tagLines';
+import { createLine, createSyntax, readAmounts, readTag } from './tagLines';
 
 const syntax = createSyntax('$');
 
@@ -49,7 +43,7 @@ describe('framing box', () => {
   const inside = createLine('2.99', 50, 100, 70);
   const outside = createLine('7.49', 90, 400, 70);
   const readFramed = lines =>
-    parsePriceTag(lines, { syntax, framingBox }).reading.candidates.map(
+    parsePriceTag(lines, { syntax, framingBox }).candidates.map(
       chip => chip.amountMinor,
     );
 
@@ -70,7 +64,7 @@ describe('confidence', () => {
     ['Milk@40 | Dairy@40 | 2.99@12', false],
     ['Milk | Dairy', false],
   ])('%s: %s', (layout, expected) => {
-    expect(parsePriceTag(stackLines(layout), { syntax }).isConfident).toBe(
+    expect(readTag('$', layout).candidates[0]?.confidence >= 0.75).toBe(
       expected,
     );
   });

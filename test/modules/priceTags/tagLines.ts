@@ -36,7 +36,7 @@ export function stackLines(layout: string): RecognizedLine[] {
 export function readTag(symbol: string, lines: string | RecognizedLine[]) {
   return parsePriceTag(typeof lines === 'string' ? stackLines(lines) : lines, {
     syntax: createSyntax(symbol),
-  }).reading;
+  });
 }
 
 export function readAmounts(symbol: string, lines: string | RecognizedLine[]) {

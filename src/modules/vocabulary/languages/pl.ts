@@ -16,5 +16,6 @@ export const pl: Vocabulary = {
   loyalty: 'z (?:karta|aplikacja)',
   quantityTier: 'przy zakupie',
   reference: 'cena regularna',
+  minimumCount: 'przy zakupie',
   slogan: 'rabat, cena',
 };

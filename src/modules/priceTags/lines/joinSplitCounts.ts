@@ -1,8 +1,17 @@
+import { createLazyValue } from '../../createLazyValue';
+import { expandTerms } from '../../vocabulary/phrases';
 import type { TagLine } from './normalizeLines';
 import { getTextDistance, isBefore } from './textLayout';
 
-const COUNT_LINE = /^(?:[2-9]|1[02])$/;
-const CONNECTOR_LINE = /^(?:for|fur|voor|pour) ?(?:$|[¤\d])/;
+const COUNT_LINE = /^(?:any ?)?(?:[2-9]|1[02])$/;
+const getConnectorPattern = createLazyValue(
+  () =>
+    new RegExp(
+      expandTerms(
+        '^(?:(?:{item}\\.? ?)?{multiBuy}|x|/) ?(?:$|¤|\\d+(?:$|[.,:¤]))',
+      ),
+    ),
+);
 const MAX_DISTANCE = 0.75;
 /** More than the tags in one photo; keeps the pairwise search linear. */
 const MAX_CONNECTOR_COUNT = 10;
@@ -10,7 +19,9 @@ const MAX_CONNECTOR_COUNT = 10;
 /** Joins the large "2" and the small "FOR" of a multi-buy into one line. */
 export function joinSplitCounts(lines: TagLine[]): TagLine[] {
   const counts = lines.filter(({ text }) => COUNT_LINE.test(text));
-  const connectors = lines.filter(({ text }) => CONNECTOR_LINE.test(text));
+  const connectors = lines.filter(
+    ({ text }) => counts.length > 0 && getConnectorPattern().test(text),
+  );
   const replacements = new Map<TagLine, TagLine[]>();
   for (const connector of connectors.slice(0, MAX_CONNECTOR_COUNT)) {
     const count = counts.find(

@@ -1,10 +1,11 @@
-import type { Frame } from '../geometry/types';
+import type { Frame } from '../../geometry/types';
+import { findNumbers } from '../../money/numberGrammar';
 import {
   getBodyTextHeight,
   validateFrame,
   type TagLine,
   type TextRegion,
-} from './normalizeLines';
+} from '../lines/normalizeLines';
 
 /** A number with the text around it. */
 export interface Token extends TextRegion {
@@ -18,8 +19,6 @@ export interface Token extends TextRegion {
   prominence: number;
 }
 
-/** Takes a date or an item number whole, so that no part of it reads as an amount. */
-const NUMBER = /(?:(?<![a-z\d.,])[.,])?\d+(?:[.,'-]\d+|:\d\d(?![.,]?\d))*/g;
 /** A marker between two numbers belongs to the one that it touches, else to the first. */
 const LEADING_MARKER = /¤$|(?<!\d ?)¤ $/;
 const TRAILING_MARKER = /^ ?[¤¢](?!\d)/;
@@ -56,7 +55,7 @@ function estimateFrame(
 
 function createToken(
   line: TagLine,
-  { 0: text, index = 0 }: RegExpMatchArray,
+  { text, index }: { text: string; index: number },
   bodyTextHeight: number,
 ): Token {
   const before = line.text.slice(0, index).replace(LEADING_MARKER, '');
@@ -74,6 +73,7 @@ function createToken(
     lineIndex: line.lineIndex,
     height,
     frame: wordFrame ?? estimateFrame(line, before, after),
+    lineFrame: line.frame,
     text,
     marker: markedText === text ? null : markerType,
     before,
@@ -87,8 +87,8 @@ export function extractTokens(lines: TagLine[]): Token[] {
   const bodyTextHeight = getBodyTextHeight(lines);
   return lines
     .flatMap(line =>
-      Array.from(line.text.matchAll(NUMBER), match =>
-        createToken(line, match, bodyTextHeight),
+      findNumbers(line.text).map(number =>
+        createToken(line, number, bodyTextHeight),
       ),
     )
     .sort((first, second) => second.height - first.height)

@@ -1,9 +1,8 @@
-import { CURRENCY_SIGNS } from '../money/currencyMarkers';
-import {
-  CURRENCY_WORDS,
-  CYRILLIC_CURRENCIES,
-  LEADING_CURRENCY_MARKERS,
-} from './vocabulary';
+import { createLazyValue } from '../../createLazyValue';
+import { CURRENCY_SIGNS } from '../../money/currencyMarkers';
+import { normalizeNotation } from '../../money/numberGrammar';
+import { expandTerms } from '../../vocabulary/phrases';
+import { CYRILLIC_SYMBOLS } from '../tagCurrency';
 
 interface TextRewrite {
   pattern: RegExp;
@@ -21,7 +20,7 @@ function createRewrite(
 }
 
 /** Restores characters that the engines confuse. Applied in order to folded text. */
-const MISREAD_CHARACTERS = [
+const createCharacterRewrites = () => [
   // "RS 6,90"
   createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|(?<!.)de)rs\b/, ' r$', ['r$']),
   // "S2.99"
@@ -48,16 +47,23 @@ const MISREAD_CHARACTERS = [
   // "25.000d"
   createRewrite(/(?<=\d{3} ?)d\b/, '₫', ['₫']),
   // Cyrillic in Latin letters: "85р", "кг", "450г", "0,9л", "за".
-  createRewrite(/(?<=\b\d+ ?)[pр](?![a-zа-я])/, '₽', CYRILLIC_CURRENCIES),
-  createRewrite(/k[rt]\b/, 'kg', CYRILLIC_CURRENCIES),
-  createRewrite(/(?<=\d ?)rp?\b/, 'g', CYRILLIC_CURRENCIES),
-  createRewrite(/(?<=\d[.,]\d+)n/, 'l ', CYRILLIC_CURRENCIES),
-  createRewrite(/(?<!\d)3a(?= ?(1|kg))/, ' za', CYRILLIC_CURRENCIES),
+  createRewrite(/(?<=\b\d+ ?)[pр](?![a-zа-я])/, '₽', CYRILLIC_SYMBOLS),
+  createRewrite(/k[rt]\b/, 'kg', CYRILLIC_SYMBOLS),
+  createRewrite(/(?<=\d ?)rp?\b/, 'g', CYRILLIC_SYMBOLS),
+  createRewrite(/(?<=\d[.,]\d+)n/, 'l ', CYRILLIC_SYMBOLS),
+  createRewrite(/(?<!\d)3a(?= ?(1|kg))/, ' za', CYRILLIC_SYMBOLS),
   // The litre of "1 l = 5,98" and "5,98/l".
   createRewrite(
     /(?<=\b1 ?)[1i|](?= ?=)|(?<=(?:[.,]\d\d|€) ?\/)[1i|](?=\)?$)/,
     'l',
   ),
+  // "3OOG"
+  createRewrite(/(?<=\do?)o(?=o? ?(?:g|ml)\b)/, '0'),
+  // "Two for $5"
+  createRewrite(/\btwo(?= ?for)/, '2'),
+  createRewrite(/\bthree(?= ?for)/, '3'),
+  // The ordinal "2º", which folds to "2o".
+  createRewrite(/(?<=(?<!.)[23])o(?= ?[a-z-])/, '°'),
   // Digits: "1O,90", "2.5O", "S.99", "l.99", "B.49". The "l" of "1.5l" stays a unit.
   createRewrite(/(?<=\b[\do]*)o(?=[\do]*[.,]\d)/, '0'),
   createRewrite(/(?<=\d[.,][\do]{0,2}|(?<!.)\W?\d[\do]*)o(?=[\do]*\b)/, '0'),
@@ -67,63 +73,69 @@ const MISREAD_CHARACTERS = [
 ];
 
 /** Reduces every currency marker to "¤" and every subunit marker to "¢". */
-const MARKERS = [
+const createMarkerRewrites = () => [
   // In "any 2 £ 5" the marker does not belong to the 2.
-  createRewrite(`(?<=[a-z] ?\\d{1,2}) (?=${LEADING_CURRENCY_MARKERS})`, '; '),
-  createRewrite(`(?<![a-zа-я])(?:${CURRENCY_WORDS})(?![a-zа-я])\\.?`, '¤'),
+  createRewrite(/(?<=[a-z] ?\d{1,2}) (?=r\$|[£¥₹₩]|[$€] \d+[.,]\d)/, '; '),
+  createRewrite(expandTerms('(?<![a-zа-я]){currency}(?![a-zа-я])\\.?'), '¤'),
   createRewrite(
     `(?:\\b(?:us|hk|nz|nt|mx|[acrs])(?=\\$))?(?!¢)[${CURRENCY_SIGNS}]`,
     '¤',
   ),
   createRewrite(/(?<=\d)(?:[pc]| ?cents?)(?![a-z\d]|\/u\b)/, '¢'),
-  createRewrite(/(?<=\d)p(?=per|each)/, '¢'),
+  createRewrite(/(?<=\d)(?:p(?=per|each)|c(?=dep)|cent(?=pfand))/, '¢'),
   createRewrite(/(?<=\d) ?cts?\b/, '¢', ['€']),
 ];
 
-/** Reduces the ways to print a number to those in `AMOUNT_FORMS`. */
-const NOTATIONS = [
+/** Closes the gaps that an engine leaves around a decimal or grouping mark. */
+const createMarkRewrites = () => [
   // "2·99", "2, 99", "2 .99"
   createRewrite(
-    /(?<=\d)(?:[·•]|[.,]{2}| [.,] ?|[.,] )(?=\d\d(?![.,]?\d))/,
+    /(?<=\d)(?:[·•]|[.,]{2}| [.,] ?|[.,] )(?=\d\d(?![.,]?\d| ?%))/,
     '.',
   ),
-  // "1€99", "1€,99", "1 € 99"
-  createRewrite(
-    /(?<![\d.,])(\d{1,4})(?:[.,]?¤[.,]?| ¤ ?[.,]| ?¤ (?=\d\d$))(\d\d)(?![.,]?\d)/,
-    '$1.$2¤',
-  ),
-  // "25,-", "25:-", "25/-"
-  createRewrite(/(?<=\d) ?[.,:/] ?-{1,2}(?! ?\d)/, '.00'),
+  // "12. 990"
+  createRewrite(/(?<=\d[.,]) (?=\d{3}(?:$| ?¤))/, ''),
   // The colon of "29:90" is the Swedish decimal mark.
   createRewrite(/(?<=\d):(?=\d\d)/, '.', ['kr', 'sek']),
-  // The peso offer "2 x $150" has no raised cents.
-  createRewrite(/^\d ?x ?¤ ?\d{3}$/, '$&.00', ['$']),
   // "-.99"
   createRewrite(/(?<!\d)-{1,2}(?=[.,]\d\d(?!\d))/, '0'),
-  // "1 299,00", "12 990", "12. 990"
-  createRewrite(
-    /(?<=(?<![^ ¤])[1-9]\d{0,2}(?: \d{3})?)[.,]? (?=\d{3}(?:$| ?¤|[.,:]\d\d\b| \d{3}\b))/,
-    "'",
-  ),
-  // "2 99", "129-90", "2'99"
-  createRewrite(
-    /(?<=(?:(?<!.)\D?|[ ¤/])\d{1,4})[ '"=°*-](?=\d\d ?(?:$|[¤*]|\/ ?[a-z]|ea|lb))/,
-    ':',
-  ),
 ];
 
-/** The rewrites for `symbol`, a folded currency symbol, in the order of application. */
-export function selectRewrites(symbol: string): TextRewrite[] {
+/** "2 99", "129-90", "2'99" */
+const RAISED_CENTS_GAP =
+  /[ '"=°*-](?=\d\d ?(?:$|[¤*]|\/ ?[a-z]|ea|lb))(?<=(?:(?<!.)\D?|[ ¤/])\d{1,4}.)/g;
+
+const getRewrites = createLazyValue(() => [
+  ...createCharacterRewrites(),
+  ...createMarkerRewrites(),
+  ...createMarkRewrites(),
+]);
+
+/** For a symbol such as "DT", which is a marker only to the shoppers who use it. */
+function createAbbreviationRewrites(symbol: string): TextRewrite[] {
   const escapedSymbol = symbol.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  const customMarker = createRewrite(
-    `(?<![a-z])${escapedSymbol}\\.?(?= ?\\d)|(?<=[\\d-] ?)${escapedSymbol}(?![a-z])`,
-    '¤',
-  );
-  const isAbbreviation = /^\D*[a-z\u0370-\u1fff]\D*$/.test(symbol);
-  return [
-    ...MISREAD_CHARACTERS,
-    ...MARKERS,
-    ...(isAbbreviation ? [customMarker] : []),
-    ...NOTATIONS,
-  ].filter(({ symbols }) => symbols?.includes(symbol) ?? true);
+  const source = `(?<![a-z])${escapedSymbol}\\.?(?= ?\\d)|(?<=[\\d-] ?)${escapedSymbol}(?![a-z])`;
+  return /^[^\d$]*[a-z\u0370-\u1fff][^\d$]*$/.test(symbol)
+    ? [createRewrite(source, '¤')]
+    : [];
+}
+
+/**
+ * Returns a function that reduces the amounts in folded text to the forms of
+ * `amountForms.ts`. `symbol` is `TagCurrency.symbol`.
+ */
+export function createTextRewriter(symbol: string): (text: string) => string {
+  const rewrites = [
+    ...getRewrites().filter(({ symbols }) => symbols?.includes(symbol) ?? true),
+    ...createAbbreviationRewrites(symbol),
+  ];
+  return foldedText =>
+    normalizeNotation(
+      rewrites.reduce(
+        (text, { pattern, replacement }) => text.replace(pattern, replacement),
+        foldedText,
+      ),
+    )
+      .replace(RAISED_CENTS_GAP, ':')
+      .trim();
 }

@@ -1,7 +1,7 @@
-import type { Frame } from '../geometry/types';
-import { normalizeNumerals } from '../money/numerals';
-import { selectRewrites } from './textRewrites';
-import type { RecognizedLine, RecognizedWord } from './types';
+import type { Frame } from '../../geometry/types';
+import { collapseSpaces, foldText } from '../../text/foldText';
+import type { RecognizedLine, RecognizedWord } from '../types';
+import { createTextRewriter } from './textRewrites';
 
 /** The geometry of a line or of a part of one. */
 export interface TextRegion {
@@ -9,6 +9,8 @@ export interface TextRegion {
   lineIndex: number;
   height: number;
   frame: Frame | null;
+  /** The frame of the whole line, where `frame` is that of a part. */
+  lineFrame?: Frame | null;
 }
 
 export interface TagLine extends TextRegion {
@@ -20,6 +22,8 @@ export interface TagLine extends TextRegion {
 
 /** Longer than any line on a tag; bounds the regular expressions' work. */
 const MAX_LINE_LENGTH = 200;
+/** More than several tags have. Later stages compare lines pairwise. */
+const MAX_LINE_COUNT = 100;
 /** No upright character is this many times taller than wide. */
 const MAX_CHARACTER_ASPECT_RATIO = 6;
 /** Tilt inflates the frame of a long line, but not the width of its characters. */
@@ -27,47 +31,6 @@ const MIN_LONG_LINE_LENGTH = 20;
 const MAX_LONG_LINE_ASPECT_RATIO = 2.8;
 const UNKNOWN_HEIGHT = 1;
 const MIN_MEDIAN_SAMPLE_SIZE = 3;
-
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const FULL_WIDTH_OFFSET = 0xfee0;
-/** Characters that have no canonical decomposition. */
-const FOLDED_CHARACTERS: Record<string, string> = {
-  '￥': '¥',
-  '￡': '£',
-  '￠': '¢',
-  '￦': '₩',
-  '—': '-',
-  '×': 'x',
-  ł: 'l',
-  ø: 'o',
-  đ: 'd',
-  ß: 'ss',
-};
-
-function foldCharacter(character: string): string {
-  if (SUPERSCRIPT_DIGITS.includes(character)) {
-    return String(SUPERSCRIPT_DIGITS.indexOf(character));
-  }
-  if (/[\uff01-\uff5e]/.test(character)) {
-    return String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);
-  }
-  const baseLetter = /^[a-z]/.exec(character.normalize('NFD'))?.[0];
-  return baseLetter ?? FOLDED_CHARACTERS[character] ?? character;
-}
-
-/** Lower case without accents. Restores the space that an engine drops in "RangeWas". */
-function foldText(text: string): string {
-  return normalizeNumerals(text)
-    .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
-    .replace(/(\d)(?=[⁰¹²³⁴-⁹]{2})/g, '$1.')
-    .toLowerCase()
-    .replace(/[^ -~]/g, foldCharacter);
-}
-
-/** The spelling by which tables name a currency: "Kč" gives "kc", "kr." gives "kr". */
-export function foldCurrencySymbol(currencySymbol: string): string {
-  return foldText(currencySymbol.trim()).replace(/\.$/, '');
-}
 
 function isPositive(value: number): boolean {
   return Number.isFinite(value) && value > 0;
@@ -102,31 +65,31 @@ function getTextHeight(line: RecognizedLine, frame: Frame | null): number {
     : height;
 }
 
-/** `symbol` is the folded currency symbol. Drops blank and overlong lines. */
+/** Restores the space that an engine drops in "RangeWas". */
+function splitJoinedWords(text: string): string {
+  return text.replace(/([a-z]{2})([A-Z])/g, '$1 $2');
+}
+
+/** `symbol` is `TagCurrency.symbol`. Drops blank, overlong and surplus small lines. */
 export function normalizeLines(
   lines: RecognizedLine[],
   symbol: string,
 ): TagLine[] {
-  const rewrites = selectRewrites(symbol);
+  const rewriteText = createTextRewriter(symbol);
   return lines
     .filter(({ text }) => text.length <= MAX_LINE_LENGTH && /\S/.test(text))
     .map((line, lineIndex) => {
-      const printedText = line.text.replace(/\s+/g, ' ').trim();
       const frame = validateFrame(line.frame);
-      return {
-        lineIndex,
-        height: getTextHeight(line, frame),
-        frame,
-        printedText,
-        text: rewrites
-          .reduce(
-            (text, { pattern, replacement }) =>
-              text.replace(pattern, replacement),
-            foldText(printedText),
-          )
-          .trim(),
-        words: line.elements ?? [],
-      };
+      return { line, lineIndex, frame, height: getTextHeight(line, frame) };
+    })
+    .sort((first, second) => second.height - first.height)
+    .slice(0, MAX_LINE_COUNT)
+    .sort((first, second) => first.lineIndex - second.lineIndex)
+    .map(({ line, lineIndex, frame, height }) => {
+      const printedText = splitJoinedWords(collapseSpaces(line.text));
+      const text = rewriteText(foldText(printedText));
+      const words = line.elements ?? [];
+      return { lineIndex, height, frame, printedText, text, words };
     });
 }
 

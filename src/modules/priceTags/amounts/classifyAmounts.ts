@@ -1,24 +1,8 @@
-import type { AmountSyntax, MinorAmount } from '../money/types';
-import { readAmount, type AmountForm } from './amountForms';
-import type { AmountRole } from './contextRules';
+import type { TagCurrency } from '../tagCurrency';
+import { hasRole, isExplicitAmount, type Amount } from './amount';
+import { readAmount } from './amountForms';
 import type { Token } from './extractTokens';
-import { matchInlineContext, type AmountContext } from './matchContext';
-
-/** A token that reads as money. */
-export interface Amount {
-  token: Token;
-  form: AmountForm;
-  /** Its plausible values, most likely first. */
-  valuesMinor: MinorAmount[];
-  context: AmountContext | null;
-}
-
-const NON_PRICE_ROLES: AmountRole[] = [
-  'unitPrice',
-  'saving',
-  'surcharge',
-  'instalment',
-];
+import { matchInlineContext } from './matchContext';
 
 /** More than the stray characters that an engine makes of a small sign or a border. */
 const UNKNOWN_WORDS = /(?:[a-z\u0370-\u1fff\u3040-\ud7ff].*){3}|\d.*\d/;
@@ -27,21 +11,12 @@ const UNKNOWN_WORDS = /(?:[a-z\u0370-\u1fff\u3040-\ud7ff].*){3}|\d.*\d/;
 const PRICE_ENDING = /\d:?(?:\d9|9\d)$/;
 const MIN_EMBEDDED_PROMINENCE = 1.8;
 
-export function isPriceRole(role: AmountRole | undefined): boolean {
-  return role === undefined || !NON_PRICE_ROLES.includes(role);
-}
-
-/** True when a decimal mark or a currency marker shows that `amount` is money. */
-export function isExplicitAmount({ form }: Amount): boolean {
-  return form.minProminence === undefined;
-}
-
-function isProminentEnough({ form, token, context }: Amount): boolean {
-  const minProminence = form.minProminence ?? 0;
-  // "2 for" announces a price even where the engine dropped the currency sign.
+function isProminentEnough(amount: Amount): boolean {
+  // "2 for" announces an amount even where the engine dropped the currency sign.
   return (
-    token.prominence >=
-    (context?.role === 'multiBuy' ? Math.min(1, minProminence) : minProminence)
+    amount.token.prominence >= (amount.form.minProminence ?? 0) ||
+    (hasRole(amount, 'multiBuy') && amount.token.prominence >= 1) ||
+    (hasRole(amount, 'deposit') && /^[.,]/.test(amount.token.text))
   );
 }
 
@@ -60,14 +35,14 @@ function isStandalone({ token, context }: Amount): boolean {
 
 function isMoney(amount: Amount): boolean {
   return (
-    amount.context?.role !== 'notMoney' &&
+    !hasRole(amount, 'notMoney') &&
     (isExplicitAmount(amount) ||
       (isProminentEnough(amount) && isStandalone(amount)))
   );
 }
 
 /** One or two bare digits are a count or a barcode fragment beside a price half their height. */
-function isStrayNumber({ form, token }: Amount, amounts: Amount[]): boolean {
+function isNoiseToken({ form, token }: Amount, amounts: Amount[]): boolean {
   return (
     form.maxProminence !== undefined &&
     amounts.some(
@@ -82,15 +57,15 @@ function isStrayNumber({ form, token }: Amount, amounts: Amount[]): boolean {
 /** Keeps the tokens that are money, each with the role that its own line gives it. */
 export function classifyAmounts(
   tokens: Token[],
-  syntax: AmountSyntax,
+  currency: TagCurrency,
 ): Amount[] {
   const amounts = tokens
     .flatMap(token => {
-      const reading = readAmount(token, syntax);
+      const reading = readAmount(token, currency);
       return reading
         ? { token, ...reading, context: matchInlineContext(token) }
         : [];
     })
     .filter(isMoney);
-  return amounts.filter(amount => !isStrayNumber(amount, amounts));
+  return amounts.filter(amount => !isNoiseToken(amount, amounts));
 }

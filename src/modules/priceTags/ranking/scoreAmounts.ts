@@ -1,8 +1,8 @@
-import { getGaps, getOverlapRatio } from '../geometry/frames';
-import type { Frame } from '../geometry/types';
-import type { MinorAmount } from '../money/types';
-import { isExplicitAmount, isPriceRole, type Amount } from './classifyAmounts';
-import type { Token } from './extractTokens';
+import { getGaps, getOverlapRatio } from '../../geometry/frames';
+import type { Frame } from '../../geometry/types';
+import type { MinorAmount } from '../../money/types';
+import { isExplicitAmount, isPrice, type Amount } from '../amounts/amount';
+import type { Token } from '../amounts/extractTokens';
 
 /** One value of an amount. */
 export interface ScoredAmount extends Amount {
@@ -15,6 +15,7 @@ const WEIGHTS = {
   secondValue: 0.45,
   /** A second value that the tag prints again, explicitly, is the right one. */
   confirmedSecondValue: 1.05,
+  confirmed: 1.3,
   outsideFramingBox: 0.35,
   /** North American tags print the unit price on the left, as large as the price. */
   leftOfEqualAmount: 0.8,
@@ -41,7 +42,7 @@ function getLayoutWeight({ token, context }: Amount, amounts: Amount[]) {
     amounts.some(
       other =>
         other.token.lineIndex !== token.lineIndex &&
-        isPriceRole(other.context?.role) &&
+        isPrice(other) &&
         isLeftOfEqualToken(token, other.token),
     );
   return isLeftOfPrice ? WEIGHTS.leftOfEqualAmount : 1;
@@ -70,7 +71,7 @@ export function scoreAmounts(
       const { token, form } = amount;
       const score =
         Math.min(token.prominence, form.maxProminence ?? Infinity) *
-        form.weight *
+        (amount.verdict === 'confirmed' ? WEIGHTS.confirmed : form.weight) *
         getLayoutWeight(amount, amounts) *
         getFramingWeight(token, framingBox);
       return amount.valuesMinor.map((amountMinor, index) => ({

@@ -5,15 +5,15 @@ import {
   getGaps,
   getRight,
   mergeFrames,
-} from '../geometry/frames';
-import type { AmountSyntax } from '../money/types';
+} from '../../geometry/frames';
+import type { TagLine } from '../lines/normalizeLines';
+import type { TagCurrency } from '../tagCurrency';
 import { getDigits, type Token } from './extractTokens';
-import type { TagLine } from './normalizeLines';
 
 /** The last group is a raised digit that the engine also read with the integer. */
 const INTEGER_PART = /^(\d{1,5}|\d{1,3}[.,']\d{3})([.,]\d)?$/;
 /** Raised cents, or raised thousands in a currency without cents. */
-const RAISED_PARTS = { 2: /^[.,]?\d\d$/, 0: /^[.,]?\d{3}$/ };
+const RAISED_PARTS = { 2: /^[.,]?\d\d$/, 0: /^[.,]?\d{3}$/, 3: /^[.,]?\d{3}$/ };
 /** The rest of a percentage, a measure or a date. */
 const NON_PRICE_SUFFIX = /^ ?(?:%|[gx]\b|[cm]l|oz|ct|\/?\d+(?:$|\/))/;
 
@@ -77,6 +77,7 @@ function joinTokens(integer: Token, raised: Token): Token {
     text: `${removeRepeatedDigits(integer, raised)}${mark}${raisedDigits}`,
     marker: integer.marker || raised.marker ? 'currency' : null,
     after: raised.after,
+    lineFrame: null,
     frame:
       integer.frame && raised.frame && mergeFrames(integer.frame, raised.frame),
   };
@@ -109,14 +110,14 @@ function attachSign(token: Token, signLines: TagLine[]): Token {
 export function joinSplitAmounts(
   tokens: Token[],
   lines: TagLine[],
-  { fractionDigits }: AmountSyntax,
+  { decimalCount }: TagCurrency,
 ): Token[] {
   const integers = tokens.filter(
     ({ text, after }) => INTEGER_PART.test(text) && !/[a-z\d%/]/.test(after),
   );
   const raisedParts = tokens.filter(
     ({ text, before, after }) =>
-      RAISED_PARTS[fractionDigits].test(text) &&
+      RAISED_PARTS[decimalCount].test(text) &&
       !/[a-z\d-]/.test(before) &&
       !NON_PRICE_SUFFIX.test(after),
   );

@@ -1,18 +1,17 @@
-import type { AmountSyntax, MinorAmount } from '../money/types';
+import { GROUPED_INTEGER, readPrintedAmount } from '../../money/numberGrammar';
+import type { MinorAmount } from '../../money/types';
+import { createLazyValue } from '../../createLazyValue';
+import type { TagCurrency } from '../tagCurrency';
 import { getDigits, type Token } from './extractTokens';
-import {
-  DEFAULT_RAISED_CENTS_PATTERN,
-  RAISED_CENTS_PATTERNS,
-} from './vocabulary';
 
 /** Returns the plausible values of a token's text, most likely first. */
-type AmountReader = (text: string, syntax: AmountSyntax) => MinorAmount[];
+type AmountReader = (text: string, currency: TagCurrency) => MinorAmount[];
 
 export interface AmountForm {
   pattern: RegExp;
   /** Conditions; an omitted one always holds. */
   marker?: Token['marker'];
-  fractionDigits?: AmountSyntax['fractionDigits'];
+  decimalCount?: TagCurrency['decimalCount'];
   readValues: AmountReader;
   /** The likelihood, from 0 to 1, that a number of this form is a price. */
   weight: number;
@@ -31,16 +30,15 @@ const SCAN_RANGES_MINOR = {
 };
 
 const readCents = (text: string) => [Number(getDigits(text))];
-const readTenths = (text: string) => [Number(getDigits(text)) * 10];
 const readWhole = (text: string) => [Number(getDigits(text)) * 100];
 
-const readCentsOrWhole: AmountReader = (text, { currencySymbol }) => {
-  const centsPattern =
-    RAISED_CENTS_PATTERNS.find(({ symbols }) =>
-      symbols.includes(currencySymbol),
-    )?.pattern ?? DEFAULT_RAISED_CENTS_PATTERN;
+const readPrinted: AmountReader = (text, currency) => [
+  readPrintedAmount(text, currency) ?? 0,
+];
+
+const readCentsOrWhole: AmountReader = (text, { raisedCentsPattern }) => {
   const values = [...readCents(text), ...readWhole(text)];
-  return centsPattern.test(text) ? values : values.reverse();
+  return raisedCentsPattern.test(text) ? values : values.reverse();
 };
 
 /** After the decimal mark, a third digit is a misread "€" or "*", or a tenth of a cent. */
@@ -49,8 +47,7 @@ const readThousandsOrCents: AmountReader = (text, { decimalDelimiter }) => {
   return text.includes(decimalDelimiter) ? values.reverse() : values;
 };
 
-/** Groups of three, or the Indian form 1,25,000. */
-const GROUPED = "[1-9]\\d{0,2}(?:(?:,\\d\\d)+,\\d{3}|(?:[.,']\\d{3})+)";
+const GROUPED = `(?:${GROUPED_INTEGER})`;
 const INTEGER = `(?:0|[1-9]\\d{0,6}|${GROUPED})`;
 
 const SHORT_NUMBER = { weight: 0.45, maxProminence: 3 };
@@ -64,16 +61,32 @@ function createForm(
 }
 
 /** The first row that matches applies. */
-const AMOUNT_FORMS = [
+const getAmountForms = createLazyValue(() => [
   // "902.191.79": an item number, since one mark cannot both group and separate.
   createForm('\\d+([.,])\\d{3}\\1(?!00|9)\\d\\d', () => [], { weight: 0 }),
   // "85p", "99¢"
   createForm('[.,]?\\d\\d?', readCents, { marker: 'subunit', weight: 1 }),
   // "49.8p": only unit prices have fractions of a cent.
-  createForm('\\d+[.,]\\d', () => [], { marker: 'subunit', weight: 0 }),
+  createForm(
+    '\\d+[.,]\\d',
+    text => [Math.round(Number(getDigits(text)) / 10)],
+    { marker: 'subunit', weight: 0 },
+  ),
+  // "4.850 DT", "0.475"
+  createForm('\\d{0,4}[.,]\\d{3}', readPrinted, { decimalCount: 3, weight: 1 }),
+  // "4850", "475": millimes or fils
+  createForm(
+    '\\d{2,4}[05]',
+    (text, currency) => readPrinted(text.replace(/\d{3}$/, '.$&'), currency),
+    {
+      decimalCount: 3,
+      weight: 0.8,
+      minProminence: 1.2,
+    },
+  ),
   // "322.92": a yen price with tax, but more often a date or a measure.
   createForm(`${INTEGER}[.,]\\d\\d`, readCents, {
-    fractionDigits: 0,
+    decimalCount: 0,
     marker: null,
     weight: 0.6,
   }),
@@ -89,51 +102,51 @@ const AMOUNT_FORMS = [
   // ".99"
   createForm('[.,]\\d\\d', readCents, { weight: 0.7, minProminence: 1 }),
   // "$12.9"
-  createForm(`${INTEGER}[.,]\\d`, readTenths, {
+  createForm(`${INTEGER}[.,]\\d`, readPrinted, {
     marker: 'currency',
     weight: 0.7,
   }),
   // "12.9"
-  createForm(`${INTEGER}[.,]\\d`, readTenths, {
-    fractionDigits: 2,
+  createForm(`${INTEGER}[.,]\\d`, readPrinted, {
+    decimalCount: 2,
     weight: 0.5,
     minProminence: 1.5,
   }),
 
   // "¥250", "Rp 12.500"
   createForm(INTEGER, readWhole, {
-    fractionDigits: 0,
+    decimalCount: 0,
     marker: 'currency',
     weight: 1,
   }),
   // "1,980"
-  createForm(GROUPED, readWhole, { fractionDigits: 0, weight: 1 }),
+  createForm(GROUPED, readWhole, { decimalCount: 0, weight: 1 }),
   // "1,9802": the last digit is a misread "円" or "원".
   createForm(`${GROUPED}\\d`, text => readWhole(text.slice(0, -1)), {
-    fractionDigits: 0,
+    decimalCount: 0,
     weight: 0.7,
     minProminence: 1,
   }),
   // "298", "12500": a typical price ending needs less prominence.
   createForm('[1-9]\\d80?|[1-9]\\d{1,3}00', readWhole, {
-    fractionDigits: 0,
+    decimalCount: 0,
     weight: 0.8,
     minProminence: 1,
   }),
   // "231"
   createForm('[1-9]\\d{2,3}|[1-9]\\d{3,4}0', readWhole, {
-    fractionDigits: 0,
+    decimalCount: 0,
     weight: 0.75,
     minProminence: 1.2,
   }),
   // "98"
   createForm('[3-9]\\d', readWhole, {
-    fractionDigits: 0,
+    decimalCount: 0,
     weight: 0.6,
     minProminence: 1.8,
   }),
   // The remaining forms need a currency with cents.
-  createForm('.*', () => [], { fractionDigits: 0, weight: 0 }),
+  createForm('.*', () => [], { decimalCount: 0, weight: 0 }),
 
   // "$1,299"
   createForm('[1-9]\\d?[.,]\\d{3}', readThousandsOrCents, {
@@ -181,26 +194,33 @@ const AMOUNT_FORMS = [
   }),
   createForm('1\\d', readWhole, { ...SHORT_NUMBER, minProminence: 1.5 }),
   createForm('[1-9]', readWhole, { ...SHORT_NUMBER, minProminence: 2 }),
-];
+]);
+
+export function isInScanRange(
+  valueMinor: MinorAmount,
+  { fractionDigits }: TagCurrency,
+): boolean {
+  const { min, max } = SCAN_RANGES_MINOR[fractionDigits];
+  return valueMinor >= min && valueMinor <= max;
+}
 
 /** Returns null when `token` has no value within the scan range. */
 export function readAmount(
-  token: Token,
-  syntax: AmountSyntax,
+  token: Pick<Token, 'text' | 'marker'>,
+  currency: TagCurrency,
 ): { form: AmountForm; valuesMinor: MinorAmount[] } | null {
-  const form = AMOUNT_FORMS.find(
+  const form = getAmountForms().find(
     ({
       pattern,
       marker = token.marker,
-      fractionDigits = syntax.fractionDigits,
+      decimalCount = currency.decimalCount,
     }) =>
       marker === token.marker &&
-      fractionDigits === syntax.fractionDigits &&
+      decimalCount === currency.decimalCount &&
       pattern.test(token.text),
   );
-  const { min, max } = SCAN_RANGES_MINOR[syntax.fractionDigits];
   const valuesMinor = form
-    ?.readValues(token.text, syntax)
-    .filter(value => value >= min && value <= max);
+    ?.readValues(token.text, currency)
+    .filter(value => isInScanRange(value, currency));
   return form && valuesMinor?.length ? { form, valuesMinor } : null;
 }

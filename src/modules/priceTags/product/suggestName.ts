@@ -1,24 +1,18 @@
-import { getCenter, getDistance, getGaps } from '../geometry/frames';
-import { compilePhrases } from './compilePhrases';
-import { matchCaption } from './matchContext';
-import type { TagLine, TextRegion } from './normalizeLines';
-import { NON_LATIN_CURRENCIES } from './vocabulary';
+import { createLazyValue } from '../../createLazyValue';
+import { getCenter, getDistance, getGaps } from '../../geometry/frames';
+import { compilePhrases } from '../../vocabulary/phrases';
+import type { Caption } from '../amounts/applyCaptions';
+import type { TagLine, TextRegion } from '../lines/normalizeLines';
+import { CYRILLIC_SYMBOLS } from '../tagCurrency';
 
-/** Slogans and small print. */
-const NON_NAME_PHRASES = new RegExp(
-  compilePhrases([
-    '[a-z]*prices?, sale, specials?\\W*$, offer, deal, save, ^new\\W*$, now, only, clearance, each',
-    'off, discount, rabatt?, korting, remise, descuento, desconto, unidade?',
-    'rollback, reduced, dropped, everyday, every day, always$, value$, advertised, buy',
-    'weekly, limit, valid, ends, until, expires, purchase, product of, produce of',
-    '^for, mix (?:&|and) match, combina[a-z]*, como quieras, [a-z]utri score, abcde',
-    'made in, assorted, varieties, selected, while, thank, per, www, code, gift card',
-    '[a-z]*preis, angebot, aktion, billiger, gultig, herkunft, [a-z]*pfand, mwst',
-    'prix, promo[a-z]*, offre, soldes, origine, ofertas?, offerta, precio, preco, prezzo',
-    'sconto, validade, embalagem, aanbieding, actie, bonus, [a-z]*prijs, [a-z]*pris',
-    'tilbud, tarjous, cena, akce, akcia, akcio, harga, hemat, khuyen mai, gratis',
-    '(?:as|ab|bv|gmbh|inc|ltda?|srl)\\W*$',
-  ]),
+/** Currencies of countries whose script the engines turn into Latin noise. */
+const NON_LATIN_CURRENCIES = [
+  ...CYRILLIC_SYMBOLS,
+  ...['¥', '円', '元', '₩', '원', '฿', '₪', '֏', '₾'],
+];
+
+const getSloganPattern = createLazyValue(
+  () => new RegExp(compilePhrases(['{slogan}'])),
 );
 
 const LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ӿḀ-ỿ]/g;
@@ -63,8 +57,7 @@ function isNameLine({ printedText, text }: TagLine): boolean {
     PRONOUNCEABLE_WORD.test(text) &&
     !/[¤¢]|\d[.,]\d\d(?! ?(?:l|kg|oz))/.test(text) &&
     !NOISE_PATTERNS.some(pattern => pattern.test(printedText)) &&
-    !NON_NAME_PHRASES.test(text) &&
-    !matchCaption(text)
+    !getSloganPattern().test(text)
   );
 }
 
@@ -119,11 +112,13 @@ function removePrice(line: TagLine): TagLine {
  */
 export function suggestName(
   lines: TagLine[],
+  captions: Caption[],
   price: TextRegion,
   symbol: string,
-): string | null {
+) {
   const isLatinNoise = NON_LATIN_CURRENCIES.includes(symbol);
   const [best, ...others] = lines
+    .filter(line => captions.every(caption => caption.line !== line))
     .map(line =>
       line.lineIndex === price.lineIndex ? removePrice(line) : line,
     )
@@ -141,5 +136,9 @@ export function suggestName(
     .sort((first, second) => getTop(first) - getTop(second))
     .map(line => line.printedText.replace(/^[*.,-]+/, ''))
     .join(' ');
-  return name.length <= MAX_NAME_LENGTH ? name : best.printedText;
+  return {
+    text: name.length <= MAX_NAME_LENGTH ? name : best.printedText,
+    lines: [best],
+    score: Math.min(1, name.length / TYPICAL_NAME_LENGTH),
+  };
 }

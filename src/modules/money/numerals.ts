@@ -1,1 +1,0 @@
-export { normalizeCharacters as normalizeNumerals } from '../text/foldText';

@@ -1,0 +1,171 @@
+import { calculatePercentage, roundToStep } from '../../checkout/amounts';
+import type { FractionDigits, Offer } from '../../checkout/types';
+import type { MinorAmount } from '../../money/types';
+
+/** An offer that a tag states relative to the price of one unit. */
+export type Promotion = (
+  unitPriceMinor: MinorAmount,
+  fractionDigits: FractionDigits,
+) => Offer;
+
+/** The values that a phrase can capture. */
+export interface PromotionValues {
+  count: number;
+  otherCount: number;
+  ordinal: number;
+  percent: number;
+  amountMinor: MinorAmount;
+}
+
+interface PromotionRule {
+  /**
+   * Regular expressions over rewritten text, in which `{term}` is a vocabulary
+   * term, `<name>` a slot of `promotionPhrases.ts`, `…` a few words without a number,
+   * and a space any punctuation or none.
+   */
+  phrases: string[];
+  /** Returns null for values that no shop prints. */
+  createPromotion(values: Partial<PromotionValues>): Promotion | null;
+  /** The phrase can also be the caption of a printed price, so it stays in its line. */
+  isCaption?: boolean;
+}
+
+const FREE_PERCENT = 100;
+
+const BUY = '(?:{buy}|{minimumCount}) {lot}? <count>';
+const BOUGHT = '<count> {item}? {bought}';
+const CONDITION = [BUY, BOUGHT, '<count> {item}? {orMore}'];
+const SAVING = ['{savingPrefix} <amount>', '<amount> {savingSuffix}'];
+const FIXED_PRICE = '(?:{multiBuy}|{average}|a|at)? {current}? <amount>';
+
+/** Every phrase of `firstParts` beside every one of `secondParts`, in both orders. */
+function combinePhrases(firstParts: string[], secondParts: string[]): string[] {
+  return firstParts.flatMap(first =>
+    secondParts.flatMap(second => [`${first}…${second}`, `${second}…${first}`]),
+  );
+}
+
+function createBuyGet(
+  buyCount: number,
+  getCount: number,
+  percent = FREE_PERCENT,
+): Promotion | null {
+  return buyCount > 0 && getCount > 0
+    ? () => ({ type: 'buyGet', buyCount, getCount, percent: String(percent) })
+    : null;
+}
+
+/** `count` units for the price of `paidCount`, plus `extraMinor`. */
+function createSetPrice(
+  count: number,
+  paidCount: number,
+  extraMinor: MinorAmount,
+): Promotion | null {
+  return count > 1
+    ? unitPriceMinor => ({
+        type: 'multiBuy',
+        count,
+        totalMinor: unitPriceMinor * paidCount + extraMinor,
+      })
+    : null;
+}
+
+function createTier(
+  minQuantity: number,
+  getSaving: (...parameters: Parameters<Promotion>) => MinorAmount,
+): Promotion | null {
+  return minQuantity > 1
+    ? (priceMinor, fractionDigits) => {
+        const unitPriceMinor =
+          priceMinor - getSaving(priceMinor, fractionDigits);
+        return {
+          type: 'quantityTier',
+          tiers: [{ minQuantity, unitPriceMinor }],
+        };
+      }
+    : null;
+}
+
+/** The first rule that matches and returns a promotion applies. */
+export const PROMOTION_RULES: PromotionRule[] = [
+  // "2ª unidad -50%", "le 3ème offert", "50% off the second"
+  {
+    phrases: combinePhrases(['<ordinal>'], ['<reduction>']),
+    createPromotion: ({ ordinal = 0, percent }) =>
+      createBuyGet(ordinal - 1, 1, percent),
+  },
+  // "2ª unidad a 1 €"
+  {
+    phrases: [`<ordinal> {item}? ${FIXED_PRICE}`],
+    createPromotion: ({ ordinal = 0, amountMinor = 0 }) =>
+      createSetPrice(ordinal, ordinal - 1, amountMinor),
+  },
+  // "Buy one, get one for $1"
+  {
+    phrases: [`${BUY}…{get} <otherCount> {item}? {multiBuy} <amount>`],
+    createPromotion: ({ count = 0, otherCount = 0, amountMinor = 0 }) =>
+      createSetPrice(count + otherCount, count, amountMinor),
+  },
+  // "Leve 4 pague 3", "3 halen 2 betalen", "3 for 2", "3x2"
+  {
+    phrases: [
+      ...combinePhrases(
+        [BUY],
+        ['{pay} (?:{multiBuy}|{current})? <otherCount>'],
+      ),
+      ...combinePhrases([BOUGHT], ['<otherCount> {item}? {pay}']),
+      '<count> {item}? {forPriceOf} <otherCount>',
+      '<count> (?:{multiBuy}|x|=) <otherCount>(?![ .]?(?:{measure}|{item}|x|in)\\b)',
+    ],
+    // More than half free is a multi-buy that lost its currency sign: "5 for 1".
+    createPromotion: ({ count = 0, otherCount = 0 }) =>
+      otherCount * 2 >= count
+        ? createBuyGet(otherCount, count - otherCount)
+        : null,
+  },
+  // "Buy 2 get 1 free", "2 achetés + 1 offert", "1+1", "B1G1 50%", "BOGO"
+  {
+    phrases: [
+      `${BUY}…{get} <otherCount>(?:…<reduction>)?`,
+      `${BUY}…<otherCount> {item}? <reduction>`,
+      `${BOUGHT}…<otherCount>…<reduction>`,
+      '<count> \\+ <otherCount> (?:{item}|a|aan)? <reduction>',
+      '(?<!.)<count> \\+ <otherCount>(?!.)',
+      '\\bb<count>g<otherCount>(?: <reduction>)?',
+      '\\bbogo(?: <reduction>|f?\\b)',
+    ],
+    // The second count of "compre 2 leve 3" includes the first.
+    createPromotion: ({ count = 1, otherCount = 1, percent }) =>
+      createBuyGet(
+        count,
+        !percent && otherCount > count ? otherCount - count : otherCount,
+        percent,
+      ),
+  },
+  // "Buy 6, save 25%", "-25% ab 2 Stück"
+  {
+    phrases: combinePhrases(CONDITION, ['<percent>']),
+    isCaption: true,
+    createPromotion: ({ count = 0, percent = 0 }) =>
+      createTier(count, (priceMinor, fractionDigits) =>
+        roundToStep(calculatePercentage(priceMinor, percent), fractionDigits),
+      ),
+  },
+  // "Buy 5, save $1 each"
+  {
+    phrases: combinePhrases(
+      [BUY],
+      SAVING.map(phrase => `${phrase} {each}`),
+    ),
+    isCaption: true,
+    createPromotion: ({ count = 0, amountMinor = 0 }) =>
+      createTier(count, () => amountMinor),
+  },
+  // "Save $2 when you buy 3"
+  {
+    phrases: combinePhrases(['{buy} {lot}? <count>'], SAVING),
+    isCaption: true,
+    createPromotion: ({ count = 0, amountMinor = 0 }) =>
+      createSetPrice(count, count, -amountMinor),
+  },
+];

@@ -1,0 +1,122 @@
+import { roundToStep } from '../../checkout/amounts';
+import { deriveUnitPrice } from '../../checkout/offers';
+import { createLazyValue } from '../../createLazyValue';
+import type { MinorAmount } from '../../money/types';
+import { compilePhrases } from '../../vocabulary/phrases';
+import { getUnitCount } from '../amounts/amount';
+import type { TagLine } from '../lines/normalizeLines';
+import { canShareTag, getTextDistance } from '../lines/textLayout';
+import {
+  createMultiBuy,
+  findOffer,
+  isPlausibleReduction,
+  type OfferSources,
+} from '../offers/findOffer';
+import type { PriceCandidate } from '../types';
+import { estimateConfidence } from './estimateConfidence';
+import type { RankedPrice } from './rankPrices';
+
+interface CandidateSources extends OfferSources {
+  /** In the order of the chips. */
+  prices: RankedPrice[];
+  lines: TagLine[];
+}
+
+const MAX_CANDIDATE_COUNT = 4;
+/** In multiples of the multi-buy's height. */
+const MAX_CARD_CAPTION_DISTANCE = 1;
+
+const getLoyaltyPattern = createLazyValue(
+  () => new RegExp(compilePhrases(['{loyalty}'])),
+);
+
+/** "Any 3 for £5 Clubcard Price" */
+function requiresCard({ token }: RankedPrice, lines: TagLine[]): boolean {
+  return lines.some(
+    line =>
+      (line.lineIndex === token.lineIndex ||
+        getTextDistance(token, line) <= MAX_CARD_CAPTION_DISTANCE) &&
+      getLoyaltyPattern().test(line.text),
+  );
+}
+
+function findReferencePrice(
+  price: RankedPrice,
+  prices: RankedPrice[],
+): MinorAmount | undefined {
+  return prices.find(
+    ({ label, token, amountMinor }) =>
+      (label === 'previous' ||
+        (label === 'regular' && price.label === 'loyalty')) &&
+      canShareTag(token, price.token) &&
+      isPlausibleReduction(
+        { quantity: getUnitCount(price), totalMinor: price.amountMinor },
+        amountMinor,
+      ),
+  )?.amountMinor;
+}
+
+function createCandidate(
+  price: RankedPrice,
+  sources: CandidateSources,
+): PriceCandidate {
+  const { prices, lines, fractionDigits } = sources;
+  const { amountMinor, label } = price;
+  const quantity = getUnitCount(price);
+  const referenceMinor = findReferencePrice(price, prices);
+  // Without a regular price, "buy 6" is the condition of a promotion on this one.
+  const isTier = label === 'quantityTier' && price !== prices[0];
+  const singleOffer = quantity > 1 || isTier ? null : findOffer(price, sources);
+  return {
+    amountMinor,
+    quantity,
+    unitPriceMinor:
+      quantity > 1
+        ? deriveUnitPrice(
+            { count: quantity, totalMinor: amountMinor },
+            fractionDigits,
+          )
+        : roundToStep(amountMinor, fractionDigits),
+    offer: quantity > 1 ? createMultiBuy(price) : singleOffer,
+    referencePriceMinor: referenceMinor
+      ? roundToStep(referenceMinor, fractionDigits)
+      : null,
+    label: label === 'quantityTier' && singleOffer ? null : label,
+    frame: price.token.frame,
+    confidence: estimateConfidence(price, prices, lines),
+  };
+}
+
+/**
+ * Creates the chips. The first one's multi-buy is no chip of its own, unless only
+ * card holders get it.
+ */
+export function createCandidates(sources: CandidateSources): PriceCandidate[] {
+  const prices = sources.prices.slice(0, MAX_CANDIDATE_COUNT);
+  const candidates = prices.map(price => createCandidate(price, sources));
+  const [single, ...others] = candidates;
+  const offer = single?.offer;
+  const multiBuyIndex = candidates.findIndex(
+    ({ quantity, amountMinor }) =>
+      offer?.type === 'multiBuy' &&
+      offer.count === quantity &&
+      offer.totalMinor === amountMinor,
+  );
+  const multiBuy = candidates[multiBuyIndex];
+  const multiBuyPrice = prices[multiBuyIndex];
+  if (!single || !multiBuy || !multiBuyPrice || multiBuy === single) {
+    return candidates;
+  }
+  const remaining = others.filter(candidate => candidate !== multiBuy);
+  return requiresCard(multiBuyPrice, sources.lines)
+    ? [
+        { ...single, label: 'regular', offer: null },
+        {
+          ...multiBuy,
+          label: 'loyalty',
+          unitPriceMinor: single.unitPriceMinor,
+        },
+        ...remaining,
+      ]
+    : [single, ...remaining];
+}
