@@ -14,6 +14,8 @@ const SIZES_BY_TERM: Record<string, PackageSize> = {
   litre: UNIT_SIZES.l,
   centilitre: { amount: 10, unit: 'ml' },
   millilitre: { amount: 1, unit: 'ml' },
+  gallon: { amount: 3785.411784, unit: 'ml' },
+  quart: { amount: 946.352946, unit: 'ml' },
   fluidOunce: { amount: 29.5735295625, unit: 'ml' },
 };
 
