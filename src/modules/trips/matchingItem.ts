@@ -25,21 +25,24 @@ function createPriceKey(line: ItemDraft): string {
 }
 
 /**
- * The item whose quantity rises instead of adding `draft`: the same product, counted,
- * at the same price. A discounted item never matches, because a reduced sticker or a
- * coupon does not extend to further units.
+ * True when both are counted and have the same price. False for a discounted item,
+ * because a reduced sticker or a coupon does not extend to further units.
  */
+export function canRaiseQuantity(item: Item, draft: ItemDraft): boolean {
+  return (
+    [item, draft].every(isCountedLine) &&
+    item.discountType === 'none' &&
+    item.quantity + draft.quantity <= MAX_QUANTITY &&
+    createPriceKey(item) === createPriceKey(draft)
+  );
+}
+
+/** The item whose quantity rises instead of adding `draft`. */
 export function findMatchingItem(
   items: Item[],
   draft: ItemDraft,
 ): Item | undefined {
-  const priceKey = createPriceKey(draft);
   return items.find(
-    item =>
-      [item, draft].every(isCountedLine) &&
-      item.discountType === 'none' &&
-      item.quantity + draft.quantity <= MAX_QUANTITY &&
-      createPriceKey(item) === priceKey &&
-      isSameProduct(item, draft),
+    item => canRaiseQuantity(item, draft) && isSameProduct(item, draft),
   );
 }
