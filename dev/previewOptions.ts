@@ -35,7 +35,9 @@ export const SWITCH_LABELS = {
   cameraDenied: 'Deny the camera',
   cameraMissing: 'No camera',
   photoLibraryDenied: 'Deny the photo library',
+  lowSpace: 'Low on space',
   diskFull: 'Full disk',
+  saveCancelled: 'Cancel the save dialog',
 };
 
 export type SwitchId = keyof typeof SWITCH_LABELS;
@@ -55,7 +57,12 @@ export const HISTORY_PRESETS = {
   },
   tenYears: {
     label: 'Load ten years',
-    options: { monthCount: 120, tripCount: 1500, itemsPerTrip: 40 },
+    options: {
+      monthCount: 120,
+      tripCount: 1500,
+      itemsPerTrip: 40,
+      productCount: 5000,
+    },
   },
 };
 

@@ -41,7 +41,9 @@ export function createPreviewStore(): PreviewStore {
         cameraDenied: false,
         cameraMissing: false,
         photoLibraryDenied: false,
+        lowSpace: false,
         diskFull: false,
+        saveCancelled: false,
         ...TRANSIENT_STATE,
       }),
       {
@@ -50,4 +52,9 @@ export function createPreviewStore(): PreviewStore {
       },
     ),
   );
+}
+
+/** Deleting a stored file ends the simulated full disk, as it would a real one. */
+export function freeDiskSpace(store: PreviewStore): void {
+  store.setState({ diskFull: false });
 }

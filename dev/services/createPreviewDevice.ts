@@ -32,16 +32,16 @@ export function createPreviewDevice(): PreviewDevice {
     store,
     cameraFeed,
     services: {
-      sqlDriver: createSqlDriver(callSqlite),
+      sqlDriver: createSqlDriver(callSqlite, store),
       fileSystem,
       imageResizer: createImageResizer(fileSystem),
       photoPicker: createPhotoPicker(cameraFeed, fileSystem, store),
-      documentPicker: createDocumentPicker(fileSystem),
+      documentPicker: createDocumentPicker(fileSystem, store),
       camera: createCamera(cameraFeed, store),
       priceReader: {
-        async readLines(imagePath) {
+        async readLines(imagePath, options) {
           const image = await fileSystem.readBlob(imagePath);
-          return callOcr(api => api.readLines(image));
+          return callOcr(api => api.readLines(image, options));
         },
       },
       flagStorage: createFlagStorage(),

@@ -1,14 +1,19 @@
 import type { DocumentPicker } from '../../src/services/documentPicker';
+import type { PreviewStore } from '../previewStore';
 import { chooseFile } from './chooseFile';
 import type { PreviewFileSystem } from './fileSystem';
 import { releaseObjectUrl } from './objectUrls';
 
 export function createDocumentPicker(
   fileSystem: PreviewFileSystem,
+  store: PreviewStore,
 ): DocumentPicker {
   return {
-    /** Resolves true, because a browser does not report a cancelled download. */
+    /** A browser does not report a cancelled download, so the panel simulates one. */
     async saveDocument(path, mimeType) {
+      if (store.getState().saveCancelled) {
+        return false;
+      }
       const blob = new Blob([await fileSystem.readBlob(path)], {
         type: mimeType,
       });

@@ -1,12 +1,14 @@
 import { Mutex } from 'async-mutex';
 import type { FileSystem } from '../../src/services/fileSystem';
-import type { PreviewStore } from '../previewStore';
+import { freeDiskSpace, type PreviewStore } from '../previewStore';
 import type { CallWorker } from '../workers/connectWorker';
 import type { FilesApi } from '../workers/files.worker';
 import { createObjectUrlCache } from './objectUrls';
 
 const DOCUMENT_DIRECTORY = '/documents';
 const TEMPORARY_DIRECTORY = '/temporary';
+/** Enough for the database, but not for a photo. */
+const LOW_SPACE_BYTES = 5_000_000;
 
 export interface PreviewFileSystem extends FileSystem {
   /** Throws while the panel simulates a full disk. */
@@ -77,6 +79,9 @@ export function createFileSystem(
     async deletePath(path) {
       imageUrls.invalidatePath(path);
       await enqueueCall(api => api.deletePath(path));
+      if (path.startsWith(DOCUMENT_DIRECTORY)) {
+        freeDiskSpace(store);
+      }
     },
     getFileSize: path => enqueueCall(api => api.getFileSize(path)),
     getFileDigest: path => enqueueCall(api => api.getFileDigest(path)),
@@ -86,8 +91,8 @@ export function createFileSystem(
       appendBytes(destinationPath, await readBytes(path, offset, length)),
     async getFreeBytes() {
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-      const { diskFull } = store.getState();
-      return diskFull ? 0 : quota - usage;
+      const { diskFull, lowSpace } = store.getState();
+      return diskFull ? 0 : lowSpace ? LOW_SPACE_BYTES : quota - usage;
     },
     getImageUri: async (path, revision) =>
       `${await imageUrls.getUrl(path)}#v=${revision}`,

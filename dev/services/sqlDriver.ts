@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createSqlConnection } from '../../src/services/createSqlConnection';
 import type { SqlDriver } from '../../src/services/sql';
+import { freeDiskSpace, type PreviewStore } from '../previewStore';
 import type { CallWorker } from '../workers/connectWorker';
 import type { SqliteApi } from '../workers/sqlite.worker';
 
@@ -11,6 +12,7 @@ export interface PreviewSqlDriver extends SqlDriver {
 
 export function createSqlDriver(
   callSqlite: CallWorker<SqliteApi>,
+  store: PreviewStore,
 ): PreviewSqlDriver {
   /** A database's lock is held for as long as it is open. */
   const locksByName = new Map<string, Mutex>();
@@ -31,13 +33,18 @@ export function createSqlDriver(
       }
       return createSqlConnection({
         execute: (statement, parameters) =>
-          callSqlite(api => api.execute(name, statement, parameters)),
+          callSqlite(api =>
+            api.execute(name, statement, parameters, store.getState().diskFull),
+          ),
         close: () =>
           callSqlite(api => api.closeDatabase(name)).finally(releaseLock),
       });
     },
     listFileNames: () => callSqlite(api => api.listFileNames()),
-    deleteFile: name => callSqlite(api => api.deleteFile(name)),
+    async deleteFile(name) {
+      await callSqlite(api => api.deleteFile(name));
+      freeDiskSpace(store);
+    },
     async waitUntilClosed() {
       await Promise.all(
         [...locksByName.values()].map(lock => lock.waitForUnlock()),

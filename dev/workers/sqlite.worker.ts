@@ -3,6 +3,12 @@ import { expose } from 'comlink';
 import type { SqlValue } from '../../src/services/sql';
 import { executeStatement } from '../sql/executeStatement';
 
+declare const FileSystemSyncAccessHandle: {
+  prototype: Awaited<
+    ReturnType<FileSystemFileHandle['createSyncAccessHandle']>
+  >;
+};
+
 const ACQUIRE_TIMEOUT_MS = 15_000;
 const RETRY_INTERVAL_MS = 50;
 const POOL_OPTIONS = {
@@ -32,6 +38,21 @@ async function acquirePool() {
   }
 }
 
+/** Returns a state whose `isFull` fails every write that would enlarge a file. */
+function installDiskSimulation() {
+  const disk = { isFull: false };
+  const { prototype } = FileSystemSyncAccessHandle;
+  const { write } = prototype;
+  prototype.write = function (bytes, options) {
+    if (disk.isFull && options.at + bytes.byteLength > this.getSize()) {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    }
+    return write.call(this, bytes, options);
+  };
+  return disk;
+}
+
+const disk = installDiskSimulation();
 const poolPromise = acquirePool();
 const databases = new Map<string, Database>();
 
@@ -49,7 +70,13 @@ const sqliteApi = {
     databases.set(name, new pool.OpfsSAHPoolDb(`/${name}`));
   },
 
-  execute(name: string, statement: string, parameters: SqlValue[] = []) {
+  execute(
+    name: string,
+    statement: string,
+    parameters: SqlValue[],
+    isDiskFull: boolean,
+  ) {
+    disk.isFull = isDiskFull;
     return executeStatement(getDatabase(name), statement, parameters);
   },
 
