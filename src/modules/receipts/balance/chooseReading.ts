@@ -8,7 +8,7 @@ import { EVIDENCE } from './evidence';
 import { findBalance, type Balance } from './findBalance';
 import { interpretRows, type Entry } from './interpretRows';
 import { listTotals, type TotalCandidate } from './listTotals';
-import { isPaymentRow, isSumRow } from './roles';
+import { inferTenderRows, isPaymentRow, isSumRow } from './roles';
 
 export interface ScoredReading {
   reading: ReceiptReading;
@@ -36,11 +36,14 @@ function createLines(
     }))
     .filter(charge => charge.amountMinor !== 0);
   const chargedIndexes = new Set(charges.map(charge => charge.index));
+  const lastItemIndex = charges.filter(({ entry }) => entry.kind === 'item' && entry.groupKey === null).pop()?.index ?? 0;
   return charges.map(charge => {
     const { entry, amountMinor } = charge;
     const signedKind = amountMinor < 0 ? 'discount' : 'item';
+    // A tax among the items is a levy on one of them, such as a sugar tax.
+    const kind = entry.kind === 'tax' && entry.index < lastItemIndex ? 'fee' : entry.kind;
     return {
-      kind: ['item', 'discount'].includes(entry.kind) ? signedKind : entry.kind,
+      kind: kind === 'item' || kind === 'discount' ? signedKind : kind,
       amountMinor,
       ...describeLine(rows, charge, index => chargedIndexes.has(index)),
       isDoubtful: balance?.doubtfulEntries.has(entry) ?? false,
@@ -99,7 +102,7 @@ function evaluateTotal(allEntries: Entry[], candidate: TotalCandidate) {
 
 /** Chooses the total and the charges that the rows support best. */
 export function chooseReading(rows: Row[]): ScoredReading {
-  const allEntries = interpretRows(rows);
+  const allEntries = interpretRows(inferTenderRows(rows));
   const [best] = sortBy(
     listTotals(allEntries).map(total => evaluateTotal(allEntries, total)),
     ({ score }) => -score,

@@ -30,6 +30,8 @@ interface Tally {
   sumMinor: MinorAmount;
   /** Since the last sum row: a department's total repeats it. */
   sectionMinor: MinorAmount;
+  /** As printed in the last sum row. */
+  subtotalMinor: MinorAmount;
   taxMinor: MinorAmount;
   discountMinor: MinorAmount;
   /** The last item less the discounts that followed it. */
@@ -87,7 +89,7 @@ function interpretReduction(row: Row, amount: MinorAmount, tally: Tally) {
 
 function interpretTax(amount: MinorAmount, tally: Tally) {
   // The amount that is taxed is printed too, and so is the sum of several rates.
-  if (amount > MAX_TAX_SHARE * tally.sumMinor) {
+  if (amount > MAX_TAX_SHARE * Math.max(tally.sumMinor, tally.subtotalMinor)) {
     return choose('tax', null, 0, [amount, COSTS.speculative]);
   }
   return amount === tally.taxMinor
@@ -235,7 +237,7 @@ function updateTally(tally: Tally, entry: Entry): void {
       tally.isInSummary &&
       isPaymentRow(row) &&
       (row.isRoleCertain || row.amountMinor >= tally.sumMinor);
-    tally.sectionMinor = isSumRow(row) ? 0 : tally.sectionMinor;
+    if (isSumRow(row)) { tally.sectionMinor = 0; tally.subtotalMinor = row.amountMinor; }
     tally.isInSummary ||= isSumRow(row) || entry.isRunningSum;
   }
 }
@@ -246,6 +248,7 @@ export function interpretRows(rows: Row[]): Entry[] {
     chargeCount: 0,
     sumMinor: 0,
     sectionMinor: 0,
+    subtotalMinor: 0,
     taxMinor: 0,
     discountMinor: 0,
     lastItemMinor: 0,

@@ -1,10 +1,10 @@
 import { findNumbers, readDecimal } from '../../money/numberGrammar';
 import { MAX_QUANTITY } from '../../money/limits';
 import type { MinorAmount } from '../../money/types';
+import { sortBy } from '../collections';
 import type { Row } from './types';
 import { hasName } from './words';
 
-const NAME_SEARCH_ROWS = 2;
 const LEADING_COUNT = /^\(?([1-9]\d?)(?:\)| ?[x*] | (?=[A-Za-z]{2})) ?/i;
 /** An article number with any flag after it, at the start or end of a word. */
 const ARTICLE_NUMBER = /\d{6,}(?: ?[A-Z]{1,2}$)?|^\d{3,5} (?:\d{3,5} )?/g;
@@ -54,14 +54,10 @@ export function describeLine(
   const getFreeText = (rowIndex: number) =>
     isCharged(rowIndex) ? '' : (rows[rowIndex]?.text ?? '');
   const ownLabel = rows[index]?.label ?? '';
-  let label = ownLabel;
-  for (let step = 1; step <= NAME_SEARCH_ROWS && !hasName(label); step++) {
-    if (isCharged(index - step)) {
-      break;
-    }
-    label = getFreeText(index - step);
-  }
-  const name = cleanName(hasName(label) ? label : ownLabel);
+  const textsAbove = isCharged(index - 1) ? [] : [getFreeText(index - 1), getFreeText(index - 2)];
+  // A row with a price of its own describes an offer or a deposit.
+  const labels = [ownLabel, ...sortBy(textsAbove, text => (/[.,]\d\d(?! ?[\dlk])/i.test(text) ? 1 : 0))];
+  const name = cleanName(labels.find(hasName) ?? ownLabel);
   const count = LEADING_COUNT.exec(name)?.[1];
   const factor = [ownLabel, getFreeText(index + 1), getFreeText(index - 1)]
     .map(text => findFactor(text, amountMinor))

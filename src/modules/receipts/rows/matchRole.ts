@@ -76,8 +76,8 @@ const getPatterns = createLazyValue(() => {
 function findWholeLabelRole(letters: string): RowRole | undefined {
   const { roles, companions } = getPatterns();
   return roles.find(({ unspaced }) => {
-    const remainder = letters.replace(unspaced, '');
-    return remainder !== letters && companions.test(remainder);
+    const remainders = letters.split(unspaced);
+    return remainders.length > 1 && remainders.every(text => companions.test(text));
   })?.role;
 }
 
