@@ -2,17 +2,22 @@ import { Mutex } from 'async-mutex';
 import type { Settings } from '../modules/settings/types';
 import type { Services } from '../services/services';
 import {
+  commitRescue,
+  discardIncompleteGeneration,
   findCurrentGeneration,
-  getPhotoDirectory,
+  writeMarker,
   type GenerationServices,
 } from './database/generations';
 import { openDatabase } from './database/openDatabase';
 import { ignoreError } from './errors';
 import { createPhotoFiles } from './files/photoFiles';
 import { openTemporaryFiles } from './files/temporaryFiles';
-import { identifyError } from './identifyError';
+import { rethrowIdentified } from './identifyError';
+import { updateSettings } from './operations/settings';
 import { createRepositories, type Storage } from './repositories';
+import { mergeGeneration } from './salvage/mergeGeneration';
 import type { StorageContext } from './storageContext';
+import type { ReadReport, TransferOptions } from './types';
 
 type StorageServices = GenerationServices & Pick<Services, 'imageResizer'>;
 
@@ -25,11 +30,10 @@ interface StorageOptions {
 async function openContext(
   services: StorageServices,
   { defaultSettings, getCurrentTime = () => new Date() }: StorageOptions,
+  generation: number,
 ): Promise<StorageContext> {
   const { sqlDriver, fileSystem } = services;
-  await fileSystem.makeDirectory(fileSystem.documentDirectory);
   const temporaryFiles = await openTemporaryFiles(fileSystem);
-  const generation = await findCurrentGeneration(services);
   const database = await openDatabase(services, generation, getCurrentTime());
   const photoFiles = createPhotoFiles(services, database, generation);
   await photoFiles.resolveStagedFiles().catch(ignoreError);
@@ -53,26 +57,47 @@ export async function openStorage(
   services: StorageServices,
   options: StorageOptions,
 ): Promise<Storage> {
-  async function rethrowIdentified(error: unknown): Promise<never> {
-    throw await identifyError(error, services.fileSystem);
+  const { fileSystem } = services;
+  try {
+    await fileSystem.makeDirectory(fileSystem.documentDirectory);
+    const generation = await findCurrentGeneration(services);
+    const context = await openContext(services, options, generation);
+    const queue = new Mutex();
+    // Reads queue too, so none sees a row whose photo is not yet in position.
+    return createRepositories(context, task =>
+      queue.runExclusive(() =>
+        task().catch(error =>
+          rethrowIdentified(error, fileSystem, context.database),
+        ),
+      ),
+    );
+  } catch (error) {
+    return rethrowIdentified(error, fileSystem);
   }
-
-  const context = await openContext(services, options).catch(rethrowIdentified);
-  const queue = new Mutex();
-  // Reads queue too, so none sees a row whose photo is not yet in position.
-  return createRepositories(context, task =>
-    queue.runExclusive(() => task().catch(rethrowIdentified)),
-  );
 }
 
 /**
- * Makes the next `openStorage` start empty and leaves the current database and
- * photos untouched. Close an open `Storage` first.
+ * Copies everything readable into a new generation, which becomes current only
+ * once it is complete. Close an open `Storage` first.
  */
-export async function createNextGeneration(
-  services: GenerationServices,
-): Promise<void> {
+export async function rescueStorage(
+  services: StorageServices,
+  options: StorageOptions & TransferOptions,
+): Promise<ReadReport> {
   const { fileSystem } = services;
-  const nextGeneration = (await findCurrentGeneration(services)) + 1;
-  await fileSystem.makeDirectory(getPhotoDirectory(fileSystem, nextGeneration));
+  try {
+    const generation = await discardIncompleteGeneration(services);
+    await writeMarker(fileSystem, 'rescuing', generation);
+    const context = await openContext(services, options, generation + 1);
+    const report = await updateSettings(context, { onboardingDone: true })
+      .then(() => mergeGeneration(context, generation, options))
+      .finally(() => context.database.close());
+    await commitRescue(fileSystem, generation);
+    return report;
+  } catch (error) {
+    // The free space must be read before the incomplete copy is deleted.
+    return rethrowIdentified(error, fileSystem).finally(() =>
+      discardIncompleteGeneration(services).catch(ignoreError),
+    );
+  }
 }

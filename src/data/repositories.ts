@@ -1,4 +1,4 @@
-import * as backupWriter from './backup/exports';
+import * as backupWriter from './backup/createBackup';
 import * as restore from './backup/restore';
 import * as analytics from './operations/analytics';
 import * as deletion from './operations/deletion';
@@ -9,9 +9,10 @@ import * as settings from './operations/settings';
 import * as trips from './operations/trips';
 import * as products from './products/operations';
 import * as tagPictures from './receipts/tagPictures';
+import * as setAsideData from './salvage/setAsideData';
+import * as shoppingList from './shoppingList/operations';
 import type { StorageContext } from './storageContext';
 
-export type { BackupSummary } from './backup/restore';
 export type * from './types';
 
 export interface PurchaseQuery {
@@ -63,8 +64,9 @@ export function createRepositories(
     history: bindModule(history),
     analytics: bindModule(analytics),
     products: bindModule(products),
+    shoppingList: bindModule(shoppingList),
     tagPictures: bindModule(tagPictures),
-    backups: bindModule({ ...backupWriter, ...restore }),
+    backups: bindModule({ ...backupWriter, ...restore, ...setAsideData }),
     ...bindModule({ ...deletion, close: () => context.database.close() }),
     getPhotoPath: context.photoFiles.getPath,
   };

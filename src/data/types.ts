@@ -27,3 +27,23 @@ export interface TransferOptions {
   /** `ratio` increases from 0 to 1. */
   onProgress(ratio: number): void;
 }
+
+/** The outcome of reading every trip of a database that may be damaged. */
+export interface TripCounts {
+  /** The trips that were read, incomplete ones included. */
+  tripCount: number;
+  /** Read without some of their items or values. */
+  incompleteTripCount: number;
+  lostTripCount: number;
+}
+
+export interface ReadReport extends TripCounts {
+  lostPhotoCount?: number;
+  /** Whether a product edit or a shopping list entry was left out. */
+  hasLostRecords?: boolean;
+}
+
+export interface ExportResult extends ReadReport {
+  /** A temporary file that the caller deletes. */
+  path: string;
+}

@@ -1,4 +1,4 @@
-import { createNextGeneration } from '../../src/data/openStorage';
+import { createNextGeneration } from '../../src/data/database/generations';
 import { createBackupBytes, restoreBackupBytes } from './support/backupFiles';
 import { expectErrorCode, readState } from './support/deviceState';
 import { interceptSteps, failAtEachStep } from './support/faults';

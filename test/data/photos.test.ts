@@ -36,7 +36,7 @@ test('removal deletes the file, and a later photo reuses no revision', async () 
   expect((await changePhoto({ type: 'remove' })).item.photoFileName).toBeNull();
   expect(device.listAppFiles()).toEqual([]);
   const result = await changePhoto(device.createPhoto('second'));
-  expect(result.item.photoRevision).toBe(2);
+  expect(result.item.photoRevision).toBe(3);
 });
 
 test('deleting a trip deletes its photos', async () => {
@@ -64,7 +64,7 @@ test('an unreadable replacement saves the edit and keeps the old photo', async (
     await changePhoto({ type: 'replace', sourcePath: '/missing.jpg' }),
   ).toMatchObject({
     photoFailure: 'unreadable',
-    item: { ...item, name: 'Edited' },
+    item: { name: 'Edited', photoFileName: item.photoFileName },
   });
   expect(device.readPhoto(item)).toBe('first');
 });
@@ -76,7 +76,7 @@ describe('the orphan sweep', () => {
     const restored = await device.storage.items.restoreItems(item.tripId, [
       item,
     ]);
-    expect(device.readPhoto(restored.item)).toBe('first');
+    expect(device.readPhoto(restored.changedItems[0])).toBe('first');
 
     await device.storage.items.deleteItem(item.id);
     await device.restart();
@@ -90,7 +90,7 @@ describe('the orphan sweep', () => {
     await device.storage.backups.createBackup(TRANSFER_OPTIONS);
     await device.restart();
     files.set(`${temporaryDirectory}/new.jpg`, new Uint8Array(1));
-    const backupPath =
+    const { path: backupPath } =
       await device.storage.backups.createBackup(TRANSFER_OPTIONS);
     await device.storage.deleteOrphanFiles();
     expect(device.listAppFiles()).toEqual([

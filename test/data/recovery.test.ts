@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { MIGRATIONS } from '../../src/data/database/migrations';
 import { identifyError } from '../../src/data/identifyError';
-import { createNextGeneration } from '../../src/data/openStorage';
+import { createNextGeneration } from '../../src/data/database/generations';
 import { createFakeFileSystem } from '../fakes/fileSystem';
 import {
   expectErrorCode,
@@ -92,10 +92,10 @@ test('migrations run in order and all or not at all', async () => {
   const releasedCount = MIGRATIONS.length;
   try {
     MIGRATIONS.push(
-      ['CREATE TABLE added (value)'],
-      ['INSERT INTO added VALUES (1)'],
+      tx => tx.execute('CREATE TABLE added (value)'),
+      tx => tx.execute('INSERT INTO added VALUES (1)'),
+      tx => tx.execute('DELETE FROM items').then(() => tx.execute('INVALID')),
     );
-    MIGRATIONS.push(['DELETE FROM items', 'INVALID']);
     await expect(device.restart()).rejects.toThrow('syntax error');
     MIGRATIONS.pop();
     device = await openTestDevice(device);
@@ -118,6 +118,7 @@ test.each([
   ],
   [new Error('disk I/O error'), 0, 'diskFull'],
   [new Error('disk I/O error'), 1e9, undefined],
+  [new Error('no such column: totalMinor'), 1e9, undefined],
 ])('%p with freeBytes=%d has code %s', async (error, freeBytes, code) => {
   const fileSystem = Object.assign(createFakeFileSystem(), { freeBytes });
   expect((await identifyError(error, fileSystem)).code).toBe(code);

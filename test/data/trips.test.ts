@@ -1,4 +1,5 @@
 import { MAX_AMOUNT_MINOR } from '../../src/modules/money/limits';
+import { createItemDraft } from '../../src/modules/trips/items';
 import { MAX_STORE_NAME_LENGTH } from '../../src/modules/trips/limits';
 import { expectErrorCode, readState } from './support/deviceState';
 import {
@@ -54,7 +55,9 @@ describe('trips', () => {
     { budgetMinor: MAX_AMOUNT_MINOR + 1 },
     { storeName: 'x'.repeat(MAX_STORE_NAME_LENGTH + 1) },
   ])('the draft %j is refused and leaves no store', async fields => {
-    await expect(device.startTrip(fields)).rejects.toThrow('CONSTRAINT');
+    await expect(device.startTrip(fields)).rejects.toThrow(
+      Object.keys(fields)[0],
+    );
     expect(await readState(device)).toMatchObject({
       trips: [],
       storeNames: [],
@@ -80,17 +83,17 @@ describe('trips', () => {
     expect(await getTrip(trip.id)).toEqual({ trip, items: [] });
   });
 
-  test.each([
-    ['2027-01-31T18:00:00.000Z', '2027-01-31T18:00:00.000Z'],
-    ['2027-02-01T09:00:00.000Z', '2027-01-31T17:00:00.000Z'],
-  ])('finishing again at %s gives completedAt=%s', async (time, expected) => {
-    const { id } = await device.completeTrip({ time: '2027-01-31T17:00Z' });
-    await device.storage.trips.reopenTrip(id);
-    device.setTime(time);
-    await device.storage.trips.finishTrip(id);
-    const { trip } = await device.storage.trips.getTrip(id);
-    expect(trip.completedAt).toBe(expected);
-  });
+  test.each(['2027-01-31T18:00Z', '2027-02-01T09:00Z'])(
+    'finishing again at %s keeps completedAt',
+    async time => {
+      const { id } = await device.completeTrip({ time: '2027-01-31T17:00Z' });
+      await device.storage.trips.reopenTrip(id);
+      device.setTime(time);
+      await device.storage.trips.finishTrip(id);
+      const { trip } = await device.storage.trips.getTrip(id);
+      expect(trip.completedAt).toBe('2027-01-31T17:00:00.000Z');
+    },
+  );
 });
 
 describe('budget warnings', () => {
@@ -107,6 +110,17 @@ describe('budget warnings', () => {
     expect(await addPrice(trip, 1)).toBeNull();
   });
 
+  test('correcting or deleting a misread price re-arms both', async () => {
+    const trip = await device.startTrip({ budgetMinor: 2000 });
+    const { item } = await device.addItem(trip.id, { unitPriceMinor: 19900 });
+    await device.storage.items.updateItem(item.id, { unitPriceMinor: 199 });
+    const misread = await device.addItem(trip.id, { unitPriceMinor: 19900 });
+    expect(misread.warning).toBe('overLimit');
+    await device.storage.items.deleteItem(misread.item.id);
+    expect(await addPrice(trip, 1700)).toBe('nearLimit');
+    expect(await addPrice(trip, 300)).toBe('overLimit');
+  });
+
   test('raising the limit re-arms them and lowering it can fire one', async () => {
     const trip = await device.startTrip({ budgetMinor: 1000 });
     expect(await addPrice(trip, 1100)).toBe('overLimit');
@@ -118,7 +132,67 @@ describe('budget warnings', () => {
   });
 });
 
+describe('a finished trip', () => {
+  test('changes its date, store and paid total while another is active', async () => {
+    const { id } = await device.completeTrip({ time: '2027-01-05T10:00Z' });
+    const activeTrip = await device.startTrip();
+    const { trips, history } = device.storage;
+    const changes = {
+      completedAt: '2026-12-24T10:00:00.000Z',
+      storeName: 'Bakery',
+      paidMinor: 120,
+    };
+    await trips.updateTrip(id, changes);
+    expect((await trips.getTrip(id)).trip).toMatchObject({
+      ...changes,
+      startedAt: changes.completedAt,
+      totalMinor: 100,
+      spentMinor: 120,
+    });
+    expect((await history.getOverview()).months).toEqual(['2026-12']);
+    expect((await trips.getActiveTrip()).trip).toEqual(activeTrip);
+    expect(
+      (await trips.updateTrip(id, { paidMinor: null })).trip.spentMinor,
+    ).toBe(100);
+  });
+
+  test('takes a missed line only on request, without a warning', async () => {
+    const { id } = await device.completeTrip();
+    const draft = createItemDraft({ unitPriceMinor: 5000 });
+    const { addItem } = device.storage.items;
+    await expectErrorCode(addItem(id, draft), 'notFound');
+    expect(
+      await addItem(id, draft, undefined, { tripState: 'completed' }),
+    ).toMatchObject({
+      trip: { state: 'completed', totalMinor: 5100 },
+      warning: null,
+    });
+  });
+});
+
 describe('stores', () => {
+  test('a new trip inherits from the latest one, also after a clock set to 2037', async () => {
+    const preferences = {
+      taxRates: ['8.875'],
+      isTaxedByDefault: false,
+      usesCardPrices: true,
+    };
+    await device.completeTrip({ time: '2037-01-01', taxRates: ['5'] });
+    await device.completeTrip({
+      time: '2027-01-07',
+      budgetMinor: 4500,
+      ...preferences,
+    });
+    await device.completeTrip({ storeName: 'Bakery' });
+    const { getStorePreferences } = device.storage.trips;
+    expect(await getStorePreferences('corner market ')).toEqual({
+      budgetMinor: 4500,
+      ...preferences,
+    });
+    expect(await getStorePreferences('Unknown')).toBeNull();
+    expect(await device.startTrip()).toMatchObject(preferences);
+  });
+
   test('"MÜLLER" and "müller " are one store, respelled only by Edit trip', async () => {
     await device.completeTrip({ storeName: 'MÜLLER' });
     const trip = await device.startTrip({ storeName: 'müller ' });

@@ -1,6 +1,7 @@
 import type { SqlConnection, SqlExecutor } from '../../services/sql';
 import { addProductSchema } from '../products/schema';
 import { executeStatements } from '../rows/statements';
+import { createShoppingListSchema } from '../shoppingList/schema';
 import { INITIAL_SCHEMA } from './initialSchema';
 import { VERSION_2_SCHEMA } from './version2Schema';
 
@@ -11,6 +12,7 @@ export const MIGRATIONS: Migration[] = [
   tx => executeStatements(tx, INITIAL_SCHEMA),
   async (tx, currentTime) => {
     await executeStatements(tx, VERSION_2_SCHEMA);
+    await createShoppingListSchema(tx);
     await addProductSchema(tx, currentTime);
     await tx.execute('CREATE INDEX tripsByStore ON trips (storeKey, sequence)');
   },

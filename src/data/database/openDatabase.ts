@@ -1,6 +1,7 @@
-import type { SqlConnection } from '../../services/sql';
+import type { SqlConnection, SqlExecutor } from '../../services/sql';
 import { ignoreError, StorageError } from '../errors';
 import { listPhotoFileNames } from '../files/photoFiles';
+import { rethrowIdentified } from '../identifyError';
 import { selectValue } from '../rows/statements';
 import { getDatabaseName, type GenerationServices } from './generations';
 import { migrateDatabase, MIGRATIONS } from './migrations';
@@ -20,18 +21,23 @@ const PROBE_STATEMENT = `SELECT
   (SELECT theme FROM settings), (SELECT name FROM stores),
   (SELECT indicatorStyle FROM trips), (SELECT source FROM items)`;
 
-/** Rejects for a database that this release must not write to. */
-async function readSchemaVersion(
-  database: SqlConnection,
-  listPhotos: () => Promise<string[]>,
-): Promise<number> {
-  const version = Number(await selectValue(database, 'PRAGMA user_version'));
+export async function readUserVersion(sql: SqlExecutor): Promise<number> {
+  const version = Number(await selectValue(sql, 'PRAGMA user_version'));
   if (version > MIGRATIONS.length) {
     throw new StorageError(
       'newerDatabase',
       `user_version must be at most ${MIGRATIONS.length}, received ${version}`,
     );
   }
+  return version;
+}
+
+/** Rejects for a database that this release must not write to. */
+async function readSchemaVersion(
+  database: SqlConnection,
+  listPhotos: () => Promise<string[]>,
+): Promise<number> {
+  const version = await readUserVersion(database);
   if (version > 0) {
     return version;
   }
@@ -68,7 +74,8 @@ export async function openDatabase(
     await database.execute(PROBE_STATEMENT);
     return database;
   } catch (error) {
-    await database.close().catch(ignoreError);
-    throw error;
+    return rethrowIdentified(error, fileSystem, database).finally(() =>
+      database.close().catch(ignoreError),
+    );
   }
 }

@@ -17,3 +17,11 @@ export async function deleteIfExists(
     await fileSystem.deletePath(path);
   }
 }
+
+/** Resolves 0 for a missing file. */
+export async function getSizeIfExists(
+  fileSystem: FileSystem,
+  path: string,
+): Promise<number> {
+  return (await fileSystem.exists(path)) ? fileSystem.getFileSize(path) : 0;
+}

@@ -18,7 +18,8 @@ const MIN_FREE_BYTES_FOR_PHOTO = 10_000_000;
 export interface PhotoFiles {
   getPath(fileName: string): string;
   stageImage(photo: PhotoVersion, sourcePath: string): Promise<void>;
-  stageBytes(photo: PhotoVersion, bytes: Uint8Array): Promise<void>;
+  /** Resolves the free path at which to write `photo` before its row commits. */
+  prepareStagedPath(photo: PhotoVersion): Promise<string>;
   /**
    * Moves each staged file whose revision is committed into position and
    * deletes the others. A failure is retried by the next call.
@@ -75,6 +76,7 @@ export function createPhotoFiles(
   return {
     getPath,
     deleteFile,
+    prepareStagedPath,
     retainFile: fileName => retainedFileNames.add(fileName),
     deleteAllFiles: () => deleteIfExists(fileSystem, directory),
 
@@ -92,10 +94,6 @@ export function createPhotoFiles(
         await deleteTemporaryFile(fileSystem, image.path);
         throw error;
       });
-    },
-
-    async stageBytes(photo, bytes) {
-      await fileSystem.appendBytes(await prepareStagedPath(photo), bytes);
     },
 
     async resolveStagedFiles() {

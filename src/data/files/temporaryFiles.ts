@@ -3,11 +3,11 @@ import type { FileSystem } from '../../services/fileSystem';
 import { deleteIfExists, listNamesIfExists } from './optionalPaths';
 
 export interface TemporaryFiles {
-  /** Resolves the path that `write` filled. Deletes the file when `write` rejects. */
-  createFile(
+  /** Adds the path that `write` filled to its result. Deletes the file when it rejects. */
+  createFile<Result extends object>(
     name: string,
-    write: (path: string) => Promise<void>,
-  ): Promise<string>;
+    write: (path: string) => Promise<Result>,
+  ): Promise<Result & { path: string }>;
   /** Deletes only the files that existed before this launch. */
   deleteStaleFiles(): Promise<void>;
   deleteAllFiles(): Promise<void>;
@@ -28,8 +28,7 @@ export async function openTemporaryFiles(
       await deleteIfExists(fileSystem, path);
       staleNames.delete(name);
       try {
-        await write(path);
-        return path;
+        return { ...(await write(path)), path };
       } catch (error) {
         await deleteTemporaryFile(fileSystem, path);
         throw error;

@@ -27,6 +27,7 @@ import {
   selectActiveTripId,
   selectTrips,
 } from '../rows/tripRows';
+import { deleteBoughtEntries } from '../shoppingList/boughtEntries';
 import type { StorageContext } from '../storageContext';
 import type { TripWriteResult } from '../types';
 import { createChangesEdit } from '../writes/tripChanges';
@@ -141,6 +142,7 @@ export async function finishTrip(
       if (transaction.trip.itemCount === 0) {
         throw new StorageError('emptyTrip', `Trip ${tripId} has no items`);
       }
+      await deleteBoughtEntries(transaction.tx, transaction.trip);
       await deleteUnusedProductEdits(transaction.tx);
       const completedAt =
         transaction.trip.completedAt ?? context.getCurrentTime().toISOString();

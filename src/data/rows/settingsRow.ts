@@ -1,38 +1,46 @@
+import { z } from 'zod';
+import { preferencesSchema } from '../../modules/backup/format';
+import { replaceInvalidFields } from '../../modules/backup/replaceInvalidFields';
+import {
+  counterSchema,
+  timestampSchema,
+} from '../../modules/backup/valueSchemas';
 import type { Settings } from '../../modules/settings/types';
 import { toStorableText } from '../../modules/text/storableText';
 import type { SqlExecutor } from '../../services/sql';
 import { insertRows, type RowOf } from './statements';
 
-const COLUMNS = [
-  'language',
-  'theme',
-  'currencySymbol',
-  'symbolPosition',
-  'decimalDelimiter',
-  'fractionDigits',
-  'defaultIndicator',
-  'isLiveReadingOn',
-  'monthlyBudgetMinor',
-  'onboardingDone',
-  'lastBackupAt',
-  'dismissedReminderTripCount',
-] as const;
+const FIELD_SCHEMAS = {
+  ...preferencesSchema.shape,
+  onboardingDone: z.boolean(),
+  lastBackupAt: timestampSchema.nullable(),
+  dismissedReminderTripCount: counterSchema,
+};
 
-/** The row is absent, and `defaultSettings` applies, until the first change. */
+function pickSettings(fields: Settings) {
+  const entries = Object.entries(fields).filter(
+    ([name]) => name in FIELD_SCHEMAS,
+  );
+  return Object.fromEntries(entries) as Settings;
+}
+
+/**
+ * The row is absent, and `defaultSettings` applies, until the first change. It
+ * also stands in for a damaged value, and for a column that version 1 lacks.
+ */
 export async function selectSettings(
   sql: SqlExecutor,
   defaultSettings: Settings,
 ): Promise<Settings> {
-  const [row] = await sql.execute<RowOf<Settings>>(
-    `SELECT ${COLUMNS} FROM settings`,
+  const [row] = await sql.execute<RowOf<Settings>>('SELECT * FROM settings');
+  const fields = row && {
+    ...row,
+    isLiveReadingOn: row.isLiveReadingOn !== 0,
+    onboardingDone: row.onboardingDone !== 0,
+  };
+  return pickSettings(
+    replaceInvalidFields(fields ?? {}, FIELD_SCHEMAS, defaultSettings),
   );
-  return row
-    ? {
-        ...row,
-        isLiveReadingOn: row.isLiveReadingOn === 1,
-        onboardingDone: row.onboardingDone === 1,
-      }
-    : defaultSettings;
 }
 
 export async function mergeSettings(
@@ -48,7 +56,7 @@ export async function mergeSettings(
   await insertRows(tx, 'settings', [
     {
       id: 1,
-      ...Object.fromEntries(COLUMNS.map(column => [column, settings[column]])),
+      ...pickSettings(settings),
       currencySymbol: toStorableText(settings.currencySymbol),
     },
   ]);

@@ -1,5 +1,3 @@
-import { splitSearchWords } from '../../modules/text/textKeys';
-import { MAX_ITEM_NAME_LENGTH } from '../../modules/trips/limits';
 import type { SqlExecutor, SqlValue } from '../../services/sql';
 
 /** Keys are column names from this layer's code, never from input. */
@@ -83,18 +81,4 @@ export function findChangedColumns(
   return Object.fromEntries(
     Object.entries(next).filter(([name, value]) => previous[name] !== value),
   );
-}
-
-/**
- * Builds the condition that a search key contains every word of `searchText`.
- * Bind `words` as the statement's last parameters, from `firstParameterNumber`.
- */
-export function buildSearch(searchText: string, firstParameterNumber: number) {
-  // No name has more words, and the bound keeps the statement small.
-  const words = splitSearchWords(searchText).slice(0, MAX_ITEM_NAME_LENGTH);
-  const buildCondition = (column: string) =>
-    words
-      .map((_, index) => `instr(${column}, ?${firstParameterNumber + index})`)
-      .join(' AND ') || 'true';
-  return { words, buildCondition };
 }

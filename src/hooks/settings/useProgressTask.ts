@@ -1,29 +1,41 @@
 import { useTranslation } from 'react-i18next';
-import type { TransferOptions } from '../../data/repositories';
+import type { TransferOptions } from '../../data/types';
 import { useDialogStore } from '../shared/contexts';
 
-/** Returns a function that runs a cancellable task behind a progress dialog and settles once that is hidden. */
+/** Both functions run a task behind a progress dialog and settle once that is hidden. */
 export function useProgressTask() {
   const { t } = useTranslation();
   const { showDialog, setProgress, dismissDialog } =
     useDialogStore().getState();
 
-  return async function runTask<Result>(
-    title: string,
-    task: (options: TransferOptions) => Promise<Result>,
+  async function runBlockingTask<Result>(
+    request: Parameters<typeof showDialog>[0],
+    task: (onProgress: TransferOptions['onProgress']) => Promise<Result>,
   ) {
-    const controller = new AbortController();
-    const dialogHidden = showDialog({
-      title,
-      progress: 0,
-      dismissLabel: t('common.cancel'),
-      onDismiss: () => controller.abort(),
-    });
+    const dialogHidden = showDialog({ ...request, progress: 0 });
     try {
-      return await task({ signal: controller.signal, onProgress: setProgress });
+      return await task(setProgress);
     } finally {
       dismissDialog();
       await dialogHidden;
     }
-  };
+  }
+
+  /** Offers Cancel. */
+  function runTask<Result>(
+    title: string,
+    task: (options: TransferOptions) => Promise<Result>,
+  ) {
+    const controller = new AbortController();
+    return runBlockingTask(
+      {
+        title,
+        dismissLabel: t('common.cancel'),
+        onDismiss: () => controller.abort(),
+      },
+      onProgress => task({ signal: controller.signal, onProgress }),
+    );
+  }
+
+  return { runTask, runBlockingTask };
 }

@@ -5,6 +5,7 @@ import {
   MAX_BACKUP_ENTRY_COUNT,
   MAX_BACKUP_UNPACKED_BYTES,
 } from '../../modules/backup/limits';
+import { MAX_LIST_ENTRIES } from '../../modules/shoppingList/types';
 import { MAX_ITEMS_PER_TRIP } from '../../modules/trips/limits';
 
 const BYTES_PER_GIGABYTE = 2 ** 30;
@@ -16,6 +17,7 @@ export function describeError(t: TFunction, error: unknown): string | null {
   }
   return t(`errors.${error.code}`, {
     maximum: MAX_ITEMS_PER_TRIP,
+    maxListEntries: MAX_LIST_ENTRIES,
     location: error.recordPath ?? '',
     entryCount: MAX_BACKUP_ENTRY_COUNT,
     gigabytes: MAX_BACKUP_UNPACKED_BYTES / BYTES_PER_GIGABYTE,

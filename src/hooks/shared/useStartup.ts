@@ -1,6 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { createNextGeneration } from '../../data/openStorage';
+import { createNextGeneration } from '../../data/database/generations';
+import { rescueStorage } from '../../data/openStorage';
+import type { TransferOptions } from '../../data/types';
+import { createDefaultSettings } from '../../modules/settings/defaultSettings';
 import type { Services } from '../../services/services';
 import { openAppRuntime, type AppRuntime } from '../../store/appRuntime';
 import { readStartupFlags } from '../../store/startupFlags';
@@ -20,6 +23,17 @@ const ORPHAN_DELETION_DELAY_MS = 3000;
  * does a new mount: Android recreates the root view in the same JavaScript runtime.
  */
 const pendingCloses = new WeakMap<Services, Promise<unknown>>();
+
+function waitForCloses(services: Services): Promise<unknown> {
+  return Promise.resolve(pendingCloses.get(services));
+}
+
+function addPendingClose(services: Services, closing: Promise<unknown>): void {
+  pendingCloses.set(
+    services,
+    Promise.allSettled([waitForCloses(services), closing]),
+  );
+}
 
 function useRuntimeMaintenance(runtime: AppRuntime | null) {
   useEffect(() => {
@@ -49,31 +63,43 @@ export function useStartup(services: Services) {
   const [{ theme, language }, setFlags] = useState(() =>
     readStartupFlags(services.flagStorage),
   );
+  const closeStorage = useRef<() => void>(undefined);
 
   useEffect(() => {
     const reportFailure = (error: unknown) =>
       setState({ status: 'failed', error });
-    const opening = Promise.resolve(pendingCloses.get(services)).then(
-      async () => {
-        setState({ status: 'loading' });
-        if (attempt.shouldSetAside) {
-          await createNextGeneration(services);
-        }
-        const runtime = await openAppRuntime(services, reportFailure);
-        setFlags(runtime.settingsStore.getState().settings);
-        runtime.settingsStore.subscribe(({ settings }) => setFlags(settings));
-        setState({ status: 'ready', runtime });
-        return runtime;
-      },
-    );
+    const opening = waitForCloses(services).then(async () => {
+      setState({ status: 'loading' });
+      if (attempt.shouldSetAside) {
+        await createNextGeneration(services);
+      }
+      const runtime = await openAppRuntime(services, reportFailure);
+      setFlags(runtime.settingsStore.getState().settings);
+      runtime.settingsStore.subscribe(({ settings }) => setFlags(settings));
+      setState({ status: 'ready', runtime });
+      return runtime;
+    });
     opening.catch(reportFailure);
-    return () => {
-      pendingCloses.set(
+    closeStorage.current = () =>
+      addPendingClose(
         services,
-        Promise.allSettled([opening.then(runtime => runtime.storage.close())]),
+        opening.then(runtime => runtime.storage.close()),
       );
-    };
+    return closeStorage.current;
   }, [services, attempt]);
+
+  /** Damage that a query met leaves the storage open. */
+  function rescueTrips(options: TransferOptions) {
+    const defaultSettings = createDefaultSettings(
+      services.systemPreferences.getLocale(),
+    );
+    closeStorage.current?.();
+    const rescue = waitForCloses(services).then(() =>
+      rescueStorage(services, { ...options, defaultSettings }),
+    );
+    addPendingClose(services, rescue);
+    return rescue;
+  }
 
   useRuntimeMaintenance(state.status === 'ready' ? state.runtime : null);
 
@@ -81,6 +107,7 @@ export function useStartup(services: Services) {
     state,
     theme,
     language,
+    rescueTrips,
     retryStartup: () => setAttempt({ shouldSetAside: false }),
     startWithEmptyStorage: () => setAttempt({ shouldSetAside: true }),
   };

@@ -4,8 +4,10 @@ export const data = {
   deleteAll: 'Delete all data',
   deleteAllTitle: 'Delete all data?',
   deleteAllBody:
-    'Every trip, item, store and photo will be removed from this phone. Your preferences stay. This cannot be undone.',
+    'Every trip, item, store and photo will be removed from this phone, and so will your shopping list. Your preferences stay. This cannot be undone.',
   deleteAllAction: 'Delete everything',
+  deleting: 'Deleting your data',
+  deletingBody: 'Keep TagTally open until this is done.',
   deleteAllFailed: 'Not everything was deleted',
   deletedAll: 'All data deleted',
 } as const;
@@ -14,30 +16,77 @@ export const backup = {
   save: 'Save a backup',
   lastSaved: 'Last saved {{date}}',
   neverSaved: 'No backup saved yet',
-  saving: 'Preparing your backup',
-  saved: 'Backup saved',
-  saveFailed: 'The backup was not saved',
   restore: 'Restore a backup',
   checking: 'Checking the backup',
   restoreTitle: 'Restore this backup?',
   contents: 'Saved {{date}}. It holds {{trips}}, {{items}} and {{photos}}.',
   willAdd_one: '{{count}} trip will be added.',
   willAdd_other: '{{count}} trips will be added.',
-  willKeepExisting: 'Nothing already on this phone is changed.',
+  willUpdate_one: '{{count}} trip will be replaced by its newer copy.',
+  willUpdate_other: '{{count}} trips will be replaced by their newer copies.',
+  willFinishTrip:
+    'Only one trip can be in progress, so an unfinished one from a backup goes to History.',
+  willRecoverPhotos_one: '{{count}} missing photo will come back.',
+  willRecoverPhotos_other: '{{count}} missing photos will come back.',
+  willRestoreList: 'Your shopping list will be updated.',
+  willRestoreProducts: 'Renamed and merged products will be updated.',
+  willRestoreBudget: 'Its monthly budget will be restored.',
   willRestoreSettings: 'Its preferences will be restored too.',
+  outcomes: { new: 'New', updated: 'Updated', unchanged: 'Unchanged' },
+  conflict_one:
+    '{{count}} trip differs, and neither copy is known to be newer. Keep the one from:',
+  conflict_other:
+    '{{count}} trips differ, and neither copy is known to be newer. Keep those from:',
+  conflictChoices: { phone: 'This phone', backup: 'The backup' },
+  otherCurrency:
+    'This backup’s amounts are in {{otherCurrencySymbol}}. They will be shown with {{currencySymbol}} and not converted.',
   restoreAction: 'Restore',
   nothingNewTitle: 'Nothing new to restore',
   nothingNewBody: 'Every trip in it is already on this phone.',
   restoring: 'Restoring your trips',
   restored_one: '{{count}} trip restored',
   restored_other: '{{count}} trips restored',
+  restoredOther: 'Backup restored',
   restoreFailed: 'Nothing was restored',
+  exportSpreadsheet: 'Export for a spreadsheet',
+  exportSpreadsheetDetail: 'For Excel, Numbers or Sheets',
   exportCsv: 'Export as CSV',
-  exporting: 'Preparing your spreadsheet',
-  exported: 'CSV file saved',
-  exportFailed: 'The CSV file was not saved',
+  files: {
+    backup: {
+      preparing: 'Preparing your backup',
+      saved: 'Backup saved',
+      failed: 'The backup was not saved',
+    },
+    spreadsheet: {
+      preparing: 'Preparing your spreadsheet',
+      saved: 'Spreadsheet saved',
+      failed: 'The spreadsheet was not saved',
+    },
+    csv: {
+      preparing: 'Preparing your CSV file',
+      saved: 'CSV file saved',
+      failed: 'The CSV file was not saved',
+    },
+  },
+  restIsSaved: 'Everything else is in the file.',
+  reminder_one:
+    '{{count}} trip is in no backup and would be lost with this phone.',
+  reminder_other:
+    '{{count}} trips are in no backup and would be lost with this phone.',
+  reminderAction: 'Back up now',
+  dismissReminder: 'Dismiss the backup reminder',
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
+} as const;
+
+export const losses = {
+  trips_one: '{{count}} trip could not be read.',
+  trips_other: '{{count}} trips could not be read.',
+  incompleteTrips_one: '{{count}} trip is missing some items or details.',
+  incompleteTrips_other: '{{count}} trips are missing some items or details.',
+  photos_one: '{{count}} photo is missing or damaged.',
+  photos_other: '{{count}} photos are missing or damaged.',
+  records: 'Some list entries or product names could not be read.',
 } as const;
 
 export const errors = {
@@ -48,7 +97,8 @@ export const errors = {
   emptyTrip: 'A trip needs at least one item.',
   itemLimitReached:
     'A trip can hold at most {{maximum}} items. Finish it and start another.',
-  listLimitReached: 'The shopping list is full.',
+  listLimitReached:
+    'The shopping list holds at most {{maxListEntries}} entries, so nothing was added.',
   quantityOutOfRange: 'The quantity cannot go any further.',
   discountAboveGross:
     'The discount would be more than the price. Open the item to lower it first.',
@@ -95,7 +145,7 @@ export const recovery = {
   },
   damagedDatabase: {
     title: 'Your trips could not be read',
-    body: 'The file that holds them is damaged. Nothing has been deleted. Try again, or start afresh and restore a backup.',
+    body: 'The file that holds them is damaged. Nothing has been deleted. TagTally can copy every trip and photo that is still readable into a new file.',
   },
   diskFull: {
     title: 'Storage is full',
@@ -105,10 +155,21 @@ export const recovery = {
     title: 'Your trips could not be opened',
     body: 'Nothing has been deleted. Try again, or restart your phone.',
   },
+  rescue: 'Rescue my trips',
+  rescuing: 'Rescuing your trips',
+  rescued_one: '{{count}} trip rescued',
+  rescued_other: '{{count}} trips rescued',
+  nothingLost: 'No trip or photo was lost.',
+  restoreHint:
+    'If you have a backup, restore it in Settings to bring back what is missing.',
+  rescueFailed: 'The rescue did not finish',
+  continue: 'Continue',
+  rescueSetAside: 'Rescue earlier trips',
+  rescueSetAsideDetail: 'Kept aside by “Start afresh”',
   startAfresh: 'Start afresh',
   startAfreshTitle: 'Start with no trips?',
   startAfreshBody:
-    'The old file and its photos are kept aside on this phone until you use “Delete all data”. You can restore a backup in Settings.',
+    'The old file and its photos are kept aside on this phone until you use “Delete all data”. In Settings you can rescue them later or restore a backup.',
   crashTitle: 'Something went wrong',
   crashBody: 'Everything you saved is safe.',
 } as const;

@@ -10,12 +10,15 @@ import { toStorableText } from '../text/storableText';
 import { INDICATOR_STYLES } from '../trips/types';
 import {
   amountSchema,
+  counterSchema,
   createTextSchema,
+  idSchema,
   timestampSchema,
 } from './valueSchemas';
 
 export const BACKUP_HEADER = { format: 'tagtally-backup', version: 2 } as const;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';
+export const SHARED_RECORDS_ENTRY_NAME = 'products.json';
 
 /** The part of the manifest that every version shares. */
 export const headerSchema = z.object({
@@ -23,7 +26,7 @@ export const headerSchema = z.object({
   version: z.int().positive(),
 });
 
-/** The fields with a default are absent in version 1. */
+/** The optional fields are absent in version 1. */
 export const preferencesSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
   currencySymbol: createTextSchema(MAX_CURRENCY_SYMBOL_LENGTH).refine(
@@ -33,13 +36,17 @@ export const preferencesSchema = z.object({
   decimalDelimiter: z.enum(DECIMAL_DELIMITERS),
   fractionDigits: z.literal([0, 2]),
   defaultIndicator: z.enum(INDICATOR_STYLES),
-  language: z.enum(LANGUAGE_PREFERENCES).default('auto'),
-  isLiveReadingOn: z.boolean().default(true),
-  monthlyBudgetMinor: amountSchema.positive().nullable().default(null),
+  language: z.enum(LANGUAGE_PREFERENCES).optional(),
+  isLiveReadingOn: z.boolean().optional(),
+  monthlyBudgetMinor: amountSchema.positive().nullable().optional(),
 });
 
 export const manifestSchema = headerSchema.extend({
   createdAt: timestampSchema,
+  /** The database that saved the backup, and which of its backups this is. */
+  origin: z
+    .object({ sourceId: idSchema, backupNumber: counterSchema })
+    .optional(),
   tripFileCount: z.int().nonnegative(),
   settings: preferencesSchema,
 });

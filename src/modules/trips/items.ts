@@ -1,5 +1,4 @@
 import { DEFAULT_PRICING } from '../checkout/itemPricing';
-import { hasRoundingDiscount } from '../money/pricing';
 import { getDefaultTaxRateIndex, type TaxPreferences } from './taxRates';
 import type { Item, ItemDraft } from './types';
 
@@ -25,11 +24,6 @@ export function createItemDraft(
     ...fields,
     unitPriceMinor: fields.unitPriceMinor ?? 0,
   };
-}
-
-/** No column marks a multi-buy, so it is inferred only for items that the price scanner added. */
-export function isMultiBuyItem(item: ItemDraft): boolean {
-  return item.source === 'ocr' && hasRoundingDiscount(item);
 }
 
 export function countUnpricedItems(items: Item[]): number {

@@ -4,17 +4,22 @@ import { AppText, Caption } from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import { useDataActions } from '../../hooks/settings/useDataActions';
+import { useExportActions } from '../../hooks/settings/useExportActions';
+import { useRestoreAction } from '../../hooks/settings/useRestoreAction';
 import {
   useDateFormatter,
   usePreferences,
 } from '../../hooks/shared/usePreferences';
 import { space } from '../../theme/tokens';
+import { RestoreSheet } from './RestoreSheet';
 
 export function DataCard() {
   const { t } = useTranslation();
   const { lastBackupAt } = usePreferences();
   const { formatDateTime } = useDateFormatter();
-  const { saveBackup, restoreBackup, exportCsv, deleteAllData } =
+  const { saveBackup } = useExportActions();
+  const { restoreBackup, request } = useRestoreAction();
+  const { hasSetAsideData, rescueSetAsideData, deleteAllData } =
     useDataActions();
   return (
     <Card style={styles.card}>
@@ -37,17 +42,21 @@ export function DataCard() {
         label={t('backup.restore')}
         onPress={restoreBackup}
       />
-      <MenuRow
-        icon="table-arrow-right"
-        label={t('backup.exportCsv')}
-        onPress={exportCsv}
-      />
+      {hasSetAsideData && (
+        <MenuRow
+          icon="lifebuoy"
+          label={t('recovery.rescueSetAside')}
+          detail={t('recovery.rescueSetAsideDetail')}
+          onPress={rescueSetAsideData}
+        />
+      )}
       <MenuRow
         isDestructive
         icon="trash-can-outline"
         label={t('data.deleteAll')}
         onPress={deleteAllData}
       />
+      {request && <RestoreSheet {...request} />}
     </Card>
   );
 }

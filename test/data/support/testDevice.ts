@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { openStorage } from '../../../src/data/openStorage';
-import type { PhotoChange, Storage } from '../../../src/data/repositories';
+import type { Storage } from '../../../src/data/repositories';
+import type { PhotoChange } from '../../../src/data/types';
 import type { Settings } from '../../../src/modules/settings/types';
 import { createItemDraft } from '../../../src/modules/trips/items';
 import type { ItemDraft, TripDraft } from '../../../src/modules/trips/types';
@@ -108,9 +109,10 @@ export async function openTestDevice(services = createStorageServices()) {
       const bytes = services.fileSystem.files.get(path);
       return bytes ? Buffer.from(bytes).toString('latin1') : null;
     },
+    /** Omits the checksum cache. */
     listAppFiles: () =>
-      [...services.fileSystem.files.keys()].filter(path =>
-        path.startsWith('/app/'),
+      [...services.fileSystem.files.keys()].filter(
+        path => path.startsWith('/app/') && !path.endsWith('/checksums.json'),
       ),
     startTrip: (fields?: Partial<TripDraft>) =>
       device.storage.trips.startTrip(createTripDraft(fields)),
