@@ -71,7 +71,14 @@ function readTag(
     return EMPTY_READING;
   }
 
-  const name = suggestName(lines, captions, anchor, currency.symbol);
+  const name = suggestName({
+    lines,
+    captions,
+    sizes,
+    price: anchor,
+    symbol: currency.symbol,
+    framingBox,
+  });
   const size = byWeight ? null : selectSize(sizes, price, name?.lines ?? []);
   return {
     candidates: createCandidates({ ...sources, prices, lines }),

@@ -23,6 +23,8 @@ const OPTIONAL_SPACE = "[\\s.'-]{0,2}";
 const WORD_BOUNDARY = '(?:(?<![a-zа-я])|(?![a-zа-я]))';
 /** Too long to occur inside another word by chance. */
 const DISTINCTIVE_PHRASE = /^[a-z ]{8,}$/;
+/** A letter with which every match of a phrase starts. */
+const FIRST_LETTER = /^[a-z](?![?*+{]|.*\|)/;
 
 function getTermRows(term: string): string[] {
   const rows = VOCABULARIES.flatMap(vocabulary => vocabulary[term] ?? []);
@@ -45,8 +47,25 @@ function listPhrases(rows: string[]): string[] {
   return [...new Set(phrases)];
 }
 
+/**
+ * Joins `phrases` as alternatives, grouped by first letter: "ea|each|cada" becomes
+ * "e(?:a|ach)|c(?:ada)". Hermes tries each alternative at each position of a text.
+ */
+function joinPhrases(phrases: string[]): string {
+  const groups = new Map<string, string[]>();
+  for (const phrase of phrases) {
+    const letter = FIRST_LETTER.exec(phrase)?.[0] ?? '';
+    const rest = phrase.slice(letter.length);
+    groups.set(letter, [...(groups.get(letter) ?? []), rest]);
+  }
+  return Array.from(
+    groups,
+    ([letter, rests]) => `${letter}(?:${rests.join('|')})`,
+  ).join('|');
+}
+
 function joinAlternatives(row: string): string {
-  return `(?:${listPhrases([row]).join('|')})`;
+  return `(?:${joinPhrases(listPhrases([row]))})`;
 }
 
 /**
@@ -66,14 +85,12 @@ export function expandTerms(source: string): string {
  */
 export function compilePhrases(rows: string[]): string {
   const phrases = listPhrases(rows);
-  const alternatives = phrases.filter(phrase =>
-    DISTINCTIVE_PHRASE.test(phrase),
-  );
+  const distinctive = phrases.filter(phrase => DISTINCTIVE_PHRASE.test(phrase));
   const bounded = phrases.filter(phrase => !DISTINCTIVE_PHRASE.test(phrase));
-  if (bounded.length > 0) {
-    alternatives.unshift(
-      `${WORD_BOUNDARY}(?:${bounded.join('|')})${WORD_BOUNDARY}`,
-    );
-  }
+  const alternatives = [
+    bounded.length > 0 &&
+      `${WORD_BOUNDARY}(?:${joinPhrases(bounded)})${WORD_BOUNDARY}`,
+    joinPhrases(distinctive),
+  ].filter(Boolean);
   return `(?:${alternatives.join('|').replace(/ /g, OPTIONAL_SPACE)})`;
 }

@@ -34,7 +34,14 @@ export function assignRole<Value extends Amount>(
 ): Value {
   return {
     ...amount,
-    context: { role, quantity, side: 'nearby', text: '', measure: null },
+    context: {
+      role,
+      quantity,
+      side: 'nearby',
+      phrase: '',
+      text: '',
+      measure: null,
+    },
   };
 }
 

@@ -154,6 +154,7 @@ export const CONTEXT_RULES: ContextRule[] = [
     before: ['{average} (?:{article} {item})?'],
     nearby: ['{quantityTier}'],
   },
+  { role: 'current', nearby: ['{minimumCount} 1(?![\\d.,])[a-z]*'] },
   { role: 'countTotal', before: [`^${COUNT} {item} a? {current}?`] },
   { role: 'reference', before: ['{reference}, {maximumPrice}'] },
   {

@@ -10,6 +10,7 @@ export interface AmountContext {
   role: AmountRole;
   /** The side of the amount on which the phrase stands. */
   side: 'before' | 'after' | 'nearby';
+  phrase: string;
   /** The line that holds the phrase, without the amount. */
   text: string;
   /** The unit count of a multi-buy or a tier, otherwise 1. */
@@ -18,19 +19,27 @@ export interface AmountContext {
   measure: PackageSize | null;
 }
 
-/** "before" and "after" allow punctuation between the phrase and the amount. */
+/**
+ * "before" and "after" allow punctuation between the phrase and the amount. Group 1
+ * is the phrase. "before" matches backwards from the end, not at every position,
+ * and spells "^" as "(?<!.)", since Hermes mishandles it inside a lookbehind.
+ */
 const SIDE_TEMPLATES = [
-  { side: 'after', prefix: '^[ *.¤]*', suffix: '' },
-  { side: 'before', prefix: '', suffix: '[ :;.=*!¤-]*$' },
-  { side: 'nearby', prefix: '', suffix: '' },
+  ['after', (source: string) => `^[ *.¤]*(${source})`],
+  [
+    'before',
+    (source: string) =>
+      `$(?<=(${source.replace(/(?<!\[)\^/g, '(?<!.)')})[ :;.=*!¤-]*?)`,
+  ],
+  ['nearby', (source: string) => `(${source})`],
 ] as const;
 
 const getMatchers = createLazyValue(() =>
   CONTEXT_RULES.flatMap(({ role, number, ...phrases }) =>
-    SIDE_TEMPLATES.flatMap(({ side, prefix, suffix }) => {
+    SIDE_TEMPLATES.flatMap(([side, createSource]) => {
       const source = phrases[side] && compilePhrases(phrases[side]);
       return source
-        ? { role, number, side, pattern: new RegExp(prefix + source + suffix) }
+        ? { role, number, side, pattern: new RegExp(createSource(source)) }
         : [];
     }),
   ),
@@ -62,12 +71,14 @@ function matchRules(
       texts[side] !== '' && number?.test(numberText) !== false;
     const match = isApplicable && pattern.exec(texts[side]);
     if (match) {
+      const [, phrase = '', ...counts] = match;
       return {
         role,
         side,
+        phrase,
         text: `${texts.before}\n${texts.after}`,
-        quantity: Number(match.slice(1).join('')) || 1,
-        measure: role === 'unitPrice' ? findMeasure(match[0]) : null,
+        quantity: Number(counts.join('')) || 1,
+        measure: role === 'unitPrice' ? findMeasure(phrase) : null,
       };
     }
   }

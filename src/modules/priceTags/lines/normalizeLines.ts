@@ -47,12 +47,21 @@ export function validateFrame(frame: Frame | undefined): Frame | null {
 }
 
 function getTextHeight(line: RecognizedLine, frame: Frame | null): number {
+  const [topLeft, , , bottomLeft] = line.cornerPoints ?? [];
+  // Unlike the frame, the corners give the height of tilted text.
+  const cornerHeight =
+    topLeft && bottomLeft
+      ? Math.hypot(topLeft.x - bottomLeft.x, topLeft.y - bottomLeft.y)
+      : 0;
   const isVertical =
     frame !== null &&
     frame.height / frame.width >
       Math.max(1.2, MAX_CHARACTER_ASPECT_RATIO / line.text.length);
   if (isVertical) {
     return frame.width;
+  }
+  if (isPositive(cornerHeight)) {
+    return cornerHeight;
   }
   const height = isPositive(line.height)
     ? line.height

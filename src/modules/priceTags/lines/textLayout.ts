@@ -1,9 +1,16 @@
-import { getBottom, getCenter, getDistance } from '../../geometry/frames';
+import {
+  getBottom,
+  getCenter,
+  getDistance,
+  getOverlapRatio,
+} from '../../geometry/frames';
+import type { Frame } from '../../geometry/types';
 import type { TextRegion } from './normalizeLines';
 
 /** In multiples of the height of a tag's largest amount. */
 const TYPICAL_TAG_RADIUS = 1.5;
 const MAX_TAG_RADIUS = 3.5;
+const OUTSIDE_FRAMING_BOX_WEIGHT = 0.35;
 
 /** In multiples of the height of `region`. Without frames, each line in between counts 2. */
 export function getTextDistance(region: TextRegion, other: TextRegion): number {
@@ -37,6 +44,16 @@ export function canShareTag(region: TextRegion, other: TextRegion): boolean {
     getDistance(frame, otherFrame) <=
       Math.max(region.height, other.height) * MAX_TAG_RADIUS
   );
+}
+
+/** 1 inside `framingBox`, and less the more of the text lies outside it. */
+export function getFramingWeight(
+  { frame }: TextRegion,
+  framingBox?: Frame,
+): number {
+  const outsideRatio =
+    frame && framingBox ? 1 - getOverlapRatio(frame, framingBox) : 0;
+  return 1 - outsideRatio ** 2 * (1 - OUTSIDE_FRAMING_BOX_WEIGHT);
 }
 
 /** True when `region` is above `other`, or to its left in the same row. */

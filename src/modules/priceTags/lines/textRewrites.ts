@@ -11,6 +11,13 @@ interface TextRewrite {
   symbols?: string[];
 }
 
+/** A longer line without a digit is neither a misread amount nor its marker. */
+const MAX_MARKER_LINE_LENGTH = 8;
+const CURRENCY_SIGN = new RegExp(
+  `(?:\\b(?:us|hk|nz|nt|mx|[acrs])(?=\\$))?(?!¢)[${CURRENCY_SIGNS}]`,
+  'g',
+);
+
 function createRewrite(
   pattern: RegExp | string,
   replacement: string,
@@ -60,8 +67,7 @@ const createCharacterRewrites = () => [
   // "3OOG"
   createRewrite(/(?<=\do?)o(?=o? ?(?:g|ml)\b)/, '0'),
   // "Two for $5"
-  createRewrite(/\btwo(?= ?for)/, '2'),
-  createRewrite(/\bthree(?= ?for)/, '3'),
+  createRewrite(/^two(?= ?for)/, '2'),
   // The ordinal "2º", which folds to "2o".
   createRewrite(/(?<=(?<!.)[23])o(?= ?[a-z-])/, '°'),
   // Digits: "1O,90", "2.5O", "S.99", "l.99", "B.49". The "l" of "1.5l" stays a unit.
@@ -77,10 +83,7 @@ const createMarkerRewrites = () => [
   // In "any 2 £ 5" the marker does not belong to the 2.
   createRewrite(/(?<=[a-z] ?\d{1,2}) (?=r\$|[£¥₹₩]|[$€] \d+[.,]\d)/, '; '),
   createRewrite(expandTerms('(?<![a-zа-я]){currency}(?![a-zа-я])\\.?'), '¤'),
-  createRewrite(
-    `(?:\\b(?:us|hk|nz|nt|mx|[acrs])(?=\\$))?(?!¢)[${CURRENCY_SIGNS}]`,
-    '¤',
-  ),
+  createRewrite(CURRENCY_SIGN, '¤'),
   createRewrite(/(?<=\d)(?:[pc]| ?cents?)(?![a-z\d]|\/u\b)/, '¢'),
   createRewrite(/(?<=\d)(?:p(?=per|each)|c(?=dep)|cent(?=pfand))/, '¢'),
   createRewrite(/(?<=\d) ?cts?\b/, '¢', ['€']),
@@ -129,13 +132,15 @@ export function createTextRewriter(symbol: string): (text: string) => string {
     ...getRewrites().filter(({ symbols }) => symbols?.includes(symbol) ?? true),
     ...createAbbreviationRewrites(symbol),
   ];
-  return foldedText =>
-    normalizeNotation(
-      rewrites.reduce(
-        (text, { pattern, replacement }) => text.replace(pattern, replacement),
-        foldedText,
-      ),
-    )
-      .replace(RAISED_CENTS_GAP, ':')
-      .trim();
+  return foldedText => {
+    if (foldedText.length > MAX_MARKER_LINE_LENGTH && !/\d/.test(foldedText)) {
+      return foldedText.replace(CURRENCY_SIGN, '¤');
+    }
+    const text = rewrites.reduce(
+      (result, { pattern, replacement }) =>
+        result.replace(pattern, replacement),
+      foldedText,
+    );
+    return normalizeNotation(text).replace(RAISED_CENTS_GAP, ':').trim();
+  };
 }

@@ -1,99 +1,142 @@
-import { createLazyValue } from '../../createLazyValue';
-import { getCenter, getDistance, getGaps } from '../../geometry/frames';
-import { compilePhrases } from '../../vocabulary/phrases';
+import { sumValues } from '../../checkout/amounts';
+import { getCenter, getGaps } from '../../geometry/frames';
+import type { Frame } from '../../geometry/types';
+import { isExplicitAmount, type Amount } from '../amounts/amount';
 import type { Caption } from '../amounts/applyCaptions';
 import type { TagLine, TextRegion } from '../lines/normalizeLines';
+import {
+  canShareTag,
+  getFramingWeight,
+  getTextDistance,
+  getWholeLine,
+} from '../lines/textLayout';
 import { CYRILLIC_SYMBOLS } from '../tagCurrency';
+import type { PrintedSize } from './findSizes';
+import { cleanNameText, countLetters, rateNameLine } from './nameLines';
+
+interface NameSources {
+  lines: TagLine[];
+  amounts: Amount[];
+  captions: Caption[];
+  sizes: PrintedSize[];
+  price: TextRegion;
+  /** `TagCurrency.symbol` */
+  symbol: string;
+  framingBox?: Frame;
+}
+
+interface NameLine extends TagLine {
+  rating: number;
+}
 
 /** Currencies of countries whose script the engines turn into Latin noise. */
-const NON_LATIN_CURRENCIES = [
+const NON_LATIN_SYMBOLS = [
   ...CYRILLIC_SYMBOLS,
   ...['¥', '円', '元', '₩', '원', '฿', '₪', '֏', '₾'],
 ];
-
-const getSloganPattern = createLazyValue(
-  () => new RegExp(compilePhrases(['{slogan}'])),
-);
-
-const LETTER = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ӿḀ-ỿ]/g;
-/** Signs of text that an engine could not read, tested on the printed line. */
-const NOISE_PATTERNS = [
-  // A character that product names do not contain.
-  /[^\w À-ɏͰ-ӿḀ-ỿ.,'’&%+/()*!-]/,
-  // A change of case inside a word: "ToMAToES".
-  /\b[A-Za-z]?[a-z][A-Z]{2}|[A-Z]{2}[a-z]+[A-Z]|[A-Z]{2}[a-z]{3}|[a-z][A-Z][a-z]?[A-Z]/,
-  // A digit inside a word, or an item number.
-  /(?:^|[A-Za-z])\d[A-Za-z]{3}|\d{5}/,
-  // The cut-off end of a word, or a sentence.
-  /^[a-z]+$|(?: [a-z]+){3} .* /,
-  // Words that ran together, or an unpronounceable run.
-  /[a-z\d]{22}|[bcdfgjklmnpqvwxz]{5}|([a-z])\1\1/i,
-];
-const PRONOUNCEABLE_WORD = /(?=[a-z]*[aeiouy])[a-z]{4}|[α-ωа-я]{4}/;
 const TRAILING_PRICE = /\s\S*\d[.,]\d\d\b.*$/;
-const MIN_LETTER_RATIO = 0.5;
-const MAX_NAME_LENGTH = 60;
+const ITEM_NUMBER = /\d{5}/;
 
-/** Multiples of the price's height. */
-const MAX_DISTANCE = 3;
-const MAX_SHORT_TEXT_DISTANCE = 1.5;
-const MAX_HORIZONTAL_GAP = 1.5;
-const MIN_HEIGHT = 0.12;
-/** Most tags print the name above the price. */
-const BELOW_PRICE_WEIGHT = 0.6;
-/** Short text is a logo when far from the price, and a misread barcode when below it. */
-const MAX_SHORT_TEXT_LENGTH = 9;
+const MAX_NAME_LINE_COUNT = 3;
+const MAX_NAME_LENGTH = 90;
 /** Length adds no evidence beyond that of a typical name. */
-const TYPICAL_NAME_LENGTH = 25;
-/** Lines of one name have similar heights and less than this share of a line between them. */
-const MAX_LINE_GAP = 0.5;
-const MAX_LINE_HEIGHT_RATIO = 1.6;
+const TYPICAL_LETTER_COUNT = 20;
+/** As a share of the price's height. Smaller is small print; much larger is packaging. */
+const TYPICAL_HEIGHTS = { min: 0.3, max: 0.9 };
+const WEIGHTS = { belowPrice: 0.8, withoutSize: 0.8, withoutItemNumber: 0.8 };
+const MAX_ITEM_NUMBER_DISTANCE = 2.5;
+const MIN_SCORE = 0.25;
 
-function isNameLine({ printedText, text }: TagLine): boolean {
-  const letterCount = printedText.match(LETTER)?.length ?? 0;
+/** Multiples of a line's height, within which the next line continues its name. */
+const MAX_LINE_GAP = 0.7;
+const MAX_MISALIGNMENT = 1.2;
+const MAX_HEIGHT_RATIO = 1.6;
+
+/** True when `next` starts directly below `line`, aligned left or centred, in like print. */
+function isContinuation(line: TagLine, next: TagLine): boolean {
+  const height = Math.min(line.height, next.height);
+  if (Math.max(line.height, next.height) > height * MAX_HEIGHT_RATIO) {
+    return false;
+  }
+  if (!line.frame || !next.frame) {
+    return next.lineIndex === line.lineIndex + 1;
+  }
+  const center = getCenter(line.frame);
+  const nextCenter = getCenter(next.frame);
+  const misalignment = Math.min(
+    Math.abs(line.frame.left - next.frame.left),
+    Math.abs(center.x - nextCenter.x),
+  );
   return (
-    printedText.length <= MAX_NAME_LENGTH &&
-    letterCount >= printedText.length * MIN_LETTER_RATIO &&
-    PRONOUNCEABLE_WORD.test(text) &&
-    !/[¤¢]|\d[.,]\d\d(?! ?(?:l|kg|oz))/.test(text) &&
-    !NOISE_PATTERNS.some(pattern => pattern.test(printedText)) &&
-    !getSloganPattern().test(text)
+    nextCenter.y > center.y + height / 4 &&
+    getGaps(line.frame, next.frame).y < height * MAX_LINE_GAP &&
+    misalignment < height * MAX_MISALIGNMENT
   );
 }
 
-/** Returns 0 for a line too far from `price`, or too small, to name it. */
-function scoreLine(line: TagLine, price: TextRegion): number {
-  const [distance, horizontalGap, isBelow] =
-    line.frame && price.frame
-      ? [
-          getDistance(line.frame, price.frame) / price.height,
-          getGaps(line.frame, price.frame).x / price.height,
-          line.frame.top > getCenter(price.frame).y,
-        ]
-      : [0, 0, line.lineIndex > price.lineIndex];
-  const isShort = line.text.length <= MAX_SHORT_TEXT_LENGTH;
-  const isOnTag =
-    distance <= (isShort ? MAX_SHORT_TEXT_DISTANCE : MAX_DISTANCE) &&
-    horizontalGap <= MAX_HORIZONTAL_GAP &&
-    line.height >= price.height * MIN_HEIGHT &&
-    (!isBelow || !isShort);
-  const size = Math.sqrt(
-    line.height * Math.min(line.text.length, TYPICAL_NAME_LENGTH),
-  );
-  return isOnTag
-    ? (size * (isBelow ? BELOW_PRICE_WEIGHT : 1)) / (1 + distance / 2)
-    : 0;
+function groupIntoBlocks(lines: NameLine[]): NameLine[][] {
+  const getTop = (line: TagLine) => line.frame?.top ?? line.lineIndex;
+  const blocks: NameLine[][] = [];
+  for (const line of [...lines].sort((a, b) => getTop(a) - getTop(b))) {
+    const block = blocks.find(blockLines =>
+      blockLines.slice(-1).every(last => isContinuation(last, line)),
+    );
+    if (block) {
+      block.push(line);
+    } else {
+      blocks.push([line]);
+    }
+  }
+  return blocks.map(block => block.slice(0, MAX_NAME_LINE_COUNT));
 }
 
-function isContinuation(line: TagLine, other: TagLine): boolean {
-  const minHeight = Math.min(line.height, other.height);
-  const maxHeight = Math.max(line.height, other.height);
-  const gaps = line.frame && other.frame && getGaps(line.frame, other.frame);
+function isBelow(line: TagLine, price: TextRegion): boolean {
+  return line.frame && price.frame
+    ? line.frame.top > getCenter(price.frame).y
+    : line.lineIndex > price.lineIndex;
+}
+
+/** The price and the amounts around it, which together show where the tag is. */
+function listAnchors({ amounts, price }: NameSources): TextRegion[] {
+  const tokens = amounts.filter(isExplicitAmount).map(({ token }) => token);
+  return [price, ...tokens.filter(token => canShareTag(token, price))].map(
+    anchor => ({ ...getWholeLine(anchor), height: price.height }),
+  );
+}
+
+/** From 0 to 1. A size or an item number beside a text shows that it is on the tag. */
+function scoreBlock(
+  block: NameLine[],
+  anchors: TextRegion[],
+  { lines, sizes, price, framingBox }: NameSources,
+): number {
+  const getMean = (getValue: (line: NameLine) => number) =>
+    sumValues(block.map(getValue)) / block.length;
+  const isNear = (other: TagLine, maxDistance: number) =>
+    block.some(line => getTextDistance(line, other) <= maxDistance);
+
+  const letterCount = sumValues(
+    block.map(line => countLetters(line.printedText) * line.rating ** 2),
+  );
+  const height = getMean(line => line.height) / price.height;
+  const distances = anchors.map(anchor =>
+    anchor.frame
+      ? Math.min(...block.map(line => getTextDistance(anchor, line)))
+      : 0,
+  );
+  const distance = ((distances[0] ?? 0) + Math.min(...distances)) / 2;
+  const hasItemNumber = lines.some(
+    line =>
+      ITEM_NUMBER.test(line.text) && isNear(line, MAX_ITEM_NUMBER_DISTANCE),
+  );
   return (
-    maxHeight <= minHeight * MAX_LINE_HEIGHT_RATIO &&
-    (gaps
-      ? gaps.x < 0 && gaps.y < minHeight * MAX_LINE_GAP
-      : Math.abs(line.lineIndex - other.lineIndex) === 1)
+    Math.sqrt(Math.min(1, letterCount / TYPICAL_LETTER_COUNT)) *
+    Math.min(1, height / TYPICAL_HEIGHTS.min, TYPICAL_HEIGHTS.max / height) *
+    (1 / (1 + (distance / 2.5) ** 2)) *
+    Math.sqrt(getMean(line => getFramingWeight(line, framingBox))) *
+    (block.every(line => isBelow(line, price)) ? WEIGHTS.belowPrice : 1) *
+    (sizes.some(({ line }) => isNear(line, 1)) ? 1 : WEIGHTS.withoutSize) *
+    (hasItemNumber ? 1 : WEIGHTS.withoutItemNumber)
   );
 }
 
@@ -106,39 +149,47 @@ function removePrice(line: TagLine): TagLine {
   };
 }
 
-/**
- * Returns up to two lines near `price` as printed, or null when none reads like
- * a product name. `symbol` is the folded currency symbol.
- */
-export function suggestName(
-  lines: TagLine[],
-  captions: Caption[],
-  price: TextRegion,
-  symbol: string,
+function listNameLines(
+  anchors: TextRegion[],
+  { lines, captions, price, symbol }: NameSources,
 ) {
-  const isLatinNoise = NON_LATIN_CURRENCIES.includes(symbol);
-  const [best, ...others] = lines
-    .filter(line => captions.every(caption => caption.line !== line))
+  const isLatinNoise = NON_LATIN_SYMBOLS.includes(symbol);
+  // "Cola regular" is a name that only ends like a caption.
+  const captionLines = captions
+    .filter(
+      ({ line, context }) =>
+        context.side === 'nearby' ||
+        context.phrase.length * 2 > line.text.length,
+    )
+    .map(({ line }) => line);
+  return lines
+    .filter(
+      line =>
+        (!isLatinNoise || /[а-я]/.test(line.text)) &&
+        anchors.some(anchor => canShareTag(line, anchor)) &&
+        !captionLines.includes(line),
+    )
     .map(line =>
       line.lineIndex === price.lineIndex ? removePrice(line) : line,
     )
-    .filter(line => !isLatinNoise || /[а-я]/.test(line.text))
-    .map(line => ({ line, score: scoreLine(line, price) }))
-    .filter(({ line, score }) => score > 0 && isNameLine(line))
-    .sort((first, second) => second.score - first.score)
-    .map(({ line }) => line);
+    .map(line => ({ ...line, rating: rateNameLine(line) }))
+    .filter(({ rating }) => rating > 0);
+}
+
+/** The block of lines near the price that reads most like a product name, if any does. */
+export function suggestName(
+  sources: NameSources,
+): { text: string; lines: TagLine[]; score: number } | null {
+  const anchors = listAnchors(sources);
+  const [best] = groupIntoBlocks(listNameLines(anchors, sources))
+    .map(lines => ({ lines, score: scoreBlock(lines, anchors, sources) }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((first, second) => second.score - first.score);
   if (!best) {
     return null;
   }
-  const getTop = (line: TagLine) => line.frame?.top ?? line.lineIndex;
-  const name = [best, ...others.filter(line => isContinuation(best, line))]
-    .slice(0, 2)
-    .sort((first, second) => getTop(first) - getTop(second))
-    .map(line => line.printedText.replace(/^[*.,-]+/, ''))
+  const text = best.lines
+    .map(({ printedText }) => cleanNameText(printedText))
     .join(' ');
-  return {
-    text: name.length <= MAX_NAME_LENGTH ? name : best.printedText,
-    lines: [best],
-    score: Math.min(1, name.length / TYPICAL_NAME_LENGTH),
-  };
+  return { ...best, text: text.slice(0, MAX_NAME_LENGTH).trim() };
 }

@@ -1,8 +1,9 @@
-import { getGaps, getOverlapRatio } from '../../geometry/frames';
+import { getGaps } from '../../geometry/frames';
 import type { Frame } from '../../geometry/types';
 import type { MinorAmount } from '../../money/types';
 import { isExplicitAmount, isPrice, type Amount } from '../amounts/amount';
 import type { Token } from '../amounts/extractTokens';
+import { getFramingWeight } from '../lines/textLayout';
 
 /** One value of an amount. */
 export interface ScoredAmount extends Amount {
@@ -16,7 +17,6 @@ const WEIGHTS = {
   /** A second value that the tag prints again, explicitly, is the right one. */
   confirmedSecondValue: 1.05,
   confirmed: 1.3,
-  outsideFramingBox: 0.35,
   /** North American tags print the unit price on the left, as large as the price. */
   leftOfEqualAmount: 0.8,
 };
@@ -46,12 +46,6 @@ function getLayoutWeight({ token, context }: Amount, amounts: Amount[]) {
         isLeftOfEqualToken(token, other.token),
     );
   return isLeftOfPrice ? WEIGHTS.leftOfEqualAmount : 1;
-}
-
-function getFramingWeight({ frame }: Token, framingBox?: Frame): number {
-  const outsideRatio =
-    frame && framingBox ? 1 - getOverlapRatio(frame, framingBox) : 0;
-  return 1 - outsideRatio ** 2 * (1 - WEIGHTS.outsideFramingBox);
 }
 
 function getSecondValueWeight(valueMinor: MinorAmount, amounts: Amount[]) {

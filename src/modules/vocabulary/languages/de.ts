@@ -51,7 +51,7 @@ export const de: Vocabulary = {
   third: 'dritte[nrs]?',
   fourth: 'vierte[nrs]?',
   ordinalSuffix: 'te[nrs]?',
-  single: 'einzel[a-z]*',
+  single: 'einzel(?:preis|kauf|{item}), ^einzeln\\W*$',
   alternative: 'oder, sonst',
   average: 'entspricht',
   included: 'inkl, inklusive, enthalten, enthalt, davon',

@@ -24,7 +24,7 @@ export const fr: Vocabulary = {
   loyalty: 'avec (?:la )?carte, prix carte, fidelite',
   container: 'bouteilles?, canettes?',
   each: 'ch, chacun',
-  minimumCount: 'a?partir de, des, par, achat de',
+  minimumCount: 'a?partir de, des, ^par, achat de',
   orMore: '(?:ou|et) plus',
   buy: 'achetez(?: en)?, prenez(?: en)?',
   bought: 'achetee?s?',

@@ -1,0 +1,56 @@
+import { createLazyValue } from '../../createLazyValue';
+import { compilePhrases } from '../../vocabulary/phrases';
+import type { TagLine } from '../lines/normalizeLines';
+
+const LETTERS = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ӿḀ-ỿ]/g;
+const PRONOUNCEABLE_WORD = /(?=[a-z]*[aeiouy])[a-z]{3}|[α-ωа-я]{3}/;
+const AMOUNT = /[¤¢]|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
+const MIN_LETTER_RATIO = 0.4;
+
+/** Signs that a printed line is no name or was misread, each with its weight. */
+const DEFECTS: [pattern: RegExp, weight: number][] = [
+  // A character that product names do not contain.
+  [/[^\w À-ɏͰ-ӿḀ-ỿ.,'’"“”&%+/()*!®™-]/, 0.6],
+  // A change of case inside a word: "ToMAToES".
+  [/\b[A-Za-z]?[a-z][A-Z]{2}|[A-Z]{2}[a-z]+[A-Z]|[a-z][A-Z][a-z]?[A-Z]/, 0.55],
+  // An item number or a date.
+  [/\d{5}|\d[/.]\d\d[/.]\d/, 0.35],
+  // An unpronounceable run.
+  [/[bcdfgjklmnpqvwxz]{6}|([a-z])\1\1/i, 0.6],
+  // The cut-off end of a word, or the rest of a sentence.
+  [/^[a-z]/, 0.7],
+  // A sentence, a field or a bullet point.
+  [/(?: [a-z]+){4}[.,;]|[a-z][:;]|^[•·>]/, 0.4],
+];
+
+const getSloganPattern = createLazyValue(
+  () => new RegExp(compilePhrases(['{slogan}'])),
+);
+
+export function countLetters(text: string): number {
+  return text.match(LETTERS)?.length ?? 0;
+}
+
+/** How much `line` reads like a part of a product name, from 0 to 1. */
+export function rateNameLine({ printedText, text }: TagLine): number {
+  const isName =
+    countLetters(printedText) >= printedText.length * MIN_LETTER_RATIO &&
+    PRONOUNCEABLE_WORD.test(text) &&
+    !AMOUNT.test(text) &&
+    !getSloganPattern().test(text);
+  return isName
+    ? DEFECTS.reduce(
+        (rating, [pattern, weight]) =>
+          pattern.test(printedText) ? rating * weight : rating,
+        1,
+      )
+    : 0;
+}
+
+/** Removes stray marks, and repairs the size in "Bar5OG". */
+export function cleanNameText(printedText: string): string {
+  return printedText
+    .replace(/^[^\wÀ-ỿ("]+|[^\wÀ-ỿ.,)%"&+]+$/g, '')
+    .replace(/\d[\dO]+(?= ?(?:g|G|ml|ML)\b)/g, size => size.replace(/O/g, '0'))
+    .replace(/([A-Za-z]{3})(?=\d[\d.,]* ?[A-Za-z]{1,2}\b)/g, '$1 ');
+}
