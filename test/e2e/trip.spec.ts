@@ -150,7 +150,7 @@ test('a gallery photo is stored upright, and its replacement shows at once', asy
   await expect(thumbnail).toHaveCount(0);
 });
 
-test('a denied library leaves the camera, and a full disk drops only the photo', async ({
+test('a denied library leaves the camera, and low space drops only the photo', async ({
   app,
   preview,
 }) => {
@@ -163,7 +163,7 @@ test('a denied library leaves the camera, and a full disk drops only the photo',
   await expect(app.getButton('Gallery')).toHaveCount(0);
   await app.pressButton('Camera');
   await app.getButton('Remove photo').waitFor();
-  await preview.setSwitch('diskFull', 'on');
+  await preview.setSwitch('lowSpace', 'on');
   await app.saveItem();
   await expect(
     app.getAlert('Storage is full, so the item was saved without the photo'),
@@ -212,4 +212,42 @@ test('reopening and deleting a trip update Home, History and Analytics', async (
   await app.pressButton('Back');
   await expect(app.getByTestId('month-total')).toHaveText('€4.00');
   await expectSpending('€4.00', '1 trip');
+});
+
+test('one Undo restores two swiped rows after a menu and a dialog', async ({
+  app,
+}) => {
+  await app.startTrip('50');
+  for (const price of ['1', '2', '4']) {
+    await app.addItem({ price });
+  }
+  await app.swipeRowLeft('Item 3');
+  await app.expectTotal('€3.00');
+  await app.swipeRowLeft('Item 1');
+  await app.expectTotal('€2.00');
+  await app.pressButton('Trip menu');
+  await app.answerDialog('Discard trip');
+  await app.answerDialog('Keep shopping');
+  await app.pressButton('Undo');
+  await app.expectTotal('€7.00');
+});
+
+test('a finished trip changes its date and store while another is active', async ({
+  app,
+  page,
+}) => {
+  await page.clock.setSystemTime('2031-03-20T12:00Z');
+  await app.completeTrip('20', 'Green Grocer', [{ price: '3' }]);
+  await app.startTrip('20');
+  await app.pressButton('Back');
+  await app.getRow('Green Grocer').click();
+  await app.pressButton('Change date or store');
+  await app.getField('Store (optional)').fill('Harbour Foods');
+  await expect(app.getRadio('21 March 2031')).toBeDisabled();
+  await app.pressButton('Previous month');
+  await app.getRadio('27 February 2031').click();
+  await app.answerDialog('Save');
+  await expect(app.getText(/^27 Feb 2031, \S+ – \S+$/)).toBeVisible();
+  await app.pressButton('Back');
+  await expect(app.getRow('Harbour Foods')).toContainText('27 Feb');
 });

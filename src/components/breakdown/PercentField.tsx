@@ -2,9 +2,8 @@ import { useController } from 'react-hook-form';
 import { useNumberInput } from '../../hooks/shared/formInputs';
 import { createStyleHook } from '../../theme/appTheme';
 import { FormField } from '../ui/fields/FormField';
-import { TextField } from '../ui/fields/TextField';
+import { UnitTextField } from '../ui/fields/UnitTextField';
 import type { FirstFieldProps } from '../ui/overlays/FormSheet';
-import { AppText } from '../ui/primitives/AppText';
 
 interface PercentFieldProps extends Partial<FirstFieldProps> {
   name: 'firstTaxRate' | 'secondTaxRate' | 'percent';
@@ -18,21 +17,13 @@ export function PercentField({
   ...props
 }: PercentFieldProps) {
   const styles = useStyles();
-  const { inputProps, error } = useNumberInput(
+  const input = useNumberInput(
     useController<Record<typeof name, string>>({ name }),
     maxDecimals,
   );
   return (
-    <FormField isInline label={props.label} error={error}>
-      <TextField
-        {...inputProps}
-        {...props}
-        placeholder="0"
-        textAlign="right"
-        hasError={error !== undefined}
-        trailing={<AppText color="mutedText">%</AppText>}
-        frameStyle={styles.field}
-      />
+    <FormField isInline label={props.label} error={input.error}>
+      <UnitTextField {...props} input={input} frameStyle={styles.field} />
     </FormField>
   );
 }

@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { toTextInput } from '../../hooks/shared/formInputs';
 import { useStoreSuggestions } from '../../hooks/trips/useStores';
-import { space } from '../../theme/tokens';
+import { ChipRow } from '../ui/fields/ChipRow';
 import { LabeledTextField } from '../ui/fields/LabeledTextField';
 import { Chip } from '../ui/primitives/Chip';
 
@@ -25,27 +24,18 @@ export function StoreField() {
         autoCorrect={false}
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          testID="user-text"
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.suggestions}
-        >
+        <ChipRow label={t('tripForm.pastStores')}>
           {suggestions.map(name => (
             <Chip
               key={name}
+              testID="user-text"
               label={name}
               icon={name === value ? 'check' : 'history'}
               onPress={() => onChangeText(name)}
             />
           ))}
-        </ScrollView>
+        </ChipRow>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { gap: space.sm },
-});

@@ -67,7 +67,7 @@ export const about = {
     network:
       'TagTally has no account, no adverts and no tracking, and it makes no network connections.',
     pictures:
-      'Price tags and codes are read on this phone, and the pictures are deleted straight afterwards.',
+      'Price tags, codes and receipts are read on this phone. A tag’s picture is kept for 14 days, for checking the receipt. Other scans are deleted straight away.',
     backups:
       'Your trips and photos are left out of cloud backups. They leave this phone only in a file that you save yourself.',
   },

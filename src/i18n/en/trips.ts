@@ -25,6 +25,7 @@ export const tripForm = {
   budget: 'Budget limit',
   store: 'Store (optional)',
   storePlaceholder: 'Store name',
+  pastStores: 'Past stores',
   indicator: 'Indicator',
   useLastLimit: 'Use last limit, {{amount}}',
   tax: 'Sales tax (optional)',

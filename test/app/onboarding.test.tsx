@@ -1,0 +1,17 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { createFakeServices } from '../fakes/services';
+import { pressButton, renderApp } from './renderApp';
+
+test('Android’s Back returns to the previous step, and exits only from the first', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = () =>
+    act(async () => addListener.mock.calls.some(([, listener]) => listener()));
+  renderApp(createFakeServices());
+  await pressButton('Next');
+  expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
+  expect(await pressBack()).toBe(true);
+  expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
+  expect(await pressBack()).toBe(false);
+});
