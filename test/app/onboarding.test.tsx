@@ -10,8 +10,8 @@ test('Android’s Back returns to the previous step, and exits only from the fir
     act(async () => addListener.mock.calls.some(([, listener]) => listener()));
   renderApp(createFakeServices());
   await pressButton('Next');
-  expect(screen.getByLabelText('Step 2 of 4')).toBeOnTheScreen();
+  expect(screen.getByText('Stay within your limit')).toBeOnTheScreen();
   expect(await pressBack()).toBe(true);
-  expect(screen.getByLabelText('Step 1 of 4')).toBeOnTheScreen();
+  expect(screen.getByText('Point at the price tag')).toBeOnTheScreen();
   expect(await pressBack()).toBe(false);
 });

@@ -8,6 +8,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ReceiptScan } from '../../scanning/receipts/scanReceiptSection';
 import type { ItemEditorParams } from '../items/itemEditorParams';
 import type { PriceScannerParams } from '../scanning/priceScannerParams';
 
@@ -26,7 +27,8 @@ export type StackRoutes = {
   PriceScanner: PriceScannerParams;
   CodeScanner: undefined;
   TripDetail: { tripId: string; isJustFinished?: boolean };
-  ReceiptCheck: { tripId: string };
+  ReceiptCheck: { tripId: string; scan?: ReceiptScan; isTypingTotal?: boolean };
+  ReceiptCamera: { tripId: string; scan?: ReceiptScan };
   Product: { productId: string };
   ShoppingList: undefined;
   About: undefined;

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ToastPosition } from 'react-native-toast-message';
-import type { ItemWriteResult, TripWriteResult } from '../../data/repositories';
+import type { ItemWriteResult, TripWriteResult } from '../../data/types';
 import {
   calculateBudgetStatus,
   type BudgetStatus,

@@ -36,7 +36,7 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
     <>
       <TitleBar
         title={trip.storeName ?? t('trip.untitled')}
-        subtitle={t('common.items', { count: items.length })}
+        subtitle={t('common.items', { count: trip.unitCount })}
         onBack={navigation.goBack}
       >
         <ActionButton

@@ -10,6 +10,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { ItemRow } from '../../components/trips/ItemRow';
+import { RowStepper, useStepperWidth } from '../../components/trips/RowStepper';
 import { useItemRow } from '../../components/trips/useItemRow';
 import { Icon } from '../../components/ui/primitives/Icon';
 import { useExclusiveAction } from '../../hooks/shared/useExclusiveAction';
@@ -18,7 +19,6 @@ import { isCountedLine } from '../../modules/checkout/itemPricing';
 import type { Item } from '../../modules/trips/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { ANIMATION_DURATION_MS, radius, space } from '../../theme/tokens';
-import { RowStepper, useStepperWidth } from './RowStepper';
 
 const DELETE_DISTANCE = 96;
 

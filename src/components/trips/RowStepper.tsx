@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmountText } from '../../components/ui/primitives/AppText';
-import { IconButton } from '../../components/ui/primitives/IconButton';
+import { AmountText } from '../ui/primitives/AppText';
+import { IconButton } from '../ui/primitives/IconButton';
 import { MAX_QUANTITY } from '../../modules/money/limits';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { radius, size, space } from '../../theme/tokens';
