@@ -73,6 +73,7 @@ function readTag(
 
   const name = suggestName({
     lines,
+    amounts,
     captions,
     sizes,
     price: anchor,
