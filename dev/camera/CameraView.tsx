@@ -92,16 +92,16 @@ export function CameraView({
   }, [feed, isActive, selection]);
 
   useImperativeHandle(ref, () => {
-    async function capturePhoto() {
+    async function saveScene(method: 'updateScene' | 'drawSnapshot') {
       const viewfinder = await viewfinderRef.current;
       if (!viewfinder) {
         throw new Error('A capture requires an active camera session');
       }
-      return feed.saveScene(viewfinder.updateScene());
+      return feed.saveScene(viewfinder[method]());
     }
     return {
-      capturePhoto,
-      captureSnapshot: capturePhoto,
+      capturePhoto: () => saveScene('updateScene'),
+      captureSnapshot: () => saveScene('drawSnapshot'),
       // Every source has a fixed focus.
       focusAt: async () => undefined,
     };

@@ -48,6 +48,33 @@ export const SAMPLE_TAGS: Record<TagSampleId, Sample | null> = {
       { text: '€1.89 each', x: 16, y: 166, size: 17, weight: 'Bold' },
     ],
   },
+  freeUnitTag: {
+    productColor: '#d9a520',
+    highlight: { left: 0, top: 124, width: 300, height: 44 },
+    texts: [
+      createTitle('Corn flakes 500 g'),
+      createPrice('€3.29', { x: 284, y: 104, size: 60 }),
+      { text: 'Buy 1 get 1 free', x: 16, y: 155, size: 24, weight: 'Bold' },
+    ],
+  },
+  quantityTierTag: {
+    productColor: '#7a4fb0',
+    highlight: { left: 0, top: 84, width: 300, height: 88 },
+    texts: [
+      createTitle('Basmati rice 1 kg'),
+      { text: '€2.79 each', x: 16, y: 70, size: 22, weight: 'Bold' },
+      { text: 'From 3 units', x: 16, y: 108, size: 17, weight: 'Bold' },
+      createPrice('€2.49', { x: 284, y: 156, size: 52 }),
+    ],
+  },
+  depositTag: {
+    productColor: '#2f9bb0',
+    texts: [
+      createTitle('Sparkling water 1.5 L'),
+      createPrice('€0.89', { x: 284, y: 114, size: 64 }),
+      { text: 'Plus €0.25 deposit', x: 16, y: 163, size: 17 },
+    ],
+  },
   loyaltyTag: {
     productColor: '#6b8a2f',
     highlight: { left: 0, top: 46, width: 300, height: 96 },

@@ -1,82 +1,69 @@
-import {
-  mapImageFrameToView,
-  mapViewFrameToImage,
-} from '../modules/geometry/coverMapping';
-import type { Frame, Size } from '../modules/geometry/types';
+import type { FrameReading, VoteResult } from '../modules/liveReading/types';
+import { voteOnReadings } from '../modules/liveReading/voteOnReadings';
 import type { AmountSyntax } from '../modules/money/types';
-import { EMPTY_READING } from '../modules/priceTags/tagPricing';
-import type { PriceTagReading } from '../modules/priceTags/types';
 import { deleteTemporaryFile } from '../services/deleteTemporaryFile';
-import type { ImageFile } from '../services/images';
 import {
-  readPriceTag,
-  SCAN_JPEG_QUALITY,
+  readFrame,
+  scaleCameraFrame,
+  type CameraFrame,
   type ScanServices,
-} from './readPriceTag';
+} from './readFrame';
+import type { SharedImage } from './sharedImage';
 
 interface ScanRequest {
-  /** Resolves to the path of a temporary file, which the scan deletes. */
-  capturePhoto(): Promise<string>;
-  viewSize: Size;
-  /** In view coordinates. */
-  framingBox: Frame;
+  /** The scan deletes its file. */
+  photo: CameraFrame;
   syntax: AmountSyntax;
-  /** Abort when the image is no longer displayed; that deletes its file. */
   signal: AbortSignal;
-  /** Receives the upright image before recognition starts. */
-  onImageReady(imageUri: string): void;
+  /** Receives the upright image before recognition starts, and retains it to keep it. */
+  onImageReady?(image: SharedImage): Promise<void>;
 }
 
-const UPRIGHT_IMAGE = { maxEdge: 2048, quality: SCAN_JPEG_QUALITY };
+const MAX_PASS_COUNT = 4;
+const MAX_PASS_COUNT_WITHOUT_TEXT = 2;
 
-async function captureUprightImage(
-  { fileSystem, imageResizer }: ScanServices,
-  request: ScanRequest,
-): Promise<ImageFile> {
-  const capturePath = await request.capturePhoto();
-  try {
-    return await imageResizer.resizeImage(capturePath, UPRIGHT_IMAGE);
-  } finally {
-    await deleteTemporaryFile(fileSystem, capturePath);
-  }
+function needsFurtherPass(readings: FrameReading[]): boolean {
+  const hasText = readings.some(({ textKey }) => textKey !== '');
+  return (
+    readings.length <
+      (hasText ? MAX_PASS_COUNT : MAX_PASS_COUNT_WITHOUT_TEXT) &&
+    voteOnReadings(readings).status !== 'stable'
+  );
 }
 
 /**
- * Captures and reads one tag. Candidate frames are in view coordinates. After
- * an abort no further engine pass starts and the result is to be ignored.
+ * Reads one photo, at further scales while the vote is not stable. A failed
+ * further pass leaves the vote so far. After an abort no engine pass starts.
  */
 export async function scanPriceTag(
   services: ScanServices,
-  request: ScanRequest,
-): Promise<PriceTagReading> {
-  const { signal, syntax, viewSize } = request;
-  const image = await captureUprightImage(services, request);
-  const deleteImage = () =>
-    deleteTemporaryFile(services.fileSystem, image.path);
-  try {
-    const imageUri = await services.fileSystem.getImageUri(image.path, 0);
-    if (signal.aborted) {
-      return EMPTY_READING;
-    }
-    request.onImageReady(imageUri);
-    const reading = await readPriceTag(services, image, {
-      signal,
-      syntax,
-      framingBox: mapViewFrameToImage(request.framingBox, image, viewSize),
-    });
-    return {
-      ...reading,
-      candidates: reading.candidates.map(({ frame, ...candidate }) => ({
-        ...candidate,
-        frame: frame && mapImageFrameToView(frame, image, viewSize),
-      })),
-    };
-  } finally {
-    // Registered last, so that the file outlives any engine pass that reads it.
-    if (signal.aborted) {
-      await deleteImage();
-    } else {
-      signal.addEventListener('abort', deleteImage);
+  { photo, syntax, signal, onImageReady }: ScanRequest,
+): Promise<VoteResult> {
+  const readings: FrameReading[] = [];
+  async function runPass() {
+    const image = await scaleCameraFrame(services, photo, readings.length);
+    try {
+      if (readings.length === 0) {
+        await onImageReady?.(image);
+      }
+      if (!signal.aborted) {
+        readings.push(await readFrame(services, image, photo, syntax));
+      }
+    } finally {
+      await image.release();
     }
   }
+
+  try {
+    while (!signal.aborted && needsFurtherPass(readings)) {
+      await runPass();
+    }
+  } catch (error) {
+    if (readings.length === 0) {
+      throw error;
+    }
+  } finally {
+    await deleteTemporaryFile(services.fileSystem, photo.path);
+  }
+  return voteOnReadings(readings);
 }

@@ -1,7 +1,12 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { createStyleHook } from '../../theme/appTheme';
-import { radius, size, space } from '../../theme/tokens';
+import { ANIMATION_DURATION_MS, radius, size, space } from '../../theme/tokens';
 import { Row } from '../ui/layout/Row';
 import { useBottomMargin } from '../ui/layout/Screen';
 
@@ -10,11 +15,20 @@ interface ScannerPanelProps extends PropsWithChildren {
   announcement?: string;
   /** Buttons that stay pinned while `children` scroll. */
   actions?: ReactNode;
+  /** A button over the picture, just above the panel. */
+  floatingAction?: ReactNode;
+  /** Reports when a finger or the mouse presses and leaves the panel. */
+  onTouchChange?(isTouched: boolean): void;
+  /** Ignores taps for a moment, since they were aimed at the previous panel. */
+  isUnrequested?: boolean;
 }
 
 export function ScannerPanel({
   announcement,
   actions,
+  floatingAction,
+  onTouchChange,
+  isUnrequested = false,
   children,
 }: ScannerPanelProps) {
   const styles = useStyles();
@@ -25,21 +39,47 @@ export function ScannerPanel({
     }
   }, [announcement]);
 
+  const [isEntering, setIsEntering] = useState(isUnrequested);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEntering(false), ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const handlePress = () => onTouchChange?.(true);
+  const handleRelease = () => onTouchChange?.(false);
+
   return (
-    <View style={[styles.panel, { paddingBottom }]}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+    <View style={styles.container}>
+      {floatingAction}
+      <View
+        onTouchStart={handlePress}
+        onTouchEnd={handleRelease}
+        onTouchCancel={handleRelease}
+        onPointerDown={handlePress}
+        onPointerUp={handleRelease}
+        onPointerLeave={handleRelease}
+        style={[styles.panel, { paddingBottom }, isEntering && styles.entering]}
       >
-        {children}
-      </ScrollView>
-      {actions && <Row style={styles.actions}>{actions}</Row>}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {actions && <Row style={styles.actions}>{actions}</Row>}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ palette, pageMargin }) => ({
+  container: {
+    flexShrink: 1,
+    width: '100%',
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -49,6 +89,7 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.card,
   },
+  entering: { pointerEvents: 'box-only' },
   content: {
     paddingHorizontal: pageMargin,
     paddingTop: space.xs,

@@ -1,26 +1,30 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { hasErrorCode } from '../../data/errors';
 import { identifyError } from '../../data/identifyError';
-import { EMPTY_READING } from '../../modules/priceTags/tagPricing';
-import type { PriceTagReading } from '../../modules/priceTags/types';
+import type { VoteResult } from '../../modules/liveReading/types';
+import { voteOnReadings } from '../../modules/liveReading/voteOnReadings';
 import { scanPriceTag } from '../../scanning/scanPriceTag';
+import type { SharedImage } from '../../scanning/sharedImage';
 import { useServices } from '../shared/contexts';
 import { usePreferences } from '../shared/usePreferences';
 import type { CameraSession } from './useCameraSession';
+import { useImageState } from './useImageState';
 
-/** `imageUri` and `reading` arrive in that order. */
+/** The image arrives before `vote`. */
 interface Capture {
+  image?: SharedImage;
   imageUri?: string;
-  reading?: PriceTagReading;
-  /** The capture could not be written, so `reading` is empty. */
-  isDiskFull?: boolean;
+  vote?: VoteResult;
+  /** Why `vote` is empty, when the picture is not the cause. */
+  failure?: 'diskFull' | 'camera' | 'recognition';
 }
 
 /** `capture` is null while the camera is live. */
 export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
   const services = useServices();
+  const { fileSystem } = services;
   const syntax = usePreferences();
-  const [capture, setCapture] = useState<Capture | null>(null);
+  const [capture, setCapture] = useImageState<Capture>();
   const controller = useRef<AbortController | null>(null);
 
   useEffect(() => () => controller.current?.abort(), []);
@@ -31,26 +35,35 @@ export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
     }
     controller.current = new AbortController();
     const { signal } = controller.current;
-    function updateCapture(fields: Capture) {
+    let fields: Capture = {};
+    function updateCapture(changes: Capture) {
+      fields = { ...fields, ...changes };
       if (!signal.aborted) {
-        setCapture(current => ({ ...current, ...fields }));
+        setCapture(fields);
       }
     }
     updateCapture({});
-    const reading = await scanPriceTag(services, {
-      ...geometry,
-      capturePhoto,
-      syntax,
-      signal,
-      onImageReady: imageUri => updateCapture({ imageUri }),
-    }).catch(async error => {
-      const cause = await identifyError(error, services.fileSystem);
-      updateCapture({
-        isDiskFull: hasErrorCode(cause, 'diskFull'),
+    let step: Capture['failure'] = 'camera';
+    try {
+      const photo = { ...geometry, path: await capturePhoto() };
+      step = 'recognition';
+      const vote = await scanPriceTag(services, {
+        photo,
+        syntax,
+        signal,
+        async onImageReady(image) {
+          const imageUri = await fileSystem.getImageUri(image.path, 0);
+          updateCapture({ image, imageUri });
+        },
       });
-      return EMPTY_READING;
-    });
-    updateCapture({ reading });
+      updateCapture({ vote });
+    } catch (error) {
+      const cause = await identifyError(error, fileSystem);
+      updateCapture({
+        vote: voteOnReadings([]),
+        failure: hasErrorCode(cause, 'diskFull') ? 'diskFull' : step,
+      });
+    }
   }
 
   function discardCapture() {

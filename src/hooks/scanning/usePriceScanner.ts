@@ -1,64 +1,144 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { ignoreError } from '../../data/errors';
+import type { ScannedItem } from '../../modules/scannedItems/previewAddition';
+import type { TagEdits } from '../../modules/scannedItems/tagForm';
+import type { AddedTag } from '../../modules/scannedItems/tagItems';
 import type { ItemDraft } from '../../modules/trips/types';
-import { createItemDraft } from '../../modules/trips/items';
+import { keepTagPicture } from '../../scanning/receipts/keepTagPicture';
+import { useRuntime, useServices } from '../shared/contexts';
 import { hideNotices } from '../shared/notices';
-import {
-  useStackNavigation,
-  type ScannedTag,
-  type StackRoutes,
-} from '../shared/routes';
+import { useStackNavigation } from '../shared/routes';
 import { useActiveTrip } from '../trips/useActiveTrip';
+import type { PriceScannerParams } from './priceScannerParams';
 import { useCameraSession } from './useCameraSession';
+import { useLiveReading } from './useLiveReading';
 import { usePriceCapture } from './usePriceCapture';
 import { useScannedItemWriter } from './useScannedItemWriter';
 
 export type PriceScanner = ReturnType<typeof usePriceScanner>;
 
-function toItemDraft({ name, pricing }: ScannedTag): ItemDraft {
-  return createItemDraft({ ...pricing, name, source: 'ocr' });
-}
-
-export function usePriceScanner({ target }: StackRoutes['PriceScanner']) {
+export function usePriceScanner(params: PriceScannerParams) {
   const navigation = useStackNavigation();
+  const services = useServices();
+  const { storage, activeTripStore } = useRuntime();
   const { trip } = useActiveTrip();
+  const writer = useScannedItemWriter(trip.id);
+  const [listEntry, setListEntry] = useState(params.listEntry);
+  const [addedTags, setAddedTags] = useState<AddedTag[]>([]);
+  /** Null until the shopper uses the panel; from then on no frame changes it. */
+  const [edits, setEdits] = useState<TagEdits | null>(null);
   const session = useCameraSession();
   const { capture, startCapture, discardCapture } = usePriceCapture(session);
-  const writer = useScannedItemWriter(trip.id);
-  const [selectedIndex, selectCandidate] = useState(0);
+  const live = useLiveReading(session, {
+    isLocked: capture !== null || edits !== null,
+  });
+
+  const { vote, image } = capture ?? live.result ?? {};
+  const candidates = vote?.reading.candidates ?? [];
+  const cardIndex = candidates.findIndex(({ label }) => label === 'loyalty');
+  const selectedIndex =
+    edits?.selectedIndex ?? (trip.usesCardPrices ? Math.max(cardIndex, 0) : 0);
+  const selectedCandidate = candidates[selectedIndex];
+
+  // An earlier toast would cover the panel.
+  useEffect(hideNotices, []);
+
+  function editTag(changes: TagEdits = {}) {
+    setEdits(current => ({ ...current, ...changes }));
+  }
 
   function resumeCamera() {
     discardCapture();
-    selectCandidate(0);
+    setEdits(null);
+    live.restart();
   }
 
-  function openEditor(parameters: StackRoutes['ItemEditor']) {
-    hideNotices();
-    if (target === 'editor') {
-      navigation.popTo(
-        'ItemEditor',
-        { scannedTag: parameters.scannedTag },
-        { merge: true },
-      );
-    } else {
-      navigation.replace('ItemEditor', parameters);
+  function rememberCardChoice() {
+    if (
+      selectedIndex > 0 &&
+      selectedCandidate?.label === 'loyalty' &&
+      !trip.usesCardPrices
+    ) {
+      activeTripStore
+        .getState()
+        .updateTrip(trip.id, { usesCardPrices: true })
+        .catch(ignoreError);
     }
   }
 
+  function openEditor(fields: Partial<ItemDraft>) {
+    hideNotices();
+    editTag();
+    if (params.target === 'editor') {
+      navigation.popTo('ItemEditor', { scannedTag: fields }, { merge: true });
+    } else {
+      navigation.replace('ItemEditor', { newItem: fields });
+    }
+  }
+
+  async function addItem(
+    write: typeof writer.addWithUndo,
+    scannedItem: ScannedItem,
+  ) {
+    editTag();
+    image?.retain();
+    const item = await write(scannedItem);
+    const pictureWrite =
+      item &&
+      image &&
+      keepTagPicture({ services, storage }, item.id, image.path);
+    Promise.resolve(pictureWrite).then(image?.release);
+    if (item && vote) {
+      rememberCardChoice();
+      setListEntry(undefined);
+      setAddedTags(tags => [
+        ...tags,
+        { itemId: item.id, reading: vote.reading },
+      ]);
+    }
+    return item !== null;
+  }
+
   return {
-    target,
-    trip,
+    target: params.target,
     session,
     capture,
+    live,
+    vote,
+    edits,
+    listEntry,
+    addedTags,
     selectedIndex,
-    selectCandidate,
-    startCapture,
+    selectedCandidate,
+    editTag,
+    selectCandidate: (index: number) =>
+      editTag({ selectedIndex: index, price: undefined }),
+    startCapture() {
+      setEdits({ name: edits?.name, quantity: edits?.quantity });
+      startCapture();
+    },
     resumeCamera,
-    typePrice: (newItem?: Partial<ItemDraft>) => openEditor({ newItem }),
-    sendToEditor: (scannedTag: ScannedTag) =>
-      openEditor({ newItem: { source: 'ocr' }, scannedTag }),
-    addAndEdit: (tag: ScannedTag) => writer.addAndEdit(toItemDraft(tag)),
-    async addAndResume(tag: ScannedTag) {
-      const isAdded = await writer.addWithUndo(toItemDraft(tag));
+    typePrice: (fields?: Partial<ItemDraft>) =>
+      openEditor(
+        fields ?? {
+          ...listEntry,
+          name:
+            edits?.name ??
+            listEntry?.name ??
+            vote?.reading.suggestedName ??
+            null,
+        },
+      ),
+    async sendToEditor({ draft }: ScannedItem) {
+      rememberCardChoice();
+      const { quantity, ...fields } = draft;
+      // Without a quantity, the editor asks for the weight.
+      openEditor(draft.saleUnit === 'each' ? { ...fields, quantity } : fields);
+      return true;
+    },
+    addAndEdit: (item: ScannedItem) => addItem(writer.addAndEdit, item),
+    async addAndResume(item: ScannedItem) {
+      const isAdded = await addItem(writer.addWithUndo, item);
       if (isAdded) {
         resumeCamera();
       }

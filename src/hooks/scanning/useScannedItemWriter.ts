@@ -1,18 +1,20 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
-import type { Item, ItemDraft } from '../../modules/trips/types';
+import type { ScannedItem } from '../../modules/scannedItems/previewAddition';
+import type { Item } from '../../modules/trips/types';
+import type { ActiveTripState } from '../../store/activeTripStore';
+import type { ItemEditorParams } from '../items/itemEditorParams';
+import { useItemAddedNotice } from '../items/useItemAddedNotice';
 import { getItemTitle } from '../shared/descriptions';
-import { hideNotices } from '../shared/notices';
+import { hideNotices, type Notice } from '../shared/notices';
 import { useStackNavigation } from '../shared/routes';
-import { usePreferences } from '../shared/usePreferences';
 import { useTripWriter } from '../trips/useTripWriter';
 
-/** The writes that both scanners make. Each resolves whether it succeeded. */
+/** The writes that both scanners make. Each resolves the item, or null after a failure. */
 export function useScannedItemWriter(tripId: string) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const settings = usePreferences();
+  const createAddedNotice = useItemAddedNotice();
   const writeTrip = useTripWriter();
 
   // Undo must not outlive the scanner, after which its item can be edited. A
@@ -27,50 +29,50 @@ export function useScannedItemWriter(tripId: string) {
     [navigation],
   );
 
+  function createRaisedNotice(item: Item, step: number): Notice {
+    return {
+      text: t('item.quantityRaised', {
+        name: getItemTitle(t, item),
+        quantity: item.quantity,
+      }),
+      tone: 'success',
+      onUndo: () =>
+        writeTrip(actions => actions.stepItemQuantity(item.id, -step)),
+    };
+  }
+
+  function createWrite({ draft, matchingItem }: ScannedItem) {
+    return (actions: ActiveTripState) =>
+      matchingItem
+        ? actions.stepItemQuantity(matchingItem.id, draft.quantity)
+        : actions.addItem(tripId, draft);
+  }
+
   return {
-    async addAndEdit(draft: ItemDraft) {
+    async addAndEdit(
+      scannedItem: ScannedItem,
+      editorParams?: ItemEditorParams,
+    ) {
       hideNotices();
-      const result = await writeTrip(actions => actions.addItem(tripId, draft));
+      const result = await writeTrip(createWrite(scannedItem));
       if (result) {
-        navigation.replace('ItemEditor', { itemId: result.item.id });
+        navigation.replace('ItemEditor', {
+          ...editorParams,
+          itemId: result.item.id,
+        });
       }
-      return result !== null;
+      return result?.item ?? null;
     },
 
-    async addWithUndo(draft: ItemDraft) {
-      const result = await writeTrip(
-        actions => actions.addItem(tripId, draft),
-        {
-          position: 'top',
-          createNotice: ({ item }) => ({
-            text: `${t('item.added', { description: formatAmount(item.netMinor, settings) })} · ${getItemTitle(t, item)}`,
-            tone: 'success',
-            onUndo: () => writeTrip(actions => actions.deleteItem(item.id)),
-          }),
-        },
-      );
-      return result !== null;
-    },
-
-    async setQuantityWithUndo(item: Item, quantity: number) {
-      const result = await writeTrip(
-        actions => actions.updateItem(item.id, { quantity }),
-        {
-          position: 'top',
-          createNotice: () => ({
-            text: t('item.quantityRaised', {
-              name: getItemTitle(t, item),
-              quantity: formatDecimal(quantity, settings.decimalDelimiter),
-            }),
-            tone: 'success',
-            onUndo: () =>
-              writeTrip(actions =>
-                actions.updateItem(item.id, { quantity: item.quantity }),
-              ),
-          }),
-        },
-      );
-      return result !== null;
+    async addWithUndo(scannedItem: ScannedItem) {
+      const { draft, matchingItem } = scannedItem;
+      const result = await writeTrip(createWrite(scannedItem), {
+        position: 'top',
+        createNotice: matchingItem
+          ? ({ item }) => createRaisedNotice(item, draft.quantity)
+          : createAddedNotice,
+      });
+      return result?.item ?? null;
     },
   };
 }

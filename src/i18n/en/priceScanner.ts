@@ -18,7 +18,6 @@ export const priceScanner = {
   prices: 'Prices found',
   namePlaceholder: 'Add a name',
   outline: 'Select {{price}} on the tag',
-  multiBuy: '{{quantity}} for {{amount}}',
   labels: {
     regular: 'Regular',
     loyalty: 'With card',
@@ -28,14 +27,29 @@ export const priceScanner = {
     beforeTax: 'Before tax',
     previous: 'Old price',
   },
-  leftAfter: '{{amount}} left after this',
-  overAfter: '{{amount}} over after this',
+  checkPrice: 'Check this price',
+  price: 'Price',
+  scanAgain: 'Scan again',
+  paused: 'Live reading is paused',
+  resume: 'Resume',
+  moreCosts_one: '{{count}} more costs {{amount}}',
+  moreCosts_other: '{{count}} more cost {{amount}}',
+  moreIsFree_one: '{{count}} more is free',
+  moreIsFree_other: '{{count}} more are free',
+  offerSaving: 'You save {{amount}}',
+  makeIt: 'Make it {{quantity}}',
+  deposit: '{{amount}} deposit',
+  removeDeposit: 'Remove {{amount}} deposit',
+  cheaperAt: '{{amount}} at {{storeName}} recently',
   addAndScanNext: 'Add & scan next',
   usePrice: 'Use this price',
   noPrice: 'No price found – retake or type',
   noPriceHint: 'Move closer, hold steady and avoid glare.',
-  diskFullHint:
-    'Storage is full, so the picture could not be read. Free some space to scan again.',
-  weightPriceHint: 'This tag shows {{amount}} per {{unit}}.',
-  soldByWeight: 'Sold by weight',
+  failures: {
+    diskFull:
+      'Storage is full, so the picture could not be read. Free some space to scan again.',
+    camera: 'The camera could not take the picture.',
+    recognition:
+      'Text recognition failed on this phone. The tag is not the cause.',
+  },
 } as const;

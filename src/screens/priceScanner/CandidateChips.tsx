@@ -2,31 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import { Chip } from '../../components/ui/primitives/Chip';
-import type { PriceCandidate } from '../../modules/priceTags/types';
+import { useAmountFormatter } from '../../hooks/shared/usePreferences';
+import type { TagPanelProps } from './types';
 import { useCandidateLabel } from './useCandidateLabel';
 
-interface CandidateChipsProps {
-  candidates: PriceCandidate[];
-  selectedIndex: number;
-  onSelect(index: number): void;
-  onTypePrice(): void;
-}
-
-export function CandidateChips({
-  candidates,
-  selectedIndex,
-  onSelect,
-  onTypePrice,
-}: CandidateChipsProps) {
+export function CandidateChips({ scanner, form }: TagPanelProps) {
   const { t } = useTranslation();
-  const getLabel = useCandidateLabel();
+  const getLabel = useCandidateLabel(form.values.saleUnit);
+  const deposit = { amount: useAmountFormatter()(form.tagDraft.depositMinor) };
+  const selectedIndex =
+    scanner.edits?.price === undefined ? scanner.selectedIndex : null;
   return (
     <Row
       role="radiogroup"
       aria-label={t('priceScanner.prices')}
       style={styles.chips}
     >
-      {candidates.map((candidate, index) => (
+      {scanner.vote?.reading.candidates.map((candidate, index) => (
         <Chip
           key={index}
           label={getLabel(candidate)}
@@ -38,10 +30,18 @@ export function CandidateChips({
           icon={index === selectedIndex ? 'check' : undefined}
           textVariant="strong"
           isSelected={index === selectedIndex}
-          onPress={() => onSelect(index)}
+          onPress={() => scanner.selectCandidate(index)}
         />
       ))}
-      <Chip label={t('scanner.typePrice')} onPress={onTypePrice} />
+      {form.values.deposit !== null && (
+        <Chip
+          icon="close"
+          label={t('priceScanner.deposit', deposit)}
+          aria-label={t('priceScanner.removeDeposit', deposit)}
+          onPress={() => scanner.editTag({ isDepositRemoved: true })}
+        />
+      )}
+      <Chip label={t('scanner.typePrice')} onPress={form.typePrice} />
     </Row>
   );
 }

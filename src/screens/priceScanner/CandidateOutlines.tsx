@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Touchable } from '../../components/ui/primitives/Touchable';
 import type { Frame } from '../../modules/geometry/types';
-import type { PriceCandidate } from '../../modules/priceTags/types';
+import type { PriceTagReading } from '../../modules/priceTags/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { radius, size, space } from '../../theme/tokens';
 import { useCandidateLabel } from './useCandidateLabel';
@@ -18,20 +19,30 @@ function padFrame(frame: Frame): Frame {
   };
 }
 
+/** Follows the price in the moving picture, so it is no touch target. */
+export function LiveOutline({ frame }: { frame: Frame }) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.outline, styles.selected, styles.live, padFrame(frame)]}
+    />
+  );
+}
+
 interface CandidateOutlinesProps {
-  candidates: PriceCandidate[];
+  reading: PriceTagReading;
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
 export function CandidateOutlines({
-  candidates,
+  reading: { candidates, saleUnit },
   selectedIndex,
   onSelect,
 }: CandidateOutlinesProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const getLabel = useCandidateLabel();
+  const getLabel = useCandidateLabel(saleUnit);
   const outlines = candidates.map(
     (candidate, index) =>
       candidate.frame && (
@@ -62,6 +73,7 @@ const useStyles = createStyleHook(({ palette }) => ({
     borderColor: palette.neutralOutline,
     boxShadow: `0 0 0 1.5px ${palette.cameraOutline}`,
   },
+  live: { pointerEvents: 'none' },
   selected: {
     borderWidth: 3,
     borderColor: palette.selectionOutline,

@@ -12,6 +12,8 @@ import { space } from '../../theme/tokens';
 export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
   const { t } = useTranslation();
   const isReading = scanner.capture !== null;
+  const isPaused = scanner.live.isPaused && !isReading;
+  const hint = t(isPaused ? 'priceScanner.paused' : 'priceScanner.hint');
   const actions = (
     <>
       <ActionButton
@@ -33,12 +35,21 @@ export function CapturePanel({ scanner }: { scanner: PriceScanner }) {
     <ScannerPanel
       announcement={isReading ? t('priceScanner.reading') : undefined}
       actions={actions}
+      onTouchChange={scanner.live.setIsTouched}
     >
       <View style={styles.status}>
         {isReading && <Spinner />}
         <AppText color="secondaryText" isCentered style={styles.text}>
-          {isReading ? t('priceScanner.reading') : t('priceScanner.hint')}
+          {isReading ? t('priceScanner.reading') : hint}
         </AppText>
+        {isPaused && (
+          <ActionButton
+            isCompact
+            variant="link"
+            label={t('priceScanner.resume')}
+            onPress={scanner.resumeCamera}
+          />
+        )}
       </View>
     </ScannerPanel>
   );

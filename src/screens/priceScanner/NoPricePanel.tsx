@@ -4,33 +4,19 @@ import { rowItem } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
 import type { PriceScanner } from '../../hooks/scanning/usePriceScanner';
-import { useAmountFormatter } from '../../hooks/shared/usePreferences';
-import { createBundlePricing } from '../../modules/money/pricing';
-import type { PriceTagReading } from '../../modules/priceTags/types';
 
-export function NoPricePanel({
-  scanner,
-  reading,
-}: {
-  scanner: PriceScanner;
-  reading: PriceTagReading;
-}) {
+export function NoPricePanel({ scanner }: { scanner: PriceScanner }) {
   const { t } = useTranslation();
-  const formatAmount = useAmountFormatter();
-  const { weightPrice, suggestedName: name } = reading;
-  const hint = scanner.capture?.isDiskFull
-    ? t('priceScanner.diskFullHint')
-    : t('priceScanner.noPriceHint');
+  const failure = scanner.capture?.failure;
   const actions = (
     <>
       <ActionButton
         variant="secondary"
         label={t('scanner.typePrice')}
-        onPress={() => scanner.typePrice({ name })}
+        onPress={scanner.typePrice}
         style={rowItem.growLeast}
       />
       <ActionButton
-        variant={weightPrice ? 'secondary' : 'primary'}
         icon="camera-retake-outline"
         label={t('priceScanner.retake')}
         onPress={scanner.resumeCamera}
@@ -44,26 +30,10 @@ export function NoPricePanel({
         {t('priceScanner.noPrice')}
       </AppText>
       <AppText variant="detail" color="secondaryText">
-        {weightPrice
-          ? t('priceScanner.weightPriceHint', {
-              amount: formatAmount(weightPrice.amountMinor),
-              unit: weightPrice.unit,
-            })
-          : hint}
+        {failure
+          ? t(`priceScanner.failures.${failure}`)
+          : t('priceScanner.noPriceHint')}
       </AppText>
-      {weightPrice && (
-        <ActionButton
-          icon="scale"
-          label={t('priceScanner.soldByWeight')}
-          onPress={() =>
-            scanner.sendToEditor({
-              name,
-              pricing: createBundlePricing(weightPrice.amountMinor, 1),
-              weightUnit: weightPrice.unit,
-            })
-          }
-        />
-      )}
     </ScannerPanel>
   );
 }

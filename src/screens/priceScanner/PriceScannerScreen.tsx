@@ -4,43 +4,54 @@ import {
   type PriceScanner,
 } from '../../hooks/scanning/usePriceScanner';
 import type { ScreenProps } from '../../hooks/shared/routes';
-import { CandidateOutlines } from './CandidateOutlines';
+import { CandidateOutlines, LiveOutline } from './CandidateOutlines';
 import { CandidatePanel } from './CandidatePanel';
 import { CapturePanel } from './CapturePanel';
 import { NoPricePanel } from './NoPricePanel';
 
 function CurrentPanel({ scanner }: { scanner: PriceScanner }) {
-  const reading = scanner.capture?.reading;
-  if (!reading) {
+  const { vote, selectedCandidate } = scanner;
+  if (!vote) {
     return <CapturePanel scanner={scanner} />;
   }
-  const candidate = reading.candidates[scanner.selectedIndex];
-  return candidate ? (
+  return selectedCandidate ? (
     <CandidatePanel
       scanner={scanner}
-      reading={reading}
-      selectedCandidate={candidate}
+      vote={vote}
+      candidate={selectedCandidate}
     />
   ) : (
-    <NoPricePanel scanner={scanner} reading={reading} />
+    <NoPricePanel scanner={scanner} />
+  );
+}
+
+function Outlines({ scanner }: { scanner: PriceScanner }) {
+  const { capture, live } = scanner;
+  return capture?.vote ? (
+    <CandidateOutlines
+      reading={capture.vote.reading}
+      selectedIndex={scanner.selectedIndex}
+      onSelect={scanner.selectCandidate}
+    />
+  ) : (
+    live.visibleCandidates.map(
+      ({ amountMinor, frame }, index) =>
+        frame &&
+        amountMinor === scanner.selectedCandidate?.amountMinor && (
+          <LiveOutline key={index} frame={frame} />
+        ),
+    )
   );
 }
 
 export function PriceScannerScreen({ route }: ScreenProps<'PriceScanner'>) {
   const scanner = usePriceScanner(route.params);
-  const { imageUri, reading } = scanner.capture ?? {};
-  const outlines = reading && (
-    <CandidateOutlines
-      candidates={reading.candidates}
-      selectedIndex={scanner.selectedIndex}
-      onSelect={scanner.selectCandidate}
-    />
-  );
   return (
     <ScannerLayout
       session={scanner.session}
-      frozenImageUri={imageUri}
-      annotations={outlines}
+      hasResult={scanner.edits !== null}
+      frozenImageUri={scanner.capture?.imageUri}
+      annotations={<Outlines scanner={scanner} />}
       onTypePrice={scanner.typePrice}
     >
       <CurrentPanel scanner={scanner} />

@@ -1,15 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { useAmountFormatter } from '../../hooks/shared/usePreferences';
+import { usePricingText } from '../../hooks/items/usePricingText';
+import type { SaleUnit } from '../../modules/checkout/types';
 import type { PriceCandidate } from '../../modules/priceTags/types';
 
-export function useCandidateLabel() {
-  const { t } = useTranslation();
-  const formatAmount = useAmountFormatter();
-  return ({ amountMinor, quantity }: PriceCandidate) =>
-    quantity > 1
-      ? t('priceScanner.multiBuy', {
-          quantity,
-          amount: formatAmount(amountMinor),
-        })
-      : formatAmount(amountMinor);
+export function useCandidateLabel(saleUnit: SaleUnit) {
+  const { describeOffer, describeUnitPrice, formatUnitPrice } =
+    usePricingText();
+  return ({ unitPriceMinor, quantity, offer }: PriceCandidate) => {
+    if (offer && quantity > 1) {
+      return describeOffer(offer);
+    }
+    return offer || saleUnit !== 'each'
+      ? describeUnitPrice({ unitPriceMinor, saleUnit })
+      : formatUnitPrice({ unitPriceMinor, saleUnit });
+  };
 }

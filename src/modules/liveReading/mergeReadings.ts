@@ -1,0 +1,50 @@
+import { getOfferKey } from '../checkout/offers';
+import { hasVisibleName } from './tagIdentity';
+import type { FrameReading } from './types';
+
+/** What seeing a name in every frame adds to its `nameScore`. */
+const NAME_AGREEMENT_WEIGHT = 0.3;
+
+/** The last of the values with the highest score. `values` is not empty. */
+function findBest<Value>(values: Value[], getScore: (value: Value) => number) {
+  return values.reduce((best, value) =>
+    getScore(value) >= getScore(best) ? value : best,
+  );
+}
+
+/** The terms that decide what the till charges, apart from the preselected amount. */
+export function listTerms(reading: FrameReading): string[] {
+  const { candidates, saleUnit, depositMinor } = reading;
+  return [
+    saleUnit !== 'each' && saleUnit,
+    depositMinor > 0 && `deposit ${depositMinor}`,
+    ...candidates.flatMap(({ amountMinor, label, offer }) => [
+      label && `${label} ${amountMinor}`,
+      offer && getOfferKey(offer),
+    ]),
+  ].filter(term => typeof term === 'string');
+}
+
+/**
+ * Combines readings that preselect the same amount. Engines miss small print
+ * far more often than they invent it, so one reading suffices for a term.
+ */
+export function mergeReadings(readings: FrameReading[]): FrameReading {
+  const allTerms = readings.flatMap(listTerms);
+  const base = findBest(readings, reading => {
+    const terms = listTerms(reading);
+    return allTerms.filter(term => terms.includes(term)).length;
+  });
+  const { suggestedName, nameScore, textKey } = findBest(readings, reading => {
+    const agreeing = readings.filter(other => hasVisibleName(reading, other));
+    const agreement = agreeing.length / readings.length;
+    return reading.suggestedName === null
+      ? 0
+      : reading.nameScore + agreement * NAME_AGREEMENT_WEIGHT;
+  });
+  const { packageSize } = findBest(readings, reading =>
+    reading.packageSize ? 1 + Number(reading.isConfirmed) : 0,
+  );
+  const { gtin } = findBest(readings, reading => Number(reading.gtin !== null));
+  return { ...base, suggestedName, nameScore, textKey, packageSize, gtin };
+}

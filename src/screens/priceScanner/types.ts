@@ -1,0 +1,7 @@
+import type { PriceScanner } from '../../hooks/scanning/usePriceScanner';
+import type { TagForm } from '../../hooks/scanning/useTagForm';
+
+export interface TagPanelProps {
+  scanner: PriceScanner;
+  form: TagForm;
+}
