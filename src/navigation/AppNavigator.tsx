@@ -11,6 +11,7 @@ import { CodeScannerScreen } from '../screens/codeScanner/CodeScannerScreen';
 import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { FirstLaunchScreen } from '../screens/onboarding/FirstLaunchScreen';
 import { PriceScannerScreen } from '../screens/priceScanner/PriceScannerScreen';
+import { ShoppingListScreen } from '../screens/shoppingList/ShoppingListScreen';
 import { TripDetailScreen } from '../screens/tripDetail/TripDetailScreen';
 import { useAppTheme } from '../theme/appTheme';
 import { TabNavigator } from './TabNavigator';
@@ -58,6 +59,10 @@ export function AppNavigator() {
               <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
               <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
               <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+              <Stack.Screen
+                name="ShoppingList"
+                component={ShoppingListScreen}
+              />
               <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Group
                 screenOptions={{

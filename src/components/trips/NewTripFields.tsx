@@ -14,6 +14,7 @@ import {
 } from '../../modules/money/formatNumber';
 import type { StorePreferences } from '../../modules/trips/types';
 import { TaxFields } from '../breakdown/TaxFields';
+import { MonthlyRemainder } from '../budget/MonthlyRemainder';
 import type { FirstFieldProps } from '../ui/overlays/FormSheet';
 import { ActionButton } from '../ui/primitives/ActionButton';
 import { TripFields } from './TripFields';
@@ -61,7 +62,7 @@ export function NewTripFields(props: FirstFieldProps) {
   useStoreTax(preferences);
 
   return (
-    <TripFields {...props}>
+    <TripFields {...props} budgetHint={<MonthlyRemainder />}>
       {preferences && lastBudgetText !== null && (
         <ActionButton
           isCompact

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequiredContext, useRuntime } from '../../hooks/shared/contexts';
-import { replaceScreens, useStackNavigation } from '../../hooks/shared/routes';
+import { useStackNavigation } from '../../hooks/shared/routes';
 import { usePreferences } from '../../hooks/shared/usePreferences';
 import { useWriteRunner } from '../../hooks/shared/useWriteRunner';
 import {
@@ -57,7 +57,8 @@ export function NewTripProvider({ children }: PropsWithChildren) {
     const { startTrip } = activeTripStore.getState();
     const isStarted = (await runWrite(startTrip(trip))) !== null;
     if (isStarted) {
-      navigation.dispatch(replaceScreens({ name: 'ActiveTrip' }));
+      navigation.navigate('Tabs', undefined, { pop: true });
+      navigation.navigate('ActiveTrip');
     }
     return isStarted;
   }

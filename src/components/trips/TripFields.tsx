@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNumberInput } from '../../hooks/shared/formInputs';
@@ -14,8 +14,9 @@ import { StoreField } from './StoreField';
 /** The fields that New trip and Edit trip share. `children` follow the store. */
 export function TripFields({
   children,
+  budgetHint,
   ...budgetProps
-}: PropsWithChildren<FirstFieldProps>) {
+}: PropsWithChildren<FirstFieldProps & { budgetHint?: ReactNode }>) {
   const { t } = useTranslation();
   const { control } = useFormContext<TripFormValues>();
   const budget = useNumberInput(
@@ -30,6 +31,7 @@ export function TripFields({
         input={budget}
         {...budgetProps}
       />
+      {budgetHint}
       <StoreField />
       {children}
       <FormField label={t('tripForm.indicator')}>

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import type { Adjustment } from '../checkout/types';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
-import { createAmountSchema, createPercentSchema } from './fieldSchemas';
-import { toZodIssue } from './issues';
+import {
+  createPositiveAmountSchema,
+  createPositivePercentSchema,
+} from './fieldSchemas';
 
 export const ADJUSTMENT_KINDS = [
   'voucher',
@@ -29,23 +31,16 @@ export function getAdjustmentKind(adjustment: Adjustment): AdjustmentKind {
 export function createAdjustmentSchema(
   format: CurrencyFormat,
 ): z.ZodType<Adjustment, AdjustmentFormValues> {
-  const isPositive = (value: number) => value > 0;
   return z
     .discriminatedUnion('kind', [
       z.object({
         kind: z.literal('percentCoupon'),
         amount: z.string(),
-        percent: createPercentSchema(format, 'percentRequired').refine(
-          isPositive,
-          toZodIssue({ reason: 'percentRequired' }),
-        ),
+        percent: createPositivePercentSchema(format),
       }),
       z.object({
         kind: z.enum(ADJUSTMENT_KINDS).exclude(['percentCoupon']),
-        amount: createAmountSchema(format, 'amountRequired').refine(
-          isPositive,
-          toZodIssue({ reason: 'amountRequired' }),
-        ),
+        amount: createPositiveAmountSchema(format),
         percent: z.string(),
       }),
     ])

@@ -3,8 +3,10 @@ import { formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
 import { MAX_STORE_NAME_LENGTH } from '../trips/limits';
 import { INDICATOR_STYLES, type Trip, type TripDraft } from '../trips/types';
-import { createAmountSchema, createOptionalTextSchema } from './fieldSchemas';
-import { toZodIssue } from './issues';
+import {
+  createOptionalTextSchema,
+  createPositiveAmountSchema,
+} from './fieldSchemas';
 import { createTaxFormSchema } from './tripTaxForm';
 
 export type TripFormValues = z.input<ReturnType<typeof createTripSchema>>;
@@ -17,10 +19,7 @@ const storeName = createOptionalTextSchema(MAX_STORE_NAME_LENGTH);
 
 function createTripSchema(format: CurrencyFormat) {
   return z.object({
-    budgetMinor: createAmountSchema(format, 'budgetRequired').refine(
-      amountMinor => amountMinor > 0,
-      toZodIssue({ reason: 'budgetRequired' }),
-    ),
+    budgetMinor: createPositiveAmountSchema(format, 'budgetRequired'),
     storeName,
     indicatorStyle: z.enum(INDICATOR_STYLES),
   });

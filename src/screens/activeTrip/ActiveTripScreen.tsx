@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TripTotalCard } from '../../components/breakdown/TripTotalCard';
+import { ToGetRow } from '../../components/shoppingList/ToGetRow';
+import { ListCell } from '../../components/ui/layout/ListRow';
 import { Screen } from '../../components/ui/layout/Screen';
 import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
@@ -63,7 +65,12 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
     >
       <ItemList
         items={items}
-        header={isShort ? budgetCard : null}
+        header={
+          <>
+            {isShort && <ListCell>{budgetCard}</ListCell>}
+            <ToGetRow />
+          </>
+        }
         actions={actions.rowActions}
       />
       <TripSheets

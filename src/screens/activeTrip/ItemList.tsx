@@ -12,7 +12,7 @@ import { SwipeableItemRow } from './SwipeableItemRow';
 interface ItemListProps {
   actions: ItemRowActions;
   items: Item[];
-  header: ReactElement | null;
+  header: ReactElement;
 }
 
 export function ItemList({ items, header, actions }: ItemListProps) {
@@ -51,7 +51,7 @@ export function ItemList({ items, header, actions }: ItemListProps) {
       testID="item-list"
       data={items}
       renderItem={renderItem}
-      ListHeaderComponent={header && <ListCell>{header}</ListCell>}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <StatusMessage
           icon="line-scan"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { BreakdownSheet } from '../../components/breakdown/BreakdownSheet';
 import { TripTotalCard } from '../../components/breakdown/TripTotalCard';
+import { ShopAgainButton } from '../../components/shoppingList/ShopAgainButton';
 import { ItemRow } from '../../components/trips/ItemRow';
 import { useItemRow } from '../../components/trips/useItemRow';
 import { ListCell } from '../../components/ui/layout/ListRow';
@@ -70,7 +71,9 @@ export function FinishedTrip({
         trip={trip}
         onOpenBreakdown={() => setOpenSheet('breakdown')}
       />
-      <SectionHeading title={t('common.items', { count: trip.unitCount })} />
+      <SectionHeading title={t('common.items', { count: trip.unitCount })}>
+        <ShopAgainButton trip={trip} items={items} variant="link" />
+      </SectionHeading>
     </ListCell>
   );
   const footer = (
