@@ -73,6 +73,16 @@ export function createAmountSchema(
   });
 }
 
+export function createPositiveAmountSchema(format: CurrencyFormat, reason: IssueReason = 'amountRequired') {
+  return createAmountSchema(format, reason).refine(amountMinor => amountMinor > 0, toZodIssue({ reason }));
+}
+
+export function createPositivePercentSchema(format: CurrencyFormat) {
+  return createPercentSchema(format, 'percentRequired')
+    .refine(value => value > 0, toZodIssue({ reason: 'percentRequired' }))
+    .transform(String);
+}
+
 /** The text of a quantity field, which is in the scale's own unit. */
 export function formatQuantityInput(
   { quantity, saleUnit }: Pick<ItemPricing, 'quantity' | 'saleUnit'>,

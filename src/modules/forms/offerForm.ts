@@ -3,13 +3,13 @@ import type { ItemPricing, Offer, SaleUnit } from '../checkout/types';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
 import {
-  createAmountSchema,
+  
   createCountSchema,
-  createPercentSchema,
+  createPositiveAmountSchema, createPositivePercentSchema,
   createQuantitySchema,
   formatQuantityInput,
 } from './fieldSchemas';
-import { toZodIssue } from './issues';
+
 
 /** Holds the fields of every type, so that switching the type loses no text. */
 export interface OfferFormValues {
@@ -36,13 +36,8 @@ const EMPTY_OFFER: OfferFormValues = {
 
 export function createOfferSchema(format: CurrencyFormat, saleUnit: SaleUnit) {
   const count = createCountSchema();
-  const amount = createAmountSchema(format, 'amountRequired').refine(
-    amountMinor => amountMinor > 0,
-    toZodIssue({ reason: 'amountRequired' }),
-  );
-  const percent = createPercentSchema(format, 'percentRequired')
-    .refine(value => value > 0, toZodIssue({ reason: 'percentRequired' }))
-    .transform(String);
+  const amount = createPositiveAmountSchema(format);
+const percent = createPositivePercentSchema(format);
   const tier = z.object({
     minQuantity:
       saleUnit === 'each' ? count : createQuantitySchema(format, saleUnit),

@@ -83,10 +83,7 @@ export function estimateEntries(
         ? calculateTotal(lines, { ...trip, adjustments: [] })
         : null,
     unpricedCount: entries.length - lines.length,
-    /** The active trip's total once the entries are added. */
-    tripTotalMinor: calculateTotal(
-      [...(activeTrip?.items ?? []), ...lines],
-      trip,
-    ),
-  };
+    /** By how much the entries would take the active trip over its limit. */
+excessMinor: activeTrip && lines.length > 0 ? Math.max(0, calculateTotal([...activeTrip.items, ...lines], trip) - activeTrip.trip.budgetMinor) : 0,
+};
 }

@@ -1,54 +1,90 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BudgetIndicator } from '../../components/budget/BudgetIndicator';
 import { useOpenNewTrip } from '../../components/trips/NewTripProvider';
+import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import {
-  AmountText,
-  AppText,
-  Caption,
-} from '../../components/ui/primitives/AppText';
+import { AmountText, AppText, Caption } from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
-import {
-  useAmountFormatter,
-  useDateFormatter,
-} from '../../hooks/shared/usePreferences';
-import type { MonthSummary } from '../../modules/history/types';
+import { useAmountFormatter, useDateFormatter } from '../../hooks/shared/usePreferences';
+import type { MonthSpending } from '../../modules/budget/monthlyBudget';
 import { space } from '../../theme/tokens';
+import { MonthlyBudgetSheet } from './MonthlyBudgetSheet';
 
-export function MonthCard({ summary }: { summary: MonthSummary }) {
+function BudgetProgress({ budgetStatus, remainingDayCount }: MonthSpending) {
   const { t } = useTranslation();
-  const { month, totalMinor, savedMinor: discountMinor, tripCount } = summary;
+  const formatAmount = useAmountFormatter();
+  if (!budgetStatus) {
+    return null;
+  }
+  const isOver = budgetStatus.level === 'overLimit';
+  const balance = t(isOver ? 'home.overBudget' : 'home.leftOfBudget', {
+    amount: formatAmount(budgetStatus.differenceMinor),
+    budget: formatAmount(budgetStatus.budgetMinor),
+  });
+  return (
+    <>
+      <BudgetIndicator status={budgetStatus} indicatorStyle="bar" />
+      <AppText variant="detail" color={isOver ? 'dangerText' : 'secondaryText'}>
+        {`${balance} · ${t('home.daysToGo', { count: remainingDayCount })}`}
+      </AppText>
+    </>
+  );
+}
+
+function useMonthDescription({ includesActiveTrip, tripCount, savedMinor }: MonthSpending) {
+  const { t } = useTranslation();
+  const formatAmount = useAmountFormatter();
+  if (includesActiveTrip) {
+    return t('home.includesActiveTrip');
+  }
+  const trips = t('common.trips', { count: tripCount });
+  return savedMinor > 0 ? `${trips} · ${t('home.savedWithDiscounts', { amount: formatAmount(savedMinor) })}` : trips;
+}
+
+interface MonthCardProps {
+  spending: MonthSpending;
+  /** The card then follows that of the trip, in a smaller form. */
+  hasActiveTrip: boolean;
+}
+
+export function MonthCard({ spending, hasActiveTrip }: MonthCardProps) {
+  const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const { formatMonthName } = useDateFormatter();
   const openNewTrip = useOpenNewTrip();
-  const savings =
-    discountMinor > 0
-      ? ` · ${t('home.savedWithDiscounts', { amount: formatAmount(discountMinor) })}`
-      : '';
+  const description = useMonthDescription(spending);
+  const [isEditingBudget, setIsEditingBudget] = useState(false);
   return (
     <Card>
-      <View accessible style={styles.summary}>
-        <Caption>
-          {t('home.spentIn', { month: formatMonthName(month) })}
-        </Caption>
-        <AmountText testID="month-total" variant="total">
-          {formatAmount(totalMinor)}
+      <View style={styles.summary}>
+        <Row style={styles.captionBar}>
+          <Caption>{t('home.spentIn', { month: formatMonthName(spending.month) })}</Caption>
+          <ActionButton
+            isCompact
+            variant="link"
+            label={t(spending.budgetStatus ? 'home.editBudget' : 'home.setBudget')}
+            onPress={() => setIsEditingBudget(true)}
+            style={styles.budgetButton}
+          />
+        </Row>
+        <AmountText testID="month-total" variant={hasActiveTrip ? 'title' : 'total'}>
+          {formatAmount(spending.totalMinor)}
         </AmountText>
+        <BudgetProgress {...spending} />
         <AppText variant="detail" color="mutedText">
-          {tripCount > 0
-            ? t('common.trips', { count: tripCount }) + savings
-            : t('home.noTripsThisMonth')}
+          {spending.tripCount > 0 || hasActiveTrip ? description : t('home.noTripsThisMonth')}
         </AppText>
       </View>
-      <ActionButton
-        label={t('home.startTrip')}
-        icon="cart-plus"
-        onPress={openNewTrip}
-      />
+      {!hasActiveTrip && <ActionButton label={t('home.startTrip')} icon="cart-plus" onPress={openNewTrip} />}
+      {isEditingBudget && <MonthlyBudgetSheet onClosed={() => setIsEditingBudget(false)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.xs, paddingBottom: space.xs },
+  summary: { gap: space.xs },
+  captionBar: { zIndex: 1 },
+  budgetButton: { marginVertical: -space.md, marginHorizontal: -space.xs },
 });

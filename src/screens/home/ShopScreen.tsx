@@ -26,7 +26,7 @@ function ContinueTripCard({ trip }: { trip: Trip }) {
       indicatorStyle={trip.indicatorStyle}
     >
       <AppText variant="detail" color="mutedText">
-        {`${trip.storeName ?? t('trip.untitled')} · ${t('common.items', { count: trip.itemCount })}`}
+        {`${trip.storeName ?? t('trip.untitled')} · ${t('common.items', { count: trip.unitCount })}`}
       </AppText>
       <ActionButton
         label={t('home.continueTrip')}
@@ -56,7 +56,7 @@ function RecentTrips({ trips }: { trips: HistoryEntry[] }) {
           isCompact
           variant="link"
           label={t('home.seeAll')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'History' })}
+          onPress={() => navigation.navigate('Tabs', { screen: 'History', params: { showsAllTrips: true } })}
         />
       </SectionHeading>
       {trips.map(trip => (
@@ -68,24 +68,20 @@ function RecentTrips({ trips }: { trips: HistoryEntry[] }) {
 
 export function ShopScreen() {
   const { t } = useTranslation();
-  const { activeTrip, summaryQuery } = useShopScreen();
-  const summary = summaryQuery.data;
+  const { activeTrip, spending, recentTrips, pendingQuery } = useShopScreen();
   return (
     <Screen
       header={<TitleBar title={t('app.name')} subtitle={t('app.tagline')} />}
     >
       <ScreenScrollView>
-        {activeTrip ? (
-          <ContinueTripCard trip={activeTrip} />
-        ) : (
-          summary && <MonthCard summary={summary.currentMonth} />
-        )}
-        {summary ? (
-          <RecentTrips trips={summary.recentTrips} />
-        ) : (
-          <QueryFallback query={summaryQuery} />
-        )}
-      </ScreenScrollView>
+        {activeTrip && <ContinueTripCard trip={activeTrip} />}
+{spending && recentTrips ? (<>
+  <MonthCard spending={spending} hasActiveTrip={activeTrip !== undefined} />
+  <ShoppingListRow />
+  {/* The rows omit the current year, so they are formatted again in a new month. */}
+  <RecentTrips key={spending.month} trips={recentTrips} />
+</>) : <QueryFallback query={pendingQuery} />}
+</ScreenScrollView>
     </Screen>
   );
 }
