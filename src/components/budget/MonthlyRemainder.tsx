@@ -13,8 +13,14 @@ export function MonthlyRemainder() {
   }
   const isOver = status.level === 'overLimit';
   return (
-    <AppText variant="detail" color={isOver ? 'dangerText' : 'secondaryText'} isCentered>
-      {t(isOver ? 'home.monthlyExcess' : 'home.monthlyRemainder', { amount: formatAmount(status.differenceMinor) })}
+    <AppText
+      variant="detail"
+      color={isOver ? 'dangerText' : 'secondaryText'}
+      isCentered
+    >
+      {t(isOver ? 'home.monthlyExcess' : 'home.monthlyRemainder', {
+        amount: formatAmount(status.differenceMinor),
+      })}
     </AppText>
   );
 }

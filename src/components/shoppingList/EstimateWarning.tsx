@@ -4,7 +4,9 @@ import type { ShoppingList } from '../../hooks/shoppingList/useShoppingList';
 import { AppText } from '../ui/primitives/AppText';
 
 /** Renders only when the open entries would take the active trip over its limit. */
-export function EstimateWarning({ estimate: { excessMinor } }: Pick<ShoppingList, 'estimate'>) {
+export function EstimateWarning({
+  estimate: { excessMinor },
+}: Pick<ShoppingList, 'estimate'>) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   return (

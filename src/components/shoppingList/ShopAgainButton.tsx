@@ -8,17 +8,24 @@ import type { TripWithItems } from '../../modules/trips/types';
 import { useOpenNewTrip } from '../trips/NewTripProvider';
 import { ActionButton } from '../ui/primitives/ActionButton';
 
-type ShopAgainButtonProps = TripWithItems & Pick<ComponentProps<typeof ActionButton>, 'variant' | 'style'>;
+type ShopAgainButtonProps = TripWithItems &
+  Pick<ComponentProps<typeof ActionButton>, 'variant' | 'style'>;
 
 /** Lists the trip's named products, and offers a new trip with its store and limit. */
-export function ShopAgainButton({ trip, items, ...props }: ShopAgainButtonProps) {
+export function ShopAgainButton({
+  trip,
+  items,
+  ...props
+}: ShopAgainButtonProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const addToList = useAddToList();
   const openNewTrip = useOpenNewTrip();
   const hasActiveTrip = useHasActiveTrip();
   const drafts = items
-    .flatMap(({ name, productId, quantity, saleUnit }) => (name === null ? [] : { name, productId, quantity, saleUnit }))
+    .flatMap(({ name, productId, quantity, saleUnit }) =>
+      name === null ? [] : { name, productId, quantity, saleUnit },
+    )
     .reverse();
   const shopAgain = useExclusiveAction(async () => {
     if (!(await addToList(drafts))) {
@@ -33,5 +40,12 @@ export function ShopAgainButton({ trip, items, ...props }: ShopAgainButtonProps)
   if (drafts.length === 0) {
     return null;
   }
-  return <ActionButton {...props} icon="playlist-plus" label={t('shoppingList.shopAgain')} onPress={shopAgain} />;
+  return (
+    <ActionButton
+      {...props}
+      icon="playlist-plus"
+      label={t('shoppingList.shopAgain')}
+      onPress={shopAgain}
+    />
+  );
 }

@@ -5,8 +5,14 @@ import { useStackNavigation } from '../../hooks/shared/routes';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useBuyEntry } from '../../hooks/shoppingList/useBuyEntry';
 import { useListWriter } from '../../hooks/shoppingList/useListWriter';
-import { useShoppingList, type ShoppingList } from '../../hooks/shoppingList/useShoppingList';
-import { findSimilarEntry, getEntryName } from '../../modules/shoppingList/entryMatching';
+import {
+  useShoppingList,
+  type ShoppingList,
+} from '../../hooks/shoppingList/useShoppingList';
+import {
+  findSimilarEntry,
+  getEntryName,
+} from '../../modules/shoppingList/entryMatching';
 import { createEntryItem } from '../../modules/shoppingList/entryPricing';
 import type { ListEntry } from '../../modules/shoppingList/types';
 import type { Trip } from '../../modules/trips/types';
@@ -17,6 +23,7 @@ import { SectionHeading } from '../ui/layout/SectionHeading';
 import { ActionButton } from '../ui/primitives/ActionButton';
 import { AppText } from '../ui/primitives/AppText';
 import { Chip } from '../ui/primitives/Chip';
+import { EstimateWarning } from './EstimateWarning';
 
 /** The row is not virtualized; later entries move up as earlier ones are bought. */
 const MAX_CHIP_COUNT = 30;
@@ -29,14 +36,17 @@ function EntryChips({ entries, trip }: { entries: ListEntry[]; trip: Trip }) {
     const draft = createEntryItem(entry);
     const line = draft ?? entry;
     const countPrefix = line.quantity === 1 ? '' : `${formatQuantity(line)} × `;
-    const prefix = line.saleUnit === 'each' ? countPrefix : `${formatQuantity(line)} `;
+    const prefix =
+      line.saleUnit === 'each' ? countPrefix : `${formatQuantity(line)} `;
     return (
       <NamedPriceChip
         key={entry.id}
         name={prefix + getEntryName(entry)}
         price={draft && formatUnitPrice(draft)}
         icon={draft ? undefined : 'line-scan'}
-        accessibilityHint={t(draft ? 'shoppingList.addHint' : 'shoppingList.scanHint')}
+        accessibilityHint={t(
+          draft ? 'shoppingList.addHint' : 'shoppingList.scanHint',
+        )}
         onPress={() => buyEntry(entry)}
       />
     );
@@ -44,26 +54,41 @@ function EntryChips({ entries, trip }: { entries: ListEntry[]; trip: Trip }) {
 }
 
 /** Asks whether the newest item is an entry that its name only resembles. */
-function TickOffQuestion({ activeTrip, openEntries, unlistedItems }: ShoppingList) {
+function TickOffQuestion({
+  activeTrip,
+  openEntries,
+  unlistedItems,
+}: ShoppingList) {
   const { t } = useTranslation();
   const writeList = useListWriter();
   const item = unlistedItems.find(other => other === activeTrip?.items[0]);
   const entry = item?.name && findSimilarEntry(openEntries, item.name);
   const productId = item?.productId;
-  if (!entry || !productId) {
+  if (!entry || !item.name || !productId) {
     return null;
   }
   return (
     <Row style={styles.question}>
-      <AppText testID="user-text" variant="detail" color="secondaryText" numberOfLines={3} style={styles.questionText}>
-        {t('shoppingList.tickOffQuestion', { item: item.name, entry: entry.name })}
+      <AppText
+        testID="user-text"
+        variant="detail"
+        color="secondaryText"
+        numberOfLines={3}
+        style={styles.questionText}
+      >
+        {t('shoppingList.tickOffQuestion', {
+          item: item.name,
+          entry: entry.name,
+        })}
       </AppText>
       <ActionButton
         isCompact
         variant="link"
         icon="check"
         label={t('shoppingList.tickOff')}
-        onPress={() => writeList(list => list.setEntryProduct(entry.id, productId))}
+        onPress={() =>
+          writeList(list => list.setEntryProduct(entry.id, productId))
+        }
       />
     </Row>
   );
@@ -90,9 +115,14 @@ export function ToGetRow() {
           label={
             estimate.totalMinor === null
               ? t('shoppingList.openList')
-              : t(estimate.unpricedCount > 0 ? 'shoppingList.atLeast' : 'shoppingList.about', {
-                  amount: formatAmount(estimate.totalMinor),
-                })
+              : t(
+                  estimate.unpricedCount > 0
+                    ? 'shoppingList.atLeast'
+                    : 'shoppingList.about',
+                  {
+                    amount: formatAmount(estimate.totalMinor),
+                  },
+                )
           }
           accessibilityHint={t('shoppingList.title')}
           onPress={openList}
@@ -100,8 +130,13 @@ export function ToGetRow() {
         />
       </SectionHeading>
       <ChipRow label={t('shoppingList.toGet')}>
-        <EntryChips entries={openEntries.slice(0, MAX_CHIP_COUNT)} trip={activeTrip.trip} />
-        {openEntries.length > MAX_CHIP_COUNT && <Chip label={t('shoppingList.openList')} onPress={openList} />}
+        <EntryChips
+          entries={openEntries.slice(0, MAX_CHIP_COUNT)}
+          trip={activeTrip.trip}
+        />
+        {openEntries.length > MAX_CHIP_COUNT && (
+          <Chip label={t('shoppingList.openList')} onPress={openList} />
+        )}
       </ChipRow>
       <EstimateWarning estimate={estimate} />
       <TickOffQuestion {...list} />

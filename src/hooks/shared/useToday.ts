@@ -11,5 +11,9 @@ function subscribeToClock(onChange: () => void) {
 
 /** The start of the current local day. */
 export function useToday(): Date {
-  return new Date(useSyncExternalStore(subscribeToClock, () => dayjs().startOf('day').valueOf()));
+  return new Date(
+    useSyncExternalStore(subscribeToClock, () =>
+      dayjs().startOf('day').valueOf(),
+    ),
+  );
 }

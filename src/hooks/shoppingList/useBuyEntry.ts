@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import type { ItemWriteResult } from '../../data/types';
 import { getEntryName } from '../../modules/shoppingList/entryMatching';
 import { createEntryItem } from '../../modules/shoppingList/entryPricing';
 import type { ListEntry } from '../../modules/shoppingList/types';
@@ -23,12 +24,17 @@ export function useBuyEntry(trip: Trip) {
     }
     const draft = createEntryItem(entry, trip);
     if (!draft) {
-      const listEntry = { name: getEntryName(entry), quantity: countUnits(entry) };
+      const listEntry = {
+        name: getEntryName(entry),
+        quantity: countUnits(entry),
+      };
       navigation.navigate('PriceScanner', { target: 'trip', listEntry });
       return;
     }
     pendingIds.add(entry.id);
-    await writeTrip(actions => actions.addItem(trip.id, draft), { createNotice });
+    await writeTrip<ItemWriteResult>(actions => actions.addItem(trip.id, draft), {
+      createNotice,
+    });
     pendingIds.delete(entry.id);
   };
 }

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KnownProduct } from '../../modules/products/types';
-import { findOverlongName, parseListText } from '../../modules/shoppingList/parseListText';
+import {
+  findOverlongName,
+  parseListText,
+} from '../../modules/shoppingList/parseListText';
 import { splitQuantity } from '../../modules/shoppingList/splitQuantity';
 import type { EntryDraft } from '../../modules/shoppingList/types';
 import { MAX_ITEM_NAME_LENGTH } from '../../modules/trips/limits';
@@ -19,14 +22,20 @@ export function useListInput() {
   const addToList = useAddToList();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
-  const { name: searchText, quantity, saleUnit } = splitQuantity(text.slice(0, MAX_ITEM_NAME_LENGTH).trim());
+  const {
+    name: searchText,
+    quantity,
+    saleUnit,
+  } = splitQuantity(text.slice(0, MAX_ITEM_NAME_LENGTH).trim());
 
   /** The field is free for the next entry at once, and gets `sourceText` back after a failure. */
   async function submitDrafts(drafts: EntryDraft[], sourceText: string) {
     const overlongName = findOverlongName(drafts);
     if (overlongName) {
       const start = Array.from(overlongName).slice(0, EXCERPT_LENGTH).join('');
-      setError(t('shoppingList.nameTooLong', { start, maximum: MAX_ITEM_NAME_LENGTH }));
+      setError(
+        t('shoppingList.nameTooLong', { start, maximum: MAX_ITEM_NAME_LENGTH }),
+      );
       setText(sourceText);
       return;
     }
@@ -35,7 +44,8 @@ export function useListInput() {
       setText(laterText => `${sourceText}\n${laterText}`.trim());
     }
   }
-  const submitText = (sourceText: string) => submitDrafts(parseListText(sourceText), sourceText);
+  const submitText = (sourceText: string) =>
+    submitDrafts(parseListText(sourceText), sourceText);
 
   return {
     text,
@@ -53,6 +63,9 @@ export function useListInput() {
       }
     },
     selectProduct: ({ productId, name }: KnownProduct) =>
-      submitDrafts([{ productId, name: name ?? searchText, quantity, saleUnit }], text),
+      submitDrafts(
+        [{ productId, name: name ?? searchText, quantity, saleUnit }],
+        text,
+      ),
   };
 }

@@ -25,7 +25,14 @@ export function useShoppingList() {
   const entries = query.data;
   const list = useMemo(() => {
     const matches = matchEntries(entries ?? [], activeTrip);
-    return { ...matches, estimate: estimateEntries(matches.openEntries, activeTrip, fractionDigits) };
+    return {
+      ...matches,
+      estimate: estimateEntries(
+        matches.openEntries,
+        activeTrip,
+        fractionDigits,
+      ),
+    };
   }, [entries, activeTrip, fractionDigits]);
   return { ...list, query, activeTrip, storeName };
 }

@@ -22,6 +22,8 @@ export function useMonthlyBudget() {
   return {
     query,
     activeTrip,
-    spending: query.data && calculateMonthSpending(query.data, { activeTrip, budgetMinor, today }),
+    spending:
+      query.data &&
+      calculateMonthSpending(query.data, { activeTrip, budgetMinor, today }),
   };
 }

@@ -11,7 +11,10 @@ export function useShopScreen() {
   const tripQuery = useQuery({
     queryKey: queryKeys.createHistoryKey('recentTrips'),
     queryFn: () =>
-      history.listTrips({ searchText: '', month: null }, { cursor: null, limit: RECENT_TRIP_COUNT }),
+      history.listTrips(
+        { searchText: '', month: null },
+        { cursor: null, limit: RECENT_TRIP_COUNT },
+      ),
   });
   return {
     activeTrip,

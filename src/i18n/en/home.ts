@@ -7,7 +7,8 @@ export const home = {
   editBudget: 'Edit budget',
   monthlyBudget: 'Monthly budget',
   budgetAmount: 'Budget per month',
-  budgetHint: 'All trips in a calendar month count towards it. Each trip keeps its own limit.',
+  budgetHint:
+    'All trips in a calendar month count towards it. Each trip keeps its own limit.',
   leftOfBudget: '{{amount}} left of {{budget}}',
   overBudget: '{{amount}} over your budget of {{budget}}',
   daysToGo_one: '{{count}} day to go',

@@ -14,9 +14,14 @@ interface MonthContext {
 }
 
 /** Includes the active trip, unless it was reopened from another month. */
-export function calculateMonthSpending(summary: MonthSummary, { activeTrip, budgetMinor, today }: MonthContext) {
+export function calculateMonthSpending(
+  summary: MonthSummary,
+  { activeTrip, budgetMinor, today }: MonthContext,
+) {
   const activeMinor =
-    activeTrip && getMonthKey(activeTrip.completedAt ?? today) === summary.month ? activeTrip.spentMinor : 0;
+    activeTrip && getMonthKey(activeTrip.completedAt ?? today) === summary.month
+      ? activeTrip.spentMinor
+      : 0;
   const totalMinor = summary.totalMinor + activeMinor;
   return {
     ...summary,
@@ -24,6 +29,9 @@ export function calculateMonthSpending(summary: MonthSummary, { activeTrip, budg
     includesActiveTrip: activeMinor > 0,
     /** Includes today. */
     remainingDayCount: dayjs(today).daysInMonth() - today.getDate() + 1,
-    budgetStatus: budgetMinor === null ? null : calculateBudgetStatus({ totalMinor, budgetMinor }),
+    budgetStatus:
+      budgetMinor === null
+        ? null
+        : calculateBudgetStatus({ totalMinor, budgetMinor }),
   };
 }

@@ -73,8 +73,14 @@ export function createAmountSchema(
   });
 }
 
-export function createPositiveAmountSchema(format: CurrencyFormat, reason: IssueReason = 'amountRequired') {
-  return createAmountSchema(format, reason).refine(amountMinor => amountMinor > 0, toZodIssue({ reason }));
+export function createPositiveAmountSchema(
+  format: CurrencyFormat,
+  reason: IssueReason = 'amountRequired',
+) {
+  return createAmountSchema(format, reason).refine(
+    amountMinor => amountMinor > 0,
+    toZodIssue({ reason }),
+  );
 }
 
 export function createPositivePercentSchema(format: CurrencyFormat) {

@@ -3,13 +3,12 @@ import type { ItemPricing, Offer, SaleUnit } from '../checkout/types';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
 import {
-  
   createCountSchema,
-  createPositiveAmountSchema, createPositivePercentSchema,
+  createPositiveAmountSchema,
+  createPositivePercentSchema,
   createQuantitySchema,
   formatQuantityInput,
 } from './fieldSchemas';
-
 
 /** Holds the fields of every type, so that switching the type loses no text. */
 export interface OfferFormValues {
@@ -37,7 +36,7 @@ const EMPTY_OFFER: OfferFormValues = {
 export function createOfferSchema(format: CurrencyFormat, saleUnit: SaleUnit) {
   const count = createCountSchema();
   const amount = createPositiveAmountSchema(format);
-const percent = createPositivePercentSchema(format);
+  const percent = createPositivePercentSchema(format);
   const tier = z.object({
     minQuantity:
       saleUnit === 'each' ? count : createQuantitySchema(format, saleUnit),

@@ -84,6 +84,13 @@ export function estimateEntries(
         : null,
     unpricedCount: entries.length - lines.length,
     /** By how much the entries would take the active trip over its limit. */
-excessMinor: activeTrip && lines.length > 0 ? Math.max(0, calculateTotal([...activeTrip.items, ...lines], trip) - activeTrip.trip.budgetMinor) : 0,
-};
+    excessMinor:
+      activeTrip && lines.length > 0
+        ? Math.max(
+            0,
+            calculateTotal([...activeTrip.items, ...lines], trip) -
+              activeTrip.trip.budgetMinor,
+          )
+        : 0,
+  };
 }

@@ -17,7 +17,10 @@ const EMPHASIS = /^([*_~]{1,2})(.+)\1$/;
 const PUNCTUATION_ONLY = /^[!-/:-@[-`{-~… ]*$/;
 const SECTION_HEADING = /^#+ |:$/;
 /** "Dairy: " before entries, unlike "milk: 2". */
-const INLINE_HEADING = /^[^\d:,;]+: (?=.+[,;] ?\D)/;
+const INLINE_HEADING = /^[^\d:,;]+: (?=.+, ?\D)/;
+const SECTION_LABEL = /^[^\d:,;]+: (?=\D)/;
+/** Before the last entry of a sentence. */
+const CONJUNCTION = /(?:^| )(?:and|und|et|y|e) /;
 /** A list's title or a table's column name, which no punctuation marks. */
 const TITLE =
   /^(?:(?:my |weekly )?(?:shopping|grocer(?:y|ies))(?: list)?|to (?:buy|get)|einkauf(?:en|sliste|szettel)?|(?:liste des? )?courses|(?:lista de (?:la )?)?compras?|items?|name|produ[ck]t[os]?|produ(?:it|to)|arti(?:kel|cle|culo)|qty|quanti(?:ty|te|dade)|menge|anzahl|cantidad)$/;
@@ -37,9 +40,12 @@ function removeMarkup(text: string): string {
 function splitAtCommas(cell: string, isOnlyCell: boolean): string[] {
   const text = cell.replace(INLINE_HEADING, '');
   const parts = text.split(COMMA);
-  const hasRemark =
-    parts.length === 2 && text.includes(', ') && text === cell && !isOnlyCell;
-  return hasRemark ? [text] : parts;
+  const hasRemark = parts.length === 2 && text.includes(', ') && text === cell && !isOnlyCell;
+  if (parts.length === 1 || hasRemark) {
+    return [text];
+  }
+  const lastParts = parts.pop()?.replace(/[.!]$/, '').split(CONJUNCTION) ?? [];
+  return [...parts, ...lastParts];
 }
 
 /** A cell that is only a quantity belongs to the name before it, or else to the one after it. */
@@ -79,8 +85,11 @@ export function parseListText(text: string): EntryDraft[] {
   const lines = normalizeCharacters(text)
     .split(LINE_BREAK)
     .filter(line => line.trim() !== '');
-  return lines
-    .flatMap(line => splitLine(line, lines.length === 1))
+  // "Bakery: bread" starts with a label only where another line clearly does.
+const hasLabels = lines.some(line => INLINE_HEADING.test(removeMarkup(line)));
+return lines
+.map(line => hasLabels && !line.includes(',') ? line.replace(SECTION_LABEL, '') : line)
+.flatMap(line => splitLine(line, lines.length === 1))
     .map(splitQuantity);
 }
 

@@ -5,9 +5,16 @@ import { BudgetIndicator } from '../../components/budget/BudgetIndicator';
 import { useOpenNewTrip } from '../../components/trips/NewTripProvider';
 import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import { AmountText, AppText, Caption } from '../../components/ui/primitives/AppText';
+import {
+  AmountText,
+  AppText,
+  Caption,
+} from '../../components/ui/primitives/AppText';
 import { Card } from '../../components/ui/primitives/Card';
-import { useAmountFormatter, useDateFormatter } from '../../hooks/shared/usePreferences';
+import {
+  useAmountFormatter,
+  useDateFormatter,
+} from '../../hooks/shared/usePreferences';
 import type { MonthSpending } from '../../modules/budget/monthlyBudget';
 import { space } from '../../theme/tokens';
 import { MonthlyBudgetSheet } from './MonthlyBudgetSheet';
@@ -33,14 +40,20 @@ function BudgetProgress({ budgetStatus, remainingDayCount }: MonthSpending) {
   );
 }
 
-function useMonthDescription({ includesActiveTrip, tripCount, savedMinor }: MonthSpending) {
+function useMonthDescription({
+  includesActiveTrip,
+  tripCount,
+  savedMinor,
+}: MonthSpending) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   if (includesActiveTrip) {
     return t('home.includesActiveTrip');
   }
   const trips = t('common.trips', { count: tripCount });
-  return savedMinor > 0 ? `${trips} · ${t('home.savedWithDiscounts', { amount: formatAmount(savedMinor) })}` : trips;
+  return savedMinor > 0
+    ? `${trips} · ${t('home.savedWithDiscounts', { amount: formatAmount(savedMinor) })}`
+    : trips;
 }
 
 interface MonthCardProps {
@@ -60,25 +73,42 @@ export function MonthCard({ spending, hasActiveTrip }: MonthCardProps) {
     <Card>
       <View style={styles.summary}>
         <Row style={styles.captionBar}>
-          <Caption>{t('home.spentIn', { month: formatMonthName(spending.month) })}</Caption>
+          <Caption>
+            {t('home.spentIn', { month: formatMonthName(spending.month) })}
+          </Caption>
           <ActionButton
             isCompact
             variant="link"
-            label={t(spending.budgetStatus ? 'home.editBudget' : 'home.setBudget')}
+            label={t(
+              spending.budgetStatus ? 'home.editBudget' : 'home.setBudget',
+            )}
             onPress={() => setIsEditingBudget(true)}
             style={styles.budgetButton}
           />
         </Row>
-        <AmountText testID="month-total" variant={hasActiveTrip ? 'title' : 'total'}>
+        <AmountText
+          testID="month-total"
+          variant={hasActiveTrip ? 'title' : 'total'}
+        >
           {formatAmount(spending.totalMinor)}
         </AmountText>
         <BudgetProgress {...spending} />
         <AppText variant="detail" color="mutedText">
-          {spending.tripCount > 0 || hasActiveTrip ? description : t('home.noTripsThisMonth')}
+          {spending.tripCount > 0 || hasActiveTrip
+            ? description
+            : t('home.noTripsThisMonth')}
         </AppText>
       </View>
-      {!hasActiveTrip && <ActionButton label={t('home.startTrip')} icon="cart-plus" onPress={openNewTrip} />}
-      {isEditingBudget && <MonthlyBudgetSheet onClosed={() => setIsEditingBudget(false)} />}
+      {!hasActiveTrip && (
+        <ActionButton
+          label={t('home.startTrip')}
+          icon="cart-plus"
+          onPress={openNewTrip}
+        />
+      )}
+      {isEditingBudget && (
+        <MonthlyBudgetSheet onClosed={() => setIsEditingBudget(false)} />
+      )}
     </Card>
   );
 }

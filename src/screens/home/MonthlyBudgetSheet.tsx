@@ -2,7 +2,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AmountField } from '../../components/ui/fields/AmountField';
-import { GuardedFormSheet, type FirstFieldProps } from '../../components/ui/overlays/FormSheet';
+import {
+  GuardedFormSheet,
+  type FirstFieldProps,
+} from '../../components/ui/overlays/FormSheet';
 import { AppText } from '../../components/ui/primitives/AppText';
 import { useUpdatePreferences } from '../../hooks/settings/useUpdatePreferences';
 import { useNumberInput } from '../../hooks/shared/formInputs';
@@ -14,7 +17,10 @@ import type { MinorAmount } from '../../modules/money/types';
 
 function BudgetField(props: FirstFieldProps) {
   const { t } = useTranslation();
-  const input = useNumberInput(useController<{ budget: string }>({ name: 'budget' }), getTypedDecimals(usePreferences()));
+  const input = useNumberInput(
+    useController<{ budget: string }>({ name: 'budget' }),
+    getTypedDecimals(usePreferences()),
+  );
   return (
     <>
       <AmountField label={t('home.budgetAmount')} input={input} {...props} />
@@ -36,7 +42,10 @@ export function MonthlyBudgetSheet({ onClosed }: { onClosed(): void }) {
     <GuardedFormSheet
       title={t('home.monthlyBudget')}
       schema={z.object({ budget: createPositiveAmountSchema(settings) })}
-      initialValues={{ budget: budgetMinor === null ? '' : formatPlainAmount(budgetMinor, settings) }}
+      initialValues={{
+        budget:
+          budgetMinor === null ? '' : formatPlainAmount(budgetMinor, settings),
+      }}
       focusedField="budget"
       onSubmit={({ budget }) => saveBudget(budget)}
       onRemove={budgetMinor === null ? undefined : () => saveBudget(null)}

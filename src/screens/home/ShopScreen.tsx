@@ -15,6 +15,7 @@ import { calculateBudgetStatus } from '../../modules/budget/budgetStatus';
 import type { HistoryEntry } from '../../modules/history/types';
 import type { Trip } from '../../modules/trips/types';
 import { MonthCard } from './MonthCard';
+import { ShoppingListRow } from './ShoppingListRow';
 
 function ContinueTripCard({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
@@ -56,7 +57,12 @@ function RecentTrips({ trips }: { trips: HistoryEntry[] }) {
           isCompact
           variant="link"
           label={t('home.seeAll')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'History', params: { showsAllTrips: true } })}
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'History',
+              params: { showsAllTrips: true },
+            })
+          }
         />
       </SectionHeading>
       {trips.map(trip => (
@@ -75,13 +81,20 @@ export function ShopScreen() {
     >
       <ScreenScrollView>
         {activeTrip && <ContinueTripCard trip={activeTrip} />}
-{spending && recentTrips ? (<>
-  <MonthCard spending={spending} hasActiveTrip={activeTrip !== undefined} />
-  <ShoppingListRow />
-  {/* The rows omit the current year, so they are formatted again in a new month. */}
-  <RecentTrips key={spending.month} trips={recentTrips} />
-</>) : <QueryFallback query={pendingQuery} />}
-</ScreenScrollView>
+        {spending && recentTrips ? (
+          <>
+            <MonthCard
+              spending={spending}
+              hasActiveTrip={activeTrip !== undefined}
+            />
+            <ShoppingListRow />
+            {/* The rows omit the current year, so they are formatted again in a new month. */}
+            <RecentTrips key={spending.month} trips={recentTrips} />
+          </>
+        ) : (
+          <QueryFallback query={pendingQuery} />
+        )}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -17,12 +17,19 @@ export function ShoppingListRow() {
 
   function describeEntries() {
     if (openEntries.length === 0) {
-      return t(tickedEntries.length > 0 ? 'shoppingList.allTicked' : 'shoppingList.homeHint');
+      return t(
+        tickedEntries.length > 0
+          ? 'shoppingList.allTicked'
+          : 'shoppingList.homeHint',
+      );
     }
     const previewNames = openEntries
       .slice(0, MAX_NAME_COUNT)
       .map(getEntryName)
-      .filter((_, index, names) => names.slice(0, index + 1).join(', ').length <= MAX_PREVIEW_LENGTH);
+      .filter(
+        (_, index, names) =>
+          names.slice(0, index + 1).join(', ').length <= MAX_PREVIEW_LENGTH,
+      );
     const names = previewNames.join(', ');
     const count = openEntries.length - previewNames.length;
     if (names === '') {
@@ -36,7 +43,11 @@ export function ShoppingListRow() {
       leading={<Icon name="format-list-checks" color="brandText" />}
       title={t('shoppingList.title')}
       subtitle={describeEntries()}
-      amount={estimate.totalMinor === null ? undefined : `≈\u00a0${formatAmount(estimate.totalMinor)}`}
+      amount={
+        estimate.totalMinor === null
+          ? undefined
+          : `≈\u00a0${formatAmount(estimate.totalMinor)}`
+      }
       onPress={() => navigation.navigate('ShoppingList')}
     />
   );

@@ -30,16 +30,26 @@ function ProductProposal({ entry, trip, listedProductIds }: EntryRowProps) {
   const styles = useStyles();
   const { formatUnitPrice } = usePricingText();
   const writeList = useListWriter();
-  const [product] = useProductSuggestions({ searchText: entry.name, storeName: trip?.storeName ?? null, limit: 1 });
+  const [product] = useProductSuggestions({
+    searchText: entry.name,
+    storeName: trip?.storeName ?? null,
+    limit: 1,
+  });
   if (!product?.lastPurchase || listedProductIds.has(product.productId)) {
     return null;
   }
-  const { productId, name } = product;
+  const { productId } = product;
+const name = product.name ?? entry.name;
   return (
     <NamedPriceChip
       name={t('shoppingList.useProduct', { name })}
       price={formatUnitPrice(product.lastPurchase)}
-      onPress={() => writeList(list => list.setEntryProduct(entry.id, productId), () => t('shoppingList.added', { name }))}
+      onPress={() =>
+        writeList(
+          list => list.setEntryProduct(entry.id, productId),
+          () => t('shoppingList.added', { name }),
+        )
+      }
       style={styles.proposal}
     />
   );
@@ -68,7 +78,10 @@ export function EntryRow(props: EntryRowProps) {
   const name = getEntryName(entry);
   const lastPurchase = entry.product?.lastPurchase;
   const removeEntry = () =>
-    writeList(list => list.deleteEntries([entry.id]), () => t('item.removed', { name }));
+    writeList(
+      list => list.deleteEntries([entry.id]),
+      () => t('item.removed', { name }),
+    );
   return (
     <Card style={styles.card}>
       <Row style={styles.line}>
@@ -77,7 +90,9 @@ export function EntryRow(props: EntryRowProps) {
             {name}
           </AppText>
           <AppText variant="detail" color="mutedText">
-            {lastPurchase ? describeUnitPrice(lastPurchase) : t('shoppingList.noPrice')}
+            {lastPurchase
+              ? describeUnitPrice(lastPurchase)
+              : t('shoppingList.noPrice')}
           </AppText>
         </View>
         <Row>
@@ -85,13 +100,20 @@ export function EntryRow(props: EntryRowProps) {
             <RowStepper
               name={name}
               quantity={entry.quantity}
-              onStep={step => writeList(list => list.stepEntryQuantity(entry.id, step))}
+              onStep={step =>
+                writeList(list => list.stepEntryQuantity(entry.id, step))
+              }
               onRemove={removeEntry}
             />
           ) : (
             <>
               <AppText variant="strong">{formatQuantity(entry)}</AppText>
-              <IconButton icon="close" iconSize={18} label={t('item.remove', { name })} onPress={removeEntry} />
+              <IconButton
+                icon="close"
+                iconSize={18}
+                label={t('item.remove', { name })}
+                onPress={removeEntry}
+              />
             </>
           )}
           {trip && <BuyButton entry={entry} trip={trip} />}

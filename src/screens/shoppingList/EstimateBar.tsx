@@ -4,7 +4,11 @@ import { EstimateWarning } from '../../components/shoppingList/EstimateWarning';
 import { useOpenNewTrip } from '../../components/trips/NewTripProvider';
 import { Row, rowItem } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import { AmountText, AppText, Caption } from '../../components/ui/primitives/AppText';
+import {
+  AmountText,
+  AppText,
+  Caption,
+} from '../../components/ui/primitives/AppText';
 import { replaceScreens, useStackNavigation } from '../../hooks/shared/routes';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import type { ShoppingList } from '../../hooks/shoppingList/useShoppingList';
@@ -33,7 +37,11 @@ export function EstimateBar({ estimate, activeTrip }: ShoppingList) {
         </View>
         <ActionButton
           label={t(activeTrip ? 'home.continueTrip' : 'home.startTrip')}
-          onPress={() => (activeTrip ? navigation.dispatch(replaceScreens({ name: 'ActiveTrip' })) : openNewTrip())}
+          onPress={() =>
+            activeTrip
+              ? navigation.dispatch(replaceScreens({ name: 'ActiveTrip' }))
+              : openNewTrip()
+          }
           style={rowItem.growLeast}
         />
       </Row>

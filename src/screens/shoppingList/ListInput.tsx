@@ -21,7 +21,11 @@ interface ListInputProps {
 export function ListInput({ storeName, listedProductIds }: ListInputProps) {
   const { t } = useTranslation();
   const { text, error, searchText, ...input } = useListInput();
-  const products = useProductSuggestions({ searchText, storeName, limit: CANDIDATE_COUNT })
+  const products = useProductSuggestions({
+    searchText,
+    storeName,
+    limit: CANDIDATE_COUNT,
+  })
     .filter(product => !listedProductIds.has(product.productId))
     .slice(0, SUGGESTION_COUNT);
   useUnsavedChangesGuard({ hasChanges: text.trim() !== '' });
@@ -39,10 +43,19 @@ export function ListInput({ storeName, listedProductIds }: ListInputProps) {
             onChangeText={input.changeText}
             frameStyle={styles.field}
           />
-          <IconButton icon="plus" variant="filled" label={t('common.add')} onPress={input.submitInput} />
+          <IconButton
+            icon="plus"
+            variant="filled"
+            label={t('common.add')}
+            onPress={input.submitInput}
+          />
         </View>
       </FormField>
-      <ProductSuggestions key={searchText} products={products} onSelect={input.selectProduct} />
+      <ProductSuggestions
+        key={searchText}
+        products={products}
+        onSelect={input.selectProduct}
+      />
     </View>
   );
 }

@@ -17,14 +17,18 @@ import { EntryRow } from './EntryRow';
 import { EstimateBar } from './EstimateBar';
 import { ListInput } from './ListInput';
 
-export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>) {
+export function ShoppingListScreen({
+  navigation,
+}: ScreenProps<'ShoppingList'>) {
   const { t } = useTranslation();
   const listProps = useListProps();
   const writeList = useListWriter();
   const list = useShoppingList();
   const { query, openEntries, tickedEntries } = list;
   const entries = [...openEntries, ...tickedEntries];
-  const listedProductIds = new Set(entries.map(entry => entry.product?.productId));
+  const listedProductIds = new Set(
+    entries.map(entry => entry.product?.productId),
+  );
   const clearList = () =>
     writeList(
       ({ deleteEntries }) => deleteEntries(entries.map(entry => entry.id)),
@@ -38,23 +42,46 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>) 
       onBack={navigation.goBack}
     >
       {entries.length > 0 && (
-        <ActionButton isCompact variant="danger" label={t('shoppingList.clear')} onPress={clearList} />
+        <ActionButton
+          isCompact
+          variant="danger"
+          label={t('shoppingList.clear')}
+          onPress={clearList}
+        />
       )}
     </TitleBar>
   );
-  const renderEntry = ({ item: entry, index }: { item: ListEntry; index: number }) => (
+  const renderEntry = ({
+    item: entry,
+    index,
+  }: {
+    item: ListEntry;
+    index: number;
+  }) => (
     <ListCell>
-      {index === openEntries.length && <SectionHeading title={t('shoppingList.ticked')} />}
+      {index === openEntries.length && (
+        <SectionHeading title={t('shoppingList.ticked')} />
+      )}
       {index < openEntries.length ? (
-        <EntryRow entry={entry} trip={list.activeTrip?.trip} listedProductIds={listedProductIds} />
+        <EntryRow
+          entry={entry}
+          trip={list.activeTrip?.trip}
+          listedProductIds={listedProductIds}
+        />
       ) : (
-        <ListRow leading={<Icon name="check" color="withinText" />} title={getEntryName(entry)} />
+        <ListRow
+          leading={<Icon name="check" color="withinText" />}
+          title={getEntryName(entry)}
+        />
       )}
     </ListCell>
   );
 
   return (
-    <Screen header={header} footer={openEntries.length > 0 && <EstimateBar {...list} />}>
+    <Screen
+      header={header}
+      footer={openEntries.length > 0 && <EstimateBar {...list} />}
+    >
       <FlatList
         {...listProps}
         data={entries}
@@ -63,10 +90,19 @@ export function ShoppingListScreen({ navigation }: ScreenProps<'ShoppingList'>) 
         keyboardDismissMode="on-drag"
         // Android would otherwise detach the focused field.
         removeClippedSubviews={false}
-        ListHeaderComponent={<ListInput storeName={list.storeName} listedProductIds={listedProductIds} />}
+        ListHeaderComponent={
+          <ListInput
+            storeName={list.storeName}
+            listedProductIds={listedProductIds}
+          />
+        }
         ListEmptyComponent={
           query.data ? (
-            <StatusMessage icon="format-list-checks" title={t('shoppingList.emptyTitle')} body={t('shoppingList.emptyHint')} />
+            <StatusMessage
+              icon="format-list-checks"
+              title={t('shoppingList.emptyTitle')}
+              body={t('shoppingList.emptyHint')}
+            />
           ) : (
             <QueryFallback query={query} />
           )

@@ -6,15 +6,17 @@ import { BareInput, type BareInputProps } from './BareInput';
 
 interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   hasError?: boolean;
-/** Keeps a multiline field one line high. */
-isCompact?: boolean;
+  /** Keeps a multiline field one line high. */
+  isCompact?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   frameStyle?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
-  hasError, isCompact, leading,
+  hasError,
+  isCompact,
+  leading,
   trailing,
   frameStyle,
   textAlign,
@@ -46,7 +48,7 @@ export function TextField({
         style={[
           styles.input,
           props.multiline && styles.multiline,
-isCompact && styles.compact,
+          isCompact && styles.compact,
           { textAlign },
         ]}
         {...props}
@@ -75,5 +77,10 @@ const useStyles = createStyleHook(({ palette, fontScale }) => ({
     paddingVertical: space.md,
     verticalAlign: 'top',
   },
-compact: { minHeight: 0, height: 28 + 20 * fontScale, paddingTop: 14, paddingBottom: 14 },
+  compact: {
+    minHeight: 0,
+    height: 28 + 20 * fontScale,
+    paddingTop: 14,
+    paddingBottom: 14,
+  },
 }));
