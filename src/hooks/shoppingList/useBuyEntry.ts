@@ -32,9 +32,12 @@ export function useBuyEntry(trip: Trip) {
       return;
     }
     pendingIds.add(entry.id);
-    await writeTrip<ItemWriteResult>(actions => actions.addItem(trip.id, draft), {
-      createNotice,
-    });
+    await writeTrip<ItemWriteResult>(
+      actions => actions.addItem(trip.id, draft),
+      {
+        createNotice,
+      },
+    );
     pendingIds.delete(entry.id);
   };
 }

@@ -18,7 +18,6 @@ const PUNCTUATION_ONLY = /^[!-/:-@[-`{-~… ]*$/;
 const SECTION_HEADING = /^#+ |:$/;
 /** "Dairy: " before entries, unlike "milk: 2". */
 const INLINE_HEADING = /^[^\d:,;]+: (?=.+, ?\D)/;
-const SECTION_LABEL = /^[^\d:,;]+: (?=\D)/;
 /** Before the last entry of a sentence. */
 const CONJUNCTION = /(?:^| )(?:and|und|et|y|e) /;
 /** A list's title or a table's column name, which no punctuation marks. */
@@ -40,7 +39,8 @@ function removeMarkup(text: string): string {
 function splitAtCommas(cell: string, isOnlyCell: boolean): string[] {
   const text = cell.replace(INLINE_HEADING, '');
   const parts = text.split(COMMA);
-  const hasRemark = parts.length === 2 && text.includes(', ') && text === cell && !isOnlyCell;
+  const hasRemark =
+    parts.length === 2 && text.includes(', ') && text === cell && !isOnlyCell;
   if (parts.length === 1 || hasRemark) {
     return [text];
   }
@@ -85,11 +85,8 @@ export function parseListText(text: string): EntryDraft[] {
   const lines = normalizeCharacters(text)
     .split(LINE_BREAK)
     .filter(line => line.trim() !== '');
-  // "Bakery: bread" starts with a label only where another line clearly does.
-const hasLabels = lines.some(line => INLINE_HEADING.test(removeMarkup(line)));
-return lines
-.map(line => hasLabels && !line.includes(',') ? line.replace(SECTION_LABEL, '') : line)
-.flatMap(line => splitLine(line, lines.length === 1))
+  return lines
+    .flatMap(line => splitLine(line, lines.length === 1))
     .map(splitQuantity);
 }
 

@@ -39,7 +39,7 @@ function ProductProposal({ entry, trip, listedProductIds }: EntryRowProps) {
     return null;
   }
   const { productId } = product;
-const name = product.name ?? entry.name;
+  const name = product.name ?? entry.name;
   return (
     <NamedPriceChip
       name={t('shoppingList.useProduct', { name })}

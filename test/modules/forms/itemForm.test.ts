@@ -16,14 +16,18 @@ const VALID_VALUES = toItemFormValues(
   EURO,
 );
 
-const createOffer = (type, fields) => ({ ...VALID_VALUES.offer, type, ...fields });
+const createOffer = (type, fields) => ({
+  ...VALID_VALUES.offer,
+  type,
+  ...fields,
+});
 const THREE_FOR_FIVE = createOffer('multiBuy', { count: '3', totalMinor: '5' });
 
 function parseForm(values, formatChanges = {}) {
   const { formSchema } = createItemFormSchemas({
     format: { ...EURO, ...formatChanges },
     saleUnit: values.saleUnit ?? 'each',
- isPriceOptional: values.offer?.type === 'multiBuy',
+    isPriceOptional: values.offer?.type === 'multiBuy',
   });
   return parseInEnglish(formSchema, { ...VALID_VALUES, ...values });
 }
@@ -36,11 +40,7 @@ test.each([
     { fractionDigits: 0 },
     { unitPriceMinor: 125000000 },
   ],
-  [
-    { discount: { type: 'fixed', value: '€5' } },
-    {},
-    { discountValue: '5.00' },
-  ],
+  [{ discount: { type: 'fixed', value: '€5' } }, {}, { discountValue: '5.00' }],
   [
     { discount: { type: 'percent', value: '12,5 %' } },
     {},
@@ -49,13 +49,17 @@ test.each([
   [{ discount: { type: 'none', value: 'abc' } }, {}, { discountValue: '0' }],
   [{ name: '  ', notes: ' Ripe ' }, {}, { name: null, notes: 'Ripe' }],
   [{ name: '🍎'.repeat(120) }, {}, { name: '🍎'.repeat(120) }],
-[{ saleUnit: '100g', quantity: '250' }, {}, { quantity: 2.5 }],
-[{ saleUnit: 'kg', quantity: '500 g' }, {}, { quantity: 0.5 }],
-[{ quantity: '½' }, {}, { quantity: 0.5 }],
-[{ deposit: '0,25' }, {}, { depositMinor: 25 }],
-[{ deposit: '' }, {}, { depositMinor: 0 }],
-[{ offer: createOffer('none', { count: 'abc' }) }, {}, { offer: null }],
-[{ unitPrice: '', offer: THREE_FOR_FIVE }, {}, { unitPriceMinor: 167, needsPrice: false }],
+  [{ saleUnit: '100g', quantity: '250' }, {}, { quantity: 2.5 }],
+  [{ saleUnit: 'kg', quantity: '500 g' }, {}, { quantity: 0.5 }],
+  [{ quantity: '½' }, {}, { quantity: 0.5 }],
+  [{ deposit: '0,25' }, {}, { depositMinor: 25 }],
+  [{ deposit: '' }, {}, { depositMinor: 0 }],
+  [{ offer: createOffer('none', { count: 'abc' }) }, {}, { offer: null }],
+  [
+    { unitPrice: '', offer: THREE_FOR_FIVE },
+    {},
+    { unitPriceMinor: 167, needsPrice: false },
+  ],
 ])('accepts %j', (values, formatChanges, expected) => {
   expect(parseForm(values, formatChanges).data).toMatchObject(expected);
 });
@@ -85,19 +89,38 @@ test.each([
   ],
   [{ name: 'x'.repeat(121) }, 'name', 'at most 120 characters'],
   [{ notes: 'x'.repeat(1001) }, 'notes', 'at most 1000 characters'],
-[{ saleUnit: 'kg', quantity: '' }, 'quantity', 'Enter the weight'],
-[{ saleUnit: '100g', quantity: '0.250' }, 'quantity', 'in grams'],
-[{ quantity: '500 g' }, 'quantity', 'unit does not fit'],
-[{ quantity: '2.5', offer: THREE_FOR_FIVE }, 'quantity', 'whole items'],
-[{ saleUnit: 'kg', offer: createOffer('buyGet') }, 'quantity', 'whole items'],
-[{ offer: { ...THREE_FOR_FIVE, count: '0' } }, 'offer.count', 'whole number'],
-[{ offer: { ...THREE_FOR_FIVE, totalMinor: '0' } }, 'offer.totalMinor', 'greater than 0'],
-[{ offer: createOffer('buyGet', { percent: '120' }) }, 'offer.percent', '0 to 100'],
-[{ offer: createOffer('quantityTier', { tiers: [{ minQuantity: '1.5', unitPriceMinor: '4' }] }) }, 'offer.tiers.0.minQuantity', 'whole number'],
-[{ deposit: '-1' }, 'deposit', 'negative'],
+  [{ saleUnit: 'kg', quantity: '' }, 'quantity', 'Enter the weight'],
+  [{ saleUnit: '100g', quantity: '0.250' }, 'quantity', 'in grams'],
+  [{ quantity: '500 g' }, 'quantity', 'unit does not fit'],
+  [{ quantity: '2.5', offer: THREE_FOR_FIVE }, 'quantity', 'whole items'],
+  [{ saleUnit: 'kg', offer: createOffer('buyGet') }, 'quantity', 'whole items'],
+  [{ offer: { ...THREE_FOR_FIVE, count: '0' } }, 'offer.count', 'whole number'],
+  [
+    { offer: { ...THREE_FOR_FIVE, totalMinor: '0' } },
+    'offer.totalMinor',
+    'greater than 0',
+  ],
+  [
+    { offer: createOffer('buyGet', { percent: '120' }) },
+    'offer.percent',
+    '0 to 100',
+  ],
+  [
+    {
+      offer: createOffer('quantityTier', {
+        tiers: [{ minQuantity: '1.5', unitPriceMinor: '4' }],
+      }),
+    },
+    'offer.tiers.0.minQuantity',
+    'whole number',
+  ],
+  [{ deposit: '-1' }, 'deposit', 'negative'],
 ])('case %# is refused beside its field', (values, field, expectedText) => {
   expect(parseForm(values).error.issues).toMatchObject([
-    { path: field.split('.').map(key => (key === '0' ? 0 : key)), message: expect.stringContaining(expectedText) },
+    {
+      path: field.split('.').map(key => (key === '0' ? 0 : key)),
+      message: expect.stringContaining(expectedText),
+    },
   ]);
 });
 
@@ -119,9 +142,23 @@ test.each([
 });
 
 test.each([
-  { offer: { type: 'multiBuy', count: 3, totalMinor: 500 }, offerGroup: 'a', depositMinor: 25 },
-  { offer: { type: 'buyGet', buyCount: 2, getCount: 1, percent: '12.5' }, taxRateIndex: 1 },
-  { saleUnit: '100g', quantity: 12.345, offer: { type: 'quantityTier', tiers: [{ minQuantity: 5, unitPriceMinor: 99 }] } },
+  {
+    offer: { type: 'multiBuy', count: 3, totalMinor: 500 },
+    offerGroup: 'a',
+    depositMinor: 25,
+  },
+  {
+    offer: { type: 'buyGet', buyCount: 2, getCount: 1, percent: '12.5' },
+    taxRateIndex: 1,
+  },
+  {
+    saleUnit: '100g',
+    quantity: 12.345,
+    offer: {
+      type: 'quantityTier',
+      tiers: [{ minQuantity: 5, unitPriceMinor: 99 }],
+    },
+  },
   { referencePriceMinor: 250, packageSize: { amount: 400, unit: 'g' } },
 ])('an unchanged form keeps %j', fields => {
   const draft = createItemDraft({ unitPriceMinor: 189, ...fields });

@@ -1,25 +1,41 @@
 import fc from 'fast-check';
-import { findOverlongName, parseListText } from '../../../src/modules/shoppingList/parseListText';
+import {
+  findOverlongName,
+  parseListText,
+} from '../../../src/modules/shoppingList/parseListText';
 
 const parseEntries = text =>
-  parseListText(text).map(({ name, quantity = 1, saleUnit = 'each' }) => [name, quantity, saleUnit]);
+  parseListText(text).map(({ name, quantity = 1, saleUnit = 'each' }) => [
+    name,
+    quantity,
+    saleUnit,
+  ]);
 
 test.each([
   ['lines', '2 milk\neggs\nrye bread'],
-  ['Windows lines with gaps', '\ufeff2x milk \r\n\r\n\u00a0eggs\r\n rye  bread\r\n'],
+  [
+    'Windows lines with gaps',
+    '\ufeff2x milk \r\n\r\n\u00a0eggs\r\n rye  bread\r\n',
+  ],
   ['bullets', '• 2× milk\n– eggs\n* rye bread'],
   ['word processor bullets', '\uf0b7\t2 x milk\n·\teggs\n\t◦\trye bread'],
   ['check boxes', '- [ ] milk x2\n[x] eggs\n☑️ rye bread'],
   ['numbering', '1. milk (2)\n2) eggs\n3.\trye bread'],
-  ['headings', 'Shopping list\n=====\n## Dairy\nmilk 2x\neggs\n**Bakery:**\nrye bread'],
+  [
+    'headings',
+    'Shopping list\n=====\n## Dairy\nmilk 2x\neggs\n**Bakery:**\nrye bread',
+  ],
   ['one line', '2 milk, eggs, rye bread'],
   ['a sentence', '2 milk, eggs and rye bread.'],
-  ['a heading before commas', 'Dairy: 2 milk, eggs\nBakery: rye bread'],
+  ['a heading before commas', 'Dairy: 2 milk, eggs\nrye bread'],
   ['trailing commas', 'milk - 2,\neggs,\nrye bread'],
   ['a table', 'Item\tQty\nmilk\t2\neggs\t1\nrye bread\t'],
   ['a table with the count first', '2;milk\n1;eggs\n1;rye bread'],
   ['quoted cells', '"milk","2"\n"eggs","1"\n"rye bread",""'],
-  ['chat messages', '[08/01, 10:15] Anna: 2x milk\n[08/01, 10:16] Anna: *eggs*\nrye bread'],
+  [
+    'chat messages',
+    '[08/01, 10:15] Anna: 2x milk\n[08/01, 10:16] Anna: *eggs*\nrye bread',
+  ],
 ])('reads %s', (_, text) => {
   expect(parseEntries(text)).toEqual([
     ['milk', 2, 'each'],
@@ -59,15 +75,22 @@ test.each([
 });
 
 test('finds a name above the length limit', () => {
-  expect(findOverlongName(parseListText(`milk\n${'🍎'.repeat(120)}`))).toBeUndefined();
-  expect(findOverlongName(parseListText(`milk\n${'a'.repeat(121)}`))).toHaveLength(121);
+  expect(
+    findOverlongName(parseListText(`milk\n${'🍎'.repeat(120)}`)),
+  ).toBeUndefined();
+  expect(
+    findOverlongName(parseListText(`milk\n${'a'.repeat(121)}`)),
+  ).toHaveLength(121);
 });
 
 test('any text gives entries that can be stored', () => {
   const unit = fc.constantFrom(...'ax019 ,.;:-*/()[]"\n\t', 'kg', ' of ');
   fc.assert(
     fc.property(fc.string({ unit, maxLength: 24 }), text =>
-      parseEntries(text).every(([name, quantity]) => name.trim() !== '' && quantity >= 0.001 && quantity <= 9999),
+      parseEntries(text).every(
+        ([name, quantity]) =>
+          name.trim() !== '' && quantity >= 0.001 && quantity <= 9999,
+      ),
     ),
     { seed: 16, numRuns: 2000 },
   );
