@@ -1,5 +1,6 @@
 import { sumValues } from '../../checkout/amounts';
 import { sortBy } from '../collections';
+import { applySign } from '../corrections';
 import { describeLine } from '../rows/describeLine';
 import type { Row } from '../rows/types';
 import type { ReceiptLine, ReceiptReading } from '../types';
@@ -39,11 +40,10 @@ function createLines(
   const lastItemIndex = charges.filter(({ entry }) => entry.kind === 'item' && entry.groupKey === null).pop()?.index ?? 0;
   return charges.map(charge => {
     const { entry, amountMinor } = charge;
-    const signedKind = amountMinor < 0 ? 'discount' : 'item';
     // A tax among the items is a levy on one of them, such as a sugar tax.
     const kind = entry.kind === 'tax' && entry.index < lastItemIndex ? 'fee' : entry.kind;
     return {
-      kind: kind === 'item' || kind === 'discount' ? signedKind : kind,
+      kind: applySign(kind, amountMinor),
       amountMinor,
       ...describeLine(rows, charge, index => chargedIndexes.has(index)),
       isDoubtful: balance?.doubtfulEntries.has(entry) ?? false,

@@ -3,7 +3,7 @@ import type { MinorAmount } from '../../money/types';
 import { splitName } from './compareNames';
 import type { Charge, IndexedLine, Pairing } from './types';
 
-export function sumAmounts(parts: (Charge | IndexedLine)[]): MinorAmount {
+export function sumAmounts(parts: Pick<Charge, 'amountMinor'>[]): MinorAmount {
   return sumValues(parts.map(part => part.amountMinor ?? 0));
 }
 

@@ -28,14 +28,10 @@ export interface Pairing {
   lines: IndexedLine[];
 }
 
-export type ComparisonStatus =
-  | 'chargedMore'
-  | 'chargedLess'
-  | 'onlyOnReceipt'
-  | 'notOnReceipt'
+export const COMPARISON_STATUSES = ['chargedMore','chargedLess','onlyOnReceipt','notOnReceipt',
   /** The amounts differ, but the reading is too doubtful to say that the till did. */
-  | 'unconfirmed'
-  | 'matching';
+'unconfirmed','matching'] as const;
+export type ComparisonStatus = (typeof COMPARISON_STATUSES)[number];
 
 export interface Comparison extends Pairing {
   status: ComparisonStatus;
