@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom';
 import type { Camera, CameraViewProps } from '../../src/services/camera';
 import type { SwitchId } from '../previewOptions';
 import type { PreviewStore } from '../previewStore';
+import { useSampleReceiptFeed } from '../samples/sampleReceiptFeed';
 import type { CameraFeed } from './cameraFeed';
 import { CameraView } from './CameraView';
 
@@ -19,6 +20,12 @@ export function createCamera(feed: CameraFeed, store: PreviewStore): Camera {
     }
   });
 
+  function PreviewCameraView(props: CameraViewProps) {
+    return (
+      <CameraView {...props} feed={useSampleReceiptFeed(feed)} store={store} />
+    );
+  }
+
   return {
     hasPermission,
     requestPermission: async () => hasPermission(),
@@ -26,8 +33,6 @@ export function createCamera(feed: CameraFeed, store: PreviewStore): Camera {
       flushSync(() => store.setState({ isPanelOpen: true }));
       document.getElementById('cameraDenied' satisfies SwitchId)?.focus();
     },
-    View: (props: CameraViewProps) => (
-      <CameraView {...props} feed={feed} store={store} />
-    ),
+    View: PreviewCameraView,
   };
 }

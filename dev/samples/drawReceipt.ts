@@ -1,6 +1,11 @@
 import type { Size } from '../../src/modules/geometry/types';
 import { calculateReceiptBox } from '../../src/modules/receipts/receiptBox';
-import { createDrawingContext, getLongEdge, scaleSize, type DrawingContext } from '../canvas';
+import {
+  createDrawingContext,
+  getLongEdge,
+  scaleSize,
+  type DrawingContext,
+} from '../canvas';
 import type { ReceiptRow } from './sampleReceipt';
 
 const SCENE_EDGE = 2048;
@@ -10,10 +15,16 @@ const ROW_HEIGHT = 19;
 const SKEW_RADIANS = -0.02;
 const SECTION_ROWS = 36;
 const OVERLAP_ROWS = 5;
-export const RECEIPT_FONTS = { regular: '13px Inter-Regular', bold: '15px Inter-Bold' };
+export const RECEIPT_FONTS = {
+  regular: '13px Inter-Regular',
+  bold: '15px Inter-Bold',
+};
 
 /** The rows in one photo of a long receipt. An index past the last section gives the last one. */
-export function selectSection(rows: ReceiptRow[], sectionIndex: number): ReceiptRow[] {
+export function selectSection(
+  rows: ReceiptRow[],
+  sectionIndex: number,
+): ReceiptRow[] {
   const startIndex = Math.min(
     sectionIndex * (SECTION_ROWS - OVERLAP_ROWS),
     Math.max(0, rows.length - SECTION_ROWS),
@@ -22,7 +33,10 @@ export function selectSection(rows: ReceiptRow[], sectionIndex: number): Receipt
 }
 
 /** Draws `rows` on paper that lies slightly askew on a table, inside the framing box. */
-export function drawReceiptScene(viewSize: Size, rows: ReceiptRow[]): DrawingContext {
+export function drawReceiptScene(
+  viewSize: Size,
+  rows: ReceiptRow[],
+): DrawingContext {
   const sceneScale = SCENE_EDGE / getLongEdge(viewSize);
   const scene = createDrawingContext(scaleSize(viewSize, sceneScale));
   scene.scale(sceneScale, sceneScale);
@@ -31,7 +45,8 @@ export function drawReceiptScene(viewSize: Size, rows: ReceiptRow[]): DrawingCon
 
   const box = calculateReceiptBox(viewSize);
   const paperHeight = rows.length * ROW_HEIGHT + 2 * MARGIN;
-  const paperScale = 0.94 * Math.min(box.width / PAPER_WIDTH, box.height / paperHeight);
+  const paperScale =
+    0.94 * Math.min(box.width / PAPER_WIDTH, box.height / paperHeight);
   scene.translate(box.left + box.width / 2, box.top + box.height / 2);
   scene.rotate(SKEW_RADIANS);
   scene.scale(paperScale, paperScale);
@@ -45,7 +60,11 @@ export function drawReceiptScene(viewSize: Size, rows: ReceiptRow[]): DrawingCon
     const left = style === 'indented' ? 2 * MARGIN : MARGIN;
     scene.font = style === 'bold' ? RECEIPT_FONTS.bold : RECEIPT_FONTS.regular;
     scene.textAlign = style === 'centered' ? 'center' : 'left';
-    scene.fillText(text, style === 'centered' ? PAPER_WIDTH / 2 : left, baseline);
+    scene.fillText(
+      text,
+      style === 'centered' ? PAPER_WIDTH / 2 : left,
+      baseline,
+    );
     scene.textAlign = 'right';
     scene.fillText(amount, PAPER_WIDTH - MARGIN, baseline);
   });

@@ -10,7 +10,8 @@ import { createSampleReceipt } from './sampleReceipt';
 export function useSampleReceiptFeed(feed: CameraFeed): CameraFeed {
   const { name, params } = useRoute();
   const { storage, settingsStore } = useRuntime();
-  const receiptParams = name === 'ReceiptCamera' ? (params as StackRoutes['ReceiptCamera']) : null;
+  const receiptParams =
+    name === 'ReceiptCamera' ? (params as StackRoutes['ReceiptCamera']) : null;
   const tripId = receiptParams?.tripId;
   const sectionIndex = receiptParams?.scan?.sections.length ?? 0;
 
@@ -18,17 +19,25 @@ export function useSampleReceiptFeed(feed: CameraFeed): CameraFeed {
     () => ({
       ...feed,
       async openSession(selection) {
-        const showsSample = selection.cameraSource === 'sample' && !selection.cameraMissing;
-        const trip = tripId && showsSample && (await storage.trips.getTrip(tripId));
+        const showsSample =
+          selection.cameraSource === 'sample' && !selection.cameraMissing;
+        const trip =
+          tripId && showsSample && (await storage.trips.getTrip(tripId));
         if (!trip) {
           return feed.openSession(selection);
         }
-        await Promise.all(Object.values(RECEIPT_FONTS).map(font => document.fonts.load(font)));
-        const rows = createSampleReceipt(trip, settingsStore.getState().settings);
+        await Promise.all(
+          Object.values(RECEIPT_FONTS).map(font => document.fonts.load(font)),
+        );
+        const rows = createSampleReceipt(
+          trip,
+          settingsStore.getState().settings,
+        );
         return {
           isLive: false,
           naturalViewSize: { width: 390, height: 844 },
-          drawScene: viewSize => drawReceiptScene(viewSize, selectSection(rows, sectionIndex)),
+          drawScene: viewSize =>
+            drawReceiptScene(viewSize, selectSection(rows, sectionIndex)),
           close: () => undefined,
         };
       },

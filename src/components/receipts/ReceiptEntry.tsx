@@ -20,7 +20,9 @@ export function ReceiptEntry({ trip }: { trip: Trip }) {
   async function removePaidTotal() {
     if (await updateTrip({ paidMinor: null })) {
       const onUndo = () => updateTrip({ paidMinor });
-      showNotices([{ text: t('receipt.paidRemoved'), tone: 'neutral', onUndo }]);
+      showNotices([
+        { text: t('receipt.paidRemoved'), tone: 'neutral', onUndo },
+      ]);
     }
   }
 
@@ -29,9 +31,16 @@ export function ReceiptEntry({ trip }: { trip: Trip }) {
       {paidMinor !== null && (
         <Row style={styles.paid}>
           <AppText variant="detail" color="secondaryText">
-            {t('receipt.calculatedTotal', { amount: formatAmount(trip.totalMinor) })}
+            {t('receipt.calculatedTotal', {
+              amount: formatAmount(trip.totalMinor),
+            })}
           </AppText>
-          <ActionButton variant="link" isCompact label={t('receipt.removePaid')} onPress={removePaidTotal} />
+          <ActionButton
+            variant="link"
+            isCompact
+            label={t('receipt.removePaid')}
+            onPress={removePaidTotal}
+          />
         </Row>
       )}
       <ActionButton

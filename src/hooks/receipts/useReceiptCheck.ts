@@ -2,7 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MinorAmount } from '../../modules/money/types';
-import { applyCorrection, createReview, type Correction } from '../../modules/receipts/corrections';
+import {
+  applyCorrection,
+  createReview,
+  type Correction,
+} from '../../modules/receipts/corrections';
 import type { Addition } from '../../modules/receipts/createAddition';
 import { listCharges } from '../../modules/receipts/listCharges';
 import { reconcileReceipt } from '../../modules/receipts/reconcileReceipt';
@@ -30,9 +34,13 @@ function useTagPicturePaths() {
 
 /** The corrections belong to `scannedReading`, and a new one starts without them. */
 function useReview(scannedReading: ReceiptReading | undefined) {
-  const initialReview = useMemo(() => createReview(scannedReading), [scannedReading]);
+  const initialReview = useMemo(
+    () => createReview(scannedReading),
+    [scannedReading],
+  );
   const [state, setState] = useState({ initialReview, review: initialReview });
-  const review = state.initialReview === initialReview ? state.review : initialReview;
+  const review =
+    state.initialReview === initialReview ? state.review : initialReview;
   return {
     ...review,
     hasCorrectedLines:
@@ -43,11 +51,15 @@ function useReview(scannedReading: ReceiptReading | undefined) {
   };
 }
 
-export function useReceiptCheck({ trip, items }: TripWithItems, scannedReading: ReceiptReading | undefined) {
+export function useReceiptCheck(
+  { trip, items }: TripWithItems,
+  scannedReading: ReceiptReading | undefined,
+) {
   const { t } = useTranslation();
   const { addItem, updateTrip } = useRuntime().activeTripStore.getState();
   const runWrite = useWriteRunner();
-  const { reading, overrides, hasCorrectedLines, correctReading } = useReview(scannedReading);
+  const { reading, overrides, hasCorrectedLines, correctReading } =
+    useReview(scannedReading);
   const guard = useUnsavedChangesGuard({ hasChanges: hasCorrectedLines });
   const comparisons = useMemo(
     () =>
@@ -61,8 +73,12 @@ export function useReceiptCheck({ trip, items }: TripWithItems, scannedReading: 
   async function addToTrip(addition: Addition) {
     const result = await runWrite<unknown>(
       'item' in addition
-        ? addItem(trip.id, createItemDraft(addition.item, trip), undefined, { tripState: 'completed' })
-        : updateTrip(trip.id, { adjustments: [...trip.adjustments, addition.adjustment] }),
+        ? addItem(trip.id, createItemDraft(addition.item, trip), undefined, {
+            tripState: 'completed',
+          })
+        : updateTrip(trip.id, {
+            adjustments: [...trip.adjustments, addition.adjustment],
+          }),
     );
     if (result !== null) {
       showNotices([{ text: t('receipt.added'), tone: 'success' }]);
@@ -73,7 +89,10 @@ export function useReceiptCheck({ trip, items }: TripWithItems, scannedReading: 
   /** Null keeps the calculated total. */
   function closeWithPaidTotal(paidMinor: MinorAmount | null) {
     return guard.runWrite(async () => {
-      if (paidMinor === trip.paidMinor || (await runWrite(updateTrip(trip.id, { paidMinor })))) {
+      if (
+        paidMinor === trip.paidMinor ||
+        (await runWrite(updateTrip(trip.id, { paidMinor })))
+      ) {
         guard.closeScreen();
       }
     });
@@ -81,7 +100,10 @@ export function useReceiptCheck({ trip, items }: TripWithItems, scannedReading: 
 
   return {
     trip,
-    itemsById: useMemo(() => new Map(items.map(item => [item.id, item])), [items]),
+    itemsById: useMemo(
+      () => new Map(items.map(item => [item.id, item])),
+      [items],
+    ),
     tagPicturePaths: useTagPicturePaths(),
     reading,
     comparisons: reading.lines.length > 0 ? comparisons : [],

@@ -1,19 +1,26 @@
 import { useEffect, useRef, useState } from 'react';
 import { hasErrorCode } from '../../data/errors';
 import { identifyError } from '../../data/identifyError';
-import { scanReceiptSection, type ReceiptScan } from '../../scanning/receipts/scanReceiptSection';
+import {
+  scanReceiptSection,
+  type ReceiptScan,
+} from '../../scanning/receipts/scanReceiptSection';
 import { useServices } from '../shared/contexts';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { usePreferences } from '../shared/usePreferences';
 
 export type ReceiptScanner = ReturnType<typeof useReceiptScanner>;
 
-type ScanFailure = 'diskFull' | 'notReceipt' | 'nothingNew' | 'unreadable' | 'galleryDenied';
+type ScanFailure =
+  'diskFull' | 'notReceipt' | 'nothingNew' | 'unreadable' | 'galleryDenied';
 
 /** A price tag has an amount or two as well. */
 const MIN_LINES_WITHOUT_TOTAL = 3;
 
-function findFailure({ reading }: ReceiptScan, earlierScan?: ReceiptScan): ScanFailure | null {
+function findFailure(
+  { reading }: ReceiptScan,
+  earlierScan?: ReceiptScan,
+): ScanFailure | null {
   if (earlierScan) {
     const hasProgress =
       reading.isBalanced ||
@@ -21,7 +28,8 @@ function findFailure({ reading }: ReceiptScan, earlierScan?: ReceiptScan): ScanF
       (earlierScan.reading.totalMinor === null && reading.totalMinor !== null);
     return hasProgress ? null : 'nothingNew';
   }
-  return reading.totalMinor === null && reading.lines.length < MIN_LINES_WITHOUT_TOTAL
+  return reading.totalMinor === null &&
+    reading.lines.length < MIN_LINES_WITHOUT_TOTAL
     ? 'notReceipt'
     : null;
 }
@@ -40,7 +48,10 @@ export function useReceiptScanner(onScanned: (scan: ReceiptScan) => void) {
   }
   useEffect(() => stopReading, []);
 
-  async function readPhoto(getPhotoPath: () => Promise<string>, earlierScan?: ReceiptScan) {
+  async function readPhoto(
+    getPhotoPath: () => Promise<string>,
+    earlierScan?: ReceiptScan,
+  ) {
     if (currentRequest.current) {
       return;
     }
@@ -49,10 +60,18 @@ export function useReceiptScanner(onScanned: (scan: ReceiptScan) => void) {
     setIsReading(true);
     setFailure(null);
     const outcome = await getPhotoPath()
-      .then(photoPath => scanReceiptSection(services, { ...request, photoPath }))
+      .then(photoPath =>
+        scanReceiptSection(services, { ...request, photoPath }),
+      )
       .then(
         scan => findFailure(scan, earlierScan) ?? scan,
-        async error => hasErrorCode(await identifyError(error, services.fileSystem), 'diskFull') ? 'diskFull' as const : 'unreadable' as const,
+        async error =>
+          hasErrorCode(
+            await identifyError(error, services.fileSystem),
+            'diskFull',
+          )
+            ? ('diskFull' as const)
+            : ('unreadable' as const),
       );
     if (currentRequest.current !== request) {
       return;
@@ -68,7 +87,9 @@ export function useReceiptScanner(onScanned: (scan: ReceiptScan) => void) {
   }
 
   async function choosePhoto(earlierScan?: ReceiptScan) {
-    const result = await services.photoPicker.pickPhoto('gallery').catch(() => null);
+    const result = await services.photoPicker
+      .pickPhoto('gallery')
+      .catch(() => null);
     if (result?.status === 'picked') {
       readPhoto(async () => result.path, earlierScan);
     } else if (result?.status !== 'cancelled') {
@@ -76,5 +97,12 @@ export function useReceiptScanner(onScanned: (scan: ReceiptScan) => void) {
     }
   }
 
-  return { isReading, failure, readPhoto, choosePhoto: useExclusiveAction(choosePhoto), stopReading, clearFailure: () => setFailure(null) };
+  return {
+    isReading,
+    failure,
+    readPhoto,
+    choosePhoto: useExclusiveAction(choosePhoto),
+    stopReading,
+    clearFailure: () => setFailure(null),
+  };
 }

@@ -2,7 +2,10 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { AmountField } from '../../components/ui/fields/AmountField';
-import { GuardedFormSheet, type FirstFieldProps } from '../../components/ui/overlays/FormSheet';
+import {
+  GuardedFormSheet,
+  type FirstFieldProps,
+} from '../../components/ui/overlays/FormSheet';
 import { ChoiceGroup } from '../../components/ui/primitives/ChoiceGroup';
 import { useNumberInput } from '../../hooks/shared/formInputs';
 import { usePreferences } from '../../hooks/shared/usePreferences';
@@ -24,11 +27,17 @@ interface AmountFieldsProps {
   canBeNegative?: boolean;
 }
 
-function AmountFields({ canBeNegative, ...fieldProps }: AmountFieldsProps & FirstFieldProps) {
+function AmountFields({
+  canBeNegative,
+  ...fieldProps
+}: AmountFieldsProps & FirstFieldProps) {
   const { t } = useTranslation();
   const { control } = useFormContext<AmountValues>();
   const sign = useController({ control, name: 'sign' }).field;
-  const input = useNumberInput(useController({ control, name: 'amount' }), getTypedDecimals(usePreferences()));
+  const input = useNumberInput(
+    useController({ control, name: 'amount' }),
+    getTypedDecimals(usePreferences()),
+  );
   return (
     <>
       <AmountField input={input} {...fieldProps} />
@@ -55,11 +64,23 @@ interface AmountSheetProps extends AmountFieldsProps {
 }
 
 /** Asks for an amount as it is printed on the receipt. */
-export function AmountSheet({ amountMinor, label, canBeNegative, onSubmit, onRemove, ...sheetProps }: AmountSheetProps) {
+export function AmountSheet({
+  amountMinor,
+  label,
+  canBeNegative,
+  onSubmit,
+  onRemove,
+  ...sheetProps
+}: AmountSheetProps) {
   const format = usePreferences();
   const schema = z
-    .object({ amount: createAmountSchema(format, 'amountRequired'), sign: z.enum(SIGNS) })
-    .transform(({ amount, sign }) => (sign === 'deduction' ? 0 - amount : amount));
+    .object({
+      amount: createAmountSchema(format, 'amountRequired'),
+      sign: z.enum(SIGNS),
+    })
+    .transform(({ amount, sign }) =>
+      sign === 'deduction' ? 0 - amount : amount,
+    );
   // A correction changes nothing that is stored, so it cannot fail.
   const runCorrection = async (correct: () => void) => {
     correct();
@@ -70,14 +91,23 @@ export function AmountSheet({ amountMinor, label, canBeNegative, onSubmit, onRem
       {...sheetProps}
       schema={schema}
       initialValues={{
-        amount: amountMinor === null ? '' : formatPlainAmount(Math.abs(amountMinor), format),
+        amount:
+          amountMinor === null
+            ? ''
+            : formatPlainAmount(Math.abs(amountMinor), format),
         sign: canBeNegative && (amountMinor ?? 0) < 0 ? 'deduction' : 'charge',
       }}
       focusedField="amount"
       onSubmit={output => runCorrection(() => onSubmit(output))}
       onRemove={onRemove && (() => runCorrection(onRemove))}
     >
-      {fieldProps => <AmountFields label={label} canBeNegative={canBeNegative} {...fieldProps} />}
+      {fieldProps => (
+        <AmountFields
+          label={label}
+          canBeNegative={canBeNegative}
+          {...fieldProps}
+        />
+      )}
     </GuardedFormSheet>
   );
 }

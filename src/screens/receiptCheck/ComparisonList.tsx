@@ -9,7 +9,10 @@ import { Card } from '../../components/ui/primitives/Card';
 import { Icon } from '../../components/ui/primitives/Icon';
 import { Touchable } from '../../components/ui/primitives/Touchable';
 import type { ReceiptCheck } from '../../hooks/receipts/useReceiptCheck';
-import { COMPARISON_STATUSES, type Comparison } from '../../modules/receipts/reconciliation/types';
+import {
+  COMPARISON_STATUSES,
+  type Comparison,
+} from '../../modules/receipts/reconciliation/types';
 import { space } from '../../theme/tokens';
 import { ComparisonRow } from './ComparisonRow';
 import { CorrectionSheets } from './CorrectionSheets';
@@ -21,10 +24,18 @@ interface MatchingToggleProps {
   onPress(): void;
 }
 
-function MatchingToggle({ matches, isEverything, isExpanded, onPress }: MatchingToggleProps) {
+function MatchingToggle({
+  matches,
+  isEverything,
+  isExpanded,
+  onPress,
+}: MatchingToggleProps) {
   const { t } = useTranslation();
-  const count = matches.filter(({ charges }) => charges[0]?.kind !== 'tax').length;
-  const taxKey = count === 0 ? 'receipt.taxMatches' : 'receipt.linesAndTaxMatch';
+  const count = matches.filter(
+    ({ charges }) => charges[0]?.kind !== 'tax',
+  ).length;
+  const taxKey =
+    count === 0 ? 'receipt.taxMatches' : 'receipt.linesAndTaxMatch';
   const label = isEverything
     ? t('receipt.everythingMatches')
     : t(count < matches.length ? taxKey : 'receipt.linesMatch', { count });
@@ -42,13 +53,22 @@ function MatchingToggle({ matches, isEverything, isExpanded, onPress }: Matching
 }
 
 /** The comparisons by status, below `children`. Those that match start folded. */
-export function ComparisonList({ check, children }: PropsWithChildren<{ check: ReceiptCheck }>) {
+export function ComparisonList({
+  check,
+  children,
+}: PropsWithChildren<{ check: ReceiptCheck }>) {
   const { t } = useTranslation();
   const [showsMatches, setShowsMatches] = useState(false);
   const [openComparison, setOpenComparison] = useState<Comparison>();
   const sections = COMPARISON_STATUSES.map(status => {
-    const members = check.comparisons.filter(comparison => comparison.status === status);
-    return { key: status, members, data: status !== 'matching' || showsMatches ? members : [] };
+    const members = check.comparisons.filter(
+      comparison => comparison.status === status,
+    );
+    return {
+      key: status,
+      members,
+      data: status !== 'matching' || showsMatches ? members : [],
+    };
   }).filter(section => section.members.length > 0);
 
   return (
@@ -74,16 +94,30 @@ export function ComparisonList({ check, children }: PropsWithChildren<{ check: R
         )}
         renderItem={({ item }) => (
           <ListCell>
-            <ComparisonRow check={check} comparison={item} onPress={() => setOpenComparison(item)} />
+            <ComparisonRow
+              check={check}
+              comparison={item}
+              onPress={() => setOpenComparison(item)}
+            />
           </ListCell>
         )}
       />
-      <CorrectionSheets check={check} comparison={openComparison} onClosed={() => setOpenComparison(undefined)} />
+      <CorrectionSheets
+        check={check}
+        comparison={openComparison}
+        onClosed={() => setOpenComparison(undefined)}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.xs, padding: 14 },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginTop: space.xs,
+    padding: 14,
+  },
   toggleLabel: { flex: 1 },
 });

@@ -26,11 +26,19 @@ interface ComparisonRowProps {
   onPress(): void;
 }
 
-export function ComparisonRow({ check, comparison, onPress }: ComparisonRowProps) {
+export function ComparisonRow({
+  check,
+  comparison,
+  onPress,
+}: ComparisonRowProps) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const { status, charges, lines, expectedMinor, chargedMinor } = comparison;
-  const { title, expectedLabel, tagPicturePath } = describeComparison(t, check, comparison);
+  const { title, expectedLabel, tagPicturePath } = describeComparison(
+    t,
+    check,
+    comparison,
+  );
 
   function getSubtitle() {
     if (charges.length === 0) {
@@ -67,12 +75,18 @@ export function ComparisonRow({ check, comparison, onPress }: ComparisonRowProps
   const row = { title, subtitle: getSubtitle(), amount: getAmount() };
   const action = getAction();
   return (
-    <Touchable aria-label={getRowLabel({ ...row, footnote: action })} onPress={onPress}>
+    <Touchable
+      aria-label={getRowLabel({ ...row, footnote: action })}
+      onPress={onPress}
+    >
       <ListRow
         {...row}
         leading={
           tagPicturePath ? (
-            <ItemPhoto file={{ path: tagPicturePath, revision: 0 }} style={StyleSheet.absoluteFill} />
+            <ItemPhoto
+              file={{ path: tagPicturePath, revision: 0 }}
+              style={StyleSheet.absoluteFill}
+            />
           ) : (
             <Icon {...STATUS_ICONS[status]} />
           )

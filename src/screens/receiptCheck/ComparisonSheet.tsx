@@ -7,13 +7,23 @@ import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText, Caption } from '../../components/ui/primitives/AppText';
 import { Figure } from '../../components/ui/primitives/Figure';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
-import { describeComparison, getLineTitle } from '../../hooks/receipts/describeComparison';
+import {
+  describeComparison,
+  getLineTitle,
+} from '../../hooks/receipts/describeComparison';
 import type { ReceiptCheck } from '../../hooks/receipts/useReceiptCheck';
 import { useFormSheet } from '../../hooks/shared/useFormSheet';
-import { useAmountFormatter, usePreferences } from '../../hooks/shared/usePreferences';
+import {
+  useAmountFormatter,
+  usePreferences,
+} from '../../hooks/shared/usePreferences';
 import { formatDecimal } from '../../modules/money/formatNumber';
 import { createAddition } from '../../modules/receipts/createAddition';
-import type { Charge, Comparison, IndexedLine } from '../../modules/receipts/reconciliation/types';
+import type {
+  Charge,
+  Comparison,
+  IndexedLine,
+} from '../../modules/receipts/reconciliation/types';
 
 export type CorrectionRequest =
   | { type: 'lineAmount'; line: IndexedLine }
@@ -28,17 +38,34 @@ interface ComparisonSheetProps {
 }
 
 /** One comparison with its tag, for the service desk, and the ways to correct it. */
-export function ComparisonSheet({ check, comparison, onRequest, onClosed }: ComparisonSheetProps) {
+export function ComparisonSheet({
+  check,
+  comparison,
+  onRequest,
+  onClosed,
+}: ComparisonSheetProps) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const { decimalDelimiter } = usePreferences();
   const { controller, closeAfterWrite } = useFormSheet(() => null, onClosed);
-  const { charges: [charge], lines, expectedMinor, chargedMinor } = comparison;
-  const { title, expectedLabel, tagPicturePath } = describeComparison(t, check, comparison);
+  const {
+    charges: [charge],
+    lines,
+    expectedMinor,
+    chargedMinor,
+  } = comparison;
+  const { title, expectedLabel, tagPicturePath } = describeComparison(
+    t,
+    check,
+    comparison,
+  );
   const addition = createAddition(comparison);
-  const closeWithRequest = (request: CorrectionRequest) => controller.closeSheet(() => onRequest(request));
+  const closeWithRequest = (request: CorrectionRequest) =>
+    controller.closeSheet(() => onRequest(request));
   const describeQuantity = ({ quantity }: IndexedLine) =>
-    quantity && quantity !== 1 ? `${formatDecimal(quantity, decimalDelimiter)} × ` : '';
+    quantity && quantity !== 1
+      ? `${formatDecimal(quantity, decimalDelimiter)} × `
+      : '';
 
   return (
     <BottomSheet
@@ -46,12 +73,19 @@ export function ComparisonSheet({ check, comparison, onRequest, onClosed }: Comp
       title={title}
       footer={
         addition && (
-          <ActionButton label={t('receipt.addToTrip')} onPress={() => closeAfterWrite(() => check.addToTrip(addition))} />
+          <ActionButton
+            label={t('receipt.addToTrip')}
+            onPress={() => closeAfterWrite(() => check.addToTrip(addition))}
+          />
         )
       }
     >
       <Row>
-        <Figure isLeading label={charge ? expectedLabel : t('receipt.expected')} value={charge ? formatAmount(expectedMinor) : '–'} />
+        <Figure
+          isLeading
+          label={charge ? expectedLabel : t('receipt.expected')}
+          value={charge ? formatAmount(expectedMinor) : '–'}
+        />
         <Figure
           label={t('receipt.receipt')}
           value={lines.length > 0 ? formatAmount(chargedMinor) : '–'}
@@ -60,7 +94,11 @@ export function ComparisonSheet({ check, comparison, onRequest, onClosed }: Comp
       </Row>
       {tagPicturePath && (
         <>
-          <ItemPhoto file={{ path: tagPicturePath, revision: 0 }} resizeMode="contain" style={styles.picture} />
+          <ItemPhoto
+            file={{ path: tagPicturePath, revision: 0 }}
+            resizeMode="contain"
+            style={styles.picture}
+          />
           <AppText variant="detail" color="mutedText">
             {t('receipt.tagPictureHint')}
           </AppText>
@@ -72,21 +110,27 @@ export function ComparisonSheet({ check, comparison, onRequest, onClosed }: Comp
           <MenuRow
             key={line.index}
             icon="pencil-outline"
-            label={t('receipt.changeAmount', { amount: formatAmount(line.amountMinor) })}
+            label={t('receipt.changeAmount', {
+              amount: formatAmount(line.amountMinor),
+            })}
             detail={describeQuantity(line) + getLineTitle(t, line)}
             onPress={() => closeWithRequest({ type: 'lineAmount', line })}
           />
         ))}
         <MenuRow
           icon="swap-horizontal"
-          label={t(lines.length > 0 ? 'receipt.pairWithItem' : 'receipt.pairWithLine')}
+          label={t(
+            lines.length > 0 ? 'receipt.pairWithItem' : 'receipt.pairWithLine',
+          )}
           onPress={() => closeWithRequest({ type: 'pairing', comparison })}
         />
         {charge && lines.length === 0 && (
           <MenuRow
             icon="pencil-outline"
             label={t('receipt.typeUnreadLine')}
-            onPress={() => closeWithRequest({ type: 'unreadLine', charge, expectedMinor })}
+            onPress={() =>
+              closeWithRequest({ type: 'unreadLine', charge, expectedMinor })
+            }
           />
         )}
       </View>

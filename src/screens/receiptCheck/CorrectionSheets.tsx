@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getChargeTitle, getLineTitle } from '../../hooks/receipts/describeComparison';
+import {
+  getChargeTitle,
+  getLineTitle,
+} from '../../hooks/receipts/describeComparison';
 import type { ReceiptCheck } from '../../hooks/receipts/useReceiptCheck';
 import type { Comparison } from '../../modules/receipts/reconciliation/types';
 import { AmountSheet } from './AmountSheet';
@@ -14,19 +17,37 @@ interface CorrectionSheetsProps {
 }
 
 /** The sheet of `comparison`, and after it the sheet of the correction chosen there. */
-export function CorrectionSheets({ check, comparison, onClosed }: CorrectionSheetsProps) {
+export function CorrectionSheets({
+  check,
+  comparison,
+  onClosed,
+}: CorrectionSheetsProps) {
   const { t } = useTranslation();
   const [request, setRequest] = useState<CorrectionRequest>();
   const clearRequest = () => setRequest(undefined);
-  const amountProps = { label: t('receipt.lineAmount'), canBeNegative: true, onClosed: clearRequest };
+  const amountProps = {
+    label: t('receipt.lineAmount'),
+    canBeNegative: true,
+    onClosed: clearRequest,
+  };
 
   switch (request?.type) {
     case 'pairing':
-      return <PairingSheet check={check} comparison={request.comparison} onClosed={clearRequest} />;
+      return (
+        <PairingSheet
+          check={check}
+          comparison={request.comparison}
+          onClosed={clearRequest}
+        />
+      );
     case 'lineAmount': {
       const { line } = request;
       const setAmount = (amountMinor: number) =>
-        check.correctReading({ type: 'lineAmount', lineIndex: line.index, amountMinor });
+        check.correctReading({
+          type: 'lineAmount',
+          lineIndex: line.index,
+          amountMinor,
+        });
       return (
         <AmountSheet
           {...amountProps}
@@ -45,11 +66,27 @@ export function CorrectionSheets({ check, comparison, onClosed }: CorrectionShee
           {...amountProps}
           title={text}
           amountMinor={expectedMinor}
-          onSubmit={amountMinor => check.correctReading({ type: 'unreadLine', charge, text, amountMinor })}
+          onSubmit={amountMinor =>
+            check.correctReading({
+              type: 'unreadLine',
+              charge,
+              text,
+              amountMinor,
+            })
+          }
         />
       );
     }
     default:
-      return comparison && <ComparisonSheet check={check} comparison={comparison} onRequest={setRequest} onClosed={onClosed} />;
+      return (
+        comparison && (
+          <ComparisonSheet
+            check={check}
+            comparison={comparison}
+            onRequest={setRequest}
+            onClosed={onClosed}
+          />
+        )
+      );
   }
 }

@@ -28,11 +28,15 @@ interface DifferenceCardProps {
   onEditTotal(): void;
 }
 
-export function DifferenceCard({ check: { trip, reading }, onEditTotal }: DifferenceCardProps) {
+export function DifferenceCard({
+  check: { trip, reading },
+  onEditTotal,
+}: DifferenceCardProps) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const { totalMinor } = reading;
-  const differenceMinor = totalMinor === null ? null : totalMinor - trip.totalMinor;
+  const differenceMinor =
+    totalMinor === null ? null : totalMinor - trip.totalMinor;
   const outcome = getOutcome(differenceMinor);
   const { tone, color } = OUTCOMES[outcome];
   return (
@@ -41,14 +45,29 @@ export function DifferenceCard({ check: { trip, reading }, onEditTotal }: Differ
         <Caption>{t('receipt.difference')}</Caption>
       </View>
       <AmountText role="heading" variant="total" color={color}>
-        {t(`receipt.outcomes.${outcome}`, { amount: formatAmount(Math.abs(differenceMinor ?? 0)) })}
+        {t(`receipt.outcomes.${outcome}`, {
+          amount: formatAmount(Math.abs(differenceMinor ?? 0)),
+        })}
       </AmountText>
       <Row>
-        <Figure isLeading label={t('receipt.receipt')} value={totalMinor === null ? '–' : formatAmount(totalMinor)} />
-        <Figure label={t('breakdown.title')} value={formatAmount(trip.totalMinor)} />
+        <Figure
+          isLeading
+          label={t('receipt.receipt')}
+          value={totalMinor === null ? '–' : formatAmount(totalMinor)}
+        />
+        <Figure
+          label={t('breakdown.title')}
+          value={formatAmount(trip.totalMinor)}
+        />
       </Row>
       <View style={styles.editButton}>
-        <IconButton icon="pencil-outline" iconSize={20} variant="plain" label={t('receipt.editTotal')} onPress={onEditTotal} />
+        <IconButton
+          icon="pencil-outline"
+          iconSize={20}
+          variant="plain"
+          label={t('receipt.editTotal')}
+          onPress={onEditTotal}
+        />
       </View>
     </Card>
   );

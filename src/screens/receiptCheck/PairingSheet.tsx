@@ -2,12 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
-import { getChargeTitle, getLineTitle } from '../../hooks/receipts/describeComparison';
+import {
+  getChargeTitle,
+  getLineTitle,
+} from '../../hooks/receipts/describeComparison';
 import type { ReceiptCheck } from '../../hooks/receipts/useReceiptCheck';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useSheet } from '../../hooks/shared/useSheet';
 import { sortBy } from '../../modules/receipts/collections';
-import type { Comparison, IndexedLine } from '../../modules/receipts/reconciliation/types';
+import type {
+  Comparison,
+  IndexedLine,
+} from '../../modules/receipts/reconciliation/types';
 
 interface PairingSheetProps {
   check: ReceiptCheck;
@@ -16,22 +22,37 @@ interface PairingSheetProps {
 }
 
 /** Offers the trip's charges for a comparison with lines, and the receipt's lines for one without. */
-export function PairingSheet({ check, comparison, onClosed }: PairingSheetProps) {
+export function PairingSheet({
+  check,
+  comparison,
+  onClosed,
+}: PairingSheetProps) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
   const sheet = useSheet(onClosed);
-  const { charges: [ownCharge], lines: ownLines } = comparison;
+  const {
+    charges: [ownCharge],
+    lines: ownLines,
+  } = comparison;
   const hasLines = ownLines.length > 0;
-  const others = sortBy(check.comparisons, ({ status }) => (status === 'matching' ? 1 : 0));
+  const others = sortBy(check.comparisons, ({ status }) =>
+    status === 'matching' ? 1 : 0,
+  );
   const pairLines = (lines: IndexedLine[], chargeId: string | null) =>
     sheet.closeSheet(() =>
-      check.correctReading({ type: 'pairing', lineIndexes: lines.map(line => line.index), chargeId }),
+      check.correctReading({
+        type: 'pairing',
+        lineIndexes: lines.map(line => line.index),
+        chargeId,
+      }),
     );
 
   const renderCharges = () =>
     others
       .flatMap(other => other.charges)
-      .filter(charge => charge.id !== ownCharge?.id && charge.kind !== 'deposit')
+      .filter(
+        charge => charge.id !== ownCharge?.id && charge.kind !== 'deposit',
+      )
       .map(charge => (
         <MenuRow
           key={charge.id}
@@ -55,10 +76,17 @@ export function PairingSheet({ check, comparison, onClosed }: PairingSheetProps)
       ));
 
   return (
-    <BottomSheet controller={sheet} title={t(hasLines ? 'receipt.pairWithItem' : 'receipt.pairWithLine')}>
+    <BottomSheet
+      controller={sheet}
+      title={t(hasLines ? 'receipt.pairWithItem' : 'receipt.pairWithLine')}
+    >
       <View>
         {hasLines && ownCharge && (
-          <MenuRow icon="link-off" label={t('receipt.notInTrip')} onPress={() => pairLines(ownLines, null)} />
+          <MenuRow
+            icon="link-off"
+            label={t('receipt.notInTrip')}
+            onPress={() => pairLines(ownLines, null)}
+          />
         )}
         {hasLines ? renderCharges() : renderLines()}
       </View>

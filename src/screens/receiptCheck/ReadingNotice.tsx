@@ -20,13 +20,26 @@ interface SourceSheetProps {
   onClosed(): void;
 }
 
-function SourceSheet({ title, onOpenCamera, onChoosePhoto, onClosed }: SourceSheetProps) {
+function SourceSheet({
+  title,
+  onOpenCamera,
+  onChoosePhoto,
+  onClosed,
+}: SourceSheetProps) {
   const { t } = useTranslation();
   const sheet = useSheet(onClosed);
   return (
     <BottomSheet controller={sheet} title={title}>
-      <MenuRow icon="camera-outline" label={t('receipt.photograph')} onPress={() => sheet.closeSheet(onOpenCamera)} />
-      <MenuRow icon="image-outline" label={t('receipt.choosePhoto')} onPress={() => sheet.closeSheet(onChoosePhoto)} />
+      <MenuRow
+        icon="camera-outline"
+        label={t('receipt.photograph')}
+        onPress={() => sheet.closeSheet(onOpenCamera)}
+      />
+      <MenuRow
+        icon="image-outline"
+        label={t('receipt.choosePhoto')}
+        onPress={() => sheet.closeSheet(onChoosePhoto)}
+      />
     </BottomSheet>
   );
 }
@@ -47,15 +60,25 @@ interface ReadingNoticeProps {
 }
 
 /** Says why no line is marked, and offers another photo. A balanced reading renders nothing. */
-export function ReadingNotice({ reading, scan, scanner, onOpenCamera }: ReadingNoticeProps) {
+export function ReadingNotice({
+  reading,
+  scan,
+  scanner,
+  onOpenCamera,
+}: ReadingNoticeProps) {
   const { t } = useTranslation();
   const formatAmount = useAmountFormatter();
-  const [openAction, setOpenAction] = useState<'addPhoto' | 'retake' | 'addSection'>();
+  const [openAction, setOpenAction] = useState<
+    'addPhoto' | 'retake' | 'addSection'
+  >();
   if (reading.isBalanced) {
     return null;
   }
   const kind = getNoticeKind(reading);
-  const actions = kind === 'totalOnly' ? (['addPhoto'] as const) : (['retake', 'addSection'] as const);
+  const actions =
+    kind === 'totalOnly'
+      ? (['addPhoto'] as const)
+      : (['retake', 'addSection'] as const);
   const earlierScan = openAction === 'addSection' ? scan : undefined;
   return (
     <Card>
@@ -63,7 +86,9 @@ export function ReadingNotice({ reading, scan, scanner, onOpenCamera }: ReadingN
         {t(`receipt.noticeTitles.${kind}`)}
       </AppText>
       <AppText variant="detail" color="secondaryText">
-        {t(`receipt.noticeBodies.${kind}`, { sum: formatAmount(sumAmounts(reading.lines)) })}
+        {t(`receipt.noticeBodies.${kind}`, {
+          sum: formatAmount(sumAmounts(reading.lines)),
+        })}
       </AppText>
       {scanner.failure && (
         <AppText role="alert" variant="label" color="warningText">

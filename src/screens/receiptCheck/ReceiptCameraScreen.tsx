@@ -11,16 +11,20 @@ import type { ScreenProps, StackRoutes } from '../../hooks/shared/routes';
 import { calculateReceiptBox } from '../../modules/receipts/receiptBox';
 
 /** Takes sections until one of them shows the total. */
-export function ReceiptCameraScreen({ navigation, route }: ScreenProps<'ReceiptCamera'>) {
+export function ReceiptCameraScreen({
+  navigation,
+  route,
+}: ScreenProps<'ReceiptCamera'>) {
   const { t } = useTranslation();
   const { tripId, scan } = route.params;
   const session = useCameraSession(calculateReceiptBox);
   const returnToCheck = (params: Omit<StackRoutes['ReceiptCheck'], 'tripId'>) =>
     navigation.popTo('ReceiptCheck', { tripId, ...params }, { merge: true });
-  const { isReading, failure, readPhoto, stopReading } = useReceiptScanner(nextScan =>
-    nextScan.reading.totalMinor === null
-      ? navigation.setParams({ scan: nextScan })
-      : returnToCheck({ scan: nextScan }),
+  const { isReading, failure, readPhoto, stopReading } = useReceiptScanner(
+    nextScan =>
+      nextScan.reading.totalMinor === null
+        ? navigation.setParams({ scan: nextScan })
+        : returnToCheck({ scan: nextScan }),
   );
   const typeTotal = () => returnToCheck({ isTypingTotal: true });
 
@@ -29,11 +33,18 @@ export function ReceiptCameraScreen({ navigation, route }: ScreenProps<'ReceiptC
       ? { label: t('common.done'), onPress: () => returnToCheck({ scan }) }
       : { label: t('receipt.typeTotal'), onPress: typeTotal };
     if (isReading) {
-      return { title: t('receipt.reading'), action: { label: t('common.cancel'), onPress: stopReading } };
+      return {
+        title: t('receipt.reading'),
+        action: { label: t('common.cancel'), onPress: stopReading },
+      };
     }
     if (failure) {
       const title = t(`receipt.failureTitles.${failure}`);
-      return { title, hint: t(`receipt.failureHints.${failure}`), action: exitAction };
+      return {
+        title,
+        hint: t(`receipt.failureHints.${failure}`),
+        action: exitAction,
+      };
     }
     return scan
       ? {
@@ -41,7 +52,11 @@ export function ReceiptCameraScreen({ navigation, route }: ScreenProps<'ReceiptC
           hint: t('receipt.nextSectionHint'),
           action: exitAction,
         }
-      : { title: t('receipt.frameTitle'), hint: t('receipt.frameHint'), action: exitAction };
+      : {
+          title: t('receipt.frameTitle'),
+          hint: t('receipt.frameHint'),
+          action: exitAction,
+        };
   }
 
   const { title, hint, action } = getPanel();
@@ -60,12 +75,21 @@ export function ReceiptCameraScreen({ navigation, route }: ScreenProps<'ReceiptC
   return (
     <ScannerLayout
       session={session}
-      title={scan ? t('receipt.section', { number: scan.sections.length + 1 }) : t('receipt.receipt')}
+      title={
+        scan
+          ? t('receipt.section', { number: scan.sections.length + 1 })
+          : t('receipt.receipt')
+      }
       typePriceLabel={t('receipt.typeTotal')}
       onTypePrice={typeTotal}
     >
       <ScannerPanel announcement={title} actions={actions}>
-        <AppText role="heading" variant="strong" color={failure ? 'warningText' : 'text'} isCentered>
+        <AppText
+          role="heading"
+          variant="strong"
+          color={failure ? 'warningText' : 'text'}
+          isCentered
+        >
           {title}
         </AppText>
         {isReading ? (

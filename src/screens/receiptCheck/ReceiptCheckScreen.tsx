@@ -24,9 +24,13 @@ function LoadedReceiptCheck({
   const { formatDate } = useDateFormatter();
   const { tripId, scan, isTypingTotal } = route.params;
   const check = useReceiptCheck(tripWithItems, scan?.reading);
-  const scanner = useReceiptScanner(nextScan => navigation.setParams({ scan: nextScan }));
+  const scanner = useReceiptScanner(nextScan =>
+    navigation.setParams({ scan: nextScan }),
+  );
   const { trip, reading } = check;
-  const hasResult = !scanner.isReading && (reading.totalMinor !== null || reading.lines.length > 0);
+  const hasResult =
+    !scanner.isReading &&
+    (reading.totalMinor !== null || reading.lines.length > 0);
 
   function typeTotal() {
     scanner.clearFailure();
@@ -75,7 +79,9 @@ function LoadedReceiptCheck({
           label={t('receipt.receiptTotal')}
           submitLabel={t('receipt.compare')}
           amountMinor={reading.totalMinor}
-          onSubmit={totalMinor => check.correctReading({ type: 'total', totalMinor })}
+          onSubmit={totalMinor =>
+            check.correctReading({ type: 'total', totalMinor })
+          }
           onClosed={() => navigation.setParams({ isTypingTotal: false })}
         />
       )}
@@ -90,7 +96,11 @@ export function ReceiptCheckScreen(props: ScreenProps<'ReceiptCheck'>) {
     return <LoadedReceiptCheck {...props} tripWithItems={tripQuery.data} />;
   }
   return (
-    <Screen header={<TitleBar title={t('receipt.title')} onBack={props.navigation.goBack} />}>
+    <Screen
+      header={
+        <TitleBar title={t('receipt.title')} onBack={props.navigation.goBack} />
+      }
+    >
       <QueryFallback query={tripQuery} />
     </Screen>
   );

@@ -10,11 +10,36 @@ export function ReceiptIllustration() {
   const { palette } = useAppTheme();
   return (
     <Svg aria-hidden width={240} height={212}>
-      <Path d={PAPER} fill={palette.card} stroke={palette.border} strokeLinejoin="round" />
-      <Rect x={94} y={26} width={52} height={8} rx={4} fill={palette.brandText} />
-      <Rect x={58} y={93} width={124} height={22} rx={8} fill={palette.warningTint} stroke={palette.warningText} />
+      <Path
+        d={PAPER}
+        fill={palette.card}
+        stroke={palette.border}
+        strokeLinejoin="round"
+      />
+      <Rect
+        x={94}
+        y={26}
+        width={52}
+        height={8}
+        rx={4}
+        fill={palette.brandText}
+      />
+      <Rect
+        x={58}
+        y={93}
+        width={124}
+        height={22}
+        rx={8}
+        fill={palette.warningTint}
+        stroke={palette.warningText}
+      />
       {NAME_WIDTHS.map((width, index) => (
-        <G key={index} fill={index === OVERCHARGED_ROW ? palette.warningText : palette.border}>
+        <G
+          key={index}
+          fill={
+            index === OVERCHARGED_ROW ? palette.warningText : palette.border
+          }
+        >
           <Rect x={66} y={55 + 23 * index} width={width} height={6} rx={3} />
           <Rect x={152} y={55 + 23 * index} width={22} height={6} rx={3} />
         </G>

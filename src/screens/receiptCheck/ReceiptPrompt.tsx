@@ -12,7 +12,11 @@ import { space } from '../../theme/tokens';
 import { ReceiptIllustration } from './ReceiptIllustration';
 
 /** The screen before there is a result: the invitation, a running scan, or its failure. */
-export function ReceiptPrompt({ scanner: { isReading, failure } }: { scanner: ReceiptScanner }) {
+export function ReceiptPrompt({
+  scanner: { isReading, failure },
+}: {
+  scanner: ReceiptScanner;
+}) {
   const { t } = useTranslation();
   const { isShort } = useAppTheme();
   return (
@@ -53,16 +57,41 @@ interface SourceButtonsProps {
   onTypeTotal(): void;
 }
 
-export function SourceButtons({ scanner, onOpenCamera, onTypeTotal }: SourceButtonsProps) {
+export function SourceButtons({
+  scanner,
+  onOpenCamera,
+  onTypeTotal,
+}: SourceButtonsProps) {
   const { t } = useTranslation();
   if (scanner.isReading) {
-    return <ActionButton variant="secondary" label={t('common.cancel')} onPress={scanner.stopReading} />;
+    return (
+      <ActionButton
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={scanner.stopReading}
+      />
+    );
   }
   return (
     <Row>
-      <ActionButton icon="camera" label={t('receipt.photograph')} onPress={onOpenCamera} style={styles.mainButton} />
-      <ActionButton variant="secondary" label={t('receipt.choosePhoto')} onPress={() => scanner.choosePhoto()} style={rowItem.grow} />
-      <ActionButton variant="secondary" label={t('receipt.typeTotal')} onPress={onTypeTotal} style={rowItem.grow} />
+      <ActionButton
+        icon="camera"
+        label={t('receipt.photograph')}
+        onPress={onOpenCamera}
+        style={styles.mainButton}
+      />
+      <ActionButton
+        variant="secondary"
+        label={t('receipt.choosePhoto')}
+        onPress={() => scanner.choosePhoto()}
+        style={rowItem.grow}
+      />
+      <ActionButton
+        variant="secondary"
+        label={t('receipt.typeTotal')}
+        onPress={onTypeTotal}
+        style={rowItem.grow}
+      />
     </Row>
   );
 }

@@ -26,7 +26,11 @@ export function ResultButtons({ check, onTypeTotal }: ResultButtonsProps) {
           onPress={() => check.closeWithPaidTotal(paidMinor)}
         />
       )}
-      <ActionButton variant="secondary" label={t('receipt.keepTotal')} onPress={() => check.closeWithPaidTotal(null)} />
+      <ActionButton
+        variant="secondary"
+        label={t('receipt.keepTotal')}
+        onPress={() => check.closeWithPaidTotal(null)}
+      />
     </View>
   );
 }

@@ -8,17 +8,26 @@ async function createScannedItem() {
   const device = await openTestDevice();
   const trip = await device.startTrip();
   const { item } = await device.addItem(trip.id);
-  const readFile = path => Buffer.from(device.fileSystem.files.get(path) ?? []).toString('latin1');
+  const readFile = path =>
+    Buffer.from(device.fileSystem.files.get(path) ?? []).toString('latin1');
   const scene = {
     device,
     trip,
     item,
     keepPicture(content = PICTURE) {
       device.fileSystem.files.set('/capture.jpg', Buffer.from(content));
-      return keepTagPicture({ services: device, storage: device.storage }, item.id, '/capture.jpg');
+      return keepTagPicture(
+        { services: device, storage: device.storage },
+        item.id,
+        '/capture.jpg',
+      );
     },
-    readPicture: async () => readFile((await device.storage.tagPictures.getTagPicturePaths())[item.id]),
-    listCopies: () => device.listAppFiles().filter(path => readFile(path).includes(PICTURE)),
+    readPicture: async () =>
+      readFile(
+        (await device.storage.tagPictures.getTagPicturePaths())[item.id],
+      ),
+    listCopies: () =>
+      device.listAppFiles().filter(path => readFile(path).includes(PICTURE)),
     async relaunch() {
       await device.restart();
       await device.storage.deleteOrphanFiles();
@@ -78,15 +87,35 @@ test('a backup holds no picture', async () => {
   const scene = await createScannedItem();
   await scene.keepPicture();
   await scene.device.storage.backups.createBackup(TRANSFER_OPTIONS);
-  expect(scene.device.listAppFiles()).toContainEqual(expect.stringMatching(/\.zip$/));
+  expect(scene.device.listAppFiles()).toContainEqual(
+    expect.stringMatching(/\.zip$/),
+  );
   expect(scene.listCopies()).toHaveLength(1);
 });
 
 test.each([
-  ['the disk is nearly full', ({ device }) => (device.fileSystem.freeBytes = 1e6)],
-  ['the item is gone', ({ device, item }) => device.storage.items.deleteItem(item.id)],
-  ['resizing fails', ({ device }) => jest.spyOn(device.imageResizer, 'resizeImage').mockRejectedValue(new Error('EIO'))],
-  ['the move fails', ({ device }) => jest.spyOn(device.fileSystem, 'moveFile').mockRejectedValue(new Error('EIO'))],
+  [
+    'the disk is nearly full',
+    ({ device }) => (device.fileSystem.freeBytes = 1e6),
+  ],
+  [
+    'the item is gone',
+    ({ device, item }) => device.storage.items.deleteItem(item.id),
+  ],
+  [
+    'resizing fails',
+    ({ device }) =>
+      jest
+        .spyOn(device.imageResizer, 'resizeImage')
+        .mockRejectedValue(new Error('EIO')),
+  ],
+  [
+    'the move fails',
+    ({ device }) =>
+      jest
+        .spyOn(device.fileSystem, 'moveFile')
+        .mockRejectedValue(new Error('EIO')),
+  ],
 ])('resolves and leaves no file when %s', async (_name, prepareFault) => {
   const scene = await createScannedItem();
   await prepareFault(scene);

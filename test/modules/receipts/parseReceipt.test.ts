@@ -8,54 +8,89 @@ import { createReceipt, DOLLARS, EUROS } from './support/receiptText';
 
 function summarizeReading({ lines, totalMinor, isBalanced }) {
   const listAmounts = isTax =>
-    lines.filter(line => (line.kind === 'tax') === isTax).map(line => line.amountMinor);
+    lines
+      .filter(line => (line.kind === 'tax') === isTax)
+      .map(line => line.amountMinor);
   const taxMinor = listAmounts(true).reduce((sum, amount) => sum + amount, 0);
   return { amountsMinor: listAmounts(false), taxMinor, totalMinor, isBalanced };
 }
 
 function expectBalanced({ expected, syntax }, sections) {
-  expect(summarizeReading(parseReceipt(sections, syntax))).toEqual({ ...expected, isBalanced: true });
+  expect(summarizeReading(parseReceipt(sections, syntax))).toEqual({
+    ...expected,
+    isBalanced: true,
+  });
 }
 
 function parseText(text, syntax = DOLLARS) {
   return parseReceipt([photographRows(createReceipt(text).rows)], syntax);
 }
 
-describe.each(Object.entries({ ...ENGLISH_RECEIPTS, ...EUROPEAN_RECEIPTS }))('%s', (_name, receipt) => {
-  test.each([
-    ['flat', {}],
-    ['skewed and curled up', { skewDegrees: 7, curlRows: -0.9, hasNoise: true }],
-    ['skewed and curled down', { seed: 2, skewDegrees: -4, curlRows: 0.9, hasNoise: true }],
-    ['without corner points', { seed: 3, skewDegrees: 3, hasNoise: true, hasCornerPoints: false }],
-    ['upside down', { skewDegrees: 178 }],
-  ])('balances when %s', (_photo, options) => {
-    expectBalanced(receipt, [photographRows(receipt.rows, options)]);
-  });
-});
+describe.each(Object.entries({ ...ENGLISH_RECEIPTS, ...EUROPEAN_RECEIPTS }))(
+  '%s',
+  (_name, receipt) => {
+    test.each([
+      ['flat', {}],
+      [
+        'skewed and curled up',
+        { skewDegrees: 7, curlRows: -0.9, hasNoise: true },
+      ],
+      [
+        'skewed and curled down',
+        { seed: 2, skewDegrees: -4, curlRows: 0.9, hasNoise: true },
+      ],
+      [
+        'without corner points',
+        { seed: 3, skewDegrees: 3, hasNoise: true, hasCornerPoints: false },
+      ],
+      ['upside down', { skewDegrees: 178 }],
+    ])('balances when %s', (_photo, options) => {
+      expectBalanced(receipt, [photographRows(receipt.rows, options)]);
+    });
+  },
+);
 
 describe('geometry', () => {
-  test.each([90, -90])('reads a photo turned by %d° whose corners start at the top left of the image', skewDegrees => {
-    const receipt = generateReceipt(1, 12);
-    const startIndex = skewDegrees > 0 ? 3 : 1;
-    const lines = photographRows(receipt.rows, { skewDegrees }).map(line => ({
-      ...line,
-      cornerPoints: [0, 1, 2, 3].map(index => line.cornerPoints[(startIndex + index) % 4]),
-    }));
-    expectBalanced(receipt, [lines]);
-  });
+  test.each([90, -90])(
+    'reads a photo turned by %d° whose corners start at the top left of the image',
+    skewDegrees => {
+      const receipt = generateReceipt(1, 12);
+      const startIndex = skewDegrees > 0 ? 3 : 1;
+      const lines = photographRows(receipt.rows, { skewDegrees }).map(line => ({
+        ...line,
+        cornerPoints: [0, 1, 2, 3].map(
+          index => line.cornerPoints[(startIndex + index) % 4],
+        ),
+      }));
+      expectBalanced(receipt, [lines]);
+    },
+  );
 
   test('takes lines without geometry as rows', () => {
     const receipt = generateReceipt(2, 12);
     expectBalanced(receipt, [receipt.rows.map(text => ({ text, height: 20 }))]);
   });
 
-  test.each([-1.2, 1.2])('keeps each name with its amount when curl moves it by %d rows', curlRows => {
-    const { rows, syntax, charges } = generateReceipt(3, 40);
-    const { lines } = parseReceipt([photographRows(rows, { curlRows })], syntax);
-    expect(lines.filter(line => line.kind === 'item').map(line => [line.text, line.amountMinor])).toEqual(
-      charges.map(charge => [charge.name, charge.amountMinor + charge.savedMinor]),
-    );
-  });
+  test.each([-1.2, 1.2])(
+    'keeps each name with its amount when curl moves it by %d rows',
+    curlRows => {
+      const { rows, syntax, charges } = generateReceipt(3, 40);
+      const { lines } = parseReceipt(
+        [photographRows(rows, { curlRows })],
+        syntax,
+      );
+      expect(
+        lines
+          .filter(line => line.kind === 'item')
+          .map(line => [line.text, line.amountMinor]),
+      ).toEqual(
+        charges.map(charge => [
+          charge.name,
+          charge.amountMinor + charge.savedMinor,
+        ]),
+      );
+    },
+  );
 });
 
 describe('lines', () => {
@@ -72,7 +107,12 @@ describe('lines', () => {
     ['COLA 1.25L|3.98', 'COLA 1.25L', null],
   ])('reads the name and quantity of %j', (rows, text, quantity) => {
     const { lines } = parseText(`MILK|1.00\n${rows}\nRICE|2.00\nTOTAL|6.98`);
-    expect(lines[1]).toMatchObject({ kind: 'item', text, quantity, amountMinor: 398 });
+    expect(lines[1]).toMatchObject({
+      kind: 'item',
+      text,
+      quantity,
+      amountMinor: 398,
+    });
   });
 
   test.each([
@@ -88,26 +128,59 @@ describe('lines', () => {
     ['(0,50)', -50],
   ])('reads %j as %d', (text, amountMinor) => {
     const total = ((2000 + amountMinor) / 100).toFixed(2);
-    const reading = parseText(`KAFFEE|20,00\nPOSITION|${text}\nSUMME|${total}`, EUROS);
-    expect(summarizeReading(reading)).toMatchObject({ amountsMinor: [2000, amountMinor], isBalanced: true });
+    const reading = parseText(
+      `KAFFEE|20,00\nPOSITION|${text}\nSUMME|${total}`,
+      EUROS,
+    );
+    expect(summarizeReading(reading)).toMatchObject({
+      amountsMinor: [2000, amountMinor],
+      isBalanced: true,
+    });
   });
 
   test('names the kind of each line', () => {
     const { lines } = parseText(
       'WATER|5.00\nDEPOSIT|0.30\nCOUPON|0.50\nBAG FEE|0.10\nSUBTOTAL|4.90\nTAX|0.33\nROUNDING|0.02\nTOTAL|5.25',
     );
-    expect(lines.map(line => line.kind)).toEqual(['item', 'deposit', 'discount', 'fee', 'tax', 'rounding']);
+    expect(lines.map(line => line.kind)).toEqual([
+      'item',
+      'deposit',
+      'discount',
+      'fee',
+      'tax',
+      'rounding',
+    ]);
   });
 });
 
 describe('the total', () => {
   test.each([
     ['a line is missing', 'MILK|1.29\nRICE|2.35\nTOTAL|7.13\nVISA|7.13', 713],
-    ['a digit is misread', 'MILK|7.00\nHAM|3.00\nTEA|6.00\nTOTAL|10.00\nVISA|10.00', 1000],
-    ['the tax is unread', 'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nTOTAL|3.89', 389],
-    ['the total is cut off', 'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nTAX|0.25', 389],
-    ['a later item is unread', 'MILK|1.29\nTotal dairy|1.29\nRICE|2.35\nTO PAY|5.12', 512],
-    ['items follow a subtotal', 'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nBREAD|2.10', null],
+    [
+      'a digit is misread',
+      'MILK|7.00\nHAM|3.00\nTEA|6.00\nTOTAL|10.00\nVISA|10.00',
+      1000,
+    ],
+    [
+      'the tax is unread',
+      'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nTOTAL|3.89',
+      389,
+    ],
+    [
+      'the total is cut off',
+      'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nTAX|0.25',
+      389,
+    ],
+    [
+      'a later item is unread',
+      'MILK|1.29\nTotal dairy|1.29\nRICE|2.35\nTO PAY|5.12',
+      512,
+    ],
+    [
+      'items follow a subtotal',
+      'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nBREAD|2.10',
+      null,
+    ],
   ])('is not balanced when %s', (_cause, text, totalMinor) => {
     expect(parseText(text)).toMatchObject({ totalMinor, isBalanced: false });
   });
@@ -115,18 +188,34 @@ describe('the total', () => {
   test.each([
     ['its label is misread', 'MILK|1.29\nRICE|2.35\nTOTRL|3.64'],
     ['its label is lost', 'MILK|1.29\nRICE|2.35\n|3.64\nVISA|3.64'],
-    ['one of its digits is misread', 'MILK|1.29\nRICE|2.35\nTOTAL|8.64\nVISA|3.64'],
-    ['a coupon pays part of it', 'MILK|1.29\nRICE|2.35\nTOTAL|3.64\nCOUPON|3.14\nCASH|1.00\nCHANGE|0.50'],
-    ['only the tender confirms a subtotal', 'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nUSD|5.00\nCHANGE|1.36'],
+    [
+      'one of its digits is misread',
+      'MILK|1.29\nRICE|2.35\nTOTAL|8.64\nVISA|3.64',
+    ],
+    [
+      'a coupon pays part of it',
+      'MILK|1.29\nRICE|2.35\nTOTAL|3.64\nCOUPON|3.14\nCASH|1.00\nCHANGE|0.50',
+    ],
+    [
+      'only the tender confirms a subtotal',
+      'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nUSD|5.00\nCHANGE|1.36',
+    ],
   ])('is found when %s', (_cause, text) => {
-    expect(parseText(text)).toMatchObject({ totalMinor: 364, isBalanced: true });
+    expect(parseText(text)).toMatchObject({
+      totalMinor: 364,
+      isBalanced: true,
+    });
   });
 });
 
 describe('sections', () => {
   const photographSections = (rows, ranges) =>
     ranges.map((range, index) =>
-      photographRows(rows.slice(...range), { seed: index + 1, skewDegrees: 3 - 2 * index, hasNoise: true }),
+      photographRows(rows.slice(...range), {
+        seed: index + 1,
+        skewDegrees: 3 - 2 * index,
+        hasNoise: true,
+      }),
     );
 
   test.each([
@@ -138,41 +227,79 @@ describe('sections', () => {
     expectBalanced(receipt, photographSections(receipt.rows, ranges));
   });
 
-  test.each([0, 1, 2, 3])('keeps six equal lines across an overlap of %d', overlap => {
-    const receipt = createReceipt(
-      `BREAD|2.10 => 210\n${'YOGHURT|0.55 => 55\n'.repeat(6)}TEA|1.99 => 199\nTOTAL|7.39 => total 739`,
-    );
-    expectBalanced(receipt, photographSections(receipt.rows, [[0, 5], [5 - overlap]]));
-  });
+  test.each([0, 1, 2, 3])(
+    'keeps six equal lines across an overlap of %d',
+    overlap => {
+      const receipt = createReceipt(
+        `BREAD|2.10 => 210\n${'YOGHURT|0.55 => 55\n'.repeat(6)}TEA|1.99 => 199\nTOTAL|7.39 => total 739`,
+      );
+      expectBalanced(
+        receipt,
+        photographSections(receipt.rows, [[0, 5], [5 - overlap]]),
+      );
+    },
+  );
 
   test('ignores rows that the edge of a photo cuts', () => {
     const receipt = generateReceipt(16, 30);
     const upperRows = [...receipt.rows.slice(0, 24), 'nn lu ,ii          7.11'];
     const lowerRows = ['~~ rn iil          8.88', ...receipt.rows.slice(18)];
-    expectBalanced(receipt, [photographRows(upperRows), photographRows(lowerRows)]);
+    expectBalanced(receipt, [
+      photographRows(upperRows),
+      photographRows(lowerRows),
+    ]);
   });
 });
 
 describe('properties', () => {
   test('a lost line leaves only printed amounts, and no balance on a wrong total', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1, max: 1e6 }), fc.nat(), (seed, lostIndex) => {
-        const { lines, rows, syntax, expected } = generateReceipt(seed, 8);
-        const reading = parseReceipt([lines.filter((_, index) => index !== lostIndex % lines.length)], syntax);
-        const printedAmounts = rows.join(' ').match(/\d+[.,]\d\d/g).map(text => Number(text.replace(/\D/, '')));
-        reading.lines.forEach(line => expect(printedAmounts).toContain(Math.abs(line.amountMinor)));
-        expect(reading.isBalanced && reading.totalMinor !== expected.totalMinor).toBe(false);
-      }),
+      fc.property(
+        fc.integer({ min: 1, max: 1e6 }),
+        fc.nat(),
+        (seed, lostIndex) => {
+          const { lines, rows, syntax, expected } = generateReceipt(seed, 8);
+          const reading = parseReceipt(
+            [lines.filter((_, index) => index !== lostIndex % lines.length)],
+            syntax,
+          );
+          const printedAmounts = rows
+            .join(' ')
+            .match(/\d+[.,]\d\d/g)
+            .map(text => Number(text.replace(/\D/, '')));
+          reading.lines.forEach(line =>
+            expect(printedAmounts).toContain(Math.abs(line.amountMinor)),
+          );
+          expect(
+            reading.isBalanced && reading.totalMinor !== expected.totalMinor,
+          ).toBe(false);
+        },
+      ),
       { seed: 1, numRuns: 150 },
     );
   });
 
   test('any text is balanced only if its lines sum to its total', () => {
-    const word = fc.oneof(fc.constantFrom('TOTAL', 'TAX', 'CASH', 'CHANGE', '1.00', '2.00', '-1.00', 'x'), fc.string({ unit: 'binary' }));
+    const word = fc.oneof(
+      fc.constantFrom(
+        'TOTAL',
+        'TAX',
+        'CASH',
+        'CHANGE',
+        '1.00',
+        '2.00',
+        '-1.00',
+        'x',
+      ),
+      fc.string({ unit: 'binary' }),
+    );
     const row = fc.array(word, { maxLength: 3 }).map(words => words.join('  '));
     fc.assert(
       fc.property(fc.array(row), rows => {
-        const { lines, totalMinor, isBalanced } = parseReceipt([photographRows(rows)], DOLLARS);
+        const { lines, totalMinor, isBalanced } = parseReceipt(
+          [photographRows(rows)],
+          DOLLARS,
+        );
         const sumMinor = lines.reduce((sum, line) => sum + line.amountMinor, 0);
         expect(isBalanced && sumMinor !== totalMinor).toBe(false);
       }),

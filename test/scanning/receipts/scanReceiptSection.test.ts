@@ -19,13 +19,21 @@ async function scanPhoto(passes) {
     return pass.map(text => ({ text, height: 20 }));
   });
   const outcome = await scanReceiptSection(
-    { fileSystem, imageResizer: createFakeImageResizer(fileSystem), priceReader: { readLines } },
+    {
+      fileSystem,
+      imageResizer: createFakeImageResizer(fileSystem),
+      priceReader: { readLines },
+    },
     { photoPath, earlierSections: [], syntax: DOLLARS },
   ).then(
     ({ reading }) => (reading.isBalanced ? 'balanced' : 'unbalanced'),
     () => 'rejected',
   );
-  return { outcome, passCount: readLines.mock.calls.length, fileCount: fileSystem.files.size };
+  return {
+    outcome,
+    passCount: readLines.mock.calls.length,
+    fileCount: fileSystem.files.size,
+  };
 }
 
 test.each([
@@ -35,5 +43,9 @@ test.each([
   ['a section without a total', [BALANCED.slice(0, 2)], 'unbalanced'],
   ['a failed first pass', [ENGINE_ERROR], 'rejected'],
 ])('leaves no file after %s', async (_name, passes, outcome) => {
-  expect(await scanPhoto(passes)).toEqual({ outcome, passCount: passes.length, fileCount: 0 });
+  expect(await scanPhoto(passes)).toEqual({
+    outcome,
+    passCount: passes.length,
+    fileCount: 0,
+  });
 });

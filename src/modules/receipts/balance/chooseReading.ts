@@ -37,11 +37,15 @@ function createLines(
     }))
     .filter(charge => charge.amountMinor !== 0);
   const chargedIndexes = new Set(charges.map(charge => charge.index));
-  const lastItemIndex = charges.filter(({ entry }) => entry.kind === 'item' && entry.groupKey === null).pop()?.index ?? 0;
+  const lastItemIndex =
+    charges
+      .filter(({ entry }) => entry.kind === 'item' && entry.groupKey === null)
+      .pop()?.index ?? 0;
   return charges.map(charge => {
     const { entry, amountMinor } = charge;
     // A tax among the items is a levy on one of them, such as a sugar tax.
-    const kind = entry.kind === 'tax' && entry.index < lastItemIndex ? 'fee' : entry.kind;
+    const kind =
+      entry.kind === 'tax' && entry.index < lastItemIndex ? 'fee' : entry.kind;
     return {
       kind: applySign(kind, amountMinor),
       amountMinor,

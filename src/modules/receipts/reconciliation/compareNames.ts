@@ -8,6 +8,8 @@ export const MIN_NAME_SIMILARITY = 0.45;
 const MIN_WORD_LENGTH = 2;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_EMBEDDED_LENGTH = 4;
+/** For names that each have a word of their own: "Organic carrots", "ORGANIC HONEY". */
+const CONFLICT_FACTOR = 0.7;
 
 /** The words of a name, without sizes and with 0 and 1 inside a word read as letters. */
 export function splitName(name: string): string[] {
@@ -51,7 +53,7 @@ function measureEmbeddedPrefix(word: string, text: string): number {
 }
 
 /** The share of the letters of `words` that `otherWords` account for. */
-function measureCoverage(words: string[], otherWords: string[]): number {
+function measureCoverage(words: string[], otherWords: string[]) {
   const otherText = otherWords.join('');
   const coveredLengths = words.map(word =>
     Math.max(
@@ -66,7 +68,12 @@ function measureCoverage(words: string[], otherWords: string[]): number {
         ),
     ),
   );
-  return sumValues(coveredLengths) / Math.max(1, words.join('').length);
+  return {
+    share: sumValues(coveredLengths) / Math.max(1, words.join('').length),
+    hasUnmatchedWord: words.some(
+      (word, index) => word.length > MIN_WORD_LENGTH && !coveredLengths[index],
+    ),
+  };
 }
 
 /**
@@ -78,5 +85,10 @@ export function compareNames(first: string[], second: string[]): number {
     measureCoverage(first, second),
     measureCoverage(second, first),
   ];
-  return 0.7 * Math.max(...coverages) + 0.3 * Math.min(...coverages);
+  const shares = coverages.map(({ share }) => share);
+  const isConflicting = coverages.every(coverage => coverage.hasUnmatchedWord);
+  return (
+    (isConflicting ? CONFLICT_FACTOR : 1) *
+    (0.7 * Math.max(...shares) + 0.3 * Math.min(...shares))
+  );
 }

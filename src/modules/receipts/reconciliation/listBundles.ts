@@ -13,13 +13,14 @@ export interface Bundle<Part> {
 /** Bounds the bundles of one name, which a receipt can repeat on every line. */
 const MAX_REPEATS = 24;
 
-/** Each free charge alone, then those that share a name or a group key. */
+/** Each free charge alone, then those that share a group key, a name or, unnamed, an amount. */
 export function listChargeBundles(state: PairingState): Bundle<Charge>[] {
   const charges = state.listFreeCharges();
   const memberships = charges.flatMap(charge =>
-    [...charge.groupKeys, ...(charge.name ? [`name ${charge.name}`] : [])].map(
-      key => ({ key, charge }),
-    ),
+    [
+      ...charge.groupKeys,
+      `${charge.kind} ${charge.name ?? charge.amountMinor}`,
+    ].map(key => ({ key, charge })),
   );
   const groups = [...groupBy(memberships, ({ key }) => key).values()]
     .filter(group => group.length > 1)

@@ -28,9 +28,15 @@ export interface Pairing {
   lines: IndexedLine[];
 }
 
-export const COMPARISON_STATUSES = ['chargedMore','chargedLess','onlyOnReceipt','notOnReceipt',
+export const COMPARISON_STATUSES = [
+  'chargedMore',
+  'chargedLess',
+  'onlyOnReceipt',
+  'notOnReceipt',
   /** The amounts differ, but the reading is too doubtful to say that the till did. */
-'unconfirmed','matching'] as const;
+  'unconfirmed',
+  'matching',
+] as const;
 export type ComparisonStatus = (typeof COMPARISON_STATUSES)[number];
 
 export interface Comparison extends Pairing {
