@@ -11,6 +11,14 @@ import { buildLatestItemQuery, buildPurchaseQuery } from './fragments';
 import { buildProductIdQuery } from './identityRows';
 import { selectProducts } from './selectProducts';
 
+/** The identity keys of a reference: its id, its code, its code at this store, its name. */
+const REFERENCE_KEYS = [
+  'value ->> 0',
+  'value ->> 1',
+  "(value ->> 1) || ':' || ifnull(?1, '')",
+  'value ->> 2',
+];
+
 interface RecallOptions {
   storeName: string | null;
   /** `lastPurchase` is neither this item nor in this trip. */
@@ -49,7 +57,7 @@ export async function selectKnownProducts(
     sql,
     `SELECT ${buildKnownProductColumns('items.id <> ?2 AND tripId <> ?3')}
      FROM json_each(?4) AS reference LEFT JOIN products ON products.id = coalesce(
-       ${[0, 1, 2].map(index => buildProductIdQuery(`value ->> ${index}`))},
+       ${REFERENCE_KEYS.map(buildProductIdQuery)},
        (SELECT productId FROM productIdentities WHERE nameIdentityKey = value ->> 2
         ORDER BY firstSequence, identityKey))
      ORDER BY reference.rowid`,

@@ -93,8 +93,3 @@ export function parseSearchText(searchText: string): SearchTerm[] {
     ...new Set(words.length > 0 ? words : foldedText.match(PUNCTUATION)),
   ].map(createSearchTerm);
 }
-
-/** A name matches `searchText` when its search key contains each of these words. */
-export function splitSearchWords(searchText: string): string[] {
-  return parseSearchText(searchText).map(term => term.text);
-}
