@@ -109,6 +109,18 @@ const PRODUCT_DETAILS: Record<string, Partial<SampleProduct>> = {
   },
 };
 
+/** Quantities; a fraction is in kilograms. The last entry was never bought. */
+export const SAMPLE_LIST = {
+  'Whole milk 2 L': 2,
+  'Free-range eggs, 12': 1,
+  'Sourdough loaf': 1,
+  Bananas: 1.2,
+  'Chopped tomatoes': 3,
+  'Sparkling water, 6': 1,
+  'Coffee beans 1 kg': 1,
+  'Birthday candles': 1,
+};
+
 /** Their combinations name 6,160 products. */
 const RARE_NAME_PARTS = [
   'Alder Brightwell Casa-Verde Dunmore Elmfield Fjordly Goldcrest Hartley’s Ivybridge Juniper Kestrel',

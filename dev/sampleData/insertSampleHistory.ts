@@ -7,10 +7,12 @@ import { openDatabase } from '../../src/data/database/openDatabase';
 import { refreshProducts } from '../../src/data/products/refreshProducts';
 import { selectValue } from '../../src/data/rows/statements';
 import { insertTrips } from '../../src/data/rows/tripRows';
+import { insertEntryRecords } from '../../src/data/shoppingList/entryRows';
 import {
   createRareProduct,
   EVERYDAY_PRODUCTS,
   OCCASIONAL_PRODUCTS,
+  SAMPLE_LIST,
 } from './catalog';
 import { createSampleTrip } from './createSampleTrip';
 import { createRandom, type Random } from './random';
@@ -59,7 +61,19 @@ function listRareProducts(
   );
 }
 
-/** Adds completed trips to the current database, which must be closed. */
+function createListEntries() {
+  return Object.entries(SAMPLE_LIST).map(([name, quantity], index) => ({
+    id: `sample${index}`,
+    position: index + 1,
+    name,
+    productId: null,
+    quantity,
+    saleUnit: Number.isInteger(quantity) ? ('each' as const) : ('kg' as const),
+    createdAt: new Date().toISOString(),
+  }));
+}
+
+/** Adds completed trips and a shopping list to the current database, which must be closed. */
 export async function insertSampleHistory(
   services: GenerationServices,
   options: SampleHistoryOptions,
@@ -84,6 +98,7 @@ export async function insertSampleHistory(
         await insertTrips(tx, times.splice(0, TRIPS_PER_BATCH).map(createTrip));
       }
       await refreshProducts(tx);
+      await insertEntryRecords(tx, createListEntries());
     });
   } finally {
     await database.close();
