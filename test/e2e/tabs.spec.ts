@@ -64,7 +64,13 @@ test('ten years are paged, filtered and charted', async ({
     .getButton(/ · .*€/)
     .first()
     .click();
-  await expect(app.getButton('Reopen')).toBeVisible();
+  await expect(app.getByTestId('price-chart')).toBeVisible();
+  await app.pressButton('All years');
+  await expect(app.getByTestId('price-chart')).toHaveAccessibleName(
+    new RegExp(
+      `^Prices from \\S+ (${month.slice(-4)}|${Number(month.slice(-4)) + 1}) `,
+    ),
+  );
 });
 
 test('price settings relabel amounts without changing them', async ({

@@ -3,10 +3,12 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type {
   HistoryCursor,
   HistoryEntry,
+  HistoryFilter,
   HistoryPage,
   MonthKey,
   MonthSummary,
@@ -16,8 +18,6 @@ import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
 
 const PAGE_SIZE = 20;
-
-export type TripHistory = ReturnType<typeof useTripHistory>;
 
 export interface HistoryRow {
   entry: HistoryEntry;
@@ -48,12 +48,14 @@ export function useHistoryOverview() {
   }).data;
 }
 
-export function useTripHistory() {
+export function useTripHistory({ searchText, month }: HistoryFilter) {
+  const { t } = useTranslation();
   const { history } = useRuntime().storage;
-  const [searchText, setSearchText] = useState('');
-  const [month, selectMonth] = useState<MonthKey | null>(null);
-  const filter = { searchText: useDeferredValue(searchText), month };
-
+  const filter = {
+    searchText: useDeferredValue(searchText),
+    unknownStoreName: t('trip.unknownStore'),
+    month,
+  };
   const tripsQuery = useInfiniteQuery({
     queryKey: queryKeys.createHistoryKey('trips', filter),
     queryFn: ({ pageParam }) =>
@@ -63,30 +65,8 @@ export function useTripHistory() {
     placeholderData: keepPreviousData,
   });
   const pages = tripsQuery.data?.pages;
-  // Queries run in this order, and only the overview's cost grows with the history.
-  const overview = useHistoryOverview();
-
-  // The selected month's last trip can be deleted or reopened.
-  if (month !== null && overview?.months.includes(month) === false) {
-    selectMonth(null);
-  }
-
   return {
-    overview,
     tripsQuery,
     rows: useMemo(() => pages && toHistoryRows(pages), [pages]),
-    searchText,
-    month,
-    setSearchText,
-    selectMonth,
-    loadNextPage() {
-      if (tripsQuery.hasNextPage && !tripsQuery.isFetching) {
-        tripsQuery.fetchNextPage();
-      }
-    },
-    clearFilters() {
-      setSearchText('');
-      selectMonth(null);
-    },
   };
 }

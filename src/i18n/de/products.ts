@@ -1,1 +1,59 @@
-export {};
+export const products = {
+  count_one: '{{count}} Produkt',
+  count_other: '{{count}} Produkte',
+  search: 'Produkt suchen',
+  order: 'Sortieren nach',
+  orders: {
+    mostBought: 'Meistgekauft',
+    biggestRise: 'Größter Anstieg',
+    name: 'A–Z',
+  },
+  times_one: '{{count}}-mal',
+  times_other: '{{count}}-mal',
+  rise: '↑\u00a0{{percent}}\u00a0%',
+  fall: '↓\u00a0{{percent}}\u00a0%',
+  unnamed: 'Produkt ohne Namen',
+  emptyTitle: 'Deine Produkte erscheinen hier',
+  emptyHint:
+    'Benenne einen Artikel oder scanne seinen Code, dann merkt sich die App seine Preise.',
+  noResultsTitle: 'Kein Produkt gefunden',
+  noResultsHint: 'Versuch ein anderes Wort.',
+  clearFilters: 'Alle Produkte zeigen',
+};
+
+export const product = {
+  title: 'Produkt',
+  bought_one: '{{count}}-mal gekauft',
+  bought_other: '{{count}}-mal gekauft',
+  lastPrice: 'Letzter Preis',
+  noPrice: 'Dieses Produkt hat noch keinen Preis.',
+  changeSince: '{{change}} seit {{month}}',
+  chartSummary:
+    'Preise von {{start}} bis {{end}}: niedrigster {{lowest}}, höchster {{highest}}',
+  noChartHint: 'Nach dem nächsten Kauf siehst du hier den Preisverlauf.',
+  otherStores: 'Andere Geschäfte',
+  showAllYears: 'Alle Jahre',
+  showOneYear: 'Ein Jahr',
+  storePrices: 'Letzter Preis je Geschäft',
+  cheapest: 'Bester Preis',
+  purchases: 'Käufe',
+  showEarlier: 'Frühere Käufe zeigen',
+  addToList: 'Auf die Einkaufsliste',
+  missingTitle: 'Dieses Produkt gibt es nicht mehr',
+  missingHint: 'Alle seine Käufe wurden gelöscht.',
+  menu: 'Produktmenü',
+  rename: 'Umbenennen',
+  name: 'Name',
+  merge: 'Verbinden',
+  mergeHint: 'Wenn ein Produkt doppelt vorkommt',
+  mergeTitle: 'Verbinden mit',
+  mergeQuestion: 'Diese Produkte verbinden?',
+  mergeBody:
+    'Dieses Produkt und „{{otherName}}“ haben dann einen gemeinsamen Preisverlauf unter dem Namen „{{mergedName}}“.',
+  merged: 'Produkte verbunden',
+  reset: 'Zurücksetzen',
+  resetHint: 'Umbenennen und Verbinden aufheben',
+  resetQuestion: 'Dieses Produkt zurücksetzen?',
+  resetBody:
+    'Es heißt wieder wie beim Kauf, und verbundene Produkte werden getrennt. Kein Preis geht verloren.',
+};

@@ -1,1 +1,44 @@
-export {};
+export const history = {
+  view: 'Mostrar',
+  views: {
+    trips: 'Compras',
+    products: 'Productos',
+  },
+  search: 'Buscar tiendas y artículos',
+  clearSearch: 'Borrar búsqueda',
+  monthFilter: 'Mes',
+  allMonths: 'Todos los meses',
+  matchedItem: 'Incluye {{name}}',
+  emptyTitle: 'Aquí aparecen las compras terminadas',
+  emptyHint: 'Termina una compra para guardar qué compraste, dónde y cuándo.',
+  noResultsTitle: 'Ninguna compra coincide',
+  noResultsHint: 'Prueba con otra palabra u otro mes.',
+  clearFilters: 'Ver todas las compras',
+};
+
+export const analytics = {
+  subtitle: 'A dónde va tu dinero',
+  range: 'Periodo',
+  rangeMonths: '{{monthCount}} meses',
+  shortRangeMonths: '{{monthCount}} m',
+  rangeAll: 'Todo',
+  totalSpent: 'Gasto total',
+  averageMonth: 'Promedio {{amount}}',
+  monthlySpending: 'Gasto mensual',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  averageTrip: 'Compra promedio',
+  overBudget: 'Sobre el límite',
+  shareOfTrips: '{{percent}}\u00a0% de las compras',
+  saved: 'Ahorro',
+  topStores: 'Tiendas principales',
+  priceChanges: 'Cambios de precio',
+  previousPrice: 'Antes {{amount}}',
+  expensiveItems: 'Artículos más caros',
+  byUnitPrice: 'Por precio unitario',
+  emptyTitle: 'Aún no hay gastos',
+  emptyHint:
+    'Termina una compra para ver tu gasto mensual, tus tiendas principales y los artículos más caros.',
+  emptyRangeTitle: 'No hay compras en este periodo',
+  emptyRangeHint: 'Elige un periodo más largo para ver compras anteriores.',
+};

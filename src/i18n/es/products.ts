@@ -1,1 +1,59 @@
-export {};
+export const products = {
+  count_one: '{{count}} producto',
+  count_other: '{{count}} productos',
+  search: 'Buscar productos',
+  order: 'Ordenar por',
+  orders: {
+    mostBought: 'Más comprados',
+    biggestRise: 'Mayor subida',
+    name: 'A–Z',
+  },
+  times_one: '{{count}} vez',
+  times_other: '{{count}} veces',
+  rise: '↑\u00a0{{percent}}\u00a0%',
+  fall: '↓\u00a0{{percent}}\u00a0%',
+  unnamed: 'Producto sin nombre',
+  emptyTitle: 'Aquí aparecen tus productos',
+  emptyHint:
+    'Ponle nombre a un artículo o escanea su código para recordar sus precios.',
+  noResultsTitle: 'Ningún producto coincide',
+  noResultsHint: 'Prueba con otra palabra.',
+  clearFilters: 'Ver todos los productos',
+};
+
+export const product = {
+  title: 'Producto',
+  bought_one: 'Comprado {{count}} vez',
+  bought_other: 'Comprado {{count}} veces',
+  lastPrice: 'Último precio',
+  noPrice: 'Este producto aún no tiene precio.',
+  changeSince: '{{change}} desde {{month}}',
+  chartSummary:
+    'Precios de {{start}} a {{end}}: mínimo {{lowest}}, máximo {{highest}}',
+  noChartHint: 'Vuelve a comprarlo para ver cómo cambia su precio.',
+  otherStores: 'Otras tiendas',
+  showAllYears: 'Todos los años',
+  showOneYear: 'Un año',
+  storePrices: 'Último precio por tienda',
+  cheapest: 'Más barato',
+  purchases: 'Compras',
+  showEarlier: 'Ver compras anteriores',
+  addToList: 'Añadir a la lista',
+  missingTitle: 'Este producto ya no existe',
+  missingHint: 'Se eliminaron todas sus compras.',
+  menu: 'Menú del producto',
+  rename: 'Cambiar nombre',
+  name: 'Nombre',
+  merge: 'Combinar',
+  mergeHint: 'Si el mismo producto aparece dos veces',
+  mergeTitle: 'Combinar con',
+  mergeQuestion: '¿Combinar estos productos?',
+  mergeBody:
+    'Este producto y «{{otherName}}» compartirán un historial de precios con el nombre «{{mergedName}}».',
+  merged: 'Productos combinados',
+  reset: 'Restablecer',
+  resetHint: 'Deshacer cambios de nombre y combinaciones',
+  resetQuestion: '¿Restablecer este producto?',
+  resetBody:
+    'Recupera el nombre con el que lo compraste y los productos combinados se separan. No se pierde ningún precio.',
+};

@@ -1,1 +1,45 @@
-export {};
+export const history = {
+  view: 'Mostrar',
+  views: {
+    trips: 'Compras',
+    products: 'Produtos',
+  },
+  search: 'Buscar lojas e itens',
+  clearSearch: 'Limpar busca',
+  monthFilter: 'Mês',
+  allMonths: 'Todos os meses',
+  matchedItem: 'Inclui {{name}}',
+  emptyTitle: 'As compras finalizadas aparecem aqui',
+  emptyHint:
+    'Finalize uma compra para guardar o que você comprou, onde e quando.',
+  noResultsTitle: 'Nenhuma compra encontrada',
+  noResultsHint: 'Tente outra palavra ou outro mês.',
+  clearFilters: 'Ver todas as compras',
+};
+
+export const analytics = {
+  subtitle: 'Para onde vai seu dinheiro',
+  range: 'Período',
+  rangeMonths: '{{monthCount}} meses',
+  shortRangeMonths: '{{monthCount}} m',
+  rangeAll: 'Tudo',
+  totalSpent: 'Gasto total',
+  averageMonth: 'Média {{amount}}',
+  monthlySpending: 'Gasto mensal',
+  previousMonth: 'Mês anterior',
+  nextMonth: 'Próximo mês',
+  averageTrip: 'Compra média',
+  overBudget: 'Acima do limite',
+  shareOfTrips: '{{percent}}% das compras',
+  saved: 'Economia',
+  topStores: 'Principais lojas',
+  priceChanges: 'Mudanças de preço',
+  previousPrice: 'Era {{amount}}',
+  expensiveItems: 'Itens mais caros',
+  byUnitPrice: 'Por preço unitário',
+  emptyTitle: 'Ainda não há gastos',
+  emptyHint:
+    'Finalize uma compra para ver seu gasto mensal, as principais lojas e os itens mais caros.',
+  emptyRangeTitle: 'Nenhuma compra neste período',
+  emptyRangeHint: 'Escolha um período maior para ver compras anteriores.',
+};

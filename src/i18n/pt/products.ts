@@ -1,1 +1,59 @@
-export {};
+export const products = {
+  count_one: '{{count}} produto',
+  count_other: '{{count}} produtos',
+  search: 'Buscar produtos',
+  order: 'Ordenar por',
+  orders: {
+    mostBought: 'Mais comprados',
+    biggestRise: 'Maior alta',
+    name: 'A–Z',
+  },
+  times_one: '{{count}} vez',
+  times_other: '{{count}} vezes',
+  rise: '↑\u00a0{{percent}}%',
+  fall: '↓\u00a0{{percent}}%',
+  unnamed: 'Produto sem nome',
+  emptyTitle: 'Seus produtos aparecem aqui',
+  emptyHint:
+    'Dê nome a um item ou escaneie o código dele para guardar os preços.',
+  noResultsTitle: 'Nenhum produto encontrado',
+  noResultsHint: 'Tente outra palavra.',
+  clearFilters: 'Ver todos os produtos',
+};
+
+export const product = {
+  title: 'Produto',
+  bought_one: 'Comprado {{count}} vez',
+  bought_other: 'Comprado {{count}} vezes',
+  lastPrice: 'Último preço',
+  noPrice: 'Este produto ainda não tem preço.',
+  changeSince: '{{change}} desde {{month}}',
+  chartSummary:
+    'Preços de {{start}} a {{end}}: mínimo {{lowest}}, máximo {{highest}}',
+  noChartHint: 'Compre de novo para ver como o preço muda.',
+  otherStores: 'Outras lojas',
+  showAllYears: 'Todos os anos',
+  showOneYear: 'Um ano',
+  storePrices: 'Último preço por loja',
+  cheapest: 'Mais barato',
+  purchases: 'Compras',
+  showEarlier: 'Ver compras anteriores',
+  addToList: 'Adicionar à lista',
+  missingTitle: 'Este produto não existe mais',
+  missingHint: 'Todas as compras dele foram excluídas.',
+  menu: 'Menu do produto',
+  rename: 'Renomear',
+  name: 'Nome',
+  merge: 'Juntar',
+  mergeHint: 'Se o mesmo produto aparece duas vezes',
+  mergeTitle: 'Juntar com',
+  mergeQuestion: 'Juntar estes produtos?',
+  mergeBody:
+    'Este produto e “{{otherName}}” terão um só histórico de preços, com o nome “{{mergedName}}”.',
+  merged: 'Produtos unidos',
+  reset: 'Redefinir',
+  resetHint: 'Desfazer mudanças de nome e junções',
+  resetQuestion: 'Redefinir este produto?',
+  resetBody:
+    'Ele volta a ter o nome usado na compra, e os produtos unidos são separados. Nenhum preço se perde.',
+};

@@ -10,35 +10,41 @@ export interface PriceComparison {
   cheaperPurchase: Purchase | null;
 }
 
-/** Lowest price first. Omits the purchases in another unit than `saleUnit`. */
-export function sortComparablePrices(
+/** Lowest price first. Omits other units, and free items, which had no shelf price. */
+function sortComparablePrices(
   purchases: Purchase[],
-  saleUnit: Price['saleUnit'],
+  saleUnit: Price['saleUnit'] | undefined,
 ): Purchase[] {
   return purchases
-    .filter(purchase => purchase.saleUnit === saleUnit)
+    .filter(
+      purchase => purchase.saleUnit === saleUnit && purchase.unitPriceMinor > 0,
+    )
     .sort((first, second) => first.unitPriceMinor - second.unitPriceMinor);
 }
 
-/** A free item is no shelf price, so nothing is compared with it. */
+/** Those of `purchases` with the lowest price in the first one's unit, unless none is higher. */
+export function findCheapestPurchases(purchases: Purchase[]): Purchase[] {
+  const prices = sortComparablePrices(purchases, purchases[0]?.saleUnit);
+  const cheapestPurchases = prices.filter(
+    purchase => purchase.unitPriceMinor === prices[0]?.unitPriceMinor,
+  );
+  return cheapestPurchases.length < prices.length ? cheapestPurchases : [];
+}
+
 export function compareWithHistory(
-  price: Price,
+  { unitPriceMinor, saleUnit }: Price,
   { lastPurchase, recentPrices }: ScannedProduct,
 ): PriceComparison {
-  const cheaperPurchase = sortComparablePrices(
-    recentPrices,
-    price.saleUnit,
-  ).find(
-    ({ isSameStore, storeName, unitPriceMinor }) =>
-      !isSameStore &&
-      storeName !== null &&
-      unitPriceMinor > 0 &&
-      unitPriceMinor < price.unitPriceMinor,
+  const cheaperPurchase = sortComparablePrices(recentPrices, saleUnit).find(
+    purchase =>
+      !purchase.isSameStore &&
+      purchase.storeName !== null &&
+      purchase.unitPriceMinor < unitPriceMinor,
   );
   return {
     differenceMinor:
-      lastPurchase?.unitPriceMinor && lastPurchase.saleUnit === price.saleUnit
-        ? price.unitPriceMinor - lastPurchase.unitPriceMinor
+      lastPurchase?.unitPriceMinor && lastPurchase.saleUnit === saleUnit
+        ? unitPriceMinor - lastPurchase.unitPriceMinor
         : null,
     cheaperPurchase: cheaperPurchase ?? null,
   };

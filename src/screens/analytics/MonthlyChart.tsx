@@ -1,6 +1,7 @@
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { clamp } from 'react-native-reanimated';
+import Svg, { Line } from 'react-native-svg';
 import { AppText } from '../../components/ui/primitives/AppText';
 import {
   useDateFormatter,
@@ -9,8 +10,8 @@ import {
 import { selectAxisTicks } from '../../modules/charts/axisTicks';
 import type { MonthSummary } from '../../modules/history/types';
 import {
+  abbreviateAmount,
   formatAmount,
-  formatCompactAmount,
 } from '../../modules/money/formatNumber';
 import { useAppTheme } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
@@ -31,23 +32,43 @@ interface ChartLabelProps {
 }
 
 function ChartLabel({ text, centerX, top, isSelected }: ChartLabelProps) {
+  // The background interrupts the average line.
+  const backgroundColor = useAppTheme().palette.card;
   return (
-    <AppText
-      variant="small"
-      color={isSelected ? 'text' : 'mutedText'}
-      maxScale={MAX_LABEL_SCALE}
-      isCentered
-      numberOfLines={1}
-      selectable={false}
-      style={[styles.label, { top, left: centerX - LABEL_WIDTH / 2 }]}
-    >
-      {text}
-    </AppText>
+    <View style={[styles.label, { top, left: centerX - LABEL_WIDTH / 2 }]}>
+      <AppText
+        variant="small"
+        color={isSelected ? 'text' : 'mutedText'}
+        maxScale={MAX_LABEL_SCALE}
+        isCentered
+        selectable={false}
+        style={{ backgroundColor }}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+/** The dashed line that marks the average month, in the chart and in its legend. */
+export function AverageLine({ width }: { width: number }) {
+  return (
+    <Svg width={width} height={2}>
+      <Line
+        x2={width}
+        y1={1}
+        y2={1}
+        stroke={useAppTheme().palette.mutedText}
+        strokeWidth={1.5}
+        strokeDasharray="5 4"
+      />
+    </Svg>
   );
 }
 
 interface MonthlyChartProps {
   months: MonthSummary[];
+  averageMinor: number;
   selectedIndex: number;
   onSelect(index: number): void;
 }
@@ -55,6 +76,7 @@ interface MonthlyChartProps {
 /** Fits every month into the card. The whole chart is one touch target that selects the nearest bar. */
 export function MonthlyChart({
   months,
+  averageMinor,
   selectedIndex,
   onSelect,
 }: MonthlyChartProps) {
@@ -74,6 +96,9 @@ export function MonthlyChart({
     months.map(summary => summary.month),
     Math.floor(width / MIN_LABEL_SPACING),
   );
+  const hasSecondLine = ticks.some(tick => tick.showsMonthName && tick.year);
+  const getTop = (amountMinor: number) =>
+    PLOT_HEIGHT * (1 - amountMinor / highestMinor);
   const getLabelProps = (index: number) => ({
     centerX: clamp((index + 0.5) * columnWidth, space.md, width - space.md),
     isSelected: index === selectedIndex,
@@ -97,7 +122,7 @@ export function MonthlyChart({
       testID="monthly-chart"
       onStartShouldSetResponder={() => true}
       onResponderRelease={selectTouchedBar}
-      style={styles.chart}
+      style={[styles.chart, hasSecondLine && styles.withSecondLine]}
     >
       <View
         aria-hidden
@@ -127,21 +152,32 @@ export function MonthlyChart({
           disablePress
         />
       </View>
+      <View
+        testID="average-line"
+        style={[
+          styles.overlay,
+          { top: LABEL_HEIGHT + getTop(averageMinor) - 1 },
+        ]}
+      >
+        <AverageLine width={width} />
+      </View>
       {months.map(
         ({ month, totalMinor }, index) =>
           (columnWidth >= MIN_LABEL_SPACING || index === highestIndex) && (
             <ChartLabel
               key={month}
-              text={formatCompactAmount(totalMinor, format.decimalDelimiter)}
-              top={PLOT_HEIGHT * (1 - totalMinor / highestMinor)}
+              text={abbreviateAmount(totalMinor, format)}
+              top={getTop(totalMinor)}
               {...getLabelProps(index)}
             />
           ),
       )}
-      {ticks.map(({ index, month, year }) => (
+      {ticks.map(({ index, month, showsMonthName, year }) => (
         <ChartLabel
           key={month}
-          text={year ?? formatShortMonthName(month)}
+          text={[showsMonthName && formatShortMonthName(month), year]
+            .filter(Boolean)
+            .join('\n')}
           top={LABEL_HEIGHT + PLOT_HEIGHT + space.xs}
           {...getLabelProps(index)}
         />
@@ -153,5 +189,7 @@ export function MonthlyChart({
 const styles = StyleSheet.create({
   chart: { paddingVertical: LABEL_HEIGHT, pointerEvents: 'box-only' },
   plot: { height: PLOT_HEIGHT, overflow: 'hidden' },
-  label: { position: 'absolute', width: LABEL_WIDTH },
+  withSecondLine: { paddingBottom: 2 * LABEL_HEIGHT - space.xs },
+  overlay: { position: 'absolute' },
+  label: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
 });

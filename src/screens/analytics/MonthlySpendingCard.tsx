@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Row } from '../../components/ui/layout/Row';
 import {
   AmountText,
   AppText,
@@ -16,12 +17,10 @@ import type { AnalyticsReport } from '../../modules/analytics/types';
 import type { MonthKey } from '../../modules/history/types';
 import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { radius, size, space } from '../../theme/tokens';
-import { MonthlyChart } from './MonthlyChart';
+import { AverageLine, MonthlyChart } from './MonthlyChart';
 
-export function MonthlySpendingCard({
-  months,
-  totalMinor,
-}: Pick<AnalyticsReport, 'months' | 'totalMinor'>) {
+export function MonthlySpendingCard({ report }: { report: AnalyticsReport }) {
+  const { months, totalMinor, averageMonthMinor } = report;
   const { t } = useTranslation();
   const styles = useStyles();
   const { cardContentWidth } = useAppTheme();
@@ -43,13 +42,25 @@ export function MonthlySpendingCard({
   return (
     <Card>
       <View accessible>
-        <Caption>{t('analytics.monthlySpending')}</Caption>
+        <Caption>{t('analytics.totalSpent')}</Caption>
         <AmountText testID="range-total" variant="display">
           {formatAmount(totalMinor)}
         </AmountText>
       </View>
+      <Row style={styles.chartHeading}>
+        <Caption role="heading">{t('analytics.monthlySpending')}</Caption>
+        <View style={styles.legend}>
+          <AverageLine width={14} />
+          <AppText variant="detail" color="mutedText" style={styles.legendText}>
+            {t('analytics.averageMonth', {
+              amount: formatAmount(averageMonthMinor),
+            })}
+          </AppText>
+        </View>
+      </Row>
       <MonthlyChart
         months={months}
+        averageMinor={averageMonthMinor}
         selectedIndex={selectedIndex}
         onSelect={selectIndex}
       />
@@ -87,6 +98,14 @@ export function MonthlySpendingCard({
 }
 
 const useStyles = createStyleHook(({ palette }) => ({
+  chartHeading: { rowGap: 0 },
+  legend: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  legendText: { flexShrink: 1 },
   selection: {
     flexDirection: 'row',
     alignItems: 'center',

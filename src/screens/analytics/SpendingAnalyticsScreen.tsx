@@ -13,18 +13,19 @@ import {
   useAmountFormatter,
   useDateFormatter,
 } from '../../hooks/shared/usePreferences';
+import { formatPercentage } from '../../modules/analytics/report';
 import {
   ANALYTICS_RANGES,
+  type AnalyticsRange,
   type AnalyticsReport,
 } from '../../modules/analytics/types';
-import { createStyleHook, useAppTheme } from '../../theme/appTheme';
+import { useAppTheme } from '../../theme/appTheme';
 import { ExpensiveItems } from './ExpensiveItems';
 import { MonthlySpendingCard } from './MonthlySpendingCard';
+import { PriceChanges } from './PriceChanges';
 import { TopStoresCard } from './TopStoresCard';
 
 const MIN_WIDTH_FOR_FULL_LABELS = 335;
-/** The longest amount that fits a half-width card. */
-const MAX_HALF_WIDTH_LENGTH = 10;
 
 function EmptyReport() {
   const { t } = useTranslation();
@@ -43,40 +44,60 @@ function EmptyReport() {
   );
 }
 
-function Report({ report }: { report: AnalyticsReport }) {
+function Statistics({ report }: { report: AnalyticsReport }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const formatAmount = useAmountFormatter();
+  const { averageTripMinor, savedMinor, overBudgetTripCount, tripCount } =
+    report;
+  return (
+    <Card>
+      <Row>
+        <Figure
+          isLeading
+          label={t('analytics.averageTrip')}
+          value={formatAmount(averageTripMinor)}
+        />
+        <Figure
+          label={t('analytics.overBudget')}
+          value={t('analytics.shareOfTrips', {
+            percent: formatPercentage(overBudgetTripCount / tripCount),
+          })}
+        />
+      </Row>
+      {savedMinor > 0 && (
+        <Row>
+          <Figure
+            isLeading
+            label={t('history.views.trips')}
+            value={String(tripCount)}
+          />
+          <Figure
+            label={t('analytics.saved')}
+            value={formatAmount(savedMinor)}
+            color="withinText"
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+function Report({
+  report,
+  range,
+}: {
+  report: AnalyticsReport;
+  range: AnalyticsRange;
+}) {
   if (report.tripCount === 0) {
     return <EmptyReport />;
   }
-  const average = formatAmount(report.averageTripMinor);
-  const overBudgetPercent = Math.round(
-    (100 * report.overBudgetTripCount) / report.tripCount,
-  );
   return (
     <>
-      <MonthlySpendingCard
-        months={report.months}
-        totalMinor={report.totalMinor}
-      />
-      <Row>
-        <Card
-          style={[
-            styles.statistic,
-            average.length > MAX_HALF_WIDTH_LENGTH && styles.fullWidth,
-          ]}
-        >
-          <Figure label={t('analytics.averageTrip')} value={average} />
-        </Card>
-        <Card style={styles.statistic}>
-          <Figure
-            label={t('analytics.overBudget')}
-            value={t('analytics.shareOfTrips', { percent: overBudgetPercent })}
-          />
-        </Card>
-      </Row>
+      <MonthlySpendingCard report={report} />
+      <Statistics report={report} />
       <TopStoresCard stores={report.topStores} />
+      <PriceChanges range={range} />
       <ExpensiveItems items={report.expensiveItems} />
     </>
   );
@@ -121,7 +142,7 @@ export function SpendingAnalyticsScreen() {
           onChange={setRange}
         />
         {report ? (
-          <Report report={report} />
+          <Report report={report} range={range} />
         ) : (
           <QueryFallback query={reportQuery} />
         )}
@@ -129,13 +150,3 @@ export function SpendingAnalyticsScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(({ fontScale }) => ({
-  statistic: {
-    flexDirection: 'row',
-    flexGrow: 1,
-    flexBasis: 160 * fontScale,
-    maxWidth: '100%',
-  },
-  fullWidth: { flexBasis: '100%' },
-}));

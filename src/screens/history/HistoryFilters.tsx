@@ -1,70 +1,104 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { TextField } from '../../components/ui/fields/TextField';
+import { SearchField } from '../../components/products/SearchField';
 import { Chip } from '../../components/ui/primitives/Chip';
-import { Icon } from '../../components/ui/primitives/Icon';
-import { IconButton } from '../../components/ui/primitives/IconButton';
-import type { TripHistory } from '../../hooks/history/useTripHistory';
+import { ChoiceGroup } from '../../components/ui/primitives/ChoiceGroup';
+import {
+  HISTORY_VIEWS,
+  type HistoryFilterState,
+} from '../../hooks/history/useHistoryFilter';
 import { useDateFormatter } from '../../hooks/shared/usePreferences';
+import { PRODUCT_ORDERS } from '../../modules/products/types';
 import { createStyleHook } from '../../theme/appTheme';
 import { space } from '../../theme/tokens';
 
-export function HistoryFilters({ history }: { history: TripHistory }) {
-  const { t } = useTranslation();
+interface ChipListProps<Value> {
+  label: string;
+  options: readonly Value[];
+  value: Value;
+  getOptionLabel(option: Value): string;
+  onChange(option: Value): void;
+}
+
+/** A radio group on one scrolling line. */
+function ChipList<Value>({
+  label,
+  options,
+  value,
+  getOptionLabel,
+  onChange,
+}: ChipListProps<Value>) {
   const styles = useStyles();
+  return (
+    <FlatList
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      data={options}
+      keyExtractor={String}
+      renderItem={({ item: option }) => (
+        <Chip
+          label={getOptionLabel(option)}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+          style={styles.chip}
+        />
+      )}
+      initialNumToRender={4}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.listContent}
+    />
+  );
+}
+
+export function HistoryFilters({ filter }: { filter: HistoryFilterState }) {
+  const { t } = useTranslation();
   const { formatShortMonth } = useDateFormatter();
-  const { searchText, setSearchText } = history;
+  const { view, updateFilter } = filter;
   return (
     <>
-      <TextField
-        label={t('history.search')}
-        placeholder={t('history.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-        enterKeyHint="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        leading={<Icon name="magnify" color="mutedText" size={20} />}
-        trailing={
-          searchText !== '' && (
-            <IconButton
-              variant="plain"
-              icon="close"
-              label={t('history.clearSearch')}
-              onPress={() => setSearchText('')}
-            />
-          )
-        }
-        frameStyle={styles.searchField}
+      <ChoiceGroup
+        label={t('history.view')}
+        options={HISTORY_VIEWS}
+        value={view}
+        getOptionLabel={option => t(`history.views.${option}`)}
+        onChange={option => updateFilter({ view: option })}
       />
-      <FlatList
-        horizontal
-        role="radiogroup"
-        aria-label={t('history.monthFilter')}
-        data={[null, ...(history.overview?.months ?? [])]}
-        keyExtractor={String}
-        renderItem={({ item: month }) => (
-          <Chip
-            label={month ? formatShortMonth(month) : t('history.allMonths')}
-            isSelected={month === history.month}
-            onPress={() => history.selectMonth(month)}
-            style={styles.month}
-          />
-        )}
-        initialNumToRender={4}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.months}
-        contentContainerStyle={styles.monthsContent}
+      <SearchField
+        label={t(view === 'trips' ? 'history.search' : 'products.search')}
+        value={filter.searchText}
+        onChangeText={searchText => updateFilter({ searchText })}
       />
+      {view === 'trips' ? (
+        <ChipList
+          key={view}
+          label={t('history.monthFilter')}
+          options={[null, ...(filter.overview?.months ?? [])]}
+          value={filter.month}
+          getOptionLabel={month =>
+            month ? formatShortMonth(month) : t('history.allMonths')
+          }
+          onChange={month => updateFilter({ month })}
+        />
+      ) : (
+        <ChipList
+          key={view}
+          label={t('products.order')}
+          options={PRODUCT_ORDERS}
+          value={filter.order}
+          getOptionLabel={order => t(`products.orders.${order}`)}
+          onChange={order => updateFilter({ order })}
+        />
+      )}
     </>
   );
 }
 
 const useStyles = createStyleHook(({ pageMargin }) => ({
-  searchField: { paddingRight: 2 },
-  months: { flexGrow: 0, marginHorizontal: -pageMargin },
-  monthsContent: { paddingHorizontal: pageMargin },
-  month: { marginRight: space.sm },
+  list: { flexGrow: 0, marginHorizontal: -pageMargin },
+  listContent: { paddingHorizontal: pageMargin },
+  chip: { marginRight: space.sm },
 }));

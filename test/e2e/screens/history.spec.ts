@@ -17,6 +17,10 @@ testScreens('history', async ({ app, preview, inspectState }) => {
   await app.openTab('Analytics');
   await app.getByTestId('monthly-chart').scrollIntoViewIfNeeded();
   await inspectState('analytics');
+  await app.getText('Top stores').scrollIntoViewIfNeeded();
+  await inspectState('analytics-figures');
+  await app.getButton(/↓/).first().scrollIntoViewIfNeeded();
+  await inspectState('analytics-price-changes');
   await app.getHeading('Most expensive items').scrollIntoViewIfNeeded();
   await inspectState('analytics-items');
 });
