@@ -17,7 +17,9 @@ import {
 } from '../../modules/history/months';
 import { MAX_AMOUNT_MINOR } from '../../modules/money/limits';
 import type { SqlExecutor } from '../../services/sql';
+import { TRIP_IN_RANGE } from '../products/fragments';
 import { ITEM_PRODUCT_ID } from '../products/identityRows';
+import { selectPriceChanges } from '../products/priceChanges';
 import { selectValue } from '../rows/statements';
 import type { StorageContext } from '../storageContext';
 import { selectHistorySpan, selectMonthSummaries } from './history';
@@ -25,9 +27,6 @@ import { getSettings } from './settings';
 
 const TOP_STORE_COUNT = 5;
 const EXPENSIVE_ITEM_COUNT = 10;
-const PRICE_CHANGES_PER_DIRECTION = 3;
-const TRIP_IN_RANGE =
-  "state = 'completed' AND completedAt >= ?1 AND completedAt < ?2";
 
 type NullableFields<Name extends string> = Record<Name, string | null>;
 
@@ -132,32 +131,6 @@ export async function listPriceChanges(
   context: StorageContext,
   range: AnalyticsRange,
 ): Promise<PriceChange[]> {
-  const { start, end } = getMonthRange(
-    ...(await selectReportSpan(context, range)),
-  );
-  // The price follows the purchase order in one text, so min and max select it in one pass.
-  const orderedPrice =
-    "printf('%016d%010d%d', tripSequence, itemNumber, unitPriceMinor)";
-  return context.database.execute(
-    `WITH prices AS (
-       SELECT productId, trips.storeKey, saleUnit,
-         CAST(substr(min(${orderedPrice}), 27) AS INTEGER) AS firstPriceMinor,
-         CAST(substr(max(${orderedPrice}), 27) AS INTEGER) AS unitPriceMinor
-       FROM trips INDEXED BY tripsByCompletion CROSS JOIN items ON tripId = trips.id
-       CROSS JOIN productIdentities USING (identityKey)
-       WHERE ${TRIP_IN_RANGE} AND unitPriceMinor > 0 GROUP BY 1, 2, 3),
-     ratios AS (
-       SELECT *, 1.0 * (unitPriceMinor - firstPriceMinor) / firstPriceMinor AS changeRatio
-       FROM prices WHERE unitPriceMinor <> firstPriceMinor),
-     changes AS (
-       SELECT *, row_number() OVER (PARTITION BY changeRatio > 0
-         ORDER BY magnitude DESC, productId) AS position
-       FROM (SELECT *, max(abs(changeRatio)) AS magnitude FROM ratios GROUP BY productId))
-     SELECT productId, (SELECT name FROM products WHERE id = productId) AS name,
-       (SELECT name FROM stores WHERE storeKey = changes.storeKey) AS storeName,
-       saleUnit, firstPriceMinor, unitPriceMinor, changeRatio
-     FROM changes WHERE position <= ${PRICE_CHANGES_PER_DIRECTION}
-     ORDER BY changeRatio < 0, position`,
-    [start, end],
-  );
+  const span = await selectReportSpan(context, range);
+  return selectPriceChanges(context.database, getMonthRange(...span));
 }

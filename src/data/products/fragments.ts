@@ -1,6 +1,10 @@
 /** Orders `items` from the latest purchase, whatever the clock said at the time. */
 export const LATEST_FIRST = 'ORDER BY tripSequence DESC, itemNumber DESC';
 
+/** The condition that a trip was completed in the `TimeRange` bound to ?1 and ?2. */
+export const TRIP_IN_RANGE =
+  "state = 'completed' AND completedAt >= ?1 AND completedAt < ?2";
+
 /** The time of the purchases in the trip whose table or alias is `trip`. */
 export function buildPurchaseTime(trip = 'trips'): string {
   return `coalesce(${trip}.completedAt, ${trip}.startedAt)`;

@@ -35,7 +35,7 @@ async function selectPricePoints(
          'unitPriceMinor', unitPriceMinor, 'storeName', stores.name)
          ORDER BY ${buildPurchaseTime()}, itemNumber)
        FROM items CROSS JOIN trips ON trips.id = tripId
-       LEFT JOIN stores ON stores.storeKey = items.storeKey
+       LEFT JOIN stores ON stores.storeKey = trips.storeKey
        WHERE ${buildProductCondition('?')} AND saleUnit = ? AND NOT needsPrice
          AND tripSequence >= ? AND ${buildPurchaseTime()} BETWEEN ? AND ?`,
       [

@@ -61,7 +61,8 @@ const TABLES = [
   'CREATE TABLE staleIdentities (identityKey TEXT PRIMARY KEY) STRICT, WITHOUT ROWID',
 
   'CREATE INDEX tripsBySequence ON trips (sequence)',
-  'CREATE INDEX itemsByIdentity ON items (identityKey, tripSequence, itemNumber)',
+  `CREATE INDEX itemsByIdentity ON items
+    (identityKey, tripSequence, itemNumber, tripId, saleUnit, unitPriceMinor, needsPrice)`,
   `CREATE INDEX itemsByIdentityAndStore
     ON items (identityKey, storeKey, tripSequence, itemNumber)`,
   'CREATE INDEX identitiesByProduct ON productIdentities (productId)',

@@ -9,7 +9,7 @@ import { selectProducts } from './selectProducts';
 
 /** These bounds make the cost independent of the number of products. */
 const FREQUENT_CANDIDATE_COUNT = 150;
-const CANDIDATES_PER_KEY = 20;
+const INDEXED_CANDIDATE_COUNT = 10;
 
 interface SuggestionQuery {
   searchText: string;
@@ -44,15 +44,15 @@ function buildMatchingQuery(searchText: string) {
   if (word === undefined) {
     return null;
   }
-  const buildLookup = (key: string) => `SELECT * FROM (
+  const buildLookup = (key: string) => `
     SELECT id, frequencyScore, searchKey FROM productLookup CROSS JOIN products ON id = productId
-    WHERE lookupKey >= ${key} AND lookupKey < ${key} || char(0x10ffff) AND ${condition}
-    LIMIT ${CANDIDATES_PER_KEY})`;
+    WHERE lookupKey >= ${key} AND lookupKey < ${key} || char(0x10ffff) AND ${condition}`;
   return {
     statement: `SELECT id, frequencyScore + iif(instr(searchKey, ' ' || ?3), 1e6, 0) AS rank
       FROM (SELECT * FROM (SELECT id, frequencyScore, searchKey FROM products
           ORDER BY frequencyScore DESC LIMIT ${FREQUENT_CANDIDATE_COUNT}) WHERE ${condition}
-        UNION ${buildLookup('?4')} UNION ${buildLookup('?5')})`,
+        UNION SELECT * FROM (${buildLookup('?4')} UNION ALL ${buildLookup('?5')}
+          LIMIT ${INDEXED_CANDIDATE_COUNT}))`,
     parameters: [word, ...createWordKeys(word), ...parameters],
   };
 }

@@ -104,12 +104,20 @@ function calculateProduct(purchases) {
 function calculatePriceChanges(purchases) {
   const prices = purchases.filter(purchase => !purchase.needsPrice);
   const changes = prices
+    .filter(
+      price =>
+        price ===
+        prices.findLast(
+          ({ label, storeName }) =>
+            label === price.label && storeName === price.storeName,
+        ),
+    )
     .map(price => ({
       label: price.label,
       storeName: price.storeName,
       changeRatio: calculateChange(
         prices.find(other => isComparable(other, price)),
-        prices.findLast(other => isComparable(other, price)),
+        price,
       ),
     }))
     .sort((a, b) => Math.abs(b.changeRatio) - Math.abs(a.changeRatio))
