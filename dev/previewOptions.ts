@@ -9,6 +9,7 @@ export const TAG_SAMPLE_LABELS = {
   depositTag: 'Bottle with deposit',
   loyaltyTag: 'Loyalty offer',
   weightTag: 'Loose produce',
+  wornTag: 'Worn tag, hard to read',
   emptyShelf: 'Empty shelf',
 };
 
@@ -17,6 +18,8 @@ export const CODE_SAMPLE_LABELS = {
   secondEan13: 'Another EAN-13',
   upcA: 'UPC-A',
   weighedLabel: 'US weighed-goods label',
+  itf14: 'ITF-14 multipack',
+  dataBar: 'GS1 DataBar',
   jsonQr: 'QR with name and price',
   gs1DataMatrix: 'GS1 Data Matrix with price',
   wifiQr: 'Wi-Fi QR',

@@ -11,7 +11,7 @@ function createCaption(text: string, y: number): TextElement {
 function createLinearLabel(
   title: string,
   payload: string,
-  format: 'EAN13' | 'UPCA',
+  format: WriterOptions['format'],
 ): Label {
   return {
     texts: [createCaption(title, 28), createCaption(payload, 162)],
@@ -54,6 +54,14 @@ export const SAMPLE_CODES: Record<CodeSampleId, Sample> = {
   weighedLabel: {
     productColor: '#b8505c',
     ...createLinearLabel('Sliced turkey $7.49', '212345807491', 'UPCA'),
+  },
+  itf14: {
+    productColor: '#8a6d4b',
+    ...createLinearLabel('Penne, 12 × 500 g', '19520123456785', 'ITF'),
+  },
+  dataBar: {
+    productColor: '#5d9a3e',
+    ...createLinearLabel('Apples', '(01)00896247001111', 'DataBar'),
   },
   jsonQr: {
     productColor: '#d6a019',

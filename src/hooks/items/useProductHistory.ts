@@ -13,10 +13,7 @@ export function useProductCode({ codeFormat, codeValue }: ItemDraft) {
   const code = useMemo(
     () =>
       codeFormat && codeValue
-        ? parseCode(
-            { format: codeFormat, value: codeValue },
-            { region: syntax.region, syntax },
-          )
+        ? parseCode({ format: codeFormat, value: codeValue }, syntax)
         : null,
     [codeFormat, codeValue, syntax],
   );

@@ -1,58 +1,65 @@
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { parseCode } from '../../modules/codes/parseCode';
 import type { ParsedCode, ScannedCode } from '../../modules/codes/types';
-import type { ProductPurchase } from '../../modules/trips/types';
-import { useRuntime, useServices } from '../shared/contexts';
-import { usePreferences, useRegion } from '../shared/usePreferences';
+import { useServices } from '../shared/contexts';
+import { usePreferences } from '../shared/usePreferences';
 
-interface Detection {
+export interface CodeDetection {
   code: ScannedCode;
   parsedCode: ParsedCode;
-  lastPurchase: ProductPurchase | null;
 }
 
 /** With two codes in view, the displayed one stays until it has been absent for this long. */
 const CODE_SWITCH_DELAY_MS = 500;
+/**
+ * A decoder reports nothing for a code that it cannot read, so only this timeout
+ * keeps the previous product from being added in its place.
+ */
+const DETECTION_TIMEOUT_MS = 2000;
+const RESTORED_DETECTION_TIMEOUT_MS = 20_000;
 
-/** Turns the camera's repeated callbacks into one detection per code. */
-export function useCodeDetection(storeName: string | null) {
+/** Turns the camera's repeated callbacks into one detection, which expires once its code is absent. */
+export function useCodeDetection() {
   const { haptics } = useServices();
-  const { storage, checkForDamage } = useRuntime();
   const syntax = usePreferences();
-  const region = useRegion();
-  const [detection, setDetection] = useState<Detection | null>(null);
-  const currentCode = useRef<{ value?: string; seenAt: number }>({ seenAt: 0 });
+  const [detection, setDetection] = useState<CodeDetection | null>(null);
+  const [isExpired, setIsExpired] = useState(false);
+  const lastCode = useRef<{ value: string; seenAt: number } | null>(null);
+  const expiryTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(expiryTimer.current), []);
 
-  const handleCode = useCallback(
-    async (code: ScannedCode) => {
-      const isNew = code.value !== currentCode.current.value;
-      if (
-        isNew &&
-        Date.now() - currentCode.current.seenAt < CODE_SWITCH_DELAY_MS
-      ) {
+  function restartExpiryTimer(timeoutMs: number) {
+    clearTimeout(expiryTimer.current);
+    setIsExpired(false);
+    expiryTimer.current = setTimeout(() => {
+      lastCode.current = null;
+      setIsExpired(true);
+    }, timeoutMs);
+  }
+
+  function handleCode(code: ScannedCode) {
+    const previous = lastCode.current;
+    if (code.value !== previous?.value) {
+      if (previous && Date.now() - previous.seenAt < CODE_SWITCH_DELAY_MS) {
         return;
       }
-      currentCode.current = { value: code.value, seenAt: Date.now() };
-      if (!isNew) {
-        return;
-      }
-      const parsedCode = parseCode(code, { region, syntax });
-      const lastPurchase =
-        parsedCode.status === 'product'
-          ? await storage.items
-              .findLastPurchase({
-                productKey: parsedCode.productKey,
-                storeName,
-              })
-              .catch(checkForDamage)
-          : null;
-      if (currentCode.current.value === code.value) {
-        setDetection({ code, parsedCode, lastPurchase: lastPurchase ?? null });
-        haptics.triggerEffect('success');
-      }
-    },
-    [checkForDamage, haptics, region, storage, storeName, syntax],
-  );
+      const parsedCode = parseCode(code, syntax);
+      setDetection({ code, parsedCode });
+      haptics.triggerEffect(
+        parsedCode.status === 'product' ? 'success' : 'warning',
+      );
+    }
+    lastCode.current = { value: code.value, seenAt: Date.now() };
+    restartExpiryTimer(DETECTION_TIMEOUT_MS);
+  }
 
-  return { detection, handleCode };
+  return {
+    detection: isExpired ? null : detection,
+    handleCode,
+    /** Defined while there is an expired product to display again. */
+    restoreDetection:
+      isExpired && detection?.parsedCode.status === 'product'
+        ? () => restartExpiryTimer(RESTORED_DETECTION_TIMEOUT_MS)
+        : undefined,
+  };
 }

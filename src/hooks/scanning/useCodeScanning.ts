@@ -1,100 +1,75 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { ProductCode, ScannedCode } from '../../modules/codes/types';
-import { stepQuantity } from '../../modules/money/pricing';
-import {
-  createCodeDraft,
-  findMatchingItem,
-} from '../../modules/trips/codeItems';
-import type {
-  Item,
-  ItemDraft,
-  ProductPurchase,
-} from '../../modules/trips/types';
-import { hideNotices } from '../shared/notices';
-import { useStackNavigation } from '../shared/routes';
+import { useToastRef } from '../shared/contexts';
+import { hideNotices, retainNotices } from '../shared/notices';
+import { useStackNavigation, type StackRoutes } from '../shared/routes';
 import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { useActiveTrip } from '../trips/useActiveTrip';
-import { getFallbackName } from './codeNames';
 import { useCodeDetection } from './useCodeDetection';
+import { useCodeProposal, type CodeProposal } from './useCodeProposal';
 import { useScannedItemWriter } from './useScannedItemWriter';
-
-/** The item that "Add" would create from the detected product code. */
-export interface CodeOffer {
-  code: ScannedCode;
-  product: ProductCode;
-  lastPurchase: ProductPurchase | null;
-  draft: ItemDraft;
-  matchingItem: Item | undefined;
-  isLocked: boolean;
-  acceptOffer(): void;
-}
 
 /** After an Add, the same product cannot be added again for this long. */
 const LOCK_TIMEOUT_MS = 1000;
+const RETURN_TO_CAMERA = { returnTo: 'CodeScanner' } as const;
 
 export function useCodeScanning() {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { trip, items } = useActiveTrip();
-  const writer = useScannedItemWriter(trip.id);
-  const { detection, handleCode } = useCodeDetection(trip.storeName);
+  const toastRef = useToastRef();
+  const writer = useScannedItemWriter(useActiveTrip().trip.id);
+  const { detection, handleCode, restoreDetection } = useCodeDetection();
+  const proposal = useCodeProposal(detection);
   const [lockedProductKey, setLockedProductKey] = useState<string | null>(null);
+
+  // An earlier toast would cover the panel. The warning of the editor's Save still applies.
+  useEffect(() => {
+    retainNotices(
+      { ...toastRef.current, position: 'top' },
+      ({ tone }) => tone === 'warning' || tone === 'danger',
+    );
+  }, [toastRef]);
 
   useEffect(() => {
     const timer = setTimeout(() => setLockedProductKey(null), LOCK_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [lockedProductKey]);
 
+  function openEditor(params: StackRoutes['ItemEditor']) {
+    hideNotices();
+    navigation.replace('ItemEditor', params);
+  }
+
+  function editProduct({ fields, matchingItem }: CodeProposal) {
+    openEditor({
+      ...RETURN_TO_CAMERA,
+      ...(matchingItem?.needsPrice
+        ? { itemId: matchingItem.id }
+        : { newItem: { ...fields, unitPriceMinor: undefined, offer: null } }),
+    });
+  }
+
   const addProduct = useExclusiveAction(
-    (draft: ItemDraft, matchingItem: Item | undefined) => {
+    async ({ fields, draft, matchingItem, needsWeight }: CodeProposal) => {
       setLockedProductKey(draft.productKey);
-      const quantity = matchingItem && stepQuantity(matchingItem.quantity, 1);
-      if (quantity) {
-        return writer.setQuantityWithUndo(matchingItem, quantity);
+      if (needsWeight) {
+        return openEditor({ ...RETURN_TO_CAMERA, newItem: fields });
       }
-      return draft.needsPrice
-        ? writer.addAndEdit(draft)
-        : writer.addWithUndo(draft);
+      return draft.needsPrice && !matchingItem
+        ? writer.addAndEdit({ draft }, RETURN_TO_CAMERA)
+        : writer.addWithUndo({ draft, matchingItem });
     },
   );
 
-  function createOffer(): CodeOffer | null {
-    if (detection?.parsedCode.status !== 'product') {
-      return null;
-    }
-    const { code, parsedCode: product, lastPurchase } = detection;
-    const draft = createCodeDraft(
-      code,
-      product,
-      lastPurchase,
-      getFallbackName(t, product),
-    );
-    const matchingItem = findMatchingItem(items, draft, product);
-    return {
-      code,
-      product,
-      lastPurchase,
-      draft,
-      matchingItem,
-      isLocked: product.productKey === lockedProductKey,
-      acceptOffer: () => addProduct(draft, matchingItem),
-    };
-  }
-  const offer = createOffer();
-
   return {
-    offer,
+    proposal,
+    isLocked: proposal?.product.productKey === lockedProductKey,
     rejection:
       detection?.parsedCode.status === 'rejected'
         ? detection.parsedCode.reason
         : undefined,
     handleCode,
-    typePrice() {
-      hideNotices();
-      navigation.replace('ItemEditor', {
-        newItem: { ...offer?.draft, needsPrice: true },
-      });
-    },
+    restoreDetection,
+    addProduct,
+    editProduct,
+    typePrice: () => openEditor({}),
   };
 }

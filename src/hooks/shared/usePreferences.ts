@@ -24,7 +24,3 @@ export function useAmountFormatter() {
 export function useDateFormatter() {
   return useStore(useRuntime().settingsStore, state => state.dateFormatter);
 }
-
-export function useRegion() {
-  return useStore(useRuntime().settingsStore, state => state.locale.region);
-}

@@ -1,1 +1,42 @@
-export {};
+export const codeScanner = {
+  hint: 'Auf Barcode oder QR-Code richten',
+  hintDetail: 'Klappt es nicht, geh näher heran oder gib den Preis ein.',
+  formats: {
+    qr: 'QR',
+    'ean-13': 'EAN-13',
+    'ean-8': 'EAN-8',
+    'upc-a': 'UPC-A',
+    'upc-e': 'UPC-E',
+    'code-128': 'Code 128',
+    'data-matrix': 'Data Matrix',
+    itf: 'ITF',
+    'gs1-data-bar': 'DataBar',
+  },
+  origins: {
+    newProduct: 'Neues Produkt',
+    noPriceYet: 'Noch kein Preis',
+    weighedGoods: 'Preis je Packung',
+    code: 'Preis aus dem Code',
+    thisTrip: 'Dieser Einkauf',
+  },
+  inBasket: '{{quantity}} im Wagen',
+  cost: '{{amount}} dazu',
+  saving: '{{amount}} weniger',
+  withDeposit: 'Mit {{amount}} Pfand',
+  withTax: 'Mit Steuer',
+  withoutDiscount: 'Ohne den früheren Rabatt',
+  withoutOffer: 'Ohne Angebot',
+  removeOffer: 'Angebot entfernen',
+  useOffer: 'Angebot nutzen',
+  newPrice: 'Neuer Preis',
+  enterWeight: 'Gewicht eingeben',
+  lastScan: 'Letzter Scan',
+  rejections: {
+    empty: 'Dieser Code ist leer',
+    tooLong: 'Dieser Code ist zu lang',
+    notProduct: 'Kein Produktcode',
+  },
+  lengthLimit: 'Ein Code darf höchstens {{maximum}} Zeichen enthalten.',
+  rejectedHint:
+    'Nichts davon wurde gespeichert. Versuch es mit dem Barcode auf dem Produkt.',
+};

@@ -1,1 +1,42 @@
-export {};
+export const codeScanner = {
+  hint: 'Apunta a un código de barras o QR',
+  hintDetail: 'Si no se lee, acércate o escribe el precio.',
+  formats: {
+    qr: 'QR',
+    'ean-13': 'EAN-13',
+    'ean-8': 'EAN-8',
+    'upc-a': 'UPC-A',
+    'upc-e': 'UPC-E',
+    'code-128': 'Code 128',
+    'data-matrix': 'Data Matrix',
+    itf: 'ITF',
+    'gs1-data-bar': 'DataBar',
+  },
+  origins: {
+    newProduct: 'Producto nuevo',
+    noPriceYet: 'Aún sin precio',
+    weighedGoods: 'Precio por paquete',
+    code: 'Precio del código',
+    thisTrip: 'Esta compra',
+  },
+  inBasket: '{{quantity}} en el carrito',
+  cost: 'Suma {{amount}}',
+  saving: 'Resta {{amount}}',
+  withDeposit: 'Con {{amount}} de envase',
+  withTax: 'Con impuesto',
+  withoutDiscount: 'Sin el descuento anterior',
+  withoutOffer: 'Sin oferta',
+  removeOffer: 'Quitar oferta',
+  useOffer: 'Usar oferta',
+  newPrice: 'Otro precio',
+  enterWeight: 'Indicar peso',
+  lastScan: 'Último código',
+  rejections: {
+    empty: 'Este código está vacío',
+    tooLong: 'Este código es demasiado largo',
+    notProduct: 'No es un código de producto',
+  },
+  lengthLimit: 'Un código admite como máximo {{maximum}} caracteres.',
+  rejectedHint:
+    'No se guardó nada. Prueba con el código de barras del producto.',
+};

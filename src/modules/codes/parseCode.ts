@@ -12,21 +12,14 @@ import type { ParsedCode, ScannedCode } from './types';
 import { readUrlPayload } from './urlPayload';
 import { readWeighedLabel } from './weighedGoods';
 
-interface CodeContext {
-  /** The device's ISO 3166-1 alpha-2 country code. */
-  region: string;
-  syntax: AmountSyntax;
-}
-
 /**
  * Reads the product key, name and price of `code`, and never throws. A result
  * with a `priceMinor` has `isWeighedGoods` false and no suggested price.
  */
 export function parseCode(
   { format, value }: ScannedCode,
-  context: CodeContext,
+  syntax: AmountSyntax,
 ): ParsedCode {
-  const syntax = { ...context.syntax, region: context.region };
   if (countCharacters(value) > MAX_CODE_LENGTH) {
     return { status: 'rejected', reason: 'tooLong' };
   }

@@ -11,13 +11,13 @@ import { MAX_CODE_LENGTH } from '../../modules/trips/limits';
 import { ProductPanel } from './ProductPanel';
 
 interface HintPanelProps {
-  /** Undefined until a code is seen. */
   rejection: RejectedCode['reason'] | undefined;
   onTypePrice(): void;
+  onRestore?(): void;
 }
 
 /** Never displays a rejected payload, which can hold a password. */
-function HintPanel({ rejection, onTypePrice }: HintPanelProps) {
+function HintPanel({ rejection, onTypePrice, onRestore }: HintPanelProps) {
   const { t } = useTranslation();
   const title = rejection
     ? t(`codeScanner.rejections.${rejection}`)
@@ -30,12 +30,23 @@ function HintPanel({ rejection, onTypePrice }: HintPanelProps) {
     <ScannerPanel
       announcement={title}
       actions={
-        <ActionButton
-          variant="secondary"
-          label={t('scanner.typePrice')}
-          onPress={onTypePrice}
-          style={rowItem.grow}
-        />
+        <>
+          <ActionButton
+            variant="secondary"
+            label={t('scanner.typePrice')}
+            onPress={onTypePrice}
+            style={rowItem.grow}
+          />
+          {onRestore && (
+            <ActionButton
+              variant="secondary"
+              icon="history"
+              label={t('codeScanner.lastScan')}
+              onPress={onRestore}
+              style={rowItem.grow}
+            />
+          )}
+        </>
       }
     >
       <AppText
@@ -55,17 +66,27 @@ function HintPanel({ rejection, onTypePrice }: HintPanelProps) {
 
 export function CodeScannerScreen() {
   const session = useCameraSession();
-  const { offer, rejection, handleCode, typePrice } = useCodeScanning();
+  const scanning = useCodeScanning();
+  const { proposal, typePrice } = scanning;
   return (
     <ScannerLayout
       session={session}
-      onCodeScanned={handleCode}
+      onCodeScanned={scanning.handleCode}
       onTypePrice={typePrice}
     >
-      {offer ? (
-        <ProductPanel offer={offer} onNewPrice={typePrice} />
+      {proposal ? (
+        <ProductPanel
+          proposal={proposal}
+          isLocked={scanning.isLocked}
+          onAdd={() => scanning.addProduct(proposal)}
+          onEdit={() => scanning.editProduct(proposal)}
+        />
       ) : (
-        <HintPanel rejection={rejection} onTypePrice={typePrice} />
+        <HintPanel
+          rejection={scanning.rejection}
+          onTypePrice={typePrice}
+          onRestore={scanning.restoreDetection}
+        />
       )}
     </ScannerLayout>
   );

@@ -1,118 +1,159 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BalanceAfterItem } from '../../components/budget/BalanceAfterItem';
 import { ScannerPanel } from '../../components/camera/ScannerPanel';
-import { createNeedsPriceBadge } from '../../components/trips/useItemRow';
-import {
-  getRowLabel,
-  ListRow,
-  type ListRowProps,
-} from '../../components/ui/layout/ListRow';
+import { getRowLabel, ListRow } from '../../components/ui/layout/ListRow';
 import { Row, rowItem } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import { AppText } from '../../components/ui/primitives/AppText';
+import { AmountText, AppText } from '../../components/ui/primitives/AppText';
 import { Badge } from '../../components/ui/primitives/Badge';
-import { Icon } from '../../components/ui/primitives/Icon';
-import type { CodeOffer } from '../../hooks/scanning/useCodeScanning';
-import { usePreferences } from '../../hooks/shared/usePreferences';
-import { usePurchaseLabel } from '../../hooks/items/usePurchaseLabel';
-import { formatAmount, formatDecimal } from '../../modules/money/formatNumber';
+import { usePricingText } from '../../hooks/items/usePricingText';
+import type { CodeProposal } from '../../hooks/scanning/useCodeProposal';
+import { useAmountFormatter } from '../../hooks/shared/usePreferences';
+import type { ScannedCode } from '../../modules/codes/types';
+import { useProductRow } from './useProductRow';
+
+interface ProductPanelProps {
+  proposal: CodeProposal;
+  isLocked: boolean;
+  onAdd(): void;
+  onEdit(): void;
+}
 
 /** The GS1 field separator and other control characters have no glyph. */
 const CONTROL_CHARACTERS = /\p{Cc}+/gu;
 
-function useOfferRow({
-  product,
-  lastPurchase,
-  draft,
-  matchingItem,
-}: CodeOffer): ListRowProps {
+function DecodedValue({ value, format }: ScannedCode) {
   const { t } = useTranslation();
-  const format = usePreferences();
-  const getPurchaseLabel = usePurchaseLabel();
-  const title = draft.name ?? '';
-  const basketLabel =
-    matchingItem &&
-    t('codeScanner.inBasket', {
-      quantity: formatDecimal(matchingItem.quantity, format.decimalDelimiter),
-    });
-  if (draft.needsPrice) {
-    return {
-      title,
-      leading: (
-        <Icon
-          name={product.isWeighedGoods ? 'scale' : 'barcode'}
-          color="brandText"
-        />
-      ),
-      subtitle: product.isWeighedGoods
-        ? t('codeScanner.weighedGoods')
-        : (basketLabel ?? t('codeScanner.newProduct')),
-      badge: createNeedsPriceBadge(t),
-    };
+  return (
+    <Row>
+      <AppText
+        testID="user-text"
+        variant="detail"
+        color="mutedText"
+        numberOfLines={2}
+        style={styles.value}
+      >
+        {value.replace(CONTROL_CHARACTERS, ' ')}
+      </AppText>
+      <Badge label={t(`codeScanner.formats.${format}`)} tone="neutral" />
+    </Row>
+  );
+}
+
+/** An offer from an earlier trip can have ended, so it can be removed. */
+function OfferRow({ proposal }: { proposal: CodeProposal }) {
+  const { t } = useTranslation();
+  const { describeOffer } = usePricingText();
+  const { recalledOffer, draft, matchingItem, toggleOffer } = proposal;
+  if (!recalledOffer) {
+    return null;
   }
-  const isRecalled = product.priceMinor === null && lastPurchase !== null;
-  return {
-    title,
-    tone: 'brand',
-    leading: (
-      <Icon name={isRecalled ? 'history' : 'qrcode'} color="brandText" />
-    ),
-    subtitle: isRecalled
-      ? getPurchaseLabel(lastPurchase)
-      : t('codeScanner.priceFromCode'),
-    amount: formatAmount(draft.unitPriceMinor, format),
-    badge: basketLabel ? { label: basketLabel, tone: 'success' } : undefined,
-  };
+  const label = describeOffer(recalledOffer, draft.saleUnit);
+  return (
+    <Row>
+      <Badge
+        label={draft.offer ? label : t('codeScanner.withoutOffer')}
+        tone={draft.offer ? 'success' : 'neutral'}
+      />
+      {!matchingItem && (
+        <ActionButton
+          variant="link"
+          isCompact
+          label={t(
+            draft.offer ? 'codeScanner.removeOffer' : 'codeScanner.useOffer',
+          )}
+          onPress={toggleOffer}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** The change of the total, which an offer, a deposit or tax makes differ from the price. */
+function CostSummary({ proposal }: { proposal: CodeProposal }) {
+  const { t } = useTranslation();
+  const formatAmount = useAmountFormatter();
+  const { trip, draft, productItems, tripTotalMinor } = proposal;
+  const costMinor = tripTotalMinor - trip.totalMinor;
+  const notes = [
+    draft.depositMinor > 0 &&
+      t('codeScanner.withDeposit', {
+        amount: formatAmount(draft.depositMinor),
+      }),
+    draft.taxRateIndex !== null && t('codeScanner.withTax'),
+    productItems.some(item => item.discountType !== 'none') &&
+      t('codeScanner.withoutDiscount'),
+  ].filter(Boolean);
+  return (
+    <View accessible>
+      <Row style={styles.cost}>
+        <AmountText>
+          {t(costMinor < 0 ? 'codeScanner.saving' : 'codeScanner.cost', {
+            amount: formatAmount(Math.abs(costMinor)),
+          })}
+        </AmountText>
+        <BalanceAfterItem
+          totalMinor={tripTotalMinor}
+          budgetMinor={trip.budgetMinor}
+        />
+      </Row>
+      {notes.length > 0 && (
+        <AppText variant="detail" color="mutedText">
+          {notes.join(' · ')}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 export function ProductPanel({
-  offer,
-  onNewPrice,
-}: {
-  offer: CodeOffer;
-  onNewPrice(): void;
-}) {
+  proposal,
+  isLocked,
+  onAdd,
+  onEdit,
+}: ProductPanelProps) {
   const { t } = useTranslation();
-  const row = useOfferRow(offer);
+  const row = useProductRow(proposal);
+  const { needsPrice } = proposal.draft;
   const actions = (
     <>
-      {!offer.draft.needsPrice && (
+      {(!needsPrice || proposal.matchingItem) && (
         <ActionButton
           variant="secondary"
-          label={t('codeScanner.newPrice')}
-          onPress={onNewPrice}
+          label={t(needsPrice ? 'scanner.typePrice' : 'codeScanner.newPrice')}
+          onPress={onEdit}
           style={rowItem.growLeast}
         />
       )}
       <ActionButton
-        label={t('common.add')}
-        disabled={offer.isLocked}
-        onPress={offer.acceptOffer}
+        label={t(
+          proposal.needsWeight ? 'codeScanner.enterWeight' : 'common.add',
+        )}
+        disabled={isLocked}
+        onPress={onAdd}
         style={rowItem.grow}
       />
     </>
   );
   return (
     <ScannerPanel
-      announcement={getRowLabel({ ...row, badge: undefined })}
+      announcement={getRowLabel({ title: row.title, amount: row.amount })}
       actions={actions}
     >
-      <Row>
-        <AppText variant="strong" numberOfLines={2} style={styles.value}>
-          {offer.code.value.replace(CONTROL_CHARACTERS, ' ')}
-        </AppText>
-        <Badge
-          label={t(`codeScanner.formats.${offer.code.format}`)}
-          tone="neutral"
-        />
-      </Row>
       <View accessible testID="code-offer">
         <ListRow {...row} />
       </View>
+      <DecodedValue {...proposal.code} />
+      <OfferRow proposal={proposal} />
+      {!needsPrice && !proposal.needsWeight && (
+        <CostSummary proposal={proposal} />
+      )}
     </ScannerPanel>
   );
 }
 
 const styles = StyleSheet.create({
   value: { flexGrow: 1, flexBasis: '60%' },
+  cost: { rowGap: 0 },
 });

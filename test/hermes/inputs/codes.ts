@@ -53,5 +53,5 @@ export const codeParameters = fc
   .tuple(fc.oneof(textCode, retailCode), currencyFormat)
   .map(([{ format, value }, syntax]) => [
     { format, value: fillSymbol(value, syntax) },
-    { region: syntax.region, syntax },
+    syntax,
   ]);

@@ -13,7 +13,7 @@ export function parsePayload(
   value: string,
   { format = 'qr', region = 'US', syntax = DOLLAR }: ParseOptions = {},
 ) {
-  return parseCode({ format, value }, { region, syntax });
+  return parseCode({ format, value }, { ...syntax, region });
 }
 
 export function parseProduct(value: string, options?: ParseOptions) {

@@ -1,0 +1,85 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { previewAddition } from '../../modules/scannedItems/previewAddition';
+import {
+  createCodeFields,
+  needsWeight,
+  selectProductItems,
+  type CodeScan,
+} from '../../modules/trips/codeItems';
+import { createItemDraft } from '../../modules/trips/items';
+import { findMatchingItem } from '../../modules/trips/matchingItem';
+import { queryKeys } from '../../store/queryKeys';
+import { useRuntime } from '../shared/contexts';
+import { usePreferences } from '../shared/usePreferences';
+import { useActiveTrip } from '../trips/useActiveTrip';
+import { getFallbackName } from './codeNames';
+import type { CodeDetection } from './useCodeDetection';
+
+export type CodeProposal = NonNullable<ReturnType<typeof useCodeProposal>>;
+
+/** Null without a product code, and until its product has been looked up. */
+function useCodeScan(
+  detection: CodeDetection | null,
+  storeName: string | null,
+): CodeScan | null {
+  const { products } = useRuntime().storage;
+  const product =
+    detection?.parsedCode.status === 'product' ? detection.parsedCode : null;
+  const productKey = product?.productKey;
+  const { data = null, isPending } = useQuery({
+    queryKey: queryKeys.createPurchaseKey('code', productKey, storeName),
+    queryFn: productKey
+      ? () => products.recallProduct({ productKey }, { storeName })
+      : skipToken,
+  });
+  return detection && product && !isPending
+    ? { code: detection.code, product, knownProduct: data }
+    : null;
+}
+
+/** What "Add" would do with the detected code. */
+export function useCodeProposal(detection: CodeDetection | null) {
+  const { t } = useTranslation();
+  const { fractionDigits } = usePreferences();
+  const { trip, items } = useActiveTrip();
+  const scan = useCodeScan(detection, trip.storeName);
+  const [declinedOfferKey, setDeclinedOfferKey] = useState<string | null>(null);
+  if (!scan) {
+    return null;
+  }
+
+  const { productKey } = scan.product;
+  const recalledFields = createCodeFields(
+    scan,
+    trip,
+    getFallbackName(t, scan.product),
+  );
+  const fields =
+    declinedOfferKey === productKey
+      ? { ...recalledFields, offer: null }
+      : recalledFields;
+  const draft = createItemDraft(fields, trip);
+  const matchingItem = scan.product.isWeighedGoods
+    ? undefined
+    : findMatchingItem(items, draft);
+  const { tripTotalMinor } = previewAddition(
+    { trip, items },
+    { draft, matchingItem },
+    fractionDigits,
+  );
+
+  return {
+    ...scan,
+    trip,
+    fields,
+    draft,
+    matchingItem,
+    productItems: selectProductItems(items, scan),
+    needsWeight: needsWeight(scan),
+    tripTotalMinor,
+    recalledOffer: recalledFields.offer ?? null,
+    toggleOffer: () => setDeclinedOfferKey(draft.offer ? productKey : null),
+  };
+}
