@@ -44,11 +44,14 @@ export function formatGroupedAmount(
   return groupDigits(formatPlainAmount(amountMinor, format), format);
 }
 
-/** Formats a non-negative amount: "€1,234.50", "Rp 1.250.000", "3,49 €". */
+/** "€1,234.50", "Rp 1.250.000", "3,49 €", "−€0.50". */
 export function formatAmount(
   amountMinor: MinorAmount,
   format: CurrencyFormat,
 ): string {
+  if (amountMinor < 0) {
+    return `−${formatAmount(-amountMinor, format)}`;
+  }
   const { currencySymbol, symbolPosition } = format;
   const digits = formatGroupedAmount(amountMinor, format);
   if (symbolPosition === 'after') {

@@ -52,6 +52,7 @@ const SYMBOLS = new Set([
 test.each([
   [123450, DOLLAR, 'before', '$1,234.50'],
   [0, DOLLAR, 'before', '$0.00'],
+  [-50, DOLLAR, 'before', '−$0.50'],
   [5, EURO, 'after', '0,05 €'],
   [MAX_AMOUNT_MINOR, EURO, 'after', '999.999.999,99 €'],
   [198000, YEN, 'before', '¥1,980'],
