@@ -11,6 +11,9 @@ import { CodeScannerScreen } from '../screens/codeScanner/CodeScannerScreen';
 import { ItemEditorScreen } from '../screens/itemEditor/ItemEditorScreen';
 import { FirstLaunchScreen } from '../screens/onboarding/FirstLaunchScreen';
 import { PriceScannerScreen } from '../screens/priceScanner/PriceScannerScreen';
+import { ProductScreen } from '../screens/product/ProductScreen';
+import { ReceiptCameraScreen } from '../screens/receiptCheck/ReceiptCameraScreen';
+import { ReceiptCheckScreen } from '../screens/receiptCheck/ReceiptCheckScreen';
 import { ShoppingListScreen } from '../screens/shoppingList/ShoppingListScreen';
 import { TripDetailScreen } from '../screens/tripDetail/TripDetailScreen';
 import { useAppTheme } from '../theme/appTheme';
@@ -63,6 +66,11 @@ export function AppNavigator() {
                 name="ShoppingList"
                 component={ShoppingListScreen}
               />
+              <Stack.Screen name="Product" component={ProductScreen} />
+              <Stack.Screen
+                name="ReceiptCheck"
+                component={ReceiptCheckScreen}
+              />
               <Stack.Screen name="About" component={AboutScreen} />
               <Stack.Group
                 screenOptions={{
@@ -78,6 +86,10 @@ export function AppNavigator() {
                 <Stack.Screen
                   name="CodeScanner"
                   component={CodeScannerScreen}
+                />
+                <Stack.Screen
+                  name="ReceiptCamera"
+                  component={ReceiptCameraScreen}
                 />
               </Stack.Group>
             </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { BreakdownSheet } from '../../components/breakdown/BreakdownSheet';
 import { TripTotalCard } from '../../components/breakdown/TripTotalCard';
+import { ReceiptEntry } from '../../components/receipts/ReceiptEntry';
 import { ShopAgainButton } from '../../components/shoppingList/ShopAgainButton';
 import { ItemRow } from '../../components/trips/ItemRow';
 import { useItemRow } from '../../components/trips/useItemRow';
@@ -71,6 +72,7 @@ export function FinishedTrip({
         trip={trip}
         onOpenBreakdown={() => setOpenSheet('breakdown')}
       />
+      <ReceiptEntry trip={trip} />
       <SectionHeading title={t('common.items', { count: trip.unitCount })}>
         <ShopAgainButton trip={trip} items={items} variant="link" />
       </SectionHeading>
