@@ -100,5 +100,12 @@ export const SAMPLE_TAGS: Record<TagSampleId, Sample | null> = {
       createFootnote('Grown in Spain'),
     ],
   },
+  wornTag: {
+    productColor: '#b0562f',
+    texts: [
+      createTitle('Peanut butter'),
+      createPrice('35', { x: 200, y: 120, size: 60 }),
+    ],
+  },
   emptyShelf: null,
 };

@@ -16,9 +16,10 @@ test.describe('offline', () => {
     for (const [sampleId, expectedResults] of [
       ['plainTag', [getChip('€4.99')]],
       ['raisedCentsTag', [getChip('€6.49'), getChip('€7.99')]],
-      ['multiBuyTag', [getChip('3 for €5.00'), getChip('€1.89')]],
+      ['multiBuyTag', [app.getText('3 for €5.00'), getChip('€1.89')]],
       ['loyaltyTag', [getChip('€6.50'), getChip('€8.25')]],
-      ['weightTag', [app.getButton('Sold by weight')]],
+      ['weightTag', [getChip('€3.20 per kg')]],
+      ['wornTag', [app.getText('Check this price')]],
       ['emptyShelf', [page.getByRole('heading', { name: 'No price found' })]],
     ] as const) {
       await preview.chooseSample(sampleId);

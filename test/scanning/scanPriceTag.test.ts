@@ -1,133 +1,109 @@
 import { scanPriceTag } from '../../src/scanning/scanPriceTag';
-import { createFakeFileSystem } from '../fakes/fileSystem';
-import { createFakeImageResizer } from '../fakes/imageResizer';
-import { createFakePriceReader } from '../fakes/priceReader';
-import { createLine, createSyntax } from '../modules/priceTags/tagLines';
+import { createLine } from '../modules/priceTags/tagLines';
+import { createScanDevice, TAG_LINES } from './scanDevice';
 
-const PRICE_LINE = createLine('€4.99', 100, 500, 700);
+const FRAGMENT_LINES = [createLine('99', 100, 500, 700)];
 
-/** The upright image is 1536 × 2048, which the view displays at half size. */
-function createScan(lines = [PRICE_LINE]) {
-  const fileSystem = createFakeFileSystem();
-  const imageResizer = createFakeImageResizer(fileSystem);
-  const priceReader = createFakePriceReader(lines);
-  const controller = new AbortController();
-  const onImageReady = jest.fn();
-  const capturePhoto = jest.fn(async () => {
-    const path = `${fileSystem.temporaryDirectory}/capture.jpg`;
-    await fileSystem.appendBytes(path, Uint8Array.of(1));
-    return path;
-  });
-  return {
-    fileSystem,
-    controller,
-    capturePhoto,
+async function runScan({ services, request, captureFrame }, onImageReady?) {
+  const photo = await captureFrame();
+  const { reading, status } = await scanPriceTag(services, {
+    ...request,
+    photo,
     onImageReady,
-    resizeImage: jest.spyOn(imageResizer, 'resizeImage'),
-    readLines: jest.spyOn(priceReader, 'readLines'),
-    runScan: () =>
-      scanPriceTag(
-        { fileSystem, imageResizer, priceReader },
-        {
-          capturePhoto,
-          viewSize: { width: 568, height: 1024 },
-          framingBox: { left: 40, top: 300, width: 320, height: 200 },
-          syntax: createSyntax('€'),
-          signal: controller.signal,
-          onImageReady,
-        },
-      ),
-  };
+  });
+  return { status, ...reading.candidates[0] };
 }
 
-test('reads a confident price in one pass, with its frame in view coordinates', async () => {
-  const { runScan, readLines } = createScan();
-  expect((await runScan()).candidates).toMatchObject([
-    {
-      amountMinor: 499,
-      frame: { left: 150, top: 350, width: 125, height: 50 },
-    },
-  ]);
-  expect(readLines).toHaveBeenCalledTimes(1);
+test('reads a clear price in one pass, with its frame in view coordinates', async () => {
+  const device = createScanDevice();
+  expect(await runScan(device)).toMatchObject({
+    status: 'stable',
+    amountMinor: 499,
+    frame: { left: 150, top: 350, width: 125, height: 50 },
+  });
+  expect(device.readLines).toHaveBeenCalledTimes(1);
 });
 
 test('prefers the price in the framing box', async () => {
-  const { runScan } = createScan([createLine('€9.99', 150, 500), PRICE_LINE]);
-  expect((await runScan()).candidates[0].amountMinor).toBe(499);
+  const device = createScanDevice([
+    createLine('€9.99', 150, 500),
+    ...TAG_LINES,
+  ]);
+  expect((await runScan(device)).amountMinor).toBe(499);
 });
 
-describe('second pass', () => {
-  test('finds digits that the first pass missed and joins them to its cents', async () => {
-    const { runScan, readLines, resizeImage, fileSystem } = createScan();
-    readLines
-      .mockResolvedValueOnce([createLine('49', 100, 610, 700)])
-      .mockImplementationOnce(async () => {
-        const scale = resizeImage.mock.lastCall[1].maxEdge / 2048;
-        return [createLine('3', 200 * scale, 500 * scale, 700 * scale)];
-      });
-    expect((await runScan()).candidates).toMatchObject([{ amountMinor: 349 }]);
-    expect(fileSystem.files.size).toBe(1);
+describe('further passes', () => {
+  test('outvote a doubtful first pass, each at its own scale', async () => {
+    const device = createScanDevice();
+    device.readLines.mockResolvedValueOnce(FRAGMENT_LINES);
+    expect(await runScan(device)).toMatchObject({
+      status: 'stable',
+      amountMinor: 499,
+    });
+    const edges = device.resizeImage.mock.calls.map(call => call[1].maxEdge);
+    expect(new Set(edges).size).toBe(device.readLines.mock.calls.length);
   });
 
-  test('leaves the first reading when it fails', async () => {
-    const { runScan, readLines, fileSystem } = createScan();
-    readLines
-      .mockResolvedValueOnce([createLine('99', 100, 500, 700)])
+  test('leave the first reading, as doubtful, when one fails', async () => {
+    const device = createScanDevice();
+    device.readLines
+      .mockResolvedValueOnce(FRAGMENT_LINES)
       .mockRejectedValueOnce(new Error('engine failed'));
-    expect((await runScan()).candidates[0].amountMinor).toBe(99);
-    expect(readLines).toHaveBeenCalledTimes(2);
-    expect(fileSystem.files.size).toBe(1);
+    expect(await runScan(device)).toMatchObject({
+      status: 'doubtful',
+      amountMinor: 99,
+    });
   });
 
-  test('is the last one', async () => {
-    const { runScan, readLines } = createScan([]);
-    expect((await runScan()).candidates).toEqual([]);
-    expect(readLines).toHaveBeenCalledTimes(2);
+  test.each([
+    [4, FRAGMENT_LINES],
+    [2, []],
+  ])('end after %i passes', async (expectedCount, lines) => {
+    const device = createScanDevice(lines);
+    await runScan(device);
+    expect(device.readLines).toHaveBeenCalledTimes(expectedCount);
+    expect(device.fileSystem.files.size).toBe(0);
   });
 });
 
 describe('temporary files', () => {
-  test('only the displayed image remains, until the abort', async () => {
-    const { runScan, fileSystem, controller, onImageReady } = createScan();
-    await runScan();
-    const paths = [...fileSystem.files.keys()];
-    expect(onImageReady.mock.calls).toEqual([
-      await Promise.all(paths.map(path => fileSystem.getImageUri(path, 0))),
-    ]);
-    controller.abort();
-    expect(fileSystem.files.size).toBe(0);
+  test('only a retained image remains, until its release', async () => {
+    const device = createScanDevice(FRAGMENT_LINES);
+    const onImageReady = jest.fn(image => image.retain());
+    await runScan(device, onImageReady);
+    const [image] = onImageReady.mock.lastCall;
+    expect([...device.fileSystem.files.keys()]).toEqual([image.path]);
+    await image.release();
+    expect(device.fileSystem.files.size).toBe(0);
   });
 
   test('an abort during the capture starts no engine pass', async () => {
-    const scan = createScan();
-    const result = scan.runScan();
-    scan.controller.abort();
-    await result;
-    expect(scan.onImageReady).not.toHaveBeenCalled();
-    expect(scan.readLines).not.toHaveBeenCalled();
-    expect(scan.fileSystem.files.size).toBe(0);
+    const device = createScanDevice();
+    device.controller.abort();
+    await runScan(device);
+    expect(device.readLines).not.toHaveBeenCalled();
+    expect(device.fileSystem.files.size).toBe(0);
   });
 
   test('an abort during a pass deletes the image once that pass ends', async () => {
-    const { runScan, readLines, fileSystem, controller } = createScan();
-    readLines.mockImplementation(async path => {
-      controller.abort();
-      expect(await fileSystem.exists(path)).toBe(true);
+    const device = createScanDevice();
+    device.readLines.mockImplementation(async path => {
+      device.controller.abort();
+      expect(await device.fileSystem.exists(path)).toBe(true);
       return [];
     });
-    await runScan();
-    expect(readLines).toHaveBeenCalledTimes(1);
-    expect(fileSystem.files.size).toBe(0);
+    await runScan(device);
+    expect(device.readLines).toHaveBeenCalledTimes(1);
+    expect(device.fileSystem.files.size).toBe(0);
   });
 
-  test.each(['capturePhoto', 'resizeImage', 'readLines'])(
+  test.each(['resizeImage', 'readLines'])(
     'none remains after %s fails',
     async step => {
-      const scan = createScan();
-      scan[step].mockRejectedValue(new Error('step failed'));
-      await expect(scan.runScan()).rejects.toThrow('step failed');
-      scan.controller.abort();
-      expect(scan.fileSystem.files.size).toBe(0);
+      const device = createScanDevice();
+      device[step].mockRejectedValue(new Error('step failed'));
+      await expect(runScan(device)).rejects.toThrow('step failed');
+      expect(device.fileSystem.files.size).toBe(0);
     },
   );
 });

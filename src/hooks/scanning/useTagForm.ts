@@ -108,7 +108,7 @@ export function useTagForm(
           onChange: text => editTag({ [name]: text }),
           onBlur: () => undefined,
         },
-        fieldState: {} as never,
+        fieldState: {},
       },
       maxDecimals,
     );

@@ -2,7 +2,7 @@ import { getOfferKey } from '../checkout/offers';
 import { hasVisibleName } from './tagIdentity';
 import type { FrameReading } from './types';
 
-/** What seeing a name in every frame adds to its `nameScore`. */
+/** What seeing a name in both latest readings adds to its `nameScore`. */
 const NAME_AGREEMENT_WEIGHT = 0.3;
 
 /** The last of the values with the highest score. `values` is not empty. */
@@ -35,9 +35,12 @@ export function mergeReadings(readings: FrameReading[]): FrameReading {
     const terms = listTerms(reading);
     return allTerms.filter(term => terms.includes(term)).length;
   });
+  const latestReadings = readings.slice(-2);
   const { suggestedName, nameScore, textKey } = findBest(readings, reading => {
-    const agreeing = readings.filter(other => hasVisibleName(reading, other));
-    const agreement = agreeing.length / readings.length;
+    const agreeing = latestReadings.filter(other =>
+      hasVisibleName(reading, other),
+    );
+    const agreement = agreeing.length / latestReadings.length;
     return reading.suggestedName === null
       ? 0
       : reading.nameScore + agreement * NAME_AGREEMENT_WEIGHT;

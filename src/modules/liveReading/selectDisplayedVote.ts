@@ -1,5 +1,5 @@
 import { listTerms } from './mergeReadings';
-import { hasSimilarText, isSameTag } from './tagIdentity';
+import { hasSimilarText, hasVisibleName, isSameTag } from './tagIdentity';
 import type { FrameReading, VoteResult } from './types';
 import { getPriceMinor } from './voteOnReadings';
 
@@ -10,7 +10,7 @@ function isInView(reading: FrameReading, frames: FrameReading[]): boolean {
   const latest = frames.at(-1);
   const hasOtherPrice = (frame: FrameReading) =>
     ![undefined, getPriceMinor(reading)].includes(getPriceMinor(frame));
-  if (latest && hasOtherPrice(latest) && !isSameTag(reading, latest)) {
+  if (latest && getPriceMinor(latest) && !isSameTag(reading, latest)) {
     return false;
   }
   return frames
@@ -23,15 +23,24 @@ function isInView(reading: FrameReading, frames: FrameReading[]): boolean {
     );
 }
 
-function addsInformation(vote: VoteResult, displayed: VoteResult): boolean {
+function isOutdated(
+  displayed: VoteResult,
+  vote: VoteResult,
+  frames: FrameReading[],
+): boolean {
+  const { reading } = displayed;
+  const isNameCurrent =
+    reading.suggestedName === vote.reading.suggestedName ||
+    (reading.suggestedName !== null &&
+      frames
+        .slice(-MAX_MISSING_FRAMES)
+        .some(frame => hasVisibleName(reading, frame)));
   return (
-    getPriceMinor(vote.reading) !== getPriceMinor(displayed.reading) ||
-    !isSameTag(vote.reading, displayed.reading) ||
-    (vote.status === 'stable' &&
-      (displayed.status !== 'stable' ||
-        listTerms(vote.reading).length > listTerms(displayed.reading).length ||
-        (vote.reading.suggestedName !== null &&
-          displayed.reading.suggestedName === null)))
+    !isNameCurrent ||
+    getPriceMinor(vote.reading) !== getPriceMinor(reading) ||
+    !isSameTag(vote.reading, reading) ||
+    (vote.status === 'stable' && displayed.status !== 'stable') ||
+    listTerms(vote.reading).length > listTerms(reading).length
   );
 }
 
@@ -47,5 +56,5 @@ export function selectDisplayedVote(
   if (vote.status === 'pending') {
     return displayed && isInView(displayed.reading, frames) ? displayed : null;
   }
-  return !displayed || addsInformation(vote, displayed) ? vote : displayed;
+  return !displayed || isOutdated(displayed, vote, frames) ? vote : displayed;
 }

@@ -14,7 +14,7 @@ const MIN_DOUBTFUL_FRAMES = 4;
  */
 export function stabilizeReadings(frames: FrameReading[]): VoteResult {
   const latest = frames.filter(getPriceMinor).at(-1);
-  const tagFrames = frames.filter(frame => latest && isSameTag(frame, latest));
+  const tagFrames = frames.filter(frame => latest && frame.textKey !== '' && isSameTag(frame, latest));
   const { reading, status } = voteOnReadings(tagFrames);
   const agreeingFrames = tagFrames.filter(
     frame => getPriceMinor(frame) === getPriceMinor(reading),

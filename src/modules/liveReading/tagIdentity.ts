@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { getOverlapRatio } from '../geometry/frames';
 import type { Frame } from '../geometry/types';
 import type { RecognizedLine } from '../priceTags/types';
@@ -5,8 +6,8 @@ import { createShapeKey } from '../products/nameMatching';
 import type { FrameReading } from './types';
 
 const MIN_SHARED_TEXT_RATIO = 0.4;
-const MIN_SHARED_WORD_RATIO = 0.4;
-const MIN_WORD_LENGTH = 4;
+const MAX_MISREAD_RATIO = 0.2;
+const MIN_DISTINCT_CONFIDENCE = 0.7;
 
 /** Ignores case, accents, spaces, punctuation and look-alike characters. */
 export function createTextKey(
@@ -37,18 +38,43 @@ function getSharedRatio(part: string, text: string): number {
   return 1 - missingCount / Math.max(1, trigrams.length);
 }
 
-/** Tolerates a misread letter, but neither another word nor another size. */
+function containsWord(textKey: string, word: string): boolean {
+  const size = /^\d[\d.,]*\D?/.exec(word)?.[0];
+  const wordKey = createShapeKey(size ?? word);
+  const maxErrorCount = Math.ceil(wordKey.length * MAX_MISREAD_RATIO);
+  return (
+    textKey.includes(wordKey) ||
+    (!size &&
+      listSubstrings(textKey, wordKey.length).some(
+        text => distance(text, wordKey) <= maxErrorCount,
+      ))
+  );
+}
+
+/** Tolerates misread letters, but neither another word nor another size. */
 export function hasVisibleName(
   { suggestedName }: FrameReading,
   { textKey }: FrameReading,
 ): boolean {
-  return (suggestedName ?? '').split(' ').every(word => {
-    const wordKey = createShapeKey(word);
-    return /^\d/.test(word)
-      ? textKey.includes(wordKey)
-      : wordKey.length < MIN_WORD_LENGTH ||
-          getSharedRatio(wordKey, textKey) >= MIN_SHARED_WORD_RATIO;
-  });
+  return (suggestedName ?? '')
+    .split(' ')
+    .every(word => containsWord(textKey, word));
+}
+
+/** Whether `reading` is sure of a price that `other` neither contains nor nearly reads. */
+function hasForeignPrice(reading: FrameReading, other: FrameReading): boolean {
+  const [price] = reading.candidates;
+  const [otherPrice] = other.candidates;
+  if (!price || !otherPrice || price.confidence < MIN_DISTINCT_CONFIDENCE) {
+    return false;
+  }
+  const digits = String(price.amountMinor);
+  return (
+    distance(digits, String(otherPrice.amountMinor)) > 1 &&
+    !other.textKey
+      .replace(/[.,]/g, '')
+      .includes(createShapeKey(digits.replace(/00$/, '')))
+  );
 }
 
 /** False for unrelated tags. Neighbours on one shelf can still pass. */
@@ -70,6 +96,7 @@ export function isSameTag(first: FrameReading, second: FrameReading): boolean {
   }
   return (
     hasSimilarText(first, second) &&
+    !(hasForeignPrice(first, second) && hasForeignPrice(second, first)) &&
     (hasVisibleName(first, second) || hasVisibleName(second, first))
   );
 }

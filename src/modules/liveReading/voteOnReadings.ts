@@ -1,3 +1,4 @@
+import { sumValues } from '../checkout/amounts';
 import { EMPTY_READING } from '../priceTags/tagPricing';
 import { mergeReadings } from './mergeReadings';
 import type { FrameReading, VoteResult } from './types';
@@ -10,6 +11,9 @@ const MIN_STABLE_LEAD = 1.2;
 const MIN_SINGLE_CONFIDENCE = 0.9;
 /** Repeating a weak reading, such as a fragment of the price, never confirms it. */
 const MIN_PEAK_CONFIDENCE = 0.6;
+/** A reading that preselects another's conditional price has missed the regular one. */
+const CONDITIONAL_WEIGHT = 0.25;
+const MAX_CANDIDATE_COUNT = 4;
 
 export function getPriceMinor({ candidates }: FrameReading) {
   return candidates[0]?.amountMinor;
@@ -19,21 +23,59 @@ function getConfidence({ candidates }: FrameReading): number {
   return candidates[0]?.confidence ?? 0;
 }
 
-function sumConfidence(readings: FrameReading[]): number {
-  return readings.reduce((sum, reading) => sum + getConfidence(reading), 0);
+/** The amounts that `reading` shows with a condition: a card, a quantity or tax. */
+function listConditionalAmounts({ candidates }: FrameReading): number[] {
+  return candidates.flatMap(({ amountMinor, label, offer }) => [
+    ...(label && label !== 'regular' ? [amountMinor] : []),
+    ...(offer?.type === 'multiBuy' ? [offer.totalMinor] : []),
+    ...(offer?.type === 'quantityTier'
+      ? offer.tiers.map(tier => tier.unitPriceMinor)
+      : []),
+  ]);
 }
 
-/** Votes on the preselected prices of several readings of one tag, oldest first. */
-export function voteOnReadings(readings: FrameReading[]): VoteResult {
+/** One tally per preselected price, heaviest first. */
+function countVotes(readings: FrameReading[]) {
   const pricedReadings = readings.filter(getPriceMinor);
-  const [winner, runnerUp] = [...new Set(pricedReadings.map(getPriceMinor))]
+  return [...new Set(pricedReadings.map(getPriceMinor))]
     .map(priceMinor => {
       const voters = pricedReadings.filter(
         reading => getPriceMinor(reading) === priceMinor,
       );
-      return { voters, weight: sumConfidence(voters) };
+      const isConditional = pricedReadings.some(
+        other =>
+          !voters.includes(other) &&
+          listConditionalAmounts(other).some(amount => amount === priceMinor),
+      );
+      const weight = sumValues(voters.map(getConfidence));
+      return {
+        voters,
+        weight: weight * (isConditional ? CONDITIONAL_WEIGHT : 1),
+      };
     })
     .sort((first, second) => second.weight - first.weight);
+}
+
+/** Offers the outvoted prices too, so that one tap corrects a wrong winner. */
+function addRivals(
+  reading: FrameReading,
+  rivals: FrameReading[],
+): FrameReading {
+  const [winner, ...others] = reading.candidates;
+  const rivalCandidates = rivals
+    .flatMap(({ candidates }) => candidates.slice(0, 1))
+    .filter(rival =>
+      reading.candidates.every(
+        ({ amountMinor }) => amountMinor !== rival.amountMinor,
+      ),
+    );
+  const candidates = [winner ?? [], rivalCandidates, others].flat();
+  return { ...reading, candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
+}
+
+/** Votes on the preselected prices of several readings of one tag, oldest first. */
+export function voteOnReadings(readings: FrameReading[]): VoteResult {
+  const [winner, ...rivals] = countVotes(readings);
   if (!winner) {
     return { reading: readings.at(-1) ?? EMPTY_FRAME, status: 'pending' };
   }
@@ -41,10 +83,11 @@ export function voteOnReadings(readings: FrameReading[]): VoteResult {
   const minLead =
     readings.length === 1 ? MIN_SINGLE_CONFIDENCE : MIN_STABLE_LEAD;
   const isStable =
-    weight - (runnerUp?.weight ?? 0) >= minLead &&
+    weight - (rivals[0]?.weight ?? 0) >= minLead &&
     Math.max(...voters.map(getConfidence)) >= MIN_PEAK_CONFIDENCE;
-  return {
-    reading: mergeReadings(voters),
-    status: isStable ? 'stable' : 'doubtful',
-  };
+  const reading = mergeReadings(voters);
+  const rivalReadings = rivals.map(rival => mergeReadings(rival.voters));
+  return isStable
+    ? { reading, status: 'stable' }
+    : { reading: addRivals(reading, rivalReadings), status: 'doubtful' };
 }

@@ -1,0 +1,166 @@
+import fc from 'fast-check';
+import { selectDisplayedVote } from '../../../src/modules/liveReading/selectDisplayedVote';
+import { stabilizeReadings } from '../../../src/modules/liveReading/stabilizeReadings';
+import { parseFrame } from '../../../src/scanning/readFrame';
+import { createSyntax, stackLines } from '../priceTags/tagLines';
+
+const MILK = 'Whole milk 1 L | $1.29@60';
+const MISREAD_MILK = 'Whole milk 1 L | $7.29@60';
+const COFFEE = 'Ground coffee 500 g | $6.49@60';
+const BLURRED = '';
+
+const parseLayouts = layouts =>
+  layouts.map(layout =>
+    parseFrame(stackLines(layout), createSyntax('$'), undefined),
+  );
+
+function summarizeVote({ reading, status }) {
+  const amounts = reading.candidates.map(({ amountMinor }) => amountMinor);
+  return { ...reading, status, amounts };
+}
+
+const stabilize = (...layouts) =>
+  summarizeVote(stabilizeReadings(parseLayouts(layouts)));
+
+/** The panel's vote after each frame. */
+function listDisplayedVotes(...layouts) {
+  let displayed = null;
+  return layouts.map((_, index) => {
+    const frames = parseLayouts(layouts.slice(0, index + 1));
+    displayed = selectDisplayedVote(
+      displayed,
+      stabilizeReadings(frames),
+      frames,
+    );
+    return displayed;
+  });
+}
+
+const listDisplayedPrices = (...layouts) =>
+  listDisplayedVotes(...layouts).map(
+    vote => vote && summarizeVote(vote).amounts[0],
+  );
+
+describe('stabilizeReadings', () => {
+  test.each([
+    ['no frame', [], 'pending'],
+    ['one frame', [MILK], 'pending'],
+    ['two frames', [MILK, MILK], 'stable'],
+    ['a blurred frame between two', [MILK, BLURRED, MILK], 'stable'],
+    ['a tie', [MILK, MISREAD_MILK], 'pending'],
+    ['an outvoted misread', [MISREAD_MILK, MILK, MILK, MILK], 'stable'],
+    ['a tag that has left the view', [MILK, MILK, BLURRED], 'pending'],
+  ])('%s', (_title, layouts, expectedStatus) => {
+    expect(stabilize(...layouts).status).toBe(expectedStatus);
+  });
+
+  test('a lasting disagreement is doubtful and offers both prices', () => {
+    const { status, amounts } = stabilize(
+      MILK,
+      MISREAD_MILK,
+      MISREAD_MILK,
+      MILK,
+      MILK,
+    );
+    expect({ status, amounts }).toEqual({
+      status: 'doubtful',
+      amounts: [129, 729],
+    });
+  });
+
+  test('repeating a fragment does not confirm it', () => {
+    expect(stabilize(...Array(6).fill('Peanut butter | 35@60')).status).toBe(
+      'doubtful',
+    );
+  });
+
+  test('the frames of an earlier tag never change the vote on the next', () => {
+    const createFrames = (...layouts) =>
+      fc.array(fc.constantFrom(...layouts), { minLength: 1, maxLength: 4 });
+    fc.assert(
+      fc.property(
+        createFrames(
+          COFFEE,
+          BLURRED,
+          'Rye bread | $1.29@60 | Buy 1 get 1 free',
+          'Whole milk 2 L | $2.39@60',
+        ),
+        createFrames(MILK, MISREAD_MILK),
+        (earlier, later) => {
+          expect(stabilize(...earlier, ...later)).toEqual(stabilize(...later));
+        },
+      ),
+      { seed: 12, numRuns: 60 },
+    );
+  });
+
+  test.each([
+    ['Strawberry yogurt 150g | $0.59@60', 'Peach yogurt 150g | $0.59@60'],
+    ['Fresh milk 1.5% | $0.99@60', 'Fresh milk 3.5% | $0.99@60'],
+    ['In stock 2027-01 aisle | $4.35@60', 'In stock 2027-01 aisle | $8.79@60'],
+  ])('"%s" has no vote on its neighbour "%s"', (earlier, later) => {
+    expect(stabilize(earlier, earlier, earlier, later)).toEqual(
+      stabilize(later),
+    );
+  });
+
+  test('keeps the name, offer and deposit that one frame missed', () => {
+    expect(
+      stabilize(
+        'Sparkling water | $0.89@60 | Buy 1 get 1 free | plus $0.25 deposit',
+        'Sparkling water | $0.89@60',
+        '$0.89@60',
+      ),
+    ).toMatchObject({
+      suggestedName: 'Sparkling water',
+      depositMinor: 25,
+      candidates: [{ offer: { type: 'buyGet' } }],
+    });
+  });
+
+  test('a frame that read only the card price does not outvote the regular one', () => {
+    const cardOnly = 'Olive oil | Member price | $6.50@60';
+    const whole = `${cardOnly} | Regular price $8.25`;
+    expect(stabilize(cardOnly, cardOnly, whole, whole)).toMatchObject({
+      status: 'stable',
+      amounts: [825, 650],
+    });
+  });
+});
+
+describe('selectDisplayedVote', () => {
+  test('survives one blurred or misread frame, and clears after two', () => {
+    expect(
+      listDisplayedPrices(MILK, MILK, MISREAD_MILK, MILK, BLURRED, BLURRED),
+    ).toEqual([null, 129, 129, 129, 129, null]);
+  });
+
+  test('clears at the first frame of another tag', () => {
+    expect(listDisplayedPrices(MILK, MILK, COFFEE, COFFEE)).toEqual([
+      null,
+      129,
+      null,
+      649,
+    ]);
+  });
+
+  test('a misread letter does not change the panel', () => {
+    const votes = listDisplayedVotes(
+      COFFEE,
+      COFFEE,
+      'Grouna coffee 500 g | $6.49@60',
+    );
+    expect(votes[2]).toBe(votes[1]);
+  });
+
+  test('follows a shorter name at the same price', () => {
+    const [chocolate, plain] = [
+      'Chocolate oat drink | $1.99@60',
+      'Oat drink | $1.99@60',
+    ];
+    expect(
+      listDisplayedVotes(chocolate, chocolate, plain, plain)[3].reading
+        .suggestedName,
+    ).toBe('Oat drink');
+  });
+});
