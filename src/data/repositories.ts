@@ -1,5 +1,6 @@
 import * as backupWriter from './backup/createBackup';
 import * as restore from './backup/restore';
+import * as fileExports from './export/exports';
 import * as analytics from './operations/analytics';
 import * as deletion from './operations/deletion';
 import * as history from './operations/history';
@@ -66,7 +67,12 @@ export function createRepositories(
     products: bindModule(products),
     shoppingList: bindModule(shoppingList),
     tagPictures: bindModule(tagPictures),
-    backups: bindModule({ ...backupWriter, ...restore, ...setAsideData }),
+    backups: bindModule({
+      ...backupWriter,
+      ...restore,
+      ...fileExports,
+      ...setAsideData,
+    }),
     ...bindModule({ ...deletion, close: () => context.database.close() }),
     getPhotoPath: context.photoFiles.getPath,
   };

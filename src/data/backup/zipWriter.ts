@@ -10,14 +10,14 @@ type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 export interface ZipWriter {
   /** Deflates `bytes`. */
-  addEntry(name: string, bytes: Uint8Array, method?: string): Promise<void>;
+  addEntry(name: string, bytes: Uint8Array): Promise<void>;
   /** Stores the file at `sourcePath`, which the file system copies natively. */
   addFile(name: string, sourcePath: string, crc32: number): Promise<void>;
   /** Deflates what `produce` writes, in constant memory. Exempt from the backup limits. */
-  addStream(
+  addStream<Result>(
     name: string,
-    produce: (writeBytes: WriteBytes) => Promise<void>,
-  ): Promise<void>;
+    produce: (writeBytes: WriteBytes) => Promise<Result>,
+  ): Promise<Result>;
   /** Appends the central directory. */
   close(): Promise<void>;
 }
@@ -79,12 +79,13 @@ export function createZipWriter(
     async addStream(name, produce) {
       const entry = new ZipDeflate(name, { level: 1 });
       zip.add(entry);
-      await produce(bytes => {
+      const result = await produce(bytes => {
         entry.push(bytes);
         return flushChunks();
       });
       entry.push(new Uint8Array(), true);
       await flushChunks();
+      return result;
     },
     async close() {
       zip.end();

@@ -5,6 +5,7 @@ import { useRuntime, useServices } from '../shared/contexts';
 import { describeLosses } from './describeLosses';
 import { useDataActionRunner } from './useDataActionRunner';
 import { useProgressTask } from './useProgressTask';
+import { useSpreadsheetLabels } from './useSpreadsheetLabels';
 
 const MIME_TYPES = {
   backup: 'application/zip',
@@ -20,6 +21,7 @@ export function useExportActions() {
   const { storage, reloadState, checkForDamage } = useRuntime();
   const runAction = useDataActionRunner(checkForDamage);
   const { runTask } = useProgressTask();
+  const labels = useSpreadsheetLabels();
 
   function saveFile(
     kind: keyof typeof MIME_TYPES,
@@ -58,5 +60,10 @@ export function useExportActions() {
           .then(reloadState)
           .catch(checkForDamage),
       ),
+    exportSpreadsheet: () =>
+      saveFile('spreadsheet', options =>
+        storage.backups.createSpreadsheetExport(labels, options),
+      ),
+    exportCsv: () => saveFile('csv', storage.backups.createCsvExport),
   };
 }

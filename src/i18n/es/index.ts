@@ -9,5 +9,6 @@ export * from './products';
 export * from './receipts';
 export * from './settings';
 export * from './shoppingList';
+export * from './spreadsheet';
 export * from './storage';
 export * from './trips';

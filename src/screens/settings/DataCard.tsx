@@ -17,7 +17,7 @@ export function DataCard() {
   const { t } = useTranslation();
   const { lastBackupAt } = usePreferences();
   const { formatDateTime } = useDateFormatter();
-  const { saveBackup } = useExportActions();
+  const { saveBackup, exportSpreadsheet, exportCsv } = useExportActions();
   const { restoreBackup, request } = useRestoreAction();
   const { hasSetAsideData, rescueSetAsideData, deleteAllData } =
     useDataActions();
@@ -41,6 +41,17 @@ export function DataCard() {
         icon="backup-restore"
         label={t('backup.restore')}
         onPress={restoreBackup}
+      />
+      <MenuRow
+        icon="table-large"
+        label={t('backup.exportSpreadsheet')}
+        detail={t('backup.exportSpreadsheetDetail')}
+        onPress={exportSpreadsheet}
+      />
+      <MenuRow
+        icon="file-delimited-outline"
+        label={t('backup.exportCsv')}
+        onPress={exportCsv}
       />
       {hasSetAsideData && (
         <MenuRow
