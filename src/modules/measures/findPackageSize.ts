@@ -11,7 +11,7 @@ export interface SizeMatch {
   numberText: string;
 }
 
-const NUMBER_START = '(?=\\d)(?<![\\d¤]|\\d[.,]|¤ )';
+const NUMBER_START = '(?=\\d)(?<![\\d¤]|\\d[.,a-wyz]|[.,]\\d\\d/|¤ )';
 
 const getPatterns = createLazyValue(() => ({
   measure: new RegExp(

@@ -1,5 +1,6 @@
 import type { Frame } from '../geometry/types';
 import type { AmountSyntax } from '../money/types';
+import { isExplicitAmount } from './amounts/amount';
 import { applyCaptions, findCaptions } from './amounts/applyCaptions';
 import { classifyAmounts } from './amounts/classifyAmounts';
 import { extractTokens } from './amounts/extractTokens';
@@ -10,7 +11,7 @@ import { checkYenTax } from './checks/checkYenTax';
 import { joinSplitCounts } from './lines/joinSplitCounts';
 import { normalizeLines, type TagLine } from './lines/normalizeLines';
 import { extractPromotion } from './offers/extractPromotion';
-import { findDeposit } from './offers/findDeposit';
+import { findDeposit, inferDeposits } from './offers/findDeposit';
 import { inferOfferRoles } from './offers/inferOfferRoles';
 import { findGtin } from './product/findGtin';
 import { findSizes, selectSize } from './product/findSizes';
@@ -23,7 +24,7 @@ import { createTagCurrency, type TagCurrency } from './tagCurrency';
 import { EMPTY_READING } from './tagPricing';
 import type { PriceTagReading, RecognizedLine } from './types';
 
-export interface ParseOptions {
+interface ParseOptions {
   syntax: AmountSyntax;
   /** In the coordinates of the lines. A preference, never a filter. */
   framingBox?: Frame;
@@ -35,14 +36,14 @@ function readAmounts(lines: TagLine[], currency: TagCurrency) {
   const inlineAmounts = classifyAmounts(tokens, currency);
   const captions = findCaptions(lines, inlineAmounts);
   const sizes = findSizes(lines, inlineAmounts, captions);
-  let amounts = applyCaptions(inlineAmounts, captions);
+  let amounts = inferDeposits(applyCaptions(inlineAmounts, captions));
   amounts = checkUnitPrices(amounts, tokens, sizes, currency);
   amounts = checkReductions(amounts, tokens);
   amounts = checkYenTax(amounts, currency);
-  return { amounts, captions, sizes };
+  return { tokens, amounts, captions, sizes };
 }
 
-function readTag(
+export function parsePriceTag(
   recognizedLines: RecognizedLine[],
   { syntax, framingBox }: ParseOptions,
 ): PriceTagReading {
@@ -52,7 +53,7 @@ function readTag(
     joinSplitCounts(normalizeLines(recognizedLines, currency.symbol)),
     syntax,
   );
-  const { amounts, captions, sizes } = readAmounts(lines, currency);
+  const { tokens, amounts, captions, sizes } = readAmounts(lines, currency);
 
   const scoredAmounts = scoreAmounts(amounts, framingBox);
   const byWeight = findWeightPrices(amounts, scoredAmounts, captions, currency);
@@ -73,7 +74,10 @@ function readTag(
 
   const name = suggestName({
     lines,
-    amounts,
+    offerRegions: [
+      ...amounts.filter(isExplicitAmount).map(({ token }) => token),
+      ...(promotion?.lines ?? []),
+    ],
     captions,
     sizes,
     price: anchor,
@@ -82,7 +86,14 @@ function readTag(
   });
   const size = byWeight ? null : selectSize(sizes, price, name?.lines ?? []);
   return {
-    candidates: createCandidates({ ...sources, prices, lines }),
+    candidates: createCandidates({
+      ...sources,
+      prices,
+      lines,
+      amounts,
+      tokens,
+      isByWeight: byWeight !== null,
+    }),
     saleUnit: byWeight?.saleUnit ?? 'each',
     depositMinor: byWeight
       ? 0
@@ -93,10 +104,4 @@ function readTag(
     nameScore: name?.score ?? 0,
     isConfirmed: price.verdict === 'confirmed',
   };
-}
-
-export function parsePriceTag(lines: RecognizedLine[], options: ParseOptions) {
-  const reading = readTag(lines, options);
-  const isConfident = (reading.candidates[0]?.confidence ?? 0) >= 0.75;
-  return { ...reading, reading, isConfident };
 }

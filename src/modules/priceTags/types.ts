@@ -46,7 +46,6 @@ export interface PriceTagReading {
   /** At most four. The first is the price of one `saleUnit` without a card. */
   candidates: PriceCandidate[];
   saleUnit: SaleUnit;
-  weightPrice?: { amountMinor: MinorAmount; unit: string } | null;
   /** The deposit per unit that the till adds; 0 when none or included. */
   depositMinor: MinorAmount;
   packageSize: PackageSize | null;

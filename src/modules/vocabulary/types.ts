@@ -55,6 +55,7 @@ type OfferTerm =
   | 'pay'
   | 'free'
   | 'halfPrice'
+  | 'cheapest'
   | 'forPriceOf'
   /** Before the quantity at which a tier starts: "ab 3". */
   | 'minimumCount'
@@ -65,6 +66,8 @@ type NumberTerm =
   | 'two'
   | 'three'
   | 'four'
+  | 'five'
+  | 'six'
   | 'second'
   | 'third'
   | 'fourth'
@@ -84,6 +87,8 @@ type RoleTerm =
   | 'deposit'
   /** Says that a deposit is part of the price. */
   | 'included'
+  /** The start of a phrase that negates `included`. */
+  | 'excluded'
   | 'fee'
   | 'tax'
   | 'threshold'

@@ -33,6 +33,19 @@ describe('ranking', () => {
     expect(readAmounts('$', lines)).toEqual([299, 777]);
   });
 
+  test('measures tilted text by its corners', () => {
+    const cornerPoints = [
+      { x: 0, y: 60 },
+      { x: 200, y: 0 },
+      { x: 206, y: 20 },
+      { x: 6, y: 80 },
+    ];
+    const tilted = { ...createLine('7.77', 80), cornerPoints };
+    expect(readAmounts('$', [tilted, createLine('2.99', 50, 0, 90)])).toEqual([
+      299, 777,
+    ]);
+  });
+
   test('prefers a price to a larger count on the packaging', () => {
     expect(readAmounts('$', '24@200 | Cola | Cans | 8.99@45')[0]).toBe(899);
   });
@@ -53,50 +66,5 @@ describe('framing box', () => {
 
   test('a price outside is still read', () => {
     expect(readFramed([outside])).toEqual([749]);
-  });
-});
-
-describe('confidence', () => {
-  test.each([
-    ['Milk | Dairy | 2.99@60', true],
-    ['Milk | Dairy | $299@60', true],
-    ['Milk | Dairy | 99@60', false],
-    ['Milk@40 | Dairy@40 | 2.99@12', false],
-    ['Milk | Dairy', false],
-  ])('%s: %s', (layout, expected) => {
-    expect(readTag('$', layout).candidates[0]?.confidence >= 0.75).toBe(
-      expected,
-    );
-  });
-});
-
-describe('suggested name', () => {
-  test.each([
-    ['$', 'Whole Milk 1L | 2.99@60', 'Whole Milk 1L'],
-    ['$', 'WEEKLY SALE@40 | Black Pepper | 2.99@60', 'Black Pepper'],
-    ['$', 'Roasted Tomato | Soup 600g | 2.99@60', 'Roasted Tomato Soup 600g'],
-    ['$', '2.99@60 | Paper towels 6 pack', 'Paper towels 6 pack'],
-    ['$', 'Bananas $0.59/lb@40', 'Bananas'],
-    ['€', 'ANGEBOT | Müsli Früchte | 2,99@60 | 1 kg = 5,98', 'Müsli Früchte'],
-    ['€', 'Rioja 0,75 l | 6,99@60', 'Rioja 0,75 l'],
-    ['€', 'Basmati Rice 1 kg | 2,99@60', 'Basmati Rice 1 kg'],
-    ['₽', 'Сметана свежая | 74,50@60', 'Сметана свежая'],
-    ['₽', 'Cmetaha cbexar | 74,50@60', null],
-    ['$', 'Everyday Low Price | 2.99@60', null],
-    ['$', 'Product of Mexico | 2.99@60 | EACH', null],
-    ['$', 'ToMpTO | 2.99@60 | IIlllIIl', null],
-    ['$', 'SKU 4006381333931 | 2.99@60', null],
-    ['€', '25% korting | 2,99@60', null],
-    ['$', 'Whole Milk', null],
-  ])('%s: %s', (symbol, layout, expectedName) => {
-    expect(readTag(symbol, layout).suggestedName).toBe(expectedName);
-  });
-
-  test('ignores text far from the price', () => {
-    const lines = [
-      createLine('Corn Flakes', 60),
-      createLine('2.99', 50, 0, 600),
-    ];
-    expect(readTag('$', lines).suggestedName).toBeNull();
   });
 });

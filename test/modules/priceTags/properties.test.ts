@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { formatAmount } from '../../../src/modules/money/formatNumber';
-import { mergePasses } from '../../../src/modules/priceTags/mergePasses';
 import { parsePriceTag } from '../../../src/modules/priceTags/parsePriceTag';
 import { createLine, createSyntax, readAmounts } from './tagLines';
 
@@ -9,6 +8,7 @@ const SYMBOLS = ['$', '€', '£', 'kr', 'R$', '₽', '₹', '¥', 'Rp', 'zł', 
 const FRAGMENTS = [
   ..." .,:-/'%$€£¢¤=xOSpg".split(''),
   ...['0', '2', '99', '000', '99999', 'kg', 'per', 'for', 'was', 'save'],
+  ...['buy ', 'get ', 'free', '50%', '+', 'Pfand', 'ab 3', '2.49', '500 g'],
 ];
 
 const text = fc.oneof(
@@ -43,32 +43,28 @@ const syntax = fc.record({
 test('any text and geometry give at most four prices within the scan range', () => {
   const options = fc.record({ syntax, framingBox: frame });
   fc.assert(
-    fc.property(
-      lines,
-      lines,
-      options,
-      (firstLines, secondLines, parseOptions) => {
-        const { candidates } = parsePriceTag(
-          mergePasses(firstLines, secondLines, 2),
-          parseOptions,
+    fc.property(lines, options, (recognizedLines, parseOptions) => {
+      const { candidates } = parsePriceTag(recognizedLines, parseOptions);
+      const [minMinor, maxMinor] = parseOptions.syntax.fractionDigits
+        ? [1, 9_999_999]
+        : [100, 999_999_900];
+      expect(candidates.length).toBeLessThanOrEqual(4);
+      for (const price of candidates) {
+        expect(Number.isInteger(price.amountMinor)).toBe(true);
+        expect(price.amountMinor).toBeGreaterThanOrEqual(minMinor);
+        expect(price.amountMinor).toBeLessThanOrEqual(maxMinor);
+      }
+      for (const chip of candidates) {
+        expect(chip.confidence).toBeGreaterThanOrEqual(0);
+        expect(
+          chip.unitPriceMinor % (parseOptions.syntax.fractionDigits ? 1 : 100),
+        ).toBe(0);
+        expect(chip.quantity > 1).toBe(chip.label === 'multiBuy');
+        expect(Object.values(chip.frame ?? {}).every(Number.isFinite)).toBe(
+          true,
         );
-        const [minMinor, maxMinor] = parseOptions.syntax.fractionDigits
-          ? [1, 9_999_999]
-          : [100, 999_999_900];
-        expect(candidates.length).toBeLessThanOrEqual(4);
-        for (const price of candidates) {
-          expect(Number.isInteger(price.amountMinor)).toBe(true);
-          expect(price.amountMinor).toBeGreaterThanOrEqual(minMinor);
-          expect(price.amountMinor).toBeLessThanOrEqual(maxMinor);
-        }
-        for (const chip of candidates) {
-          expect(chip.quantity > 1).toBe(chip.label === 'multiBuy');
-          expect(Object.values(chip.frame ?? {}).every(Number.isFinite)).toBe(
-            true,
-          );
-        }
-      },
-    ),
+      }
+    }),
     RUN_OPTIONS,
   );
 });

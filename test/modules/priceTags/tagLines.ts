@@ -33,12 +33,17 @@ export function stackLines(layout: string): RecognizedLine[] {
   });
 }
 
-export function readTag(symbol: string, lines: string | RecognizedLine[]) {
+/** `currency` is a symbol, optionally followed by a space and a region: "$ MX". */
+export function readTag(currency: string, lines: string | RecognizedLine[]) {
+  const [symbol = '', region] = currency.split(' ');
   return parsePriceTag(typeof lines === 'string' ? stackLines(lines) : lines, {
-    syntax: createSyntax(symbol),
+    syntax: { ...createSyntax(symbol), region },
   });
 }
 
-export function readAmounts(symbol: string, lines: string | RecognizedLine[]) {
-  return readTag(symbol, lines).candidates.map(chip => chip.amountMinor);
+export function readAmounts(
+  currency: string,
+  lines: string | RecognizedLine[],
+) {
+  return readTag(currency, lines).candidates.map(chip => chip.amountMinor);
 }

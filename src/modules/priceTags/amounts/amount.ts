@@ -13,7 +13,7 @@ export interface Amount {
   valuesMinor: MinorAmount[];
   context: AmountContext | null;
   /** What the other numbers on the tag say about the first value. */
-  verdict?: 'confirmed' | 'repaired' | 'contradicted';
+  verdict?: 'confirmed' | 'repaired' | 'derived' | 'contradicted';
   /** The size that links the amount to its unit price. */
   packageSize?: PackageSize;
 }
@@ -30,17 +30,18 @@ export function hasRole({ context }: Amount, ...roles: AmountRole[]): boolean {
 export function assignRole<Value extends Amount>(
   amount: Value,
   role: AmountRole,
-  quantity = 1,
+  details: Partial<AmountContext> = {},
 ): Value {
   return {
     ...amount,
     context: {
       role,
-      quantity,
+      quantity: 1,
       side: 'nearby',
       phrase: '',
       text: '',
       measure: null,
+      ...details,
     },
   };
 }

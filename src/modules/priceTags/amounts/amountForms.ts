@@ -98,7 +98,11 @@ const getAmountForms = createLazyValue(() => [
     weight: 1,
   }),
   // "29:90", "129-90", and cents on a line of their own
-  createForm(`${INTEGER}:\\d\\d`, readCents, { weight: 1, minProminence: 1 }),
+  createForm(`${INTEGER}:\\d\\d`, readCents, {
+    decimalCount: 2,
+    weight: 1,
+    minProminence: 1,
+  }),
   // ".99"
   createForm('[.,]\\d\\d', readCents, { weight: 0.7, minProminence: 1 }),
   // "$12.9"

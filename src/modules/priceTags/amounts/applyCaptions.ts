@@ -8,6 +8,7 @@ import {
 } from '../lines/textLayout';
 import {
   getLikeliestValue,
+  getUnitCount,
   hasRole,
   isExplicitAmount,
   isPrice,
@@ -69,13 +70,14 @@ function canDescribe({ line, context }: Caption, amount: Amount): boolean {
     !amount.context ||
     hasRole(amount, role) ||
     (hasRole(amount, 'current') && LABEL_ROLES.includes(role)) ||
+    (hasRole(amount, 'multiBuy') && role === 'loyalty') ||
     (hasRole(amount, 'fee') && role === 'deposit');
-  // "€/kg" heads a column as often as it follows an amount.
+  // "€/kg" and "le lot de 3" head an amount as often as they follow it.
   const isOnExpectedSide =
     side === 'nearby' ||
     role === 'deposit' ||
     role === 'quantityTier' ||
-    (role === 'unitPrice' && side === 'after') ||
+    ((role === 'unitPrice' || role === 'multiBuy') && side === 'after') ||
     isBefore(line, amount.token) === (side === 'before');
   return (
     isCompatible &&
@@ -84,13 +86,15 @@ function canDescribe({ line, context }: Caption, amount: Amount): boolean {
   );
 }
 
-/** True when `other` is a somewhat lower price in print of a similar or larger size. */
+/** True when `other` is a somewhat lower price of similar size, or any lower one in larger print. */
 function isReducedBy(amount: Amount, other: Amount): boolean {
-  const ratio = getLikeliestValue(other) / getLikeliestValue(amount);
+  const ratio =
+    (getLikeliestValue(other) * getUnitCount(amount)) /
+    (getLikeliestValue(amount) * getUnitCount(other));
   return (
     ratio < 1 &&
-    ratio >= MIN_REDUCED_PRICE_RATIO &&
-    other.token.height * 2 >= amount.token.height
+    other.token.height * (ratio >= MIN_REDUCED_PRICE_RATIO ? 2 : 0.8) >=
+      amount.token.height
   );
 }
 

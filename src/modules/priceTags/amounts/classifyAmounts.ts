@@ -16,7 +16,7 @@ function isProminentEnough(amount: Amount): boolean {
   return (
     amount.token.prominence >= (amount.form.minProminence ?? 0) ||
     (hasRole(amount, 'multiBuy') && amount.token.prominence >= 1) ||
-    (hasRole(amount, 'deposit') && /^[.,]/.test(amount.token.text))
+    (hasRole(amount, 'deposit', 'unitPrice') && /[.,]/.test(amount.token.text))
   );
 }
 

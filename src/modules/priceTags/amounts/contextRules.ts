@@ -114,12 +114,12 @@ export const CONTEXT_RULES: ContextRule[] = [
   },
   {
     role: 'deposit',
-    before: ['{deposit} (?:{included}|{of}|{per} {item})?'],
-    after: ['{container}? {deposit}(?![\\s:¤]*\\d+[.,¢])'],
+    before: ['{deposit} (?:{of}|{per} {item})?'],
+    after: ['{deposit}(?![\\s:¤]*\\d+[.,¢])'],
   },
-  { role: 'fee', before: ['{fee}, {included}, (?<!\\w)\\+'] },
-  // "3x R$ 19,90" is an instalment, whereas "2 x $25" is a multi-buy.
-  { role: 'instalment', number: /^[^¤]|,\d\d$/, before: ['\\d x'] },
+  { role: 'fee', before: ['{fee}, (?<!\\w)\\+'] },
+  // "6 x 0,33"
+  { role: 'notMoney', number: /^[^¤]/, before: ['\\d x'] },
   { role: 'quantityTier', before: [`${MINIMUM_QUANTITY} {item}? {multiBuy}?`] },
   {
     role: 'multiBuy',
@@ -145,7 +145,7 @@ export const CONTEXT_RULES: ContextRule[] = [
     role: 'quantityTier',
     nearby: [
       `${MINIMUM_QUANTITY}[a-z]*, (?:{quantityTier}|{buy}) {lot}? ${UNIT_COUNT}`,
-      `${COUNT} {item}? (?:{orMore}|{bought}), ^${COUNT}\\+`,
+      `${COUNT} {item}? (?:{orMore}|{bought})[a-z]*, ^${COUNT}\\+`,
     ],
   },
   { role: 'loyalty', nearby: ['{loyalty}'] },
@@ -155,7 +155,7 @@ export const CONTEXT_RULES: ContextRule[] = [
     nearby: ['{quantityTier}'],
   },
   { role: 'current', nearby: ['{minimumCount} 1(?![\\d.,])[a-z]*'] },
-  { role: 'countTotal', before: [`^${COUNT} {item} a? {current}?`] },
+  { role: 'countTotal', before: [`^${COUNT} (?:{item} a?|[a@=]) {current}?`] },
   { role: 'reference', before: ['{reference}, {maximumPrice}'] },
   {
     role: 'current',

@@ -1,5 +1,4 @@
 import {
-  getBottom,
   getCenter,
   getDistance,
   getGaps,
@@ -7,6 +6,7 @@ import {
   mergeFrames,
 } from '../../geometry/frames';
 import type { TagLine } from '../lines/normalizeLines';
+import { isInSameRow } from '../lines/textLayout';
 import type { TagCurrency } from '../tagCurrency';
 import { getDigits, type Token } from './extractTokens';
 
@@ -38,12 +38,10 @@ function isRaisedPartOf(integer: Token, raised: Token): boolean {
   if (!integer.frame || !raised.frame) {
     return raised.lineIndex === integer.lineIndex + 1;
   }
-  const { y } = getCenter(raised.frame);
   return (
     raised.frame.left > getCenter(integer.frame).x &&
     getGaps(integer.frame, raised.frame).x <= integer.height * MAX_GAP &&
-    y >= integer.frame.top &&
-    y <= getBottom(integer.frame)
+    isInSameRow(raised, integer)
   );
 }
 

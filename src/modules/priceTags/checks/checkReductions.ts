@@ -18,6 +18,7 @@ interface Reduction {
 
 const MAX_CHECKED_PRICE_COUNT = 5;
 const MIN_PERCENT = 10;
+const MAX_FORMER_RATIO = 4;
 
 /** True when `token` is the percentage by which `former` was reduced to `price`. */
 function isPercentageOf(token: Token, price: Amount, former: Amount): boolean {
@@ -64,28 +65,63 @@ function findReduction(amounts: Amount[], tokens: Token[]): Reduction | null {
   return null;
 }
 
+/** "499" beside "was $799.99" has no raised cents. */
+function selectPlausibleValue(amount: Amount, amounts: Amount[]): Amount {
+  const former = amounts.find(
+    other =>
+      hasRole(other, 'previous', 'reference') &&
+      isExplicitAmount(other) &&
+      canShareTag(other.token, amount.token),
+  );
+  const formerMinor = former ? getLikeliestValue(former) : 0;
+  const valueMinor = amount.valuesMinor.find(
+    value => value < formerMinor && value * MAX_FORMER_RATIO > formerMinor,
+  );
+  return valueMinor && !amount.verdict
+    ? { ...amount, valuesMinor: [valueMinor] }
+    : amount;
+}
+
+/** 40% off 69.00 is 41.40, so "41" is a rounded price or has lost its cents. */
+function checkReducedPrice({ price, former, difference }: Reduction): Amount {
+  const priceMinor = getLikeliestValue(price);
+  const exactMinor =
+    (getLikeliestValue(former) * (100 - Number(difference.text))) / 100;
+  const isAmbiguous =
+    Number.isInteger(exactMinor) &&
+    exactMinor !== priceMinor &&
+    String(exactMinor).slice(0, -2) === price.token.text;
+  return isAmbiguous
+    ? {
+        ...price,
+        valuesMinor: [priceMinor, exactMinor],
+        verdict: 'contradicted',
+      }
+    : { ...price, valuesMinor: [priceMinor], verdict: 'confirmed' };
+}
+
 /**
  * Where a saving or a percentage links two prices, confirms both, labels the higher
- * one as the former price, and removes the percentage from `amounts`.
+ * one as the former price, and excludes the percentage.
  */
-export function checkReductions(amounts: Amount[], tokens: Token[]): Amount[] {
+export function checkReductions(
+  uncheckedAmounts: Amount[],
+  tokens: Token[],
+): Amount[] {
+  const amounts = uncheckedAmounts.map(amount =>
+    selectPlausibleValue(amount, uncheckedAmounts),
+  );
   const reduction = findReduction(amounts, tokens);
-  if (!reduction) {
-    return amounts;
-  }
-  const { price, former, difference } = reduction;
-  return amounts
-    .filter(({ token }) => token !== difference)
-    .map(amount => {
-      if (amount !== price && amount !== former) {
-        return amount;
-      }
-      return {
-        ...(amount === former && !amount.context
-          ? assignRole(amount, 'reference')
-          : amount),
-        valuesMinor: [getLikeliestValue(amount)],
-        verdict: 'confirmed',
-      };
-    });
+  return amounts.map(amount => {
+    if (amount === reduction?.price) {
+      return checkReducedPrice(reduction);
+    }
+    if (amount === reduction?.former) {
+      const former = amount.context ? amount : assignRole(amount, 'reference');
+      return { ...former, verdict: 'confirmed' };
+    }
+    return amount.token === reduction?.difference
+      ? assignRole(amount, 'saving')
+      : amount;
+  });
 }

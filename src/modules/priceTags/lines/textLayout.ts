@@ -56,6 +56,15 @@ export function getFramingWeight(
   return 1 - outsideRatio ** 2 * (1 - OUTSIDE_FRAMING_BOX_WEIGHT);
 }
 
+/** True when the middle of `region` is level with `other`. False without frames. */
+export function isInSameRow(region: TextRegion, other: TextRegion): boolean {
+  if (!region.frame || !other.frame) {
+    return false;
+  }
+  const { y } = getCenter(region.frame);
+  return y >= other.frame.top && y <= getBottom(other.frame);
+}
+
 /** True when `region` is above `other`, or to its left in the same row. */
 export function isBefore(region: TextRegion, other: TextRegion): boolean {
   if (!region.frame || !other.frame) {

@@ -29,9 +29,13 @@ function createRewrite(
 /** Restores characters that the engines confuse. Applied in order to folded text. */
 const createCharacterRewrites = () => [
   // "RS 6,90"
-  createRewrite(/r[s$]s?(?= ?\d+[.,]\d)|(?<=\b|(?<!.)de)rs\b/, ' r$', ['r$']),
+  createRewrite(/r(?:s| ?\$)s?(?= ?\d+[.,]\d)|(?<=\b|(?<!.)de)rs\b/, ' r$', [
+    'r$',
+  ]),
+  // "3x R$ 19,90" is an instalment, whereas "2 x $25" is a multi-buy.
+  createRewrite(/x(?<=\d ?x)(?= *r\$)/, 'x de ', ['r$']),
   // "S2.99"
-  createRewrite(/(?<=(?<![a-z\d.,])|\dx|for)s(?=\d)/, '$', ['$']),
+  createRewrite(/(?<=(?<![a-z\d.,])|\dx|for)s(?=\d)|^s$/, '$', ['$']),
   // "E2", "1e99", "?45": PP-OCR has no "£", "€" or "₹".
   createRewrite(/\b[ef](?=\d{1,2}(?!\d))|^e$/, '£', ['£']),
   createRewrite(
@@ -64,6 +68,10 @@ const createCharacterRewrites = () => [
     /(?<=\b1 ?)[1i|](?= ?=)|(?<=(?:[.,]\d\d|€) ?\/)[1i|](?=\)?$)/,
     'l',
   ),
+  // The litre of "0,5 l Kasten" and "1,25-l-Flasche".
+  createRewrite(/(\b\d[.,]\d\d?[ -])[1i|](?=[ -][a-z]{3})/, '$1l'),
+  // "2 F0R"
+  createRewrite(/0(?<=[a-z]0)(?=[a-y])/, 'o'),
   // "3OOG"
   createRewrite(/(?<=\do?)o(?=o? ?(?:g|ml)\b)/, '0'),
   // "Two for $5"

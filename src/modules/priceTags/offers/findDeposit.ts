@@ -1,7 +1,14 @@
 import { createLazyValue } from '../../createLazyValue';
 import type { MinorAmount } from '../../money/types';
-import { compilePhrases } from '../../vocabulary/phrases';
-import { getLikeliestValue, hasRole, type Amount } from '../amounts/amount';
+import { expandTerms } from '../../vocabulary/phrases';
+import {
+  assignRole,
+  getLikeliestValue,
+  hasRole,
+  isPrice,
+  isUnqualified,
+  type Amount,
+} from '../amounts/amount';
 import { canShareTag } from '../lines/textLayout';
 
 /** "6 x 0,25 Pfand". The line break stands for the amount. */
@@ -10,11 +17,24 @@ const MULTIPLIER = /(\d+) ?x ?\n/;
 const MAX_PRICE_RATIO = 3;
 
 const getPatterns = createLazyValue(() => ({
-  included: new RegExp(
-    compilePhrases(['{price}? {deposit}? {included} {deposit}?']),
-  ),
-  perContainer: new RegExp(compilePhrases(['{deposit}? {per} {container}'])),
+  deposit: new RegExp(expandTerms('{deposit}')),
+  included: new RegExp(expandTerms('^(?![^]*{excluded})[^]*{included}')),
+  perContainer: new RegExp(expandTerms('{per} ?{container}')),
 }));
+
+/** Finds the deposit of "+10¢ refundable deposit", which is lower than the price. */
+export function inferDeposits(amounts: Amount[]): Amount[] {
+  const price = amounts.find(isPrice);
+  return amounts.map(amount => {
+    const text = `${amount.token.before}\n${amount.token.after}`;
+    const isDeposit =
+      price !== undefined &&
+      (isUnqualified(amount) || hasRole(amount, 'fee')) &&
+      getLikeliestValue(amount) * 2 < getLikeliestValue(price) &&
+      getPatterns().deposit.test(text);
+    return isDeposit ? assignRole(amount, 'deposit', { text }) : amount;
+  });
+}
 
 /**
  * The deposit that the till adds to one unit at `price`. `containerCount` is the

@@ -12,8 +12,11 @@ const MIN_TOTAL_RATIO = 0.55;
 const MAX_TOTAL_RATIO = 0.97;
 
 /** "2 Stück 3,00" beside 1,79, unlike "10 Stück 2,99" beside its price per piece. */
-function isMultiBuyTotal(price: ScoredAmount, others: ScoredAmount[]): boolean {
-  const quantity = price.context?.quantity ?? 1;
+function isMultiBuyTotal(
+  price: ScoredAmount,
+  quantity: number,
+  others: ScoredAmount[],
+): boolean {
   return (
     quantity > 1 &&
     others.every(other => other.amountMinor < price.amountMinor) &&
@@ -67,8 +70,9 @@ export function inferOfferRoles(sources: OfferSources): ScoredAmount[] {
     ) {
       return [];
     }
-    if (isMultiBuyTotal(price, others)) {
-      return assignRole(price, 'multiBuy', price.context?.quantity);
+    const quantity = price.context?.quantity ?? 1;
+    if (isMultiBuyTotal(price, quantity, others)) {
+      return assignRole(price, 'multiBuy', { quantity });
     }
     // A card is often named only by its logo, but "without card" is spelt out.
     const regular = others.find(

@@ -16,6 +16,8 @@ const TERM_VALUES = {
   two: 2,
   three: 3,
   four: 4,
+  five: 5,
+  six: 6,
   second: 2,
   third: 3,
   fourth: 4,
@@ -25,17 +27,24 @@ const TERM_VALUES = {
 
 /** The first alternative is the "1" of "GET150%OFF". */
 const COUNT =
-  '(?<![\\d¤]|\\d[.,:/]|¤ )(?:\\d(?=\\d[05]%)|1?\\d(?![.,:/]?\\d| ?[%¢]| ?¤(?! ?\\d)))|{one}|{two}|{three}|{four}';
+  '(?<![\\d¤]|\\d[.,:/]|¤ )(?:\\d(?=\\d[05]%)|1?\\d(?![.,:/]?\\d| ?[%¢]| ?¤(?! ?\\d)))|{one}|{two}|{three}|{four}|{five}|{six}';
+const ORDINAL_ENDINGS = [
+  // "2ème", "2.ª", but not "2 each" or "2 oz"
+  '\\.?(?!ea\\b|each){ordinalSuffix}(?={item}|{free}|{halfPrice}|{multiBuy}|[ae]|(?![a-z]))',
+  // "2. Artikel", and a raised "ª" that the engine set apart or misread
+  '(?:\\. ?| [ao°] |[*"?] ?)(?={item}|{free}|zum)',
+  // A lone "2e" has been rewritten as "2¤".
+  '¤(?=\\s(?:{halfPrice}|{free}))',
+];
 const PERCENT = '(?<!\\d[.,])(?!00)\\d\\d ?%';
 
 const SLOTS: Record<string, Slot> = {
   count: { key: 'count', source: COUNT },
   otherCount: { key: 'otherCount', source: COUNT },
-  // A lone "2e" has been rewritten as "2¤".
+  setSize: { key: 'ordinal', source: COUNT },
   ordinal: {
     key: 'ordinal',
-    source:
-      '(?<![\\d¤]|\\d[.,])[2-6](?:\\.?{ordinalSuffix}(?={item}|{free}|{halfPrice}|{multiBuy}|a?l?(?![a-z])|aan)|(?:\\.| [ao°]|[*"]) ?(?={item})|¤(?=\\s(?:{halfPrice}|{free})))|{second}|{third}|{fourth}',
+    source: `(?<![\\d¤]|\\d[.,])[2-6](?:${ORDINAL_ENDINGS.join('|')})|{second}|{third}|{fourth}`,
   },
   percent: { key: 'percent', source: PERCENT },
   reduction: { key: 'percent', source: `{free}|{halfPrice}|${PERCENT}` },

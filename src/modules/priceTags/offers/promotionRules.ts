@@ -90,7 +90,10 @@ function createTier(
 export const PROMOTION_RULES: PromotionRule[] = [
   // "2ª unidad -50%", "le 3ème offert", "50% off the second"
   {
-    phrases: combinePhrases(['<ordinal>'], ['<reduction>']),
+    phrases: [
+      ...combinePhrases(['<ordinal>'], ['<reduction>']),
+      '{buy} {lot}? <setSize>…{cheapest}…<reduction>',
+    ],
     createPromotion: ({ ordinal = 0, percent }) =>
       createBuyGet(ordinal - 1, 1, percent),
   },
@@ -127,8 +130,10 @@ export const PROMOTION_RULES: PromotionRule[] = [
   {
     phrases: [
       `${BUY}…{get} <otherCount>(?:…<reduction>)?`,
-      `${BUY}…<otherCount> {item}? <reduction>`,
-      `${BOUGHT}…<otherCount>…<reduction>`,
+      ...combinePhrases(
+        [BUY, BOUGHT],
+        ['<otherCount> {item}? [a-z]{0,3} <reduction>'],
+      ),
       '<count> \\+ <otherCount> (?:{item}|a|aan)? <reduction>',
       '(?<!.)<count> \\+ <otherCount>(?!.)',
       '\\bb<count>g<otherCount>(?: <reduction>)?',

@@ -7,7 +7,7 @@ import type { Amount } from '../amounts/amount';
 import type { Caption } from '../amounts/applyCaptions';
 import type { AmountRole } from '../amounts/contextRules';
 import type { TagLine } from '../lines/normalizeLines';
-import { canShareTag, getTextDistance } from '../lines/textLayout';
+import { getTextDistance } from '../lines/textLayout';
 
 export interface PrintedSize extends SizeMatch {
   line: TagLine;
@@ -17,8 +17,9 @@ export interface PrintedSize extends SizeMatch {
 
 const MAX_SIZE_COUNT = 12;
 const MAX_AMOUNT = 50_000;
-/** In multiples of the height of the name's nearest line. */
-const MAX_NAME_DISTANCE = 3;
+/** In heights of a name's line, which is about a third of the price's. */
+const MAX_DISTANCE = 3;
+const PRICE_HEIGHT_RATIO = 3;
 /** "0,751": the engine read the litre's "l" as a digit. */
 const MISREAD_LITRES = /(\b\d[.,]\d{1,3}) ?[1i|]$/;
 /** "1 kg = 5,98" and "1.99 lb" hold no pack size. */
@@ -95,7 +96,7 @@ export function selectSize(
 ): PrintedSize | undefined {
   const getDistance = ({ line }: PrintedSize) =>
     Math.min(
-      getTextDistance(price.token, line) * MAX_NAME_DISTANCE + 1,
+      getTextDistance(price.token, line) * PRICE_HEIGHT_RATIO + 1,
       ...nameLines.map(nameLine =>
         nameLine.lineIndex === line.lineIndex
           ? -1
@@ -105,12 +106,7 @@ export function selectSize(
   return (
     sizes.find(({ size }) => size === price.packageSize) ??
     sizes
-      .filter(
-        size =>
-          !size.isGuess &&
-          canShareTag(size.line, price.token) &&
-          getDistance(size) <= MAX_NAME_DISTANCE,
-      )
+      .filter(size => !size.isGuess && getDistance(size) <= MAX_DISTANCE)
       .sort((first, second) => getDistance(first) - getDistance(second))[0]
   );
 }

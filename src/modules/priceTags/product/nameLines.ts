@@ -2,9 +2,14 @@ import { createLazyValue } from '../../createLazyValue';
 import { compilePhrases } from '../../vocabulary/phrases';
 import type { TagLine } from '../lines/normalizeLines';
 
+export interface NameLine extends TagLine {
+  /** See `rateNameLine`. */
+  rating: number;
+}
+
 const LETTERS = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ӿḀ-ỿ]/g;
 const PRONOUNCEABLE_WORD = /(?=[a-z]*[aeiouy])[a-z]{3}|[α-ωа-я]{3}/;
-const AMOUNT = /[¤¢]|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
+const AMOUNT = /¤ ?\d|\d ?[¤¢]|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
 const MIN_LETTER_RATIO = 0.4;
 
 /** Signs that a printed line is no name or was misread, each with its weight. */
@@ -12,9 +17,14 @@ const DEFECTS: [pattern: RegExp, weight: number][] = [
   // A character that product names do not contain.
   [/[^\w À-ɏͰ-ӿḀ-ỿ.,'’"“”&%+/()*!®™-]/, 0.6],
   // A change of case inside a word: "ToMAToES".
-  [/\b[A-Za-z]?[a-z][A-Z]{2}|[A-Z]{2}[a-z]+[A-Z]|[a-z][A-Z][a-z]?[A-Z]/, 0.55],
+  [
+    /\b[A-Za-z]?[a-z][A-Z]{2}|[A-Z]{2}(?:[a-z]+[A-Z]|[a-z]{3})|[a-z][A-Z][a-z]?[A-Z]/,
+    0.5,
+  ],
   // An item number or a date.
   [/\d{5}|\d[/.]\d\d[/.]\d/, 0.35],
+  // Scattered letters.
+  [/(?:\b[A-Za-z]{1,2} ){2}|\b[A-Z] [A-Z]$/, 0.7],
   // An unpronounceable run.
   [/[bcdfgjklmnpqvwxz]{6}|([a-z])\1\1/i, 0.6],
   // The cut-off end of a word, or the rest of a sentence.
@@ -47,10 +57,11 @@ export function rateNameLine({ printedText, text }: TagLine): number {
     : 0;
 }
 
-/** Removes stray marks, and repairs the size in "Bar5OG". */
+/** Removes stray marks, and repairs "Bar5OG" and "C0RN". */
 export function cleanNameText(printedText: string): string {
   return printedText
     .replace(/^[^\wÀ-ỿ("]+|[^\wÀ-ỿ.,)%"&+]+$/g, '')
     .replace(/\d[\dO]+(?= ?(?:g|G|ml|ML)\b)/g, size => size.replace(/O/g, '0'))
+    .replace(/([A-Z])0(?=[A-Z]{2})/g, '$1O')
     .replace(/([A-Za-z]{3})(?=\d[\d.,]* ?[A-Za-z]{1,2}\b)/g, '$1 ');
 }

@@ -1,7 +1,6 @@
 import { sumValues } from '../../checkout/amounts';
-import { getCenter, getGaps } from '../../geometry/frames';
+import { getCenter } from '../../geometry/frames';
 import type { Frame } from '../../geometry/types';
-import { isExplicitAmount, type Amount } from '../amounts/amount';
 import type { Caption } from '../amounts/applyCaptions';
 import type { TagLine, TextRegion } from '../lines/normalizeLines';
 import {
@@ -12,21 +11,24 @@ import {
 } from '../lines/textLayout';
 import { CYRILLIC_SYMBOLS } from '../tagCurrency';
 import type { PrintedSize } from './findSizes';
-import { cleanNameText, countLetters, rateNameLine } from './nameLines';
+import { groupNameLines } from './groupNameLines';
+import {
+  cleanNameText,
+  countLetters,
+  rateNameLine,
+  type NameLine,
+} from './nameLines';
 
 interface NameSources {
   lines: TagLine[];
-  amounts: Amount[];
+  /** Amounts and offer wording, which show how far the tag extends. */
+  offerRegions: TextRegion[];
   captions: Caption[];
   sizes: PrintedSize[];
   price: TextRegion;
   /** `TagCurrency.symbol` */
   symbol: string;
   framingBox?: Frame;
-}
-
-interface NameLine extends TagLine {
-  rating: number;
 }
 
 /** Currencies of countries whose script the engines turn into Latin noise. */
@@ -37,58 +39,14 @@ const NON_LATIN_SYMBOLS = [
 const TRAILING_PRICE = /\s\S*\d[.,]\d\d\b.*$/;
 const ITEM_NUMBER = /\d{5}/;
 
-const MAX_NAME_LINE_COUNT = 3;
 const MAX_NAME_LENGTH = 90;
-/** Length adds no evidence beyond that of a typical name. */
-const TYPICAL_LETTER_COUNT = 20;
+/** Each further letter adds less evidence, and little beyond twice this count. */
+const TYPICAL_LETTER_COUNT = 14;
 /** As a share of the price's height. Smaller is small print; much larger is packaging. */
 const TYPICAL_HEIGHTS = { min: 0.3, max: 0.9 };
 const WEIGHTS = { belowPrice: 0.8, withoutSize: 0.8, withoutItemNumber: 0.8 };
 const MAX_ITEM_NUMBER_DISTANCE = 2.5;
-const MIN_SCORE = 0.25;
-
-/** Multiples of a line's height, within which the next line continues its name. */
-const MAX_LINE_GAP = 0.7;
-const MAX_MISALIGNMENT = 1.2;
-const MAX_HEIGHT_RATIO = 1.6;
-
-/** True when `next` starts directly below `line`, aligned left or centred, in like print. */
-function isContinuation(line: TagLine, next: TagLine): boolean {
-  const height = Math.min(line.height, next.height);
-  if (Math.max(line.height, next.height) > height * MAX_HEIGHT_RATIO) {
-    return false;
-  }
-  if (!line.frame || !next.frame) {
-    return next.lineIndex === line.lineIndex + 1;
-  }
-  const center = getCenter(line.frame);
-  const nextCenter = getCenter(next.frame);
-  const misalignment = Math.min(
-    Math.abs(line.frame.left - next.frame.left),
-    Math.abs(center.x - nextCenter.x),
-  );
-  return (
-    nextCenter.y > center.y + height / 4 &&
-    getGaps(line.frame, next.frame).y < height * MAX_LINE_GAP &&
-    misalignment < height * MAX_MISALIGNMENT
-  );
-}
-
-function groupIntoBlocks(lines: NameLine[]): NameLine[][] {
-  const getTop = (line: TagLine) => line.frame?.top ?? line.lineIndex;
-  const blocks: NameLine[][] = [];
-  for (const line of [...lines].sort((a, b) => getTop(a) - getTop(b))) {
-    const block = blocks.find(blockLines =>
-      blockLines.slice(-1).every(last => isContinuation(last, line)),
-    );
-    if (block) {
-      block.push(line);
-    } else {
-      blocks.push([line]);
-    }
-  }
-  return blocks.map(block => block.slice(0, MAX_NAME_LINE_COUNT));
-}
+const MIN_SCORE = 0.22;
 
 function isBelow(line: TagLine, price: TextRegion): boolean {
   return line.frame && price.frame
@@ -96,12 +54,12 @@ function isBelow(line: TagLine, price: TextRegion): boolean {
     : line.lineIndex > price.lineIndex;
 }
 
-/** The price and the amounts around it, which together show where the tag is. */
-function listAnchors({ amounts, price }: NameSources): TextRegion[] {
-  const tokens = amounts.filter(isExplicitAmount).map(({ token }) => token);
-  return [price, ...tokens.filter(token => canShareTag(token, price))].map(
-    anchor => ({ ...getWholeLine(anchor), height: price.height }),
-  );
+/** The price and the `offerRegions` of its tag, all with the height of the price. */
+function listAnchors({ offerRegions, price }: NameSources): TextRegion[] {
+  return [
+    price,
+    ...offerRegions.filter(region => canShareTag(region, price)),
+  ].map(anchor => ({ ...getWholeLine(anchor), height: price.height }));
 }
 
 /** From 0 to 1. A size or an item number beside a text shows that it is on the tag. */
@@ -130,7 +88,7 @@ function scoreBlock(
       ITEM_NUMBER.test(line.text) && isNear(line, MAX_ITEM_NUMBER_DISTANCE),
   );
   return (
-    Math.sqrt(Math.min(1, letterCount / TYPICAL_LETTER_COUNT)) *
+    Math.sqrt(1 - Math.exp(-letterCount / TYPICAL_LETTER_COUNT)) *
     Math.min(1, height / TYPICAL_HEIGHTS.min, TYPICAL_HEIGHTS.max / height) *
     (1 / (1 + (distance / 2.5) ** 2)) *
     Math.sqrt(getMean(line => getFramingWeight(line, framingBox))) *
@@ -181,7 +139,7 @@ export function suggestName(
   sources: NameSources,
 ): { text: string; lines: TagLine[]; score: number } | null {
   const anchors = listAnchors(sources);
-  const [best] = groupIntoBlocks(listNameLines(anchors, sources))
+  const [best] = groupNameLines(listNameLines(anchors, sources))
     .map(lines => ({ lines, score: scoreBlock(lines, anchors, sources) }))
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score);

@@ -5,7 +5,11 @@ import type { MinorAmount } from '../../money/types';
 import { compilePhrases } from '../../vocabulary/phrases';
 import { getUnitCount } from '../amounts/amount';
 import type { TagLine } from '../lines/normalizeLines';
-import { canShareTag, getTextDistance } from '../lines/textLayout';
+import {
+  canShareTag,
+  getTextDistance,
+  getWholeLine,
+} from '../lines/textLayout';
 import {
   createMultiBuy,
   findOffer,
@@ -13,12 +17,14 @@ import {
   type OfferSources,
 } from '../offers/findOffer';
 import type { PriceCandidate } from '../types';
-import { estimateConfidence } from './estimateConfidence';
+import {
+  estimateConfidence,
+  type ConfidenceSources,
+} from './estimateConfidence';
 import type { RankedPrice } from './rankPrices';
 
-interface CandidateSources extends OfferSources {
-  /** In the order of the chips. */
-  prices: RankedPrice[];
+interface CandidateSources
+  extends Omit<OfferSources, 'prices'>, ConfidenceSources {
   lines: TagLine[];
 }
 
@@ -34,8 +40,7 @@ const getLoyaltyPattern = createLazyValue(
 function requiresCard({ token }: RankedPrice, lines: TagLine[]): boolean {
   return lines.some(
     line =>
-      (line.lineIndex === token.lineIndex ||
-        getTextDistance(token, line) <= MAX_CARD_CAPTION_DISTANCE) &&
+      getTextDistance(getWholeLine(token), line) <= MAX_CARD_CAPTION_DISTANCE &&
       getLoyaltyPattern().test(line.text),
   );
 }
@@ -60,13 +65,17 @@ function createCandidate(
   price: RankedPrice,
   sources: CandidateSources,
 ): PriceCandidate {
-  const { prices, lines, fractionDigits } = sources;
-  const { amountMinor, label } = price;
+  const { prices, fractionDigits } = sources;
+  const { amountMinor } = price;
   const quantity = getUnitCount(price);
   const referenceMinor = findReferencePrice(price, prices);
-  // Without a regular price, "buy 6" is the condition of a promotion on this one.
-  const isTier = label === 'quantityTier' && price !== prices[0];
-  const singleOffer = quantity > 1 || isTier ? null : findOffer(price, sources);
+  const isTier = price.label === 'quantityTier';
+  const singleOffer =
+    quantity > 1 || (isTier && price !== prices[0])
+      ? null
+      : findOffer(price, sources);
+  // On a tag with one price, "buy 6" is the condition of the promotion on it.
+  const label = isTier && singleOffer ? null : price.label;
   return {
     amountMinor,
     quantity,
@@ -81,9 +90,9 @@ function createCandidate(
     referencePriceMinor: referenceMinor
       ? roundToStep(referenceMinor, fractionDigits)
       : null,
-    label: label === 'quantityTier' && singleOffer ? null : label,
+    label,
     frame: price.token.frame,
-    confidence: estimateConfidence(price, prices, lines),
+    confidence: estimateConfidence(price, label, sources),
   };
 }
 

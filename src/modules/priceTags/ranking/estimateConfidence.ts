@@ -1,17 +1,134 @@
-import type { TagLine } from '../lines/normalizeLines';
+import { getUnitCount, isExplicitAmount, type Amount } from '../amounts/amount';
+import { getDigits, type Token } from '../amounts/extractTokens';
+import { canShareTag, getTextDistance, isInSameRow } from '../lines/textLayout';
+import type { PriceLabel } from '../types';
 import type { RankedPrice } from './rankPrices';
 
-const VERDICT_WEIGHTS = { confirmed: 1, repaired: 0.7, contradicted: 0.7 };
+export interface ConfidenceSources {
+  /** In the order of the chips. */
+  prices: RankedPrice[];
+  amounts: Amount[];
+  tokens: Token[];
+  isByWeight: boolean;
+}
 
+/** What each piece of evidence adds to the log-odds that a price is right. */
+const LOG_ODDS = {
+  /** The form shows where the cents start, or that there are none: "2,49", "¥298". */
+  completeForm: 3.2,
+  /** A run of digits with the ending of a price: "249", "3490". */
+  priceEnding: 1.3,
+  /** A run that is read with cents of any other ending: "232". */
+  otherCents: 0.6,
+  /** Any other form can be a fragment: "19", "100", "$6.4". */
+  otherForm: -0.2,
+  currencyMarker: 1.4,
+  secondValue: -3,
+  confirmed: 2.5,
+  repaired: 1.3,
+  derived: 0.2,
+  contradicted: -1.2,
+  /** Per halving of the height below that of ordinary text. */
+  smallPrint: -4,
+  /** Another unlabelled price scores as high. */
+  equalRival: -3.2,
+  /** A taller number, or digits that touch the price, gave no amount. */
+  unreadDigits: -3,
+  implausibleReduction: -3,
+  /** A card or tier price whose regular price was not read. */
+  missingRegularPrice: -3,
+};
+
+const PRICE_ENDING = /[1-9]\d*(?:\d[59]|9\d|[58]0)$/;
+/** A rival counts from this share of the price's score. */
+const MIN_RIVAL_SCORE = 0.6;
+const MIN_FORMER_PRICE_RATIO = 0.35;
+/** A unit price in ordinary print is more often all that was read of an item's tag. */
+const MIN_WEIGHT_PRICE_PROMINENCE = 1.8;
+const MIN_TALLER_RATIO = 1.2;
+
+function getFormEvidence(price: RankedPrice): number {
+  const { form, token, verdict, amountMinor, valuesMinor } = price;
+  if (amountMinor !== valuesMinor[0]) {
+    return LOG_ODDS.secondValue;
+  }
+  if (verdict === 'repaired' || verdict === 'derived') {
+    return LOG_ODDS[verdict];
+  }
+  const verdictEvidence = verdict ? LOG_ODDS[verdict] : 0;
+  if (form.weight === 1) {
+    return LOG_ODDS.completeForm + verdictEvidence;
+  }
+  const digits = getDigits(token.text);
+  const hasCents = digits.length > 2 && amountMinor % 100 > 0;
+  const runEvidence = hasCents ? LOG_ODDS.otherCents : LOG_ODDS.otherForm;
+  return (
+    (PRICE_ENDING.test(digits) ? LOG_ODDS.priceEnding : runEvidence) +
+    (token.marker ? LOG_ODDS.currencyMarker : 0) +
+    verdictEvidence
+  );
+}
+
+/** From 0, without a rival, to 1 for a rival that scores as high as `score`. */
+function getRivalShare(
+  price: RankedPrice,
+  score: number,
+  prices: RankedPrice[],
+) {
+  const rival = prices.find(
+    ({ token, label }) => token !== price.token && label === null,
+  );
+  const ratio = (rival?.score ?? 0) / score;
+  return Math.max(0, (ratio - MIN_RIVAL_SCORE) / (1 - MIN_RIVAL_SCORE));
+}
+
+function hasUnreadDigits(
+  { token: price }: RankedPrice,
+  { amounts, tokens }: ConfidenceSources,
+): boolean {
+  return tokens.some(
+    token =>
+      token.text.length <= 3 &&
+      !/[a-z%\d]/.test(token.before + token.after) &&
+      amounts.every(amount => amount.token !== token) &&
+      (token.height > price.height * MIN_TALLER_RATIO
+        ? getTextDistance(token, price) < 1
+        : isInSameRow(token, price) && getTextDistance(token, price) === 0),
+  );
+}
+
+/** The probability that `price` was read correctly, and from the intended tag. */
 export function estimateConfidence(
   price: RankedPrice,
-  prices: RankedPrice[],
-  _lines: TagLine[],
+  chipLabel: PriceLabel,
+  sources: ConfidenceSources,
 ): number {
-  const rivalScore =
-    prices.find(other => other !== price && other.label === null)?.score ?? 0;
-  const share = price.score ** 3 / (price.score ** 3 + rivalScore ** 3);
-  return price.verdict
-    ? share * VERDICT_WEIGHTS[price.verdict]
-    : share * price.form.weight * Math.min(0.95, price.token.prominence * 0.8);
+  const tagPrices = sources.prices.filter(({ token }) =>
+    canShareTag(token, price.token),
+  );
+  // A small regular price is as well placed as the conditional one that it explains.
+  const largest =
+    (price === sources.prices[0] &&
+      tagPrices.find(({ label, score }) => label && score > price.score)) ||
+    price;
+  const isImplausible = tagPrices.some(
+    former =>
+      former.label === 'previous' &&
+      isExplicitAmount(former) &&
+      price.amountMinor / getUnitCount(price) <
+        former.amountMinor * MIN_FORMER_PRICE_RATIO,
+  );
+  const lacksRegularPrice =
+    price === sources.prices[0] &&
+    (chipLabel === 'loyalty' || chipLabel === 'quantityTier');
+  const minProminence = sources.isByWeight ? MIN_WEIGHT_PRICE_PROMINENCE : 1;
+  const logOdds =
+    getFormEvidence(price) +
+    LOG_ODDS.smallPrint *
+      Math.max(0, Math.log2(minProminence / largest.token.prominence)) +
+    LOG_ODDS.equalRival * getRivalShare(price, largest.score, sources.prices) +
+    (hasUnreadDigits(largest, sources) ? LOG_ODDS.unreadDigits : 0) +
+    (isImplausible ? LOG_ODDS.implausibleReduction : 0) +
+    (lacksRegularPrice ? LOG_ODDS.missingRegularPrice : 0);
+  return 1 / (1 + Math.exp(-logOdds));
 }

@@ -22,7 +22,7 @@ export const de: Vocabulary = {
   instalmentPrefix: 'raten? a',
   instalmentSuffix: 'mtl, im monat',
   unitPriceLabel: 'grundpreis, kg preis, kilopreis, literpreis',
-  deposit: '(?:[a-z]+weg)? p[ft]and',
+  deposit: '(?:[a-z]+(?:weg|en))? p[ft]and',
   fee: 'zzgl, garantie, versand',
   tax: 'mwst',
   threshold: 'ab, bis zu',
@@ -56,6 +56,9 @@ export const de: Vocabulary = {
   average: 'entspricht',
   included: 'inkl, inklusive, enthalten, enthalt, davon',
   packCount: 'stk?, stuck, er, rollen',
+  cheapest: 'gunstigste[nrs]?',
+  excluded: 'nicht (?:enthalten|inkl)',
+  mealDeal: 'im menu, menu preis',
   slogan: `rabatt, [a-z]*preis, angebot, aktion, billiger, gultig, herkunft,
     [a-z]*pfand, mwst, gmbh\\W*$`,
 };

@@ -43,5 +43,6 @@ export const it: Vocabulary = {
   included: 'inclus[ao], compres[ao], di cui',
   deposit: '(?:di )?cauzione, deposito cauzionale, vuoto a rendere',
   packCount: 'pz, pezzi, rotoli',
+  cheapest: 'meno car[ao]',
   slogan: 'offerta, prezzo, sconto, srl\\W*$',
 };

@@ -35,8 +35,10 @@ export const nl: Vocabulary = {
   fourth: 'vierde',
   ordinalSuffix: 'd?e',
   single: 'losse prijs',
-  included: 'inclusief, waarvan',
+  included: 'inclusief, waarvan, inbegrepen',
   reference: 'normaal',
   packCount: 'stuks',
+  cheapest: 'goedkoopste',
+  excluded: 'niet inbegrepen',
   slogan: 'korting, aanbieding, actie, bonus, [a-z]*prijs, bv\\W*$',
 };

@@ -1,0 +1,100 @@
+import { distance } from 'fastest-levenshtein';
+import { getLikeliestValue, type Amount } from '../amounts/amount';
+import { isInScanRange } from '../amounts/amountForms';
+import { getDigits } from '../amounts/extractTokens';
+import type { PrintedSize } from '../product/findSizes';
+import type { TagCurrency } from '../tagCurrency';
+import type { Rate } from './readRate';
+
+const MAX_UNIT_PRICE_PROMINENCE = 1.3;
+
+/**
+ * True when one misreading of `price` explains why it differs from `rate` × `factor`.
+ * Large print is the more reliable, so a wrong or added digit counts only where no
+ * single misreading of the rate explains the difference too.
+ */
+function isMisreading(price: Amount, rate: Rate, factor: number): boolean {
+  const digits = String(Number(getDigits(price.token.text)));
+  const expectedDigits = String(Math.round(rate.valueMinor * factor));
+  const getRateDigits = (valueMinor: number) =>
+    String(Math.round(valueMinor / rate.precisionMinor));
+  const rateDistance = distance(
+    getRateDigits(getLikeliestValue(price) / factor),
+    getRateDigits(rate.valueMinor),
+  );
+  const hasLostCents =
+    expectedDigits.slice(0, -2) === digits && !/\D/.test(price.token.text);
+  return (
+    hasLostCents ||
+    (distance(expectedDigits, digits) === 1 &&
+      (rateDistance > 1 ||
+        (expectedDigits.length > digits.length && price.form.weight < 1)))
+  );
+}
+
+/** The prices that the labelled unit prices and the sizes multiply to. */
+function listProducts(
+  rates: Rate[],
+  sizes: PrintedSize[],
+  currency: TagCurrency,
+) {
+  return rates.flatMap(rate =>
+    sizes.flatMap(({ size, isGuess }) => {
+      const factor = size.amount / (rate.measure?.amount ?? 1);
+      const valueMinor = Math.round(rate.valueMinor * factor);
+      const isExact = factor * rate.precisionMinor <= 1;
+      return !isGuess &&
+        rate.measure?.unit === size.unit &&
+        isInScanRange(valueMinor, currency)
+        ? { rate, size, factor, valueMinor, isExact }
+        : [];
+    }),
+  );
+}
+
+/** Replaces or doubts a `price` that is not a labelled unit price times the size. */
+export function repairPrice(
+  price: Amount,
+  rates: Rate[],
+  sizes: PrintedSize[],
+  currency: TagCurrency,
+): Amount {
+  const products = listProducts(rates, sizes, currency);
+  const product = products.find(
+    ({ isExact, rate, factor }) => isExact && isMisreading(price, rate, factor),
+  );
+  if (!product) {
+    return products.length > 0 ? { ...price, verdict: 'contradicted' } : price;
+  }
+  const valuesMinor = [product.valueMinor, getLikeliestValue(price)];
+  return {
+    ...price,
+    valuesMinor,
+    packageSize: product.size,
+    verdict: 'repaired',
+  };
+}
+
+/**
+ * Calculates a price that the engine missed altogether. A small `unitPrice` beside
+ * a pack size does not mean that the goods are sold by weight.
+ */
+export function derivePrice(
+  unitPrice: Amount,
+  rates: Rate[],
+  sizes: PrintedSize[],
+  currency: TagCurrency,
+): Amount {
+  const ownRates = rates.filter(({ token }) => token === unitPrice.token);
+  const [product] = listProducts(ownRates, sizes, currency);
+  return product?.isExact &&
+    unitPrice.token.prominence < MAX_UNIT_PRICE_PROMINENCE
+    ? {
+        ...unitPrice,
+        valuesMinor: [product.valueMinor],
+        context: null,
+        packageSize: product.size,
+        verdict: 'derived',
+      }
+    : unitPrice;
+}

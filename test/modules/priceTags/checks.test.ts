@@ -1,0 +1,101 @@
+import { createLine, readAmounts, readTag } from './tagLines';
+
+const readConfidence = (currency, layout) =>
+  readTag(currency, layout).candidates[0].confidence;
+
+describe('other numbers on the tag', () => {
+  test.each([
+    ['€', 'Rice 500 g | 2.99@60 | 5.98/kg', 299],
+    ['€', 'Müsli 300 g | 1,46@60 | 4,867/kg', 146],
+    ['€', 'Spray 0,125 l | 926@60 | 7408@30', 926],
+    ['£', 'Soup 400g | £1.99@60 | 49.8p per 100g', 199],
+    ['£', 'Bar 50G | £2.85@60 | £57 per kg', 285],
+    ['$', 'Granola 11 oz | 4.99@60 | 45.36', 499],
+    ['kr', 'Kaffe 500 g | 390@60 | 780,00/kg', 39000],
+    ['$', 'Soap | 19.99 | -4.00 | 15.99@60', 1599],
+    ['€', 'Tee | -33% | 2.99 | 1.99@60', 199],
+    ['RM', 'Mask | 4010@120 | RM 41.40@60 | NP: RM69.00', 4140],
+    ['¥', '¥298@60 | 税込¥327', 32700],
+  ])('%s: confirm "%s"', (currency, layout, amountMinor) => {
+    expect(readTag(currency, layout)).toMatchObject({
+      isConfirmed: true,
+      candidates: { 0: { amountMinor } },
+    });
+  });
+
+  test.each([
+    ['a lost integer', '62@60'],
+    ['lost cents', '1@60'],
+    ['a misread digit', '7.62@60'],
+    ['an added digit', '1062@60'],
+    ['a missing price', 'Pasta'],
+  ])('repair %s', (_, text) => {
+    expect(readTag('€', `Penne 0.500 kg | 3.24€/kg | ${text}`)).toMatchObject({
+      isConfirmed: false,
+      saleUnit: 'each',
+      candidates: { 0: { amountMinor: 162 } },
+    });
+  });
+
+  test.each([
+    'Penne 1 kg | 1.62@60 | 7.62/kg',
+    'Penne 500 g | 1.62@60 | 5.24/kg',
+  ])(
+    'leave the price of "%s", whose unit price may be the misreading',
+    layout => {
+      expect(readAmounts('€', layout)).toEqual([162]);
+    },
+  );
+
+  test('a former price decides whether digits end in cents', () => {
+    expect(readAmounts('$', 'TV | $499@60 | Was $799.99')[0]).toBe(49900);
+    expect(readAmounts('$', 'Tea | $499@60 | Was $7.99')[0]).toBe(499);
+  });
+});
+
+describe('confidence', () => {
+  test.each([
+    'Milk | Dairy | 2.99@60',
+    'Milk | Dairy | $299@60',
+    'Milk | 3 for $5@60 | $1.89 each',
+    'Milk | 2.50@60 | with card | Regular price 3.00',
+    'Apples | Loose | $1.99/lb@60',
+  ])('is high for "%s"', layout => {
+    expect(readConfidence('$', layout)).toBeGreaterThan(0.9);
+  });
+
+  test.each([
+    ['a possible fragment', 'Milk | Dairy | 99@60'],
+    ['small print', 'Milk@40 | Dairy@40 | 2.99@12'],
+    ['an equal rival', 'Milk | Dairy | Fresh | 2.99@60 | 3.49@60'],
+    ['taller unread digits', 'Milk | Dairy | 10@70 | 23.70@45'],
+    ['an implausible reduction', 'Milk | Was 21.90 | 6.90@60'],
+    ['a missing regular price', 'Milk | 2.50@60 | when you buy 3'],
+    ['a small unit price', 'Milk | Dairy | 5.98/kg'],
+    ['cents that a percentage suggests', '40% | Was $69.00 | $41@60'],
+  ])('is low with %s', (_, layout) => {
+    expect(readConfidence('$', layout)).toBeLessThan(0.6);
+  });
+
+  test('rises when the unit price agrees and falls when it does not', () => {
+    const [agreeing, unchecked, disagreeing] = [
+      '5.98/kg',
+      'Long grain',
+      '8.10/kg',
+    ].map(text => readConfidence('€', `Rice 500 g | 2.99@60 | ${text}`));
+    expect(agreeing).toBeGreaterThan(unchecked);
+    expect(disagreeing).toBeLessThan(unchecked);
+  });
+});
+
+test('the size on a neighbouring tag confirms nothing', () => {
+  const lines = [
+    createLine('2.99', 60),
+    createLine('5.98/kg', 20, 0, 64),
+    createLine('Rice 500 g', 20, 600),
+  ];
+  expect(readTag('€', lines)).toMatchObject({
+    isConfirmed: false,
+    packageSize: null,
+  });
+});

@@ -1,0 +1,95 @@
+import { createLine, readTag } from './tagLines';
+
+describe('suggested name', () => {
+  test.each([
+    ['$', 'Whole Milk 1L | 2.99@60', 'Whole Milk 1L'],
+    ['$', 'WEEKLY SALE@40 | Black Pepper | 2.99@60', 'Black Pepper'],
+    ['$', 'Roasted Tomato | Soup 600g | 2.99@60', 'Roasted Tomato Soup 600g'],
+    ['$', '2.99@60 | Paper towels 6 pack', 'Paper towels 6 pack'],
+    ['$', 'Bananas $0.59/lb@40', 'Bananas'],
+    ['€', 'ANGEBOT | Müsli Früchte | 2,99@60 | 1 kg = 5,98', 'Müsli Früchte'],
+    ['€', 'Rioja 0,75 l | 6,99@60', 'Rioja 0,75 l'],
+    ['€', 'Basmati Rice 1 kg | 2,99@60', 'Basmati Rice 1 kg'],
+    [
+      '$',
+      '5521907 | FRESHLINE ULTRA@36 | LAUNDRY LIQUID@36 | PRICE AT REGISTER@30 | 15.99@80',
+      'FRESHLINE ULTRA LAUNDRY LIQUID',
+    ],
+    [
+      '$',
+      '552190@50 | OAK SHELF UNIT@38 | Durable Construction | Great for Garage, Toys | 18.69@120',
+      'OAK SHELF UNIT',
+    ],
+    [
+      '$',
+      'Great Value | Reduced Fat Milk | Assorted Sizes | 2.99@60',
+      'Great Value Reduced Fat Milk Assorted Sizes',
+    ],
+    ['€', 'Limonade Zitrone regular | 2,99@60', 'Limonade Zitrone regular'],
+    ['£', 'ProteinBar5OG | £2.99@60', 'Protein Bar 50G'],
+    ['$', 'Buy 1 get 1 free | 2.99@60', null],
+    ['₽', 'Сметана свежая | 74,50@60', 'Сметана свежая'],
+    ['₽', 'Cmetaha cbexar | 74,50@60', null],
+    ['$', 'Everyday Low Price | 2.99@60', null],
+    ['$', 'Product of Mexico | 2.99@60 | EACH', null],
+    ['$', 'ToMpTO | 2.99@60 | IIlllIIl', null],
+    ['$', 'SKU 4006381333931 | 2.99@60', null],
+    ['€', '25% korting | 2,99@60', null],
+    ['$', 'Whole Milk', null],
+  ])('%s: %s', (symbol, layout, expectedName) => {
+    expect(readTag(symbol, layout).suggestedName).toBe(expectedName);
+  });
+
+  test('ignores text far from the price', () => {
+    const lines = [
+      createLine('Corn Flakes', 60),
+      createLine('2.99', 50, 0, 600),
+    ];
+    expect(readTag('$', lines).suggestedName).toBeNull();
+  });
+});
+
+describe('pack size', () => {
+  test.each([
+    ['Rice 500 g | 2.99@60', 500, 'g'],
+    ['Rice | 0.450Kg | 2.99@60', 450, 'g'],
+    ['JAM 3OOG | 2.99@60', 300, 'g'],
+    ['Wasser 6 x 1,5 l | 2.99@60', 9000, 'ml'],
+    ['Lager 6 pack 33cl | 2.99@60', 1980, 'ml'],
+    ['Rice cups 2 pack 250 g | 2.99@60', 250, 'g'],
+    ['Rice cups 2 pack 250 g | 2.99@60 | 5.98/kg', 500, 'g'],
+    ['Eier 10 Stück | 2.99@60', 10, 'count'],
+    ['Flour 4LB | 2.99@60', 1814.36948, 'g'],
+    ['Shampoo | 0,251 | 2.99@60 | 11.96', 250, 'ml'],
+  ])('%s', (layout, amount, unit) => {
+    expect(readTag('€', layout).packageSize).toEqual({ amount, unit });
+  });
+
+  test.each([
+    'Müsli | 2,99@60 | 1 kg = 5,98',
+    'Soup | 2.99@60 | 0.60 per 100g',
+    'Joghurt | 0,59@60 | ab 4 Stück 0,49',
+    'Shampoo | 0,251 | 2.99@60',
+    'Apples | 1.99 kg@60',
+  ])('"%s" has none', layout => {
+    expect(readTag('€', layout).packageSize).toBeNull();
+  });
+});
+
+test.each([
+  ['€', '4006381333931', '04006381333931'],
+  ['€', '4 006381 333931', '04006381333931'],
+  ['£', '098264966/4006381333931/03', '04006381333931'],
+  ['€', 'EAN 96385074', '00000096385074'],
+  ['$ US', '036000291452', '00036000291452'],
+  ['$ US', '0-36000-29145-2', '00036000291452'],
+  ['€', '4006381333932', null],
+  ['€', '96385074', null],
+  ['€ DE', '036000291452', null],
+  ['€', '2860050040672', null],
+  ['$ US', '0000001234565', null],
+])('%s: the GTIN of "%s" is %s', (currency, text, expectedGtin) => {
+  expect(readTag(currency, `Pencil | 2.99@60 | ${text}`).gtin).toBe(
+    expectedGtin,
+  );
+});
