@@ -28,13 +28,13 @@ function useCodeScan(
   const product =
     detection?.parsedCode.status === 'product' ? detection.parsedCode : null;
   const productKey = product?.productKey;
-  const { data = null, isPending } = useQuery({
+  const { data = null, isFetchedAfterMount } = useQuery({
     queryKey: queryKeys.createPurchaseKey('code', productKey, storeName),
     queryFn: productKey
       ? () => products.recallProduct({ productKey }, { storeName })
       : skipToken,
   });
-  return detection && product && !isPending
+  return detection && product && isFetchedAfterMount
     ? { code: detection.code, product, knownProduct: data }
     : null;
 }
