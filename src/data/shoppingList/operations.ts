@@ -1,4 +1,4 @@
-import { stepQuantity } from '../../modules/money/pricing';
+import { stepQuantity } from '../../modules/checkout/itemPricing';
 import { planAdditions } from '../../modules/shoppingList/entryMerging';
 import type {
   EntryDraft,

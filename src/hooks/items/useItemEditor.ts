@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ItemWriteResult } from '../../data/types';
 import {
   toItemFormValues,
   type ItemFormOutput,
 } from '../../modules/forms/itemForm';
 import { createItemDraft } from '../../modules/trips/items';
+import type { Item } from '../../modules/trips/types';
 import { getFallbackName } from '../scanning/codeNames';
 import { useStackNavigation } from '../shared/routes';
 import { usePreferences } from '../shared/usePreferences';
@@ -13,7 +13,6 @@ import { useActiveTrip } from '../trips/useActiveTrip';
 import { useTripWriter } from '../trips/useTripWriter';
 import type { ItemEditorParams } from './itemEditorParams';
 import { useDeleteItem } from './useDeleteItem';
-import { useItemAddedNotice } from './useItemAddedNotice';
 import { useItemForm } from './useItemForm';
 import { useItemPrefill } from './useItemPrefill';
 import { useLinePreview } from './useLinePreview';
@@ -75,13 +74,9 @@ export function useItemEditor({
 
   const writeTrip = useTripWriter();
   const deleteItem = useDeleteItem();
-  const createNotice = useItemAddedNotice();
-  const [addedCount, setAddedCount] = useState(0);
+  const [lastAddedItem, setLastAddedItem] = useState<Item>();
 
-  function submitItem(
-    onSaved: () => void,
-    options?: { createNotice: typeof createNotice; position: 'top' },
-  ) {
+  function submitItem(onSaved: (savedItem: Item) => void) {
     return form.handleSubmit((output: ItemFormOutput) =>
       runWrite(async () => {
         const groupMember = line.joinedGroup?.members[0];
@@ -91,31 +86,29 @@ export function useItemEditor({
           offerGroup: groupMember?.offerGroup ?? null,
         };
         const grouping = { groupWithItemId: groupMember?.id };
-        const result = await writeTrip<ItemWriteResult>(
-          actions =>
-            item
-              ? actions.updateItem(item.id, fields, photo.change, grouping)
-              : actions.addItem(
-                  trip.id,
-                  { ...draft, ...fields },
-                  photo.change,
-                  grouping,
-                ),
-          options,
+        const result = await writeTrip(actions =>
+          item
+            ? actions.updateItem(item.id, fields, photo.change, grouping)
+            : actions.addItem(
+                trip.id,
+                { ...draft, ...fields },
+                photo.change,
+                grouping,
+              ),
         );
         if (result) {
-          onSaved();
+          onSaved(result.item);
         }
       }),
     )();
   }
 
-  function startNextItem() {
+  function startNextItem(savedItem: Item) {
     navigation.replaceParams({});
     form.reset(toItemFormValues(createItemDraft({}, trip), format));
     photo.resetPhoto();
     prefill.resetPrefill();
-    setAddedCount(count => count + 1);
+    setLastAddedItem(savedItem);
   }
 
   return {
@@ -127,7 +120,7 @@ export function useItemEditor({
     knownProduct,
     productCode,
     isWriting,
-    addedCount,
+    lastAddedItem,
     isNewItem: !item,
     /** A product that is already listed without a price leads with "Scan price" instead of the keyboard. */
     shouldFocusPrice:
@@ -138,8 +131,7 @@ export function useItemEditor({
       submitItem(() =>
         closeScreen(returnTo && (() => navigation.replace(returnTo))),
       ),
-    saveAndAddNext: () =>
-      submitItem(startNextItem, { createNotice, position: 'top' }),
+    saveAndAddNext: () => submitItem(startNextItem),
     deleteItem: () =>
       runWrite(async () => {
         if (item && (await deleteItem(item.id))) {

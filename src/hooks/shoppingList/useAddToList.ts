@@ -3,20 +3,24 @@ import type { EntryDraft } from '../../modules/shoppingList/types';
 import { useListWriter } from './useListWriter';
 
 /** Returns a function that adds entries, reports the outcome and resolves whether it succeeded. */
-export function useAddToList() {
+export function useAddToList({ isListVisible = false } = {}) {
   const { t } = useTranslation();
   const writeList = useListWriter();
   return (drafts: EntryDraft[]) =>
     writeList(
       list => list.addEntries(drafts),
-      ({ addedEntries }) => {
+      ({ addedEntries, removedEntries }) => {
         if (addedEntries.length > 1) {
           return t('shoppingList.addedSeveral', { count: addedEntries.length });
         }
         const name = addedEntries[0]?.name;
-        return name
-          ? t('shoppingList.added', { name })
-          : t('shoppingList.alreadyListed');
+        if (!name) {
+          return t('shoppingList.alreadyListed');
+        }
+        // A new first row confirms itself, and a toast would cover the field.
+        return isListVisible && removedEntries.length === 0
+          ? null
+          : t('shoppingList.added', { name });
       },
     );
 }

@@ -1,5 +1,7 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { KnownProduct } from '../../modules/products/types';
 import {
   findOverlongName,
@@ -16,10 +18,25 @@ function countLines(text: string): number {
   return text.split('\n').length;
 }
 
+function describeRefusal(
+  t: TFunction,
+  drafts: EntryDraft[],
+): string | undefined {
+  const overlongName = findOverlongName(drafts);
+  if (overlongName) {
+    const start = Array.from(overlongName).slice(0, EXCERPT_LENGTH).join('');
+    return t('shoppingList.nameTooLong', {
+      start,
+      maximum: MAX_ITEM_NAME_LENGTH,
+    });
+  }
+  return drafts.length === 0 ? t('shoppingList.noEntries') : undefined;
+}
+
 /** The field is multiline, because a single-line one would join the lines of a pasted list. */
 export function useListInput() {
   const { t } = useTranslation();
-  const addToList = useAddToList();
+  const addToList = useAddToList({ isListVisible: true });
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const {
@@ -30,22 +47,20 @@ export function useListInput() {
 
   /** The field is free for the next entry at once, and gets `sourceText` back after a failure. */
   async function submitDrafts(drafts: EntryDraft[], sourceText: string) {
-    const overlongName = findOverlongName(drafts);
-    if (overlongName) {
-      const start = Array.from(overlongName).slice(0, EXCERPT_LENGTH).join('');
-      setError(
-        t('shoppingList.nameTooLong', { start, maximum: MAX_ITEM_NAME_LENGTH }),
-      );
-      setText(sourceText);
-      return;
+    const refusal = describeRefusal(t, drafts);
+    setError(refusal);
+    setText(refusal ? sourceText : '');
+    if (drafts.length > 1) {
+      Keyboard.dismiss();
     }
-    setText('');
-    if (drafts.length > 0 && !(await addToList(drafts))) {
+    if (!refusal && !(await addToList(drafts))) {
       setText(laterText => `${sourceText}\n${laterText}`.trim());
     }
   }
   const submitText = (sourceText: string) =>
-    submitDrafts(parseListText(sourceText), sourceText);
+    sourceText.trim() === ''
+      ? setText('')
+      : submitDrafts(parseListText(sourceText), sourceText);
 
   return {
     text,
@@ -58,7 +73,7 @@ export function useListInput() {
       if (countLines(editedText) <= countLines(text)) {
         setText(editedText);
       } else {
-        const isReturnKey = !error && editedText.length === text.length + 1;
+        const isReturnKey = !error && editedText.replace('\n', '') === text;
         submitText(isReturnKey ? text : editedText);
       }
     },

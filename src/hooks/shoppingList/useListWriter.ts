@@ -13,19 +13,20 @@ export function useListWriter() {
   const runWrite = useWriteRunner();
   return async function writeList(
     write: (list: Storage['shoppingList']) => Promise<ListChange>,
-    describeChange?: (change: ListChange) => string,
+    describeChange?: (change: ListChange) => string | null,
   ): Promise<boolean> {
     const change = await runWrite(write(storage.shoppingList));
     if (!change) {
       return false;
     }
     await reloadPurchases();
-    if (describeChange) {
+    const text = describeChange?.(change);
+    if (text) {
       const { addedEntries, removedEntries } = change;
       const undoChange = () => writeList(list => list.undoListChange(change));
       showNotices([
         {
-          text: describeChange(change),
+          text,
           tone: addedEntries.length > 0 ? 'success' : 'neutral',
           onUndo:
             addedEntries.length + removedEntries.length > 0

@@ -1,1 +1,25 @@
-export {};
+export const home = {
+  spentIn: 'Ausgaben im {{month}}',
+  noTripsThisMonth: 'Limit setzen und beim Einkaufen scannen',
+  savedWithDiscounts: '{{amount}} mit Rabatten gespart',
+  includesActiveTrip: 'Mit dem laufenden Einkauf',
+  setBudget: 'Budget setzen',
+  editBudget: 'Budget ändern',
+  monthlyBudget: 'Monatsbudget',
+  budgetAmount: 'Budget pro Monat',
+  budgetHint:
+    'Alle Einkäufe eines Monats zählen dazu. Jeder Einkauf behält sein eigenes Limit.',
+  leftOfBudget: '{{amount}} von {{budget}} übrig',
+  overBudget: '{{amount}} über deinem Budget von {{budget}}',
+  daysToGo_one: 'noch {{count}} Tag',
+  daysToGo_other: 'noch {{count}} Tage',
+  monthlyRemainder: '{{amount}} vom Monatsbudget übrig',
+  monthlyExcess: '{{amount}} über deinem Monatsbudget',
+  startTrip: 'Einkauf starten',
+  tripInProgress: 'Laufender Einkauf',
+  continueTrip: 'Weiter einkaufen',
+  recentTrips: 'Letzte Einkäufe',
+  seeAll: 'Alle zeigen',
+  emptyTitle: 'Noch keine Einkäufe',
+  emptyHint: 'Hier erscheinen deine letzten drei Einkäufe.',
+};

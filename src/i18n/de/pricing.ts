@@ -1,1 +1,22 @@
-export {};
+export const pricing = {
+  each: 'Stück',
+  perUnit: 'pro {{unit}}',
+  priceEach: 'je {{amount}}',
+  pricePerUnit: '{{amount}} pro {{unit}}',
+  units: {
+    g: 'g',
+    kg: 'kg',
+    '100g': '100\u00a0g',
+    lb: 'lb',
+    oz: 'oz',
+    l: 'l',
+  },
+  weight: 'Gewicht',
+  volume: 'Volumen',
+  multiBuy: '{{quantity}} für {{amount}}',
+  buyGetFree: '{{buyCount}} + {{getCount}} gratis',
+  buyGetReduced: '{{buyCount}} + {{getCount}} mit {{percent}}\u00a0% Rabatt',
+  tier: '{{amount}} ab {{quantity}}',
+  leftAfterThis: 'Danach {{amount}} übrig',
+  overAfterThis: 'Danach {{amount}} zu viel',
+};

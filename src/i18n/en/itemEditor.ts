@@ -40,6 +40,7 @@ export const itemEditor = {
   addDeposit: 'Add deposit',
   removeDeposit: 'Remove deposit',
   depositPerUnit: 'Deposit per unit',
+  plusDeposit: '+ {{amount}} deposit',
   taxed: 'Taxed',
   taxedAt: 'Taxed {{rate}}%',
   referencePrice: 'Usually {{amount}}',
@@ -76,7 +77,7 @@ export const validation = {
   weightRequired: 'Enter the weight.',
   gramsRequired: 'Enter the weight in grams, such as 250.',
   countRequired: 'Enter a whole number from 1 to {{maximum}}.',
-  wrongUnit: 'That unit does not fit. Choose the right one under the price.',
+  wrongUnit: 'That unit does not match the unit of the price.',
   offerNeedsPieces:
     'This offer needs whole items. For a weight, choose Bulk price.',
   discountRequired: 'Enter the discount, or choose None.',

@@ -6,6 +6,7 @@ export const shoppingList = {
   inputPlaceholder: 'Type, or paste a list',
   nameTooLong:
     '“{{start}}…” is longer than {{maximum}} characters. Put each entry on its own line.',
+  noEntries: 'There is no entry in this text.',
   emptyTitle: 'Nothing to get',
   emptyHint: 'Type what you need, or paste a list from a note or a message.',
   homeHint: 'Plan your next trip',
@@ -23,7 +24,7 @@ export const shoppingList = {
   atLeast: '{{amount}} or more',
   unpriced_one: '{{count}} entry has no price',
   unpriced_other: '{{count}} entries have no price',
-  overLimit: 'With these you would be about {{amount}} over your limit.',
+  overLimit: 'These would put you about {{amount}} over your limit.',
   toGet: 'To get',
   ticked: 'Ticked off',
   allTicked: 'All ticked off',

@@ -1,1 +1,25 @@
-export {};
+export const home = {
+  spentIn: 'Gastado en {{month}}',
+  noTripsThisMonth: 'Pon un límite y escanea mientras compras',
+  savedWithDiscounts: '{{amount}} de ahorro en descuentos',
+  includesActiveTrip: 'Incluye la compra en curso',
+  setBudget: 'Presupuesto',
+  editBudget: 'Cambiar',
+  monthlyBudget: 'Presupuesto mensual',
+  budgetAmount: 'Presupuesto al mes',
+  budgetHint:
+    'Cuentan todas las compras del mes. Cada compra mantiene su propio límite.',
+  leftOfBudget: 'Quedan {{amount}} de {{budget}}',
+  overBudget: '{{amount}} por encima de tu presupuesto de {{budget}}',
+  daysToGo_one: 'falta {{count}} día',
+  daysToGo_other: 'faltan {{count}} días',
+  monthlyRemainder: 'Quedan {{amount}} de tu presupuesto mensual',
+  monthlyExcess: '{{amount}} por encima de tu presupuesto mensual',
+  startTrip: 'Empezar compra',
+  tripInProgress: 'Compra en curso',
+  continueTrip: 'Seguir comprando',
+  recentTrips: 'Compras recientes',
+  seeAll: 'Ver todas',
+  emptyTitle: 'Aún no hay compras',
+  emptyHint: 'Tus tres últimas compras aparecerán aquí.',
+};

@@ -1,1 +1,22 @@
-export {};
+export const pricing = {
+  each: 'Unidad',
+  perUnit: 'por {{unit}}',
+  priceEach: '{{amount}} c/u',
+  pricePerUnit: '{{amount}} por {{unit}}',
+  units: {
+    g: 'g',
+    kg: 'kg',
+    '100g': '100\u00a0g',
+    lb: 'lb',
+    oz: 'oz',
+    l: 'L',
+  },
+  weight: 'Peso',
+  volume: 'Volumen',
+  multiBuy: '{{quantity}} por {{amount}}',
+  buyGetFree: '{{buyCount}} + {{getCount}} gratis',
+  buyGetReduced: '{{buyCount}} + {{getCount}} al −{{percent}}\u00a0%',
+  tier: '{{amount}} desde {{quantity}}',
+  leftAfterThis: 'Quedarán {{amount}}',
+  overAfterThis: 'Te pasarás por {{amount}}',
+};

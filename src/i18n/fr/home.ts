@@ -1,1 +1,25 @@
-export {};
+export const home = {
+  spentIn: 'Dépensé en {{month}}',
+  noTripsThisMonth: 'Fixez une limite, puis scannez en rayon',
+  savedWithDiscounts: '{{amount}} d’économies',
+  includesActiveTrip: 'Courses en cours comprises',
+  setBudget: 'Fixer un budget',
+  editBudget: 'Modifier',
+  monthlyBudget: 'Budget mensuel',
+  budgetAmount: 'Budget par mois',
+  budgetHint:
+    'Toutes les courses du mois y sont comptées. Chaque sortie garde sa propre limite.',
+  leftOfBudget: 'Il reste {{amount}} sur {{budget}}',
+  overBudget: 'Budget de {{budget}} dépassé de {{amount}}',
+  daysToGo_one: 'encore {{count}} jour',
+  daysToGo_other: 'encore {{count}} jours',
+  monthlyRemainder: 'Il reste {{amount}} de votre budget mensuel',
+  monthlyExcess: 'Budget mensuel dépassé de {{amount}}',
+  startTrip: 'Faire mes courses',
+  tripInProgress: 'Courses en cours',
+  continueTrip: 'Continuer les courses',
+  recentTrips: 'Dernières courses',
+  seeAll: 'Tout voir',
+  emptyTitle: 'Pas encore de courses',
+  emptyHint: 'Vos trois dernières sorties s’afficheront ici.',
+};

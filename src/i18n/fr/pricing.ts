@@ -1,1 +1,22 @@
-export {};
+export const pricing = {
+  each: 'Pièce',
+  perUnit: 'par {{unit}}',
+  priceEach: '{{amount}} pièce',
+  pricePerUnit: '{{amount}} par {{unit}}',
+  units: {
+    g: 'g',
+    kg: 'kg',
+    '100g': '100\u00a0g',
+    lb: 'lb',
+    oz: 'oz',
+    l: 'L',
+  },
+  weight: 'Poids',
+  volume: 'Volume',
+  multiBuy: '{{quantity}} pour {{amount}}',
+  buyGetFree: '{{buyCount}} + {{getCount}} en cadeau',
+  buyGetReduced: '{{buyCount}} + {{getCount}} à −{{percent}}\u00a0%',
+  tier: '{{amount}} dès {{quantity}}',
+  leftAfterThis: 'Il restera {{amount}}',
+  overAfterThis: 'Vous dépasserez de {{amount}}',
+};

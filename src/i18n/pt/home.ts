@@ -1,1 +1,25 @@
-export {};
+export const home = {
+  spentIn: 'Gasto em {{month}}',
+  noTripsThisMonth: 'Defina um limite e escaneie ao comprar',
+  savedWithDiscounts: '{{amount}} de economia em descontos',
+  includesActiveTrip: 'Inclui a compra em andamento',
+  setBudget: 'Definir orçamento',
+  editBudget: 'Alterar',
+  monthlyBudget: 'Orçamento mensal',
+  budgetAmount: 'Orçamento por mês',
+  budgetHint:
+    'Todas as compras do mês contam. Cada compra mantém o seu próprio limite.',
+  leftOfBudget: 'Restam {{amount}} de {{budget}}',
+  overBudget: '{{amount}} acima do orçamento de {{budget}}',
+  daysToGo_one: 'falta {{count}} dia',
+  daysToGo_other: 'faltam {{count}} dias',
+  monthlyRemainder: 'Restam {{amount}} do seu orçamento mensal',
+  monthlyExcess: '{{amount}} acima do seu orçamento mensal',
+  startTrip: 'Iniciar compra',
+  tripInProgress: 'Compra em andamento',
+  continueTrip: 'Continuar compra',
+  recentTrips: 'Compras recentes',
+  seeAll: 'Ver todas',
+  emptyTitle: 'Nenhuma compra ainda',
+  emptyHint: 'Suas três últimas compras aparecerão aqui.',
+};

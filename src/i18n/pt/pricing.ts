@@ -1,1 +1,22 @@
-export {};
+export const pricing = {
+  each: 'Unidade',
+  perUnit: 'por {{unit}}',
+  priceEach: '{{amount}} cada',
+  pricePerUnit: '{{amount}} por {{unit}}',
+  units: {
+    g: 'g',
+    kg: 'kg',
+    '100g': '100\u00a0g',
+    lb: 'lb',
+    oz: 'oz',
+    l: 'L',
+  },
+  weight: 'Peso',
+  volume: 'Volume',
+  multiBuy: '{{quantity}} por {{amount}}',
+  buyGetFree: 'Compre {{buyCount}}, ganhe {{getCount}}',
+  buyGetReduced: '{{buyCount}} + {{getCount}} com {{percent}}% de desconto',
+  tier: '{{amount}} a partir de {{quantity}}',
+  leftAfterThis: 'Restarão {{amount}}',
+  overAfterThis: 'Passará {{amount}} do limite',
+};

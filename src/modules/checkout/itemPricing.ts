@@ -1,3 +1,5 @@
+import { MAX_QUANTITY, MIN_QUANTITY } from '../money/limits';
+import { ExactDecimal } from '../money/minorUnits';
 import type { ItemPricing } from './types';
 
 export const DEFAULT_PRICING: ItemPricing = {
@@ -22,4 +24,10 @@ export function isCountedLine({ quantity, saleUnit }: LineQuantity): boolean {
 
 export function countUnits(line: LineQuantity): number {
   return isCountedLine(line) ? line.quantity : 1;
+}
+
+/** Returns null when `quantity + step` is outside the quantity limits. */
+export function stepQuantity(quantity: number, step: number): number | null {
+  const result = new ExactDecimal(quantity).plus(step).toNumber();
+  return result >= MIN_QUANTITY && result <= MAX_QUANTITY ? result : null;
 }

@@ -96,8 +96,4 @@ export function resizeBundle(
   return { ...bundle, quantity, ...createFixedDiscount(discountMinor) };
 }
 
-/** Returns null when `quantity + step` is outside the quantity limits. */
-export function stepQuantity(quantity: number, step: number): number | null {
-  const result = new ExactDecimal(quantity).plus(step).toNumber();
-  return result >= MIN_QUANTITY && result <= MAX_QUANTITY ? result : null;
-}
+export { stepQuantity } from '../checkout/itemPricing';

@@ -4,6 +4,7 @@ import { TitleBar } from '../../components/ui/layout/TitleBar';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { useItemEditor } from '../../hooks/items/useItemEditor';
 import { useKeyboardReset } from '../../hooks/items/useKeyboardReset';
+import { getItemTitle } from '../../hooks/shared/descriptions';
 import type { ScreenProps } from '../../hooks/shared/routes';
 import { DiscountField } from './DiscountField';
 import { NetPriceBar } from './NetPriceBar';
@@ -32,10 +33,15 @@ export function ItemEditorScreen({
     ...editor
   } = useItemEditor(route.params);
   const canAutoFocus = useKeyboardReset();
+  const { lastAddedItem } = editor;
+  // A toast would cover the price field of the next item.
+  const confirmation =
+    lastAddedItem &&
+    `✓ ${t('item.added', { description: getItemTitle(t, lastAddedItem) })}`;
   const header = (
     <TitleBar
       title={t(isNewItem ? 'itemEditor.newTitle' : 'itemEditor.editTitle')}
-      subtitle={trip.storeName ?? t('trip.untitled')}
+      subtitle={confirmation ?? trip.storeName ?? t('trip.untitled')}
       onBack={navigation.goBack}
     >
       {!isNewItem && (
@@ -50,7 +56,7 @@ export function ItemEditorScreen({
   );
   const footer = (
     <NetPriceBar
-      key={editor.addedCount}
+      key={lastAddedItem?.id}
       totals={line.totals}
       needsPrice={form.pricing?.needsPrice ?? false}
       budgetMinor={trip.budgetMinor}
@@ -64,7 +70,7 @@ export function ItemEditorScreen({
   return (
     <Screen header={header} footer={footer} isBusy={editor.isWriting}>
       {/* Mounting again scrolls to the top and repeats the automatic focus. */}
-      <ScreenScrollView key={`${editor.addedCount} ${canAutoFocus}`}>
+      <ScreenScrollView key={`${lastAddedItem?.id} ${canAutoFocus}`}>
         <PriceField
           form={form}
           autoFocus={canAutoFocus && editor.shouldFocusPrice}

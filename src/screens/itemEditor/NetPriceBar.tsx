@@ -37,7 +37,7 @@ function NetPrice({ totals, needsPrice }: NetPriceProps) {
   if (needsPrice) {
     return <Badge {...createNeedsPriceBadge(t)} />;
   }
-  const { netMinor, grossMinor } = totals;
+  const { netMinor, grossMinor, depositTotalMinor } = totals;
   return (
     <>
       <AmountText testID="net-price" variant="title" maxWidth={maxWidth}>
@@ -53,6 +53,13 @@ function NetPrice({ totals, needsPrice }: NetPriceProps) {
         >
           {formatAmount(grossMinor)}
         </AmountText>
+      )}
+      {depositTotalMinor > 0 && (
+        <AppText variant="detail" color="mutedText">
+          {t('itemEditor.plusDeposit', {
+            amount: formatAmount(depositTotalMinor),
+          })}
+        </AppText>
       )}
     </>
   );
@@ -74,22 +81,20 @@ export function NetPriceBar({
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <Row accessible style={styles.summary}>
-        <View style={styles.price}>
+      <View accessible>
+        <Row style={styles.captionBar}>
           <Caption>{t('item.netPrice')}</Caption>
-          <Row style={styles.amounts}>
-            <NetPrice {...price} />
-          </Row>
-        </View>
-        {price.totals && !price.needsPrice && (
-          <View style={styles.balance}>
+          {price.totals && !price.needsPrice && (
             <BalanceAfterItem
               totalMinor={price.totals.tripTotalMinor}
               budgetMinor={budgetMinor}
             />
-          </View>
-        )}
-      </Row>
+          )}
+        </Row>
+        <Row style={styles.amounts}>
+          <NetPrice {...price} />
+        </Row>
+      </View>
       <View style={styles.buttons}>
         {onSaveAndAddNext && (
           <ActionButton
@@ -119,8 +124,7 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     borderTopWidth: 1,
     borderColor: palette.border,
   },
-  summary: { alignItems: 'flex-end', rowGap: 0 },
-  price: { maxWidth: '100%' },
+  captionBar: { minHeight: 20, alignContent: 'center', rowGap: 0 },
   amounts: {
     minHeight: 30,
     justifyContent: 'flex-start',
@@ -128,7 +132,6 @@ const useStyles = createStyleHook(({ palette, pageMargin }) => ({
     rowGap: 0,
   },
   gross: { textDecorationLine: 'line-through' },
-  balance: { maxWidth: '100%', paddingBottom: space.xs },
   buttons: { flexDirection: 'row', gap: space.sm },
   addNextButton: { flexShrink: 1 },
 }));

@@ -1,4 +1,7 @@
-import { DEFAULT_PRICING } from '../../../src/modules/checkout/itemPricing';
+import {
+  DEFAULT_PRICING,
+  stepQuantity,
+} from '../../../src/modules/checkout/itemPricing';
 import { sumLines } from '../../../src/modules/checkout/lineSums';
 import {
   deriveUnitPrice,
@@ -222,3 +225,12 @@ test.each([
     ).toEqual(expected);
   },
 );
+
+test.each([
+  [1.1, -1, 0.1],
+  [9998, 1, 9999],
+  [1, -1, null],
+  [9999, 1, null],
+])('stepQuantity(%d, %d) is %s', (quantity, step, expected) => {
+  expect(stepQuantity(quantity, step)).toBe(expected);
+});

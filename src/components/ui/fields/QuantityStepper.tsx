@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { stepQuantity } from '../../../modules/money/pricing';
+import { stepQuantity } from '../../../modules/checkout/itemPricing';
 import { space } from '../../../theme/tokens';
 import { IconButton } from '../primitives/IconButton';
 
