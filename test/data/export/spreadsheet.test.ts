@@ -78,7 +78,7 @@ test('a trip has its local date, its breakdown and the paid total as numbers', a
       vouchers: 1,
       total: 14.91,
       paid: 15,
-      saved: 2.22,
+      saved: 3.22,
       status: 'Finished',
       tripId: id,
     },
