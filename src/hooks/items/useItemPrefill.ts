@@ -40,7 +40,11 @@ export function useItemPrefill(
     name !== '' && name === form.formState.defaultValues?.name;
   return {
     shouldSuggest: !isSuggestedName && !isStoredName,
-    productKey: (isSuggestedName && suggestion.productKey) || null,
+    /** The code of the suggestion or tag whose name the form still holds. */
+    productKey:
+      [suggestion, scannedTag].find(
+        source => source?.productKey && (source.name ?? '') === name,
+      )?.productKey ?? null,
     selectProduct({ lastPurchase, ...product }: KnownProduct) {
       const fields = {
         ...product,

@@ -4,6 +4,7 @@ import {
   normalizeCharacters,
 } from '../text/foldText';
 import { countCharacters, MAX_ITEM_NAME_LENGTH } from '../trips/limits';
+import { toVisibleName } from '../trips/names';
 import { readQuantity, splitQuantity } from './splitQuantity';
 import type { EntryDraft } from './types';
 
@@ -74,6 +75,7 @@ function splitLine(line: string, isOnlyLine: boolean): string[] {
       .map(removeMarkup)
       .filter(
         text =>
+          toVisibleName(text) !== null &&
           !PUNCTUATION_ONLY.test(text) &&
           (isOnlyLine || !TITLE.test(foldText(text))),
       ),
