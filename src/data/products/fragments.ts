@@ -1,6 +1,10 @@
 /** Orders `items` from the latest purchase, whatever the clock said at the time. */
 export const LATEST_FIRST = 'ORDER BY tripSequence DESC, itemNumber DESC';
 
+/** The condition that an item has a shelf price. A weighed label prices only its own package. */
+export const HAS_SHELF_PRICE =
+  "NOT needsPrice AND (saleUnit <> 'each' OR identityKey NOT GLOB 's:w:*')";
+
 /** The condition that a trip was completed in the `TimeRange` bound to ?1 and ?2. */
 export const TRIP_IN_RANGE =
   "state = 'completed' AND completedAt >= ?1 AND completedAt < ?2";
@@ -10,20 +14,37 @@ export function buildPurchaseTime(trip = 'trips'): string {
   return `coalesce(${trip}.completedAt, ${trip}.startedAt)`;
 }
 
-/** The condition that a row of `items` belongs to the product in the expression `productId`. */
-export function buildProductCondition(productId: string): string {
-  return `identityKey IN (SELECT identityKey FROM productIdentities AS member
-    WHERE member.productId = ${productId})`;
+interface ItemSelection {
+  /** Follows `storeKey`, as in "= ?1". */
+  storeTest?: string;
+  joinsTrips?: boolean;
 }
 
-/** A subquery for `column` of the product's latest item that meets `condition`. */
-export function buildLatestItemQuery(
-  column: string,
+/**
+ * The FROM and WHERE clauses for the items of the product in the expression `productId`.
+ * Without INDEXED BY, the planner prefers the narrower index and reads every purchase.
+ */
+export function buildProductItems(
   productId: string,
-  condition: string,
+  { storeTest, joinsTrips }: ItemSelection = {},
 ): string {
-  return `(SELECT ${column} FROM items
-    WHERE ${buildProductCondition(productId)} AND ${condition} ${LATEST_FIRST} LIMIT 1)`;
+  return `FROM items INDEXED BY ${storeTest ? 'itemsByIdentityAndStore' : 'itemsByIdentity'}
+    ${joinsTrips ? 'CROSS JOIN trips ON trips.id = tripId' : ''}
+    WHERE identityKey IN (SELECT identityKey FROM productIdentities AS member
+      WHERE member.productId = ${productId})
+    ${storeTest ? `AND items.storeKey ${storeTest}` : ''}`;
+}
+
+/** A subquery for the rowid of the product's latest item with a shelf price. */
+export function buildLastPriceQuery(
+  productId: string,
+  {
+    condition = 'true',
+    ...selection
+  }: ItemSelection & { condition?: string } = {},
+): string {
+  return `(SELECT items.rowid ${buildProductItems(productId, selection)}
+    AND ${HAS_SHELF_PRICE} AND ${condition} ${LATEST_FIRST} LIMIT 1)`;
 }
 
 function buildJsonBoolean(condition: string): string {

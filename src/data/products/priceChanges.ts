@@ -2,7 +2,8 @@ import type { PriceChange } from '../../modules/analytics/types';
 import type { TimeRange } from '../../modules/history/months';
 import type { SqlExecutor } from '../../services/sql';
 import {
-  buildProductCondition,
+  buildProductItems,
+  HAS_SHELF_PRICE,
   LATEST_FIRST,
   TRIP_IN_RANGE,
 } from './fragments';
@@ -19,10 +20,13 @@ export function selectPriceChanges(
   sql: SqlExecutor,
   { start, end }: TimeRange,
 ): Promise<PriceChange[]> {
-  const fromPrices = `FROM items INDEXED BY itemsByIdentityAndStore
-    CROSS JOIN trips ON trips.id = tripId
-    WHERE ${buildProductCondition('pairs.productId')} AND items.storeKey IS pairs.storeKey
-      AND ${SEQUENCE_IN_RANGE} AND ${TRIP_IN_RANGE} AND unitPriceMinor > 0`;
+  const fromItems = buildProductItems('pairs.productId', {
+    storeTest: 'IS pairs.storeKey',
+  });
+  // With a join to trips, SQLite would sort every price instead of stopping at the first.
+  const fromPrices = `${fromItems}
+      AND ${SEQUENCE_IN_RANGE} AND unitPriceMinor > 0 AND ${HAS_SHELF_PRICE}
+      AND (SELECT ${TRIP_IN_RANGE} FROM trips WHERE trips.id = tripId)`;
   return sql.execute(
     `WITH bounds AS MATERIALIZED (
        SELECT min(sequence) AS minSequence, max(sequence) AS maxSequence

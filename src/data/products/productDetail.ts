@@ -10,9 +10,10 @@ import { assertStoredTimestamps } from '../rows/columns';
 import { selectValue, selectValues } from '../rows/statements';
 import type { StorageContext } from '../storageContext';
 import {
-  buildProductCondition,
+  buildProductItems,
   buildPurchaseQuery,
   buildPurchaseTime,
+  HAS_SHELF_PRICE,
   LATEST_FIRST,
 } from './fragments';
 import { buildProductIdQuery } from './identityRows';
@@ -32,11 +33,11 @@ async function selectPricePoints(
     (await selectValue<string>(
       sql,
       `SELECT json_group_array(json_object('purchasedAt', ${buildPurchaseTime()},
-         'unitPriceMinor', unitPriceMinor, 'storeName', stores.name)
+         'unitPriceMinor', unitPriceMinor,
+         'storeName', (SELECT name FROM stores WHERE storeKey = trips.storeKey))
          ORDER BY ${buildPurchaseTime()}, itemNumber)
-       FROM items CROSS JOIN trips ON trips.id = tripId
-       LEFT JOIN stores ON stores.storeKey = trips.storeKey
-       WHERE ${buildProductCondition('?')} AND saleUnit = ? AND NOT needsPrice
+       ${buildProductItems('?', { joinsTrips: true })}
+         AND saleUnit = ? AND ${HAS_SHELF_PRICE}
          AND tripSequence >= ? AND ${buildPurchaseTime()} BETWEEN ? AND ?`,
       [
         productId,
@@ -97,8 +98,8 @@ export async function listPurchases(
   const purchases = await selectValues<string>(
     database,
     `SELECT ${buildPurchaseQuery('itemRowId')} AS purchase FROM (
-       SELECT rowid AS itemRowId, tripSequence, itemNumber FROM items
-       WHERE ${buildProductCondition(buildProductIdQuery('?1'))}
+       SELECT rowid AS itemRowId, tripSequence, itemNumber
+       ${buildProductItems(buildProductIdQuery('?1'))}
        ${LATEST_FIRST} LIMIT ?2 OFFSET ?3) ${LATEST_FIRST}`,
     [productId, limit, offset],
   );

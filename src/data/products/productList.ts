@@ -4,7 +4,7 @@ import type {
 } from '../../modules/products/types';
 import { selectValue } from '../rows/statements';
 import type { StorageContext } from '../storageContext';
-import { buildLatestItemQuery, buildPurchaseQuery } from './fragments';
+import { buildLastPriceQuery, buildPurchaseQuery } from './fragments';
 import { buildSearchCondition } from './search';
 import { selectProducts } from './selectProducts';
 
@@ -17,9 +17,8 @@ const ORDER_TERMS: Record<ProductOrder, string> = {
 
 /** The columns of a `ProductSummary` in `products`. */
 export function buildSummaryColumns(): string {
-  const rowId = buildLatestItemQuery('rowid', 'products.id', 'NOT needsPrice');
   return `id AS productId, name, purchaseCount, changeRatio, changeStartedAt,
-    ${buildPurchaseQuery(rowId)} AS lastPurchase`;
+    ${buildPurchaseQuery(buildLastPriceQuery('products.id'))} AS lastPurchase`;
 }
 
 export function listProducts(

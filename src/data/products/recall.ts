@@ -7,7 +7,7 @@ import { toStorableText } from '../../modules/text/storableText';
 import type { SqlExecutor } from '../../services/sql';
 import { getStoreKey } from '../rows/storeRows';
 import type { StorageContext } from '../storageContext';
-import { buildLatestItemQuery, buildPurchaseQuery } from './fragments';
+import { buildLastPriceQuery, buildPurchaseQuery } from './fragments';
 import { buildProductIdQuery } from './identityRows';
 import { selectProducts } from './selectProducts';
 
@@ -27,14 +27,10 @@ interface RecallOptions {
 }
 
 /** The columns of a `KnownProduct` in `products`, with the store's key in ?1. */
-export function buildKnownProductColumns(itemCondition = 'true'): string {
-  const buildLatestRowId = (storeCondition: string) =>
-    buildLatestItemQuery(
-      'rowid',
-      'products.id',
-      `NOT needsPrice AND ${storeCondition} AND ${itemCondition}`,
-    );
-  const rowId = `coalesce(${buildLatestRowId('storeKey = ?1')}, ${buildLatestRowId('true')})`;
+export function buildKnownProductColumns(condition?: string): string {
+  const rowId = `coalesce(
+    ${buildLastPriceQuery('products.id', { condition, storeTest: '= ?1' })},
+    ${buildLastPriceQuery('products.id', { condition })})`;
   return `products.id AS productId, products.name,
     (SELECT productKey FROM productIdentities CROSS JOIN items USING (identityKey)
      WHERE productId = products.id AND productIdentities.identityKey NOT GLOB 'n:*'

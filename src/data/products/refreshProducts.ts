@@ -4,9 +4,10 @@ import { createSearchKey } from '../../modules/text/textKeys';
 import type { SqlExecutor } from '../../services/sql';
 import { insertRows } from '../rows/statements';
 import {
-  buildLatestItemQuery,
-  buildProductCondition,
+  buildLastPriceQuery,
+  buildProductItems,
   buildPurchaseTime,
+  HAS_SHELF_PRICE,
   LATEST_FIRST,
 } from './fragments';
 import { takeStaleIdentities, updateIdentities } from './identityRows';
@@ -27,16 +28,17 @@ interface ProductFacts {
 }
 
 function selectProductFacts(tx: SqlExecutor, productIds: string[]) {
+  const fromItems = buildProductItems('value');
   const lastTime = buildPurchaseTime('lastTrip');
   return tx.execute<ProductFacts>(
     `SELECT value AS id,
        coalesce((SELECT name FROM productEdits WHERE identityKey = value),
-         ${buildLatestItemQuery('name', 'value', 'name IS NOT NULL')}) AS name,
+         (SELECT name ${fromItems} AND name IS NOT NULL ${LATEST_FIRST})) AS name,
        (SELECT name FROM products WHERE products.id = value) AS previousName,
        (SELECT sum(purchaseCount) FROM productIdentities WHERE productId = value)
          AS purchaseCount,
        (SELECT json_group_array(tripSequence) FROM (
-         SELECT tripSequence FROM items WHERE ${buildProductCondition('value')}
+         SELECT tripSequence ${fromItems}
          ${LATEST_FIRST} LIMIT ${SCORED_PURCHASE_COUNT})) AS recentSequences,
        1.0 * (lastItem.unitPriceMinor - firstItem.unitPriceMinor) / firstItem.unitPriceMinor
          AS changeRatio,
@@ -44,12 +46,12 @@ function selectProductFacts(tx: SqlExecutor, productIds: string[]) {
          AS changeStartedAt
      FROM json_each(?)
      LEFT JOIN items AS lastItem ON lastItem.unitPriceMinor > 0
-       AND lastItem.rowid = ${buildLatestItemQuery('rowid', 'value', 'NOT needsPrice')}
+       AND lastItem.rowid = ${buildLastPriceQuery('value')}
      LEFT JOIN trips AS lastTrip ON lastTrip.id = lastItem.tripId
      LEFT JOIN items AS firstItem ON firstItem.rowid = (
-       SELECT items.rowid FROM items CROSS JOIN trips ON trips.id = tripId
-       WHERE ${buildProductCondition('value')} AND items.storeKey IS lastItem.storeKey
-         AND saleUnit = lastItem.saleUnit AND unitPriceMinor > 0
+       SELECT items.rowid
+       ${buildProductItems('value', { storeTest: 'IS lastItem.storeKey', joinsTrips: true })}
+         AND saleUnit = lastItem.saleUnit AND unitPriceMinor > 0 AND ${HAS_SHELF_PRICE}
          AND tripSequence >= unixepoch(${lastTime}, '-1 year', '-1 day') * 1000
          AND tripSequence < lastItem.tripSequence
          AND ${buildPurchaseTime()} BETWEEN date(${lastTime}, '-1 year') AND ${lastTime}

@@ -1,6 +1,6 @@
-import dayjs from 'dayjs';
 import { createShapeKeys } from '../../modules/products/lookupKeys';
 import { findMisreadName } from '../../modules/products/nameMatching';
+import { selectRecentPurchases } from '../../modules/products/priceComparison';
 import type {
   ProductReference,
   ScannedProduct,
@@ -11,7 +11,6 @@ import { recallProduct } from './recall';
 import { selectStorePrices } from './storePrices';
 
 const NEIGHBOUR_COUNT = 8;
-const RECENT_DAY_COUNT = 90;
 
 /** Compares `name` only with the names that sort beside it, forwards and backwards. */
 async function selectMisreadProduct(sql: SqlExecutor, name: string) {
@@ -53,12 +52,8 @@ export async function recallScannedProduct(
     product.productId,
     trip,
   );
-  const currentTime = dayjs(getCurrentTime());
   return {
     ...product,
-    recentPrices: storePrices.filter(
-      ({ purchasedAt }) =>
-        Math.abs(currentTime.diff(purchasedAt, 'day')) <= RECENT_DAY_COUNT,
-    ),
+    recentPrices: selectRecentPurchases(storePrices, getCurrentTime()),
   };
 }

@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../../services/sql';
 import { selectValues } from '../rows/statements';
 import { getStoreKey } from '../rows/storeRows';
 import {
-  buildLatestItemQuery,
+  buildLastPriceQuery,
   buildPurchaseQuery,
   LATEST_FIRST,
 } from './fragments';
@@ -15,11 +15,10 @@ export async function selectStorePrices(
   productId: string,
   { storeName = null as string | null, tripId = '' } = {},
 ): Promise<Purchase[]> {
-  const rowId = buildLatestItemQuery(
-    'rowid',
-    '?1',
-    'NOT needsPrice AND storeKey IS store.storeKey AND tripId <> ?3',
-  );
+  const rowId = buildLastPriceQuery('?1', {
+    storeTest: 'IS store.storeKey',
+    condition: 'tripId <> ?3',
+  });
   const purchases = await selectValues<string>(
     sql,
     `SELECT ${buildPurchaseQuery('latest.rowid', '?2')} AS purchase

@@ -8,8 +8,8 @@ import { buildSearchCondition } from './search';
 import { selectProducts } from './selectProducts';
 
 /** These bounds make the cost independent of the number of products. */
-const FREQUENT_CANDIDATE_COUNT = 150;
-const INDEXED_CANDIDATE_COUNT = 10;
+const FREQUENT_CANDIDATE_COUNT = 100;
+const INDEXED_CANDIDATE_COUNT = 8;
 
 interface SuggestionQuery {
   searchText: string;
@@ -52,7 +52,7 @@ function buildMatchingQuery(searchText: string) {
       FROM (SELECT * FROM (SELECT id, frequencyScore, searchKey FROM products
           ORDER BY frequencyScore DESC LIMIT ${FREQUENT_CANDIDATE_COUNT}) WHERE ${condition}
         UNION SELECT * FROM (${buildLookup('?4')} UNION ALL ${buildLookup('?5')}
-          LIMIT ${INDEXED_CANDIDATE_COUNT}))`,
+          LIMIT max(?2, ${INDEXED_CANDIDATE_COUNT})))`,
     parameters: [word, ...createWordKeys(word), ...parameters],
   };
 }

@@ -1,4 +1,8 @@
-import { isStoreAssignedKey, normalizeProductKey } from '../codes/productKeys';
+import {
+  isStoreAssignedKey,
+  isWeighedLabelKey,
+  normalizeProductKey,
+} from '../codes/productKeys';
 import { foldText } from '../text/foldText';
 import { removePunctuation } from '../text/textKeys';
 
@@ -9,7 +13,7 @@ export function createNameKey(name: string): string {
 
 /**
  * Identifies an item by its code, or else by its name; null when it has neither.
- * Storage appends the store to a key that starts with "s:".
+ * Storage appends the store to a key that starts with "s:"; "s:w:" is a weighed label.
  */
 export function createIdentityKey({
   name,
@@ -19,7 +23,8 @@ export function createIdentityKey({
   productKey?: string | null;
 }): string | null {
   if (productKey) {
-    return `${isStoreAssignedKey(productKey) ? 's' : 'c'}:${normalizeProductKey(productKey)}`;
+    const storePrefix = isWeighedLabelKey(productKey) ? 's:w' : 's';
+    return `${isStoreAssignedKey(productKey) ? storePrefix : 'c'}:${normalizeProductKey(productKey)}`;
   }
   const nameKey = createNameKey(name ?? '');
   return nameKey ? `n:${nameKey}` : null;

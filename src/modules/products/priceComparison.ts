@@ -1,5 +1,8 @@
+import dayjs from 'dayjs';
 import type { MinorAmount } from '../money/types';
 import type { Purchase, ScannedProduct } from './types';
+
+const RECENT_DAY_COUNT = 90;
 
 type Price = Pick<Purchase, 'unitPriceMinor' | 'saleUnit'>;
 
@@ -8,6 +11,16 @@ export interface PriceComparison {
   differenceMinor: MinorAmount | null;
   /** The lowest recent price at another named store, when it is below `price`. */
   cheaperPurchase: Purchase | null;
+}
+
+export function selectRecentPurchases(
+  purchases: Purchase[],
+  time: dayjs.ConfigType,
+): Purchase[] {
+  return purchases.filter(
+    ({ purchasedAt }) =>
+      Math.abs(dayjs(time).diff(purchasedAt, 'day')) <= RECENT_DAY_COUNT,
+  );
 }
 
 /** Lowest price first. Omits other units, and free items, which had no shelf price. */
@@ -22,9 +35,12 @@ function sortComparablePrices(
     .sort((first, second) => first.unitPriceMinor - second.unitPriceMinor);
 }
 
-/** Those of `purchases` with the lowest price in the first one's unit, unless none is higher. */
+/** The lowest prices in the unit and near the time of `purchases[0]`, unless none is higher. */
 export function findCheapestPurchases(purchases: Purchase[]): Purchase[] {
-  const prices = sortComparablePrices(purchases, purchases[0]?.saleUnit);
+  const prices = sortComparablePrices(
+    selectRecentPurchases(purchases, purchases[0]?.purchasedAt),
+    purchases[0]?.saleUnit,
+  );
   const cheapestPurchases = prices.filter(
     purchase => purchase.unitPriceMinor === prices[0]?.unitPriceMinor,
   );

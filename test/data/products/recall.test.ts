@@ -1,4 +1,7 @@
-import { compareWithHistory } from '../../../src/modules/products/priceComparison';
+import {
+  compareWithHistory,
+  findCheapestPurchases,
+} from '../../../src/modules/products/priceComparison';
 import { openTestDevice } from '../support/testDevice';
 
 const GTIN = '09521234001005';
@@ -152,4 +155,34 @@ test('a misread tag is compared with last time and with other stores', async () 
     compareWithHistory({ unitPriceMinor: 799, saleUnit: 'kg' }, product),
   ).toEqual({ differenceMinor: null, cheaperPurchase: null });
   expect(await scanName('Ground coffee 750 g')).toBeNull();
+});
+
+test('a weighed label recalls its name, and its package price is never compared', async () => {
+  const label = { productKey: '212345', name: 'Minced beef' };
+  await device.completeTrip({}, [{ ...label, unitPriceMinor: 749 }]);
+  await device.completeTrip({}, [{ ...label, unitPriceMinor: 1208 }]);
+  const product = await recallAt('Corner Market', { productKey: '212345' });
+  expect(product).toMatchObject({ name: 'Minced beef', lastPurchase: null });
+  expect(await products.getProduct(product.productId)).toMatchObject({
+    purchaseCount: 2,
+    changeRatio: null,
+  });
+  expect(await device.storage.analytics.listPriceChanges(3)).toEqual([]);
+});
+
+test('an old price is not called the cheapest', async () => {
+  for (const [time, storeName, unitPriceMinor] of [
+    ['2020-01-01', 'A', 99],
+    ['2026-12-01', 'B', 149],
+    ['2027-01-01', 'C', 159],
+  ]) {
+    await device.completeTrip({ time, storeName }, [
+      { name: 'Milk', unitPriceMinor },
+    ]);
+  }
+  const { productId } = await recallAt(null, { name: 'Milk' });
+  const { storePrices } = await products.getProduct(productId);
+  expect(findCheapestPurchases(storePrices)).toMatchObject([
+    { storeName: 'B' },
+  ]);
 });
