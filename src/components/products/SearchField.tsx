@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useAppTheme } from '../../theme/appTheme';
 import { TextField } from '../ui/fields/TextField';
 import { Icon } from '../ui/primitives/Icon';
 import { IconButton } from '../ui/primitives/IconButton';
@@ -15,7 +16,9 @@ export function SearchField(props: SearchFieldProps) {
   return (
     <TextField
       {...props}
-      placeholder={props.label}
+      placeholder={
+        useAppTheme().isStacked ? t('history.shortSearch') : props.label
+      }
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -12,12 +12,19 @@ import { formatAmount } from '../../modules/money/formatNumber';
 import { ListRowButton } from '../ui/layout/ListRow';
 import { Icon } from '../ui/primitives/Icon';
 
+interface TripRowProps {
+  trip: HistoryEntry;
+  /** The row stands under a heading that names its year. */
+  omitsYear?: boolean;
+}
+
 /** A completed trip; opens its detail screen. */
-export const TripRow = memo(({ trip }: { trip: HistoryEntry }) => {
+export const TripRow = memo(({ trip, omitsYear }: TripRowProps) => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const format = usePreferences();
-  const { formatDate } = useDateFormatter();
+  const dates = useDateFormatter();
+  const formatDate = omitsYear ? dates.formatDayAndMonth : dates.formatDate;
   const status = calculateBudgetStatus({
     ...trip,
     totalMinor: trip.spentMinor,

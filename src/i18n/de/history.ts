@@ -5,6 +5,7 @@ export const history = {
     products: 'Produkte',
   },
   search: 'Geschäft oder Artikel suchen',
+  shortSearch: 'Suchen',
   clearSearch: 'Suche löschen',
   monthFilter: 'Monat',
   allMonths: 'Alle Monate',

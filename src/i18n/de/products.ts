@@ -26,7 +26,7 @@ export const product = {
   bought_one: '{{count}}-mal gekauft',
   bought_other: '{{count}}-mal gekauft',
   lastPrice: 'Letzter Preis',
-  noPrice: 'Dieses Produkt hat noch keinen Preis.',
+  noPrice: 'Es gibt noch keinen Preis zum Vergleichen.',
   changeSince: '{{change}} seit {{month}}',
   chartSummary:
     'Preise von {{start}} bis {{end}}: niedrigster {{lowest}}, höchster {{highest}}',

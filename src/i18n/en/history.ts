@@ -2,6 +2,7 @@ export const history = {
   view: 'Show',
   views: { trips: 'Trips', products: 'Products' },
   search: 'Search stores and items',
+  shortSearch: 'Search',
   clearSearch: 'Clear search',
   monthFilter: 'Month',
   allMonths: 'All months',

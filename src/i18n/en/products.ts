@@ -25,7 +25,7 @@ export const product = {
   bought_one: 'Bought {{count}} time',
   bought_other: 'Bought {{count}} times',
   lastPrice: 'Last price',
-  noPrice: 'This product has no price yet.',
+  noPrice: 'There is no price to compare yet.',
   changeSince: '{{change}} since {{month}}',
   chartSummary:
     'Prices from {{start}} to {{end}}: lowest {{lowest}}, highest {{highest}}',

@@ -5,6 +5,7 @@ export const history = {
     products: 'Productos',
   },
   search: 'Buscar tiendas y artículos',
+  shortSearch: 'Buscar',
   clearSearch: 'Borrar búsqueda',
   monthFilter: 'Mes',
   allMonths: 'Todos los meses',

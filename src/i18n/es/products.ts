@@ -26,7 +26,7 @@ export const product = {
   bought_one: 'Comprado {{count}} vez',
   bought_other: 'Comprado {{count}} veces',
   lastPrice: 'Último precio',
-  noPrice: 'Este producto aún no tiene precio.',
+  noPrice: 'Aún no hay un precio para comparar.',
   changeSince: '{{change}} desde {{month}}',
   chartSummary:
     'Precios de {{start}} a {{end}}: mínimo {{lowest}}, máximo {{highest}}',

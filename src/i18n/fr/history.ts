@@ -5,6 +5,7 @@ export const history = {
     products: 'Produits',
   },
   search: 'Chercher un magasin, un article',
+  shortSearch: 'Chercher',
   clearSearch: 'Effacer la recherche',
   monthFilter: 'Mois',
   allMonths: 'Tous les mois',

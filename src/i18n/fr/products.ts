@@ -25,7 +25,7 @@ export const product = {
   bought_one: 'Acheté {{count}} fois',
   bought_other: 'Acheté {{count}} fois',
   lastPrice: 'Dernier prix',
-  noPrice: 'Ce produit n’a pas encore de prix.',
+  noPrice: 'Il n’y a pas encore de prix à comparer.',
   changeSince: '{{change}} depuis {{month}}',
   chartSummary:
     'Prix de {{start}} à {{end}}\u00a0: minimum {{lowest}}, maximum {{highest}}',

@@ -5,6 +5,7 @@ export const history = {
     products: 'Produtos',
   },
   search: 'Buscar lojas e itens',
+  shortSearch: 'Buscar',
   clearSearch: 'Limpar busca',
   monthFilter: 'Mês',
   allMonths: 'Todos os meses',

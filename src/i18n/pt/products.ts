@@ -26,7 +26,7 @@ export const product = {
   bought_one: 'Comprado {{count}} vez',
   bought_other: 'Comprado {{count}} vezes',
   lastPrice: 'Último preço',
-  noPrice: 'Este produto ainda não tem preço.',
+  noPrice: 'Ainda não há preço para comparar.',
   changeSince: '{{change}} desde {{month}}',
   chartSummary:
     'Preços de {{start}} a {{end}}: mínimo {{lowest}}, máximo {{highest}}',

@@ -33,7 +33,7 @@ function renderRow({ item: { entry, monthSummary } }: { item: HistoryRow }) {
   return (
     <ListCell>
       {monthSummary && <MonthHeading summary={monthSummary} />}
-      <TripRow trip={entry} />
+      <TripRow trip={entry} omitsYear />
     </ListCell>
   );
 }

@@ -75,7 +75,8 @@ function PriceHistory({ product, purchase }: PriceProps) {
   const [showsAllYears, setShowsAllYears] = useState(false);
   const points =
     useAllPricePoints(showsAllYears ? product : null) ?? product.pricePoints;
-  const hasChart = points[0]?.purchasedAt !== purchase.purchasedAt;
+  const hasChart =
+    points[0]?.purchasedAt !== points[points.length - 1]?.purchasedAt;
   return (
     <>
       {hasChart && <PriceChart points={points} lastPurchase={purchase} />}

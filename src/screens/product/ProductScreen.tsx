@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 import { ListCell } from '../../components/ui/layout/ListRow';
 import { QueryFallback } from '../../components/ui/layout/QueryFallback';
 import {
@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../hooks/shared/routes';
 import { useAddToList } from '../../hooks/shoppingList/useAddToList';
 import { PriceCard } from './PriceCard';
 import { ProductSheets, type SheetName } from './ProductSheets';
-import { PurchaseRow, StorePrices } from './PurchaseRows';
+import { createPurchaseSections } from './PurchaseRows';
 
 export function ProductScreen({ navigation, route }: ScreenProps<'Product'>) {
   const { t } = useTranslation();
@@ -77,28 +77,36 @@ export function ProductScreen({ navigation, route }: ScreenProps<'Product'>) {
         )
       }
     >
-      <FlatList
+      <SectionList
         {...listProps}
-        testID="purchase-list"
-        data={purchases}
+        sections={createPurchaseSections(
+          t,
+          product.storePrices,
+          purchases ?? [],
+        )}
         keyExtractor={purchase => purchase.itemId}
-        renderItem={({ item: purchase }) => <PurchaseRow purchase={purchase} />}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => (
+          <ListCell>
+            <SectionHeading title={section.title} />
+          </ListCell>
+        )}
         ListHeaderComponent={
           <ListCell>
             <PriceCard product={product} />
-            <StorePrices purchases={product.storePrices} />
-            <SectionHeading title={t('product.purchases')} />
           </ListCell>
         }
-        ListEmptyComponent={<QueryFallback query={purchasesQuery} />}
         ListFooterComponent={
-          purchases && purchases.length < purchaseCount ? (
-            <ActionButton
-              variant="link"
-              label={t('product.showEarlier')}
-              onPress={() => purchasesQuery.fetchNextPage()}
-            />
-          ) : null
+          <>
+            {!purchases && <QueryFallback query={purchasesQuery} />}
+            {purchases && purchases.length < purchaseCount && (
+              <ActionButton
+                variant="link"
+                label={t('product.showEarlier')}
+                onPress={() => purchasesQuery.fetchNextPage()}
+              />
+            )}
+          </>
         }
       />
       <ProductSheets

@@ -1,12 +1,13 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCell, ListRowButton } from '../../components/ui/layout/ListRow';
-import { SectionHeading } from '../../components/ui/layout/SectionHeading';
 import { Icon } from '../../components/ui/primitives/Icon';
 import { usePricingText } from '../../hooks/items/usePricingText';
 import { useRuntime } from '../../hooks/shared/contexts';
 import { useStackNavigation } from '../../hooks/shared/routes';
 import { useDateFormatter } from '../../hooks/shared/usePreferences';
+import { isCountedLine } from '../../modules/checkout/itemPricing';
 import { findCheapestPurchases } from '../../modules/products/priceComparison';
 import type { Purchase } from '../../modules/products/types';
 
@@ -19,46 +20,44 @@ function useOpenTrip() {
       : navigation.navigate('TripDetail', { tripId });
 }
 
-/** `purchases` holds the latest at each store, latest first. */
-export function StorePrices({ purchases }: { purchases: Purchase[] }) {
+interface StorePriceRowProps {
+  purchase: Purchase;
+  isCheapest: boolean;
+}
+
+const StorePriceRow = memo(({ purchase, isCheapest }: StorePriceRowProps) => {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { formatUnitPrice } = usePricingText();
   const openTrip = useOpenTrip();
-  if (purchases.every(purchase => purchase.storeName === null)) {
-    return null;
-  }
-  const cheapestPurchases = findCheapestPurchases(purchases);
   return (
-    <>
-      <SectionHeading title={t('product.storePrices')} />
-      {[...new Set([...cheapestPurchases, ...purchases])].map(purchase => (
-        <ListRowButton
-          key={purchase.itemId}
-          leading={<Icon name="storefront-outline" color="brandText" />}
-          title={purchase.storeName ?? t('trip.unknownStore')}
-          subtitle={formatDate(purchase.purchasedAt)}
-          amount={formatUnitPrice(purchase)}
-          badge={
-            cheapestPurchases.includes(purchase)
-              ? { label: t('product.cheapest'), tone: 'success' }
-              : undefined
-          }
-          onPress={() => openTrip(purchase)}
-        />
-      ))}
-    </>
+    <ListCell>
+      <ListRowButton
+        leading={<Icon name="storefront-outline" color="brandText" />}
+        title={purchase.storeName ?? t('trip.unknownStore')}
+        subtitle={formatDate(purchase.purchasedAt)}
+        amount={formatUnitPrice(purchase)}
+        badge={
+          isCheapest
+            ? { label: t('product.cheapest'), tone: 'success' }
+            : undefined
+        }
+        onPress={() => openTrip(purchase)}
+      />
+    </ListCell>
   );
-}
+});
 
-export const PurchaseRow = memo(({ purchase }: { purchase: Purchase }) => {
+const PurchaseRow = memo(({ purchase }: { purchase: Purchase }) => {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const { formatUnitPrice, formatQuantity, describeOffer } = usePricingText();
   const openTrip = useOpenTrip();
   const { quantity, saleUnit, offer } = purchase;
   const storeName = purchase.storeName ?? t('trip.unknownStore');
-  const quantityText = `${saleUnit === 'each' ? '×\u00a0' : ''}${formatQuantity(purchase)}`;
+  const quantityText = isCountedLine(purchase)
+    ? t('common.items', { count: quantity })
+    : formatQuantity(purchase);
   return (
     <ListCell>
       <ListRowButton
@@ -79,3 +78,32 @@ export const PurchaseRow = memo(({ purchase }: { purchase: Purchase }) => {
     </ListCell>
   );
 });
+
+/** The stores, cheapest first and then latest first, and the purchases. */
+export function createPurchaseSections(
+  t: TFunction,
+  storePrices: Purchase[],
+  purchases: Purchase[],
+) {
+  const cheapestPurchases = findCheapestPurchases(storePrices);
+  const storeSection = {
+    title: t('product.storePrices'),
+    data: [...new Set([...cheapestPurchases, ...storePrices])],
+    renderItem: ({ item }: { item: Purchase }) => (
+      <StorePriceRow
+        purchase={item}
+        isCheapest={cheapestPurchases.includes(item)}
+      />
+    ),
+  };
+  const purchaseSection = {
+    title: t('product.purchases'),
+    data: purchases,
+    renderItem: ({ item }: { item: Purchase }) => (
+      <PurchaseRow purchase={item} />
+    ),
+  };
+  return storePrices.some(purchase => purchase.storeName !== null)
+    ? [storeSection, purchaseSection]
+    : [purchaseSection];
+}
