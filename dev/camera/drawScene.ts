@@ -1,8 +1,8 @@
+import { getLongEdge } from '../../src/modules/geometry/frames';
 import { calculateFramingBox } from '../../src/modules/geometry/framingBox';
 import type { Size } from '../../src/modules/geometry/types';
 import {
   createDrawingContext,
-  getLongEdge,
   scaleSize,
   type DrawingContext,
 } from '../canvas';

@@ -1,5 +1,6 @@
+import { getLongEdge } from '../../src/modules/geometry/frames';
 import type { ImageResizer } from '../../src/services/images';
-import { encodeJpeg, getLongEdge, rasterizeBitmap, scaleSize } from '../canvas';
+import { encodeJpeg, rasterizeBitmap, scaleSize } from '../canvas';
 import type { PreviewFileSystem } from './fileSystem';
 
 export function createImageResizer(

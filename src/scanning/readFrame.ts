@@ -2,12 +2,14 @@ import {
   mapImageFrameToView,
   mapViewFrameToImage,
 } from '../modules/geometry/coverMapping';
+import { getLongEdge } from '../modules/geometry/frames';
 import type { Frame, Size } from '../modules/geometry/types';
 import { createTextKey } from '../modules/liveReading/tagIdentity';
 import type { FrameReading } from '../modules/liveReading/types';
 import type { AmountSyntax } from '../modules/money/types';
 import { parsePriceTag } from '../modules/priceTags/parsePriceTag';
 import type { RecognizedLine } from '../modules/priceTags/types';
+import type { RecognitionOptions } from '../services/priceReader';
 import type { Services } from '../services/services';
 import { createSharedImage, type SharedImage } from './sharedImage';
 
@@ -24,18 +26,23 @@ export interface CameraFrame {
   framingBox: Frame;
 }
 
-export type ScaledImage = SharedImage & Size;
+export type ScaledImage = SharedImage & Size & RecognitionOptions;
 
 const JPEG_QUALITY = 92;
 /**
- * The framing box's long edge in pixels, for successive passes. An engine
- * repeats its mistakes at one scale, so only different scales confirm a price.
+ * Successive passes, by the framing box's long edge in pixels. An engine repeats
+ * its mistakes at one scale, so only different scales confirm a price. The first
+ * two are the cheapest, since they settle most tags.
  */
-const FRAMING_BOX_EDGES = [704, 544, 864, 448, 1024, 624];
-
-function getLongEdge({ width, height }: Size): number {
-  return Math.max(width, height);
-}
+const PASSES = [
+  { boxEdge: 704, detectionRatio: 0.7, canEnlarge: false },
+  { boxEdge: 480, detectionRatio: 0.7, canEnlarge: true },
+  { boxEdge: 544, detectionRatio: 1, canEnlarge: true },
+  { boxEdge: 864, detectionRatio: 1, canEnlarge: true },
+  { boxEdge: 640, detectionRatio: 1, canEnlarge: true },
+  { boxEdge: 1024, detectionRatio: 1, canEnlarge: true },
+];
+const MAX_DETECTION_EDGE = 960;
 
 /** Writes the upright copy of `frame` for the pass `passIndex`. The caller releases it. */
 export async function scaleCameraFrame(
@@ -43,14 +50,23 @@ export async function scaleCameraFrame(
   { path, viewSize, framingBox }: CameraFrame,
   passIndex: number,
 ): Promise<ScaledImage> {
-  const boxEdge = FRAMING_BOX_EDGES[passIndex % FRAMING_BOX_EDGES.length]!;
+  const { boxEdge, detectionRatio, canEnlarge } =
+    PASSES[passIndex % PASSES.length]!;
   const scale = boxEdge / getLongEdge(framingBox);
+  const maxEdge = Math.round(getLongEdge(viewSize) * scale);
   const image = await imageResizer.resizeImage(path, {
-    maxEdge: Math.round(getLongEdge(viewSize) * scale),
+    maxEdge,
     quality: JPEG_QUALITY,
-    canEnlarge: true,
+    canEnlarge,
   });
-  return { ...image, ...createSharedImage(fileSystem, image.path) };
+  return {
+    ...image,
+    ...createSharedImage(fileSystem, image.path),
+    detectionEdge: Math.min(
+      MAX_DETECTION_EDGE,
+      Math.round(maxEdge * detectionRatio),
+    ),
+  };
 }
 
 /** `framingBox` is in the coordinates of `lines`. */
@@ -73,7 +89,9 @@ export async function readFrame(
   syntax: AmountSyntax,
 ): Promise<FrameReading> {
   const reading = parseFrame(
-    await priceReader.readLines(image.path),
+    await priceReader.readLines(image.path, {
+      detectionEdge: image.detectionEdge,
+    }),
     syntax,
     mapViewFrameToImage(framingBox, image, viewSize),
   );

@@ -147,7 +147,7 @@ describe('the panel', () => {
     await captureTag('Water | $0.89@60 | plus $0.25 deposit');
     await fillField('Quantity', '6');
     expectCost('$6.84');
-    await pressButton('Remove $0.25 deposit');
+    await pressButton('Remove deposit');
     expectCost('$5.34');
   });
 

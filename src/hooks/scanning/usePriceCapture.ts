@@ -29,7 +29,8 @@ export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
 
   useEffect(() => () => controller.current?.abort(), []);
 
-  async function startCapture() {
+  /** `onVote` runs just before a result is displayed. */
+  async function startCapture(onVote: (vote: VoteResult) => void) {
     if (controller.current) {
       return;
     }
@@ -56,6 +57,9 @@ export function usePriceCapture({ geometry, capturePhoto }: CameraSession) {
           updateCapture({ image, imageUri });
         },
       });
+      if (!signal.aborted) {
+        onVote(vote);
+      }
       updateCapture({ vote });
     } catch (error) {
       const cause = await identifyError(error, fileSystem);

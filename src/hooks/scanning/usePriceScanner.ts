@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ignoreError } from '../../data/errors';
+import { isSameTag } from '../../modules/liveReading/tagIdentity';
 import type { ScannedItem } from '../../modules/scannedItems/previewAddition';
 import type { TagEdits } from '../../modules/scannedItems/tagForm';
 import type { AddedTag } from '../../modules/scannedItems/tagItems';
@@ -25,12 +26,12 @@ export function usePriceScanner(params: PriceScannerParams) {
   const writer = useScannedItemWriter(trip.id);
   const [listEntry, setListEntry] = useState(params.listEntry);
   const [addedTags, setAddedTags] = useState<AddedTag[]>([]);
-  /** Null until the shopper uses the panel; from then on no frame changes it. */
+  /** Null until the shopper captures or uses the panel; from then on no frame changes it. */
   const [edits, setEdits] = useState<TagEdits | null>(null);
   const session = useCameraSession();
   const { capture, startCapture, discardCapture } = usePriceCapture(session);
   const live = useLiveReading(session, {
-    isLocked: capture !== null || edits !== null,
+    isLocked: edits !== null,
   });
 
   const { vote, image } = capture ?? live.result ?? {};
@@ -113,9 +114,14 @@ export function usePriceScanner(params: PriceScannerParams) {
     editTag,
     selectCandidate: (index: number) =>
       editTag({ selectedIndex: index, price: undefined }),
+    /** A typed name and quantity stay, unless the photo shows another tag. */
     startCapture() {
       setEdits({ name: edits?.name, quantity: edits?.quantity });
-      startCapture();
+      startCapture(({ reading }) => {
+        if (vote && !isSameTag(vote.reading, reading)) {
+          setEdits({});
+        }
+      });
     },
     resumeCamera,
     typePrice: (fields?: Partial<ItemDraft>) =>

@@ -38,8 +38,6 @@ export const priceScanner = {
   moreIsFree_other: '{{count}} mehr sind gratis',
   offerSaving: 'Du sparst {{amount}}',
   makeIt: 'Nimm {{quantity}}',
-  deposit: '{{amount}} Pfand',
-  removeDeposit: '{{amount}} Pfand entfernen',
   cheaperAt: 'Zuletzt {{amount}} bei {{storeName}}',
   addAndScanNext: 'Hinzufügen & weiter',
   usePrice: 'Preis übernehmen',

@@ -38,8 +38,6 @@ export const priceScanner = {
   moreIsFree_other: '{{count}} more are free',
   offerSaving: 'You save {{amount}}',
   makeIt: 'Make it {{quantity}}',
-  deposit: '{{amount}} deposit',
-  removeDeposit: 'Remove {{amount}} deposit',
   cheaperAt: '{{amount}} at {{storeName}} recently',
   addAndScanNext: 'Add & scan next',
   usePrice: 'Use this price',

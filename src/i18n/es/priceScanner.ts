@@ -38,8 +38,6 @@ export const priceScanner = {
   moreIsFree_other: '{{count}} más son gratis',
   offerSaving: 'Ahorras {{amount}}',
   makeIt: 'Llevar {{quantity}}',
-  deposit: 'Envase {{amount}}',
-  removeDeposit: 'Quitar el depósito de envase de {{amount}}',
   cheaperAt: 'Hace poco, {{amount}} en {{storeName}}',
   addAndScanNext: 'Añadir y seguir',
   usePrice: 'Usar este precio',

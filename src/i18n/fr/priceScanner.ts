@@ -38,8 +38,6 @@ export const priceScanner = {
   moreIsFree_other: '{{count}} de plus sont offerts',
   offerSaving: 'Vous économisez {{amount}}',
   makeIt: 'Passer à {{quantity}}',
-  deposit: 'Consigne {{amount}}',
-  removeDeposit: 'Retirer la consigne de {{amount}}',
   cheaperAt: 'Récemment {{amount}} chez {{storeName}}',
   addAndScanNext: 'Ajouter et continuer',
   usePrice: 'Utiliser ce prix',

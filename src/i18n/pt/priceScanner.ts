@@ -38,8 +38,6 @@ export const priceScanner = {
   moreIsFree_other: 'Mais {{count}} saem grátis',
   offerSaving: 'Você economiza {{amount}}',
   makeIt: 'Levar {{quantity}}',
-  deposit: 'Vasilhame {{amount}}',
-  removeDeposit: 'Remover o vasilhame de {{amount}}',
   cheaperAt: 'Há pouco, {{amount}} em {{storeName}}',
   addAndScanNext: 'Adicionar e seguir',
   usePrice: 'Usar este preço',

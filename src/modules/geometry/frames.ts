@@ -1,4 +1,4 @@
-import type { Frame, Point } from './types';
+import type { Frame, Point, Size } from './types';
 
 export function getRight(frame: Frame): number {
   return frame.left + frame.width;
@@ -6,6 +6,10 @@ export function getRight(frame: Frame): number {
 
 export function getBottom(frame: Frame): number {
   return frame.top + frame.height;
+}
+
+export function getLongEdge({ width, height }: Size): number {
+  return Math.max(width, height);
 }
 
 export function getCenter(frame: Frame): Point {
@@ -45,15 +49,6 @@ export function mergeFrames(first: Frame, second: Frame): Frame {
     top,
     width: Math.max(getRight(first), getRight(second)) - left,
     height: Math.max(getBottom(first), getBottom(second)) - top,
-  };
-}
-
-export function scaleFrame(frame: Frame, scale: number): Frame {
-  return {
-    left: frame.left * scale,
-    top: frame.top * scale,
-    width: frame.width * scale,
-    height: frame.height * scale,
   };
 }
 

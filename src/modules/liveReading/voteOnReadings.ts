@@ -11,8 +11,9 @@ const MIN_STABLE_LEAD = 1.2;
 const MIN_SINGLE_CONFIDENCE = 0.9;
 /** Repeating a weak reading, such as a fragment of the price, never confirms it. */
 const MIN_PEAK_CONFIDENCE = 0.6;
-/** A reading that preselects another's conditional price has missed the regular one. */
-const CONDITIONAL_WEIGHT = 0.25;
+/** A price that enough other readings show to be conditional or a fragment counts less. */
+const PARTIAL_WEIGHT = 0.25;
+const MIN_FULLER_RATIO = 0.4;
 const MAX_CANDIDATE_COUNT = 4;
 
 export function getPriceMinor({ candidates }: FrameReading) {
@@ -34,24 +35,33 @@ function listConditionalAmounts({ candidates }: FrameReading): number[] {
   ]);
 }
 
+/** True when `amountMinor` is only the units or the cents of `priceMinor`: 19 or 90 of 19.90. */
+function isFragment(amountMinor: number, priceMinor: number): boolean {
+  const cents = priceMinor % 100;
+  return (
+    cents > 0 && [priceMinor - cents, cents, cents * 100].includes(amountMinor)
+  );
+}
+
 /** One tally per preselected price, heaviest first. */
 function countVotes(readings: FrameReading[]) {
-  const pricedReadings = readings.filter(getPriceMinor);
-  return [...new Set(pricedReadings.map(getPriceMinor))]
+  const sumConfidence = (voters: FrameReading[]) =>
+    sumValues(voters.map(getConfidence));
+  return [...new Set(readings.flatMap(reading => getPriceMinor(reading) ?? []))]
     .map(priceMinor => {
-      const voters = pricedReadings.filter(
+      const voters = readings.filter(
         reading => getPriceMinor(reading) === priceMinor,
       );
-      const isConditional = pricedReadings.some(
+      const fullerReadings = readings.filter(
         other =>
           !voters.includes(other) &&
-          listConditionalAmounts(other).some(amount => amount === priceMinor),
+          (listConditionalAmounts(other).includes(priceMinor) ||
+            isFragment(priceMinor, getPriceMinor(other) ?? 0)),
       );
-      const weight = sumValues(voters.map(getConfidence));
-      return {
-        voters,
-        weight: weight * (isConditional ? CONDITIONAL_WEIGHT : 1),
-      };
+      const weight = sumConfidence(voters);
+      const isPartial =
+        sumConfidence(fullerReadings) >= weight * MIN_FULLER_RATIO;
+      return { voters, weight: weight * (isPartial ? PARTIAL_WEIGHT : 1) };
     })
     .sort((first, second) => second.weight - first.weight);
 }

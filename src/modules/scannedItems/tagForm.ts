@@ -1,5 +1,4 @@
 import { toItemFormValues, type ItemFormValues } from '../forms/itemForm';
-import { formatPlainAmount } from '../money/formatNumber';
 import type { CurrencyFormat } from '../money/types';
 import type { PriceCandidate } from '../priceTags/types';
 import type { ItemDraft } from '../trips/types';
@@ -44,6 +43,10 @@ export function createTagFormValues(
   };
   return {
     values,
-    priceText: price ?? formatPlainAmount(candidate.amountMinor, format),
+    priceText:
+      price ??
+      (candidate.quantity > 1
+        ? tagValues.offer.totalMinor
+        : tagValues.unitPrice),
   };
 }

@@ -2,14 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/ui/layout/Row';
 import { Chip } from '../../components/ui/primitives/Chip';
-import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import type { TagPanelProps } from './types';
 import { useCandidateLabel } from './useCandidateLabel';
 
 export function CandidateChips({ scanner, form }: TagPanelProps) {
   const { t } = useTranslation();
   const getLabel = useCandidateLabel(form.values.saleUnit);
-  const deposit = { amount: useAmountFormatter()(form.tagDraft.depositMinor) };
   const selectedIndex =
     scanner.edits?.price === undefined ? scanner.selectedIndex : null;
   return (
@@ -33,14 +31,6 @@ export function CandidateChips({ scanner, form }: TagPanelProps) {
           onPress={() => scanner.selectCandidate(index)}
         />
       ))}
-      {form.values.deposit !== null && (
-        <Chip
-          icon="close"
-          label={t('priceScanner.deposit', deposit)}
-          aria-label={t('priceScanner.removeDeposit', deposit)}
-          onPress={() => scanner.editTag({ isDepositRemoved: true })}
-        />
-      )}
       <Chip label={t('scanner.typePrice')} onPress={form.typePrice} />
     </Row>
   );

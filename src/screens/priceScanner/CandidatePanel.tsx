@@ -4,6 +4,7 @@ import { rowItem } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import type { PriceScanner } from '../../hooks/scanning/usePriceScanner';
 import { useTagForm } from '../../hooks/scanning/useTagForm';
+import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import type { VoteResult } from '../../modules/liveReading/types';
 import type { PriceCandidate } from '../../modules/priceTags/types';
 import { CandidateChips } from './CandidateChips';
@@ -11,8 +12,29 @@ import { OfferRow } from './OfferRow';
 import { PriceCheck } from './PriceCheck';
 import { QuantityRow } from './QuantityRow';
 import { TagHeader } from './TagHeader';
+import { TermRow } from './TermRow';
 import type { TagPanelProps } from './types';
 import { useCandidateLabel } from './useCandidateLabel';
+
+function DepositRow({ scanner, form }: TagPanelProps) {
+  const { t } = useTranslation();
+  const amount = useAmountFormatter()(form.tagDraft.depositMinor);
+  return (
+    <TermRow
+      tone="brand"
+      label={t('itemEditor.deposit')}
+      text={t('pricing.priceEach', { amount: `+${amount}` })}
+    >
+      <ActionButton
+        isCompact
+        variant="link"
+        label={t('common.remove')}
+        aria-label={t('itemEditor.removeDeposit')}
+        onPress={() => scanner.editTag({ isDepositRemoved: true })}
+      />
+    </TermRow>
+  );
+}
 
 function CandidateActions({ scanner, form }: TagPanelProps) {
   const { t } = useTranslation();
@@ -82,6 +104,7 @@ export function CandidatePanel({
       <TagHeader {...props} />
       {isDoubtful && <PriceCheck input={form.priceInput} />}
       <CandidateChips {...props} />
+      {form.values.deposit !== null && <DepositRow {...props} />}
       {scanner.target === 'trip' && (
         <>
           {offer && <OfferRow {...props} offer={offer} />}

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Row } from '../../components/ui/layout/Row';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
-import { AppText } from '../../components/ui/primitives/AppText';
-import { Badge } from '../../components/ui/primitives/Badge';
 import { usePricingText } from '../../hooks/items/usePricingText';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { isCountedLine } from '../../modules/checkout/itemPricing';
 import { getNextOfferQuantity } from '../../modules/checkout/offers';
 import type { Offer } from '../../modules/checkout/types';
-import { createStyleHook } from '../../theme/appTheme';
-import { radius, size, space } from '../../theme/tokens';
+import { TermRow } from './TermRow';
 import type { TagPanelProps } from './types';
 
 /** What completing the offer costs and the quantity that does so, or else what it saves. */
@@ -51,18 +46,14 @@ export function OfferRow({
   offer,
 }: TagPanelProps & { offer: Offer }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { describeOffer } = usePricingText();
   const { text, quantity, lineQuantity } = useOfferAdvice(offer, form);
   return (
-    <View testID="scan-offer" style={styles.row}>
-      <Row style={styles.description}>
-        <Badge
-          tone="success"
-          label={describeOffer(offer, form.values.saleUnit)}
-        />
-        {text !== undefined && <AppText variant="detail">{text}</AppText>}
-      </Row>
+    <TermRow
+      tone="success"
+      label={describeOffer(offer, form.values.saleUnit)}
+      text={text}
+    >
       {lineQuantity !== undefined && (
         <ActionButton
           isCompact
@@ -71,26 +62,6 @@ export function OfferRow({
           onPress={() => scanner.editTag({ quantity: String(quantity) })}
         />
       )}
-    </View>
+    </TermRow>
   );
 }
-
-const useStyles = createStyleHook(({ palette }) => ({
-  row: {
-    minHeight: size.touchTarget + space.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.field,
-  },
-  description: {
-    flex: 1,
-    justifyContent: 'flex-start',
-    rowGap: 2,
-    paddingVertical: 6,
-  },
-}));

@@ -7,14 +7,20 @@ import { AppText } from '../../components/ui/primitives/AppText';
 import { Icon } from '../../components/ui/primitives/Icon';
 import type { FormInput } from '../../hooks/shared/formInputs';
 import { usePreferences } from '../../hooks/shared/usePreferences';
-import { createStyleHook } from '../../theme/appTheme';
+import { createStyleHook, useAppTheme } from '../../theme/appTheme';
 import { radius, space } from '../../theme/tokens';
+
+const FIELD_PADDING = 44;
+const CHARACTER_WIDTH = 10;
 
 /** Marks an unconfirmed price, and lets the shopper correct it without leaving the camera. */
 export function PriceCheck({ input }: { input: FormInput }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currencySymbol, symbolPosition } = usePreferences();
+  const { fontScale } = useAppTheme();
+  const characterCount =
+    currencySymbol.length + (input.inputProps.value.length > 5 ? 9 : 5);
   return (
     <FormField error={input.error}>
       <Row style={styles.row}>
@@ -29,14 +35,16 @@ export function PriceCheck({ input }: { input: FormInput }) {
           label={t('priceScanner.price')}
           unit={currencySymbol}
           unitPosition={symbolPosition}
-          frameStyle={styles.field}
+          frameStyle={{
+            width: FIELD_PADDING + characterCount * CHARACTER_WIDTH * fontScale,
+          }}
         />
       </Row>
     </FormField>
   );
 }
 
-const useStyles = createStyleHook(({ palette, fontScale }) => ({
+const useStyles = createStyleHook(({ palette }) => ({
   row: {
     padding: space.xs,
     paddingLeft: space.md,
@@ -50,5 +58,4 @@ const useStyles = createStyleHook(({ palette, fontScale }) => ({
     gap: space.sm,
   },
   text: { flex: 1 },
-  field: { width: 132 * fontScale },
 }));

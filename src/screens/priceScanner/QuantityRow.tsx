@@ -28,9 +28,16 @@ function CostSummary({ form }: Pick<TagPanelProps, 'form'>) {
   const styles = useStyles();
   const format = usePreferences();
   const { formatUnitPrice, describeUnitPrice } = usePricingText();
-  const { budgetMinor } = useActiveTrip().trip;
+  const { totalMinor, budgetMinor } = useActiveTrip().trip;
   if (!form.scannedItem) {
-    return null;
+    return (
+      <View style={styles.summary}>
+        <AppText variant="strong" color="mutedText">
+          {formatAmount(0, format)}
+        </AppText>
+        <BalanceAfterItem totalMinor={totalMinor} budgetMinor={budgetMinor} />
+      </View>
+    );
   }
   const { draft, matchingItem } = form.scannedItem;
   const line = form.previewItem(form.scannedItem);

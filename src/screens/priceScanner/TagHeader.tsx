@@ -4,6 +4,7 @@ import { BareInput } from '../../components/ui/fields/BareInput';
 import { FormField } from '../../components/ui/fields/FormField';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
+import { Icon } from '../../components/ui/primitives/Icon';
 import { IconButton } from '../../components/ui/primitives/IconButton';
 import { usePricingText } from '../../hooks/items/usePricingText';
 import { compareWithHistory } from '../../modules/products/priceComparison';
@@ -92,6 +93,7 @@ export function TagHeader({ scanner, form }: TagPanelProps) {
     <View>
       <FormField error={form.nameError}>
         <View style={styles.row}>
+          <Icon name="pencil-outline" color="mutedText" size={16} />
           <BareInput
             label={t('item.name')}
             variant="strong"
