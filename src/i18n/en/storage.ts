@@ -34,9 +34,10 @@ export const backup = {
   willRestoreSettings: 'Its preferences will be restored too.',
   outcomes: { new: 'New', updated: 'Updated', unchanged: 'Unchanged' },
   conflict_one:
-    '{{count}} trip differs, and neither copy is known to be newer. Keep the one from:',
+    '{{count}} trip differs, and neither copy is known to be newer.',
   conflict_other:
-    '{{count}} trips differ, and neither copy is known to be newer. Keep those from:',
+    '{{count}} trips differ, and neither copy is known to be newer.',
+  conflictChoice: 'Keep the copy from',
   conflictChoices: { phone: 'This phone', backup: 'The backup' },
   otherCurrency:
     'This backup’s amounts are in {{otherCurrencySymbol}}. They will be shown with {{currencySymbol}} and not converted.',

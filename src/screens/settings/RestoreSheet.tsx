@@ -49,7 +49,6 @@ export function RestoreSheet({ summary, onAnswer }: RestoreRequest) {
   const { tripCounts, otherCurrencySymbol } = summary;
   const effects = describeEffects(t, summary);
   const hasChanges = effects !== '' || tripCounts.conflicting > 0;
-  const conflictLabel = t('backup.conflict', { count: tripCounts.conflicting });
   const warnings = [
     otherCurrencySymbol &&
       t('backup.otherCurrency', { otherCurrencySymbol, currencySymbol }),
@@ -106,15 +105,20 @@ export function RestoreSheet({ summary, onAnswer }: RestoreRequest) {
         </Card>
       )}
       {tripCounts.conflicting > 0 && (
-        <FormField label={conflictLabel}>
-          <ChoiceGroup
-            label={conflictLabel}
-            options={CONFLICT_CHOICES}
-            value={conflictChoice}
-            getOptionLabel={choice => t(`backup.conflictChoices.${choice}`)}
-            onChange={setConflictChoice}
-          />
-        </FormField>
+        <>
+          <AppText>
+            {t('backup.conflict', { count: tripCounts.conflicting })}
+          </AppText>
+          <FormField label={t('backup.conflictChoice')}>
+            <ChoiceGroup
+              label={t('backup.conflictChoice')}
+              options={CONFLICT_CHOICES}
+              value={conflictChoice}
+              getOptionLabel={choice => t(`backup.conflictChoices.${choice}`)}
+              onChange={setConflictChoice}
+            />
+          </FormField>
+        </>
       )}
     </BottomSheet>
   );
