@@ -93,6 +93,7 @@ export async function rescueStorage(
       .then(() => mergeGeneration(context, generation, options))
       .finally(() => context.database.close());
     await commitRescue(fileSystem, generation);
+    await context.photoFiles.deleteOriginals(generation).catch(ignoreError);
     return report;
   } catch (error) {
     // The free space must be read before the incomplete copy is deleted.

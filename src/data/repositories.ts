@@ -5,7 +5,6 @@ import * as analytics from './operations/analytics';
 import * as deletion from './operations/deletion';
 import * as history from './operations/history';
 import * as items from './operations/items';
-import * as purchases from './operations/purchases';
 import * as settings from './operations/settings';
 import * as trips from './operations/trips';
 import * as products from './products/operations';
@@ -15,12 +14,6 @@ import * as shoppingList from './shoppingList/operations';
 import type { StorageContext } from './storageContext';
 
 export type * from './types';
-
-export interface PurchaseQuery {
-  productKey: string;
-  storeName: string | null;
-  excludedItemId?: string;
-}
 
 type Operation = (
   context: StorageContext,
@@ -61,7 +54,7 @@ export function createRepositories(
   return {
     settings: bindModule(settings),
     trips: bindModule(trips),
-    items: bindModule({ ...items, ...purchases }),
+    items: bindModule(items),
     history: bindModule(history),
     analytics: bindModule(analytics),
     products: bindModule(products),

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { ignoreError } from '../data/errors';
 import type { Storage } from '../data/repositories';
 import type { TripWriteResult } from '../data/types';
-import type { Item, TripWithItems } from '../modules/trips/types';
+import type { TripWithItems } from '../modules/trips/types';
 
 export interface ActiveTripState
   extends
@@ -20,7 +20,6 @@ export interface ActiveTripState
     > {
   activeTrip: TripWithItems | null;
   reloadActiveTrip(): Promise<void>;
-  restoreItem(item: Item): Promise<TripWriteResult>;
 }
 
 /**
@@ -100,7 +99,6 @@ export async function createActiveTripStore(
         items.stepItemQuantity(...parameters).then(publishWrite),
       restoreItems: (...parameters) =>
         items.restoreItems(...parameters).then(publishWrite),
-      restoreItem: item => get().restoreItems(item.tripId, [item]),
       async deleteItem(itemId) {
         return publishWrite(await items.deleteItem(itemId), itemId);
       },

@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { productEditsSchema } from '../../modules/products/productEdits';
+import {
+  productEditsSchema,
+  type ProductEdit,
+} from '../../modules/products/productEdits';
 import type { SqlExecutor } from '../../services/sql';
 import { selectProductEdits } from '../products/editRows';
 import { readUnlessDamaged } from '../salvage/scanTable';
@@ -19,6 +22,14 @@ export const NO_SHARED_RECORDS: SharedRecords = {
   shoppingList: [],
 };
 
+/** `selectProductEdits` also reads a derived table, whose damage must cost nothing. */
+async function readProductEdits(sql: SqlExecutor): Promise<ProductEdit[]> {
+  return (
+    (await readUnlessDamaged(selectProductEdits(sql))) ??
+    sql.execute('SELECT * FROM productEdits')
+  );
+}
+
 /** Leaves out what is unreadable or invalid. */
 export async function readSharedRecords(sql: SqlExecutor) {
   let hasLostRecords = false;
@@ -32,7 +43,7 @@ export async function readSharedRecords(sql: SqlExecutor) {
 
   const sharedRecords: SharedRecords = {
     productEdits: await keepValid(
-      selectProductEdits(sql),
+      readProductEdits(sql),
       productEditsSchema.element,
     ),
     shoppingList: await keepValid(

@@ -119,7 +119,7 @@ const INDEXES_AND_TRIGGERS = [
   'CREATE INDEX tripsWithoutBackup ON trips (state) WHERE isBackedUp = 0',
   'CREATE INDEX itemsBySearchKey ON items (tripId, searchKey)',
   `CREATE INDEX itemsByPrice
-    ON items (unitPriceMinor, tripId, itemNumber, productKey, searchKey)
+    ON items (unitPriceMinor, tripId, itemNumber, searchKey)
     WHERE needsPrice = 0`,
   `CREATE INDEX itemsByOfferGroup ON items (tripId, offerGroup, itemNumber)
     WHERE offerGroup IS NOT NULL`,

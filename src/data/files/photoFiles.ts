@@ -30,6 +30,8 @@ export interface PhotoFiles {
   /** Exempts a deleted item's photo from `deleteOrphans`, for Undo. */
   retainFile(fileName: string): void;
   deleteOrphans(): Promise<void>;
+  /** Deletes the photos of `rescuedGeneration` that a rescue has copied here. */
+  deleteOriginals(rescuedGeneration: number): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }
 
@@ -110,6 +112,13 @@ export function createPhotoFiles(
           await deleteIfExists(fileSystem, path);
           await fileSystem.moveFile(stagedPath, path);
         }
+      }
+    },
+
+    async deleteOriginals(rescuedGeneration) {
+      const sourceDirectory = getPhotoDirectory(fileSystem, rescuedGeneration);
+      for (const name of await listPhotoFileNames(fileSystem, generation)) {
+        await deleteIfExists(fileSystem, `${sourceDirectory}/${name}`);
       }
     },
 

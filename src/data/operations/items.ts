@@ -4,9 +4,9 @@ import {
   type ItemRecord,
 } from '../../modules/backup/itemRecord';
 import { multiplyAmount } from '../../modules/checkout/amounts';
+import { stepQuantity } from '../../modules/checkout/itemPricing';
 import { EMPTY_LINE_SUMS } from '../../modules/checkout/lineSums';
 import { toMinorAmount } from '../../modules/money/minorUnits';
-import { stepQuantity } from '../../modules/money/pricing';
 import { resolveTaxRateIndex } from '../../modules/trips/taxRates';
 import type { Item, ItemDraft, Trip } from '../../modules/trips/types';
 import { StorageError } from '../errors';

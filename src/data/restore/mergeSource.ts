@@ -87,16 +87,16 @@ async function mergeShoppingList({ tx, source, lineage, summary }: Merge) {
 async function mergeProducts({ tx, source, summary }: Merge) {
   const storedHash = hashJson(await selectProductEdits(tx));
   await mergeProductEdits(tx, source.sharedRecords.productEdits);
-  await refreshProducts(tx);
   summary.restoresProductEdits =
     hashJson(await selectProductEdits(tx)) !== storedHash;
 }
 
-async function mergeRecords(merge: Merge) {
+async function mergeAllRecords(merge: Merge) {
   const { tx, source } = merge;
   await mergePreferences(merge);
-  const activeTripId = await mergeTrips(merge);
   await mergeProducts(merge);
+  const activeTripId = await mergeTrips(merge);
+  await refreshProducts(tx);
   await mergeShoppingList(merge);
   await saveRestoredState(tx, source.manifest.origin, {
     activeTripId,
@@ -119,7 +119,7 @@ export async function mergeSource(
     await database.transaction(async tx => {
       const lineage = await selectLineage(tx, source.manifest.origin);
       await tx.execute('SAVEPOINT beforeMerge');
-      await mergeRecords({ ...fields, tx, lineage });
+      await mergeAllRecords({ ...fields, tx, lineage });
       if (isDryRun) {
         await tx.execute('ROLLBACK TO beforeMerge');
       }

@@ -3,26 +3,25 @@ import type { SqlExecutor } from '../../services/sql';
 import { createProgressReporter } from '../backup/progress';
 import { NO_SHARED_RECORDS, readSharedRecords } from '../backup/sharedRecords';
 import { getDatabaseName, getPhotoDirectory } from '../database/generations';
-import { readUserVersion } from '../database/openDatabase';
 import { ignoreError } from '../errors';
 import { getSizeIfExists } from '../files/optionalPaths';
 import { mergeSource } from '../restore/mergeSource';
 import { selectSettings } from '../rows/settingsRow';
 import type { StorageContext } from '../storageContext';
 import type { ReadReport, TransferOptions } from '../types';
+import { prepareForSalvage } from './prepareForSalvage';
 import { readTripRecords } from './readTripRecords';
 import { readUnlessDamaged } from './scanTable';
 
-/** With `writable_schema`, SQLite skips a schema entry that it cannot parse. */
-const READ_PRAGMAS = [
-  'writable_schema = ON',
-  'query_only = ON',
-  'temp_store = MEMORY',
-];
+interface OpenGeneration {
+  sql: SqlExecutor;
+  version: number | null;
+  photoDirectory: string;
+}
 
 async function mergeDatabase(
   context: StorageContext,
-  { sql, photoDirectory }: { sql: SqlExecutor; photoDirectory: string },
+  { sql, version, photoDirectory }: OpenGeneration,
   options: TransferOptions,
 ): Promise<ReadReport> {
   const { fileSystem, database, defaultSettings } = context;
@@ -31,7 +30,7 @@ async function mergeDatabase(
     (await readUnlessDamaged(selectSettings(sql, defaultSettings))) ??
     (await selectSettings(database, defaultSettings));
   const { sharedRecords, hasLostRecords } =
-    (await readUnlessDamaged(readUserVersion(sql))) === 1
+    version === 1
       ? { sharedRecords: NO_SHARED_RECORDS, hasLostRecords: false }
       : await readSharedRecords(sql);
   const getPhotoRange = async (photoFileName: string) => {
@@ -72,11 +71,13 @@ export async function mergeGeneration(
 ): Promise<ReadReport> {
   const sql = await context.sqlDriver.openDatabase(getDatabaseName(generation));
   try {
-    for (const pragma of READ_PRAGMAS) {
-      await readUnlessDamaged(sql.execute(`PRAGMA ${pragma}`));
-    }
+    const version = await prepareForSalvage(sql, context.database);
     const photoDirectory = getPhotoDirectory(context.fileSystem, generation);
-    return await mergeDatabase(context, { sql, photoDirectory }, options);
+    return await mergeDatabase(
+      context,
+      { sql, version, photoDirectory },
+      options,
+    );
   } finally {
     await sql.close().catch(ignoreError);
   }

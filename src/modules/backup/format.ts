@@ -65,7 +65,3 @@ export function getPhotoEntryName(photoFileName: string): string {
 export function getBackupFileName(time: Date): string {
   return dayjs(time).format('[TagTally-backup-]YYYY-MM-DD[.zip]');
 }
-
-export function getCsvFileName(time: Date): string {
-  return dayjs(time).format('[TagTally-items-]YYYY-MM-DD[.csv]');
-}

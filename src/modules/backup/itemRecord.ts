@@ -25,6 +25,8 @@ import {
 /** Above the editor's limit, so that raising that one needs no new format. */
 const MAX_STORED_TIERS = 50;
 
+/** Keeps every sum over a trip's lines a safe integer. */
+const lineTotalSchema = sumSchema.max(10 * MAX_AMOUNT_MINOR);
 const unitCountSchema = z.int().positive().max(MAX_QUANTITY);
 
 const offerSchema = z.discriminatedUnion('type', [
@@ -115,10 +117,10 @@ export const itemRecordSchema = version1ItemSchema
     packageSize: z
       .object({ amount: z.number().positive(), unit: z.enum(PACKAGE_UNITS) })
       .nullable(),
-    grossMinor: sumSchema,
-    netMinor: sumSchema,
-    savedMinor: sumSchema,
-    depositTotalMinor: sumSchema,
+    grossMinor: lineTotalSchema,
+    netMinor: lineTotalSchema,
+    savedMinor: lineTotalSchema,
+    depositTotalMinor: lineTotalSchema,
   })
   .refine(item => item.netMinor <= item.grossMinor, reportAt('netMinor'));
 

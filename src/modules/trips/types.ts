@@ -85,11 +85,3 @@ export interface TripWithItems {
   /** Ordered by descending `itemNumber`. */
   items: Item[];
 }
-
-/** An earlier, priced purchase of a product. */
-export interface ProductPurchase {
-  name: string | null;
-  unitPriceMinor: MinorAmount;
-  storeName: string | null;
-  purchasedAt: IsoTimestamp;
-}
