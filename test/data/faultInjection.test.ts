@@ -1,4 +1,5 @@
 import { createNextGeneration } from '../../src/data/database/generations';
+import { createItemDraft } from '../../src/modules/trips/items';
 import { createBackupBytes, restoreBackupBytes } from './support/backupFiles';
 import { expectErrorCode, readState } from './support/deviceState';
 import { interceptSteps, failAtEachStep } from './support/faults';
@@ -13,11 +14,15 @@ import {
 /** Triggers a budget warning and needs a new database page. */
 const CHANGES = { unitPriceMinor: 5000, codeValue: 'x'.repeat(8000) };
 
+const WRITE_TIME = '2027-01-07T13:00Z';
+const OFFER = { type: 'multiBuy', count: 2, totalMinor: 150 };
+
 let idleServices;
 let shoppingServices;
 let completedTrip;
 let item;
 let backupBytes;
+let laterBackupBytes;
 
 beforeAll(async () => {
   const source = await openTestDevice();
@@ -40,8 +45,23 @@ beforeAll(async () => {
   );
   idleServices = copyServices(device);
   const trip = await device.startTrip({ storeName: 'Secret 3' });
-  ({ item } = await device.addItem(trip.id, { productKey: 'secret' }, 'old'));
+  ({ item } = await device.addItem(
+    trip.id,
+    { productKey: 'secret', offer: OFFER },
+    'old',
+  ));
+  await device.storage.shoppingList.addEntries([{ name: 'Secret entry' }]);
   shoppingServices = copyServices(device);
+
+  const otherPhone = await openTestDevice();
+  await restoreBackupBytes(otherPhone, await createBackupBytes(device));
+  await otherPhone.storage.items.updateItem(
+    item.id,
+    {},
+    otherPhone.createPhoto('later'),
+  );
+  await otherPhone.storage.trips.finishTrip(trip.id);
+  laterBackupBytes = await createBackupBytes(otherPhone);
 });
 
 const addItem = device => device.addItem(item.tripId, CHANGES);
@@ -49,6 +69,16 @@ const updateItem = (device, photoChange?) =>
   device.storage.items.updateItem(item.id, CHANGES, photoChange);
 const deleteItem = device => device.storage.items.deleteItem(item.id);
 const deleteAllData = device => device.storage.deleteAllData();
+const replacePhoto = device => updateItem(device, device.createPhoto('new'));
+const addWithOptions = (device, tripId, options) =>
+  device.storage.items.addItem(
+    tripId,
+    createItemDraft({ unitPriceMinor: 100, offer: OFFER }),
+    undefined,
+    options,
+  );
+const mergeBackup = device =>
+  restoreBackupBytes(device, laterBackupBytes, undefined, 'backup');
 const restoreBackup = device => restoreBackupBytes(device, backupBytes);
 
 /** `writeWithoutPhoto` gives the expected state when `write` reports a photo failure. */
@@ -79,15 +109,37 @@ const SCENARIOS = {
   },
   updateItem: { write: updateItem },
   replacePhoto: {
-    write: device => updateItem(device, device.createPhoto('new')),
+    write: replacePhoto,
     writeWithoutPhoto: updateItem,
   },
   removePhoto: { write: device => updateItem(device, { type: 'remove' }) },
   deleteItem: { write: deleteItem },
-  restoreItem: {
+  restoreItems: {
     prepare: deleteItem,
     write: device => device.storage.items.restoreItems(item.tripId, [item]),
   },
+  stepItemQuantity: {
+    write: device => device.storage.items.stepItemQuantity(item.id, 1),
+  },
+  joinOfferGroup: {
+    write: device =>
+      addWithOptions(device, item.tripId, { groupWithItemId: item.id }),
+  },
+  addToFinishedTrip: {
+    write: device =>
+      addWithOptions(device, completedTrip.id, { tripState: 'completed' }),
+  },
+  updateFinishedTrip: {
+    write: device =>
+      device.storage.trips.updateTrip(completedTrip.id, {
+        completedAt: '2026-03-01T10:00:00.000Z',
+        paidMinor: 250,
+        taxRates: ['8'],
+        adjustments: [{ type: 'fee', amountMinor: 10 }],
+      }),
+  },
+  mergeNewerCopy: { write: mergeBackup },
+  mergeConflictingCopy: { prepare: replacePhoto, write: mergeBackup },
   deleteAllData: { write: deleteAllData },
   restoreBackup: { write: restoreBackup },
   restoreBackupWithSettings: { prepare: deleteAllData, write: restoreBackup },
@@ -102,6 +154,7 @@ describe.each(Object.entries(SCENARIOS))('%s', (_, scenario) => {
     const interceptor = interceptSteps(services);
     const device = await openTestDevice(services);
     await prepare?.(device);
+    device.setTime(WRITE_TIME);
     return { device, interceptor };
   }
 
@@ -157,9 +210,23 @@ describe.each(Object.entries(SCENARIOS))('%s', (_, scenario) => {
 
   async function expectRetrySucceeds(device) {
     expect(serializeState(await readState(device))).toBe(states.before);
-    device.setTime('2027-01-07T12:00Z');
+    device.setTime(WRITE_TIME);
     await write(device);
     expect(serializeState(await readState(device))).toBe(states.after);
+  }
+
+  if (write === deleteAllData) {
+    test('succeeds on a full disk', async () => {
+      const { device } = await openPreparedDevice();
+      device.sqlDriver.disk.isFull = true;
+      device.fileSystem.freeBytes = 0;
+      await write(device);
+      expect(await readStateAfterRestart(device)).toBe(states.after);
+      expect(await device.connection.execute('PRAGMA journal_mode')).toEqual([
+        { journal_mode: 'delete' },
+      ]);
+    });
+    return;
   }
 
   test('a full disk is named and changes nothing', async () => {

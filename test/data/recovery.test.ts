@@ -11,10 +11,10 @@ import {
 import {
   DATABASE_NAME,
   openTestDevice,
+  PAGE_SIZE,
   TRANSFER_OPTIONS,
 } from './support/testDevice';
 
-const PAGE_SIZE = 8192;
 const USER_VERSION_OFFSET = 63;
 
 let device;
@@ -137,6 +137,8 @@ test('Delete all data leaves no text in any file and keeps the preferences', asy
     productKey: 'secret'.repeat(1333),
   });
   const { item } = await device.addItem(id, { name: 'Secret' }, 'secret photo');
+  await device.storage.products.renameProduct(item.productId, 'Secret name');
+  await device.storage.shoppingList.addEntries([{ name: 'Secret entry' }]);
   await device.storage.items.deleteItem(item.id);
   await device.storage.backups.createCsvExport(TRANSFER_OPTIONS);
   expect(findFilesMatching(device, /secret/i)).toHaveLength(6);
@@ -151,6 +153,8 @@ test('Delete all data leaves no text in any file and keeps the preferences', asy
   expect(await readState(device)).toEqual({
     trips: [],
     storeNames: [],
+    productEdits: [],
+    shoppingList: [],
     settings,
   });
 });

@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { readSharedRecords } from '../../../src/data/backup/sharedRecords';
 import type { StorageServices, TestDevice } from './testDevice';
 
 /** Everything that the user can see, photo content included. */
@@ -22,6 +23,7 @@ export async function readState({
     trips,
     storeNames: await storage.trips.suggestStoreNames('', 1000),
     settings,
+    ...(await readSharedRecords(connection)).sharedRecords,
   };
 }
 

@@ -3,7 +3,7 @@ import { copyServices, openTestDevice } from './testDevice';
 
 /** Masks the random part of each id. */
 export const serializeState = state =>
-  JSON.stringify(state).replace(/"(\w{9})[0-9a-z]{12}\b/g, '"$1');
+  JSON.stringify(state).replace(/"(\w{9}|offerGroup":")[0-9a-z]{12}\b/g, '"$1');
 
 /**
  * Launches a copy of `services` and resolves its state. Expects no orphan outside

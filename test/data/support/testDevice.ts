@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer';
-import { openStorage } from '../../../src/data/openStorage';
+import { openStorage, rescueStorage } from '../../../src/data/openStorage';
 import type { Storage } from '../../../src/data/repositories';
 import type { PhotoChange } from '../../../src/data/types';
 import type { Settings } from '../../../src/modules/settings/types';
@@ -11,6 +11,7 @@ import { createFakeImageResizer } from '../../fakes/imageResizer';
 import { createFakeSqlDriver } from '../../fakes/sqlDriver';
 
 export const DATABASE_NAME = 'tagtally-1.db';
+export const PAGE_SIZE = 8192;
 
 export const DEFAULT_SETTINGS: Settings = {
   language: 'auto',
@@ -71,13 +72,28 @@ export function copyServices(
   return createStorageServices(sqlDriver, fileSystem);
 }
 
+export function rescueServices(
+  services: StorageServices,
+  options = TRANSFER_OPTIONS,
+) {
+  return rescueStorage(services, {
+    ...options,
+    defaultSettings: DEFAULT_SETTINGS,
+  });
+}
+
 /** An open `Storage` with its services and a clock that advances 1 ms per reading. */
 export async function openTestDevice(services = createStorageServices()) {
   let currentTimeMs = Date.parse('2027-01-07T12:00Z');
 
   async function launch() {
-    const openDatabase = async (name: string) =>
-      (device.connection = await services.sqlDriver.openDatabase(name));
+    const connections: SqlConnection[] = [];
+    async function openDatabase(name: string) {
+      const connection = await services.sqlDriver.openDatabase(name);
+      connections.push(connection);
+      [device.connection] = connections;
+      return connection;
+    }
     device.storage = await openStorage(
       { ...services, sqlDriver: { ...services.sqlDriver, openDatabase } },
       {
