@@ -47,6 +47,12 @@ describe('other numbers on the tag', () => {
     },
   );
 
+  test('an unlabelled unit price restores a lost integer', () => {
+    expect(readAmounts('€', '47@90 | 1470@30 | Chocolat | 0.1 kg')[0]).toBe(
+      147,
+    );
+  });
+
   test('a former price decides whether digits end in cents', () => {
     expect(readAmounts('$', 'TV | $499@60 | Was $799.99')[0]).toBe(49900);
     expect(readAmounts('$', 'Tea | $499@60 | Was $7.99')[0]).toBe(499);

@@ -197,6 +197,12 @@ describe('loose goods', () => {
     });
   });
 
+  test('take no offer on whole units', () => {
+    expect(
+      readPricing('$', 'Ham | 2 FOR | $5.99/lb@60 | Buy 1 get 1 free'),
+    ).toMatchObject({ saleUnit: 'lb', quantity: 1, offer: null });
+  });
+
   test('a price per 100 ml is sold by the litre', () => {
     expect(readPricing('€', 'Olive oil | 1,29 €/100 ml@60')).toMatchObject({
       saleUnit: 'l',

@@ -125,12 +125,6 @@ const getAmountForms = createLazyValue(() => [
   }),
   // "1,980"
   createForm(GROUPED, readWhole, { decimalCount: 0, weight: 1 }),
-  // "1,9802": the last digit is a misread "円" or "원".
-  createForm(`${GROUPED}\\d`, text => readWhole(text.slice(0, -1)), {
-    decimalCount: 0,
-    weight: 0.7,
-    minProminence: 1,
-  }),
   // "298", "12500": a typical price ending needs less prominence.
   createForm('[1-9]\\d80?|[1-9]\\d{1,3}00', readWhole, {
     decimalCount: 0,

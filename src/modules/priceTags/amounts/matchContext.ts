@@ -54,6 +54,8 @@ const getPatterns = createLazyValue(() => ({
   each: new RegExp(expandTerms('^ ?{each}\\b')),
 }));
 
+/** A stray character, a sentence, or a date or item number. */
+const NO_CAPTION = /^(?:.|.{48,}|[\d ./:-]{5,})$/;
 const OTHER_AMOUNT = /\d[.,:]\d|¤ ?\d|\d¢/;
 
 function findMeasure(phrase: string): PackageSize | null {
@@ -106,16 +108,20 @@ export function matchInlineContext(token: Token): AmountContext | null {
     : context;
 }
 
-/** Reads only the words that qualify a price: the "was" of "was 2.49/lb". */
+/** Reads only the words that qualify a price per weight: the "was" of "was 2.49/lb". */
 export function matchPriceContext(token: Token): AmountContext | null {
   const matchers = getMatchers().filter(({ role }) => isPriceRole(role));
-  return matchRules(getSideTexts(token), token.text, matchers);
+  const context = matchRules(getSideTexts(token), token.text, matchers);
+  return context?.quantity === 1 ? context : null;
 }
 
 /** Reads a line that has no amount, such as "UNIT PRICE" or "2 FOR". */
 export function matchCaption(text: string): AmountContext | null {
+  if (NO_CAPTION.test(text)) {
+    return null;
+  }
   const context = matchRules({ before: text, after: text, nearby: text }, '');
-  // "25% discount" is complete without an amount, and a lone "-" is noise.
+  // "25% discount" is complete without an amount.
   const isComplete = context?.side !== 'nearby' && text.includes('%');
-  return isComplete || text.length === 1 ? null : context;
+  return isComplete ? null : context;
 }

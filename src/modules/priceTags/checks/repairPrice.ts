@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { UNIT_SIZES } from '../../checkout/units';
 import { getLikeliestValue, type Amount } from '../amounts/amount';
 import { isInScanRange } from '../amounts/amountForms';
 import { getDigits } from '../amounts/extractTokens';
@@ -52,6 +53,24 @@ function listProducts(
   );
 }
 
+/** "32" is what remains of 1.32 where any number, taken per kg or litre, gives that. */
+function findLostInteger(
+  { token }: Amount,
+  rates: Rate[],
+  sizes: PrintedSize[],
+  currency: TagCurrency,
+) {
+  const assumedRates = rates.flatMap(rate =>
+    [UNIT_SIZES.kg, UNIT_SIZES.l].map(measure => ({ ...rate, measure })),
+  );
+  return token.text.length === 2
+    ? listProducts(assumedRates, sizes, currency).find(
+        ({ isExact, valueMinor }) =>
+          isExact && String(valueMinor).slice(1) === token.text,
+      )
+    : undefined;
+}
+
 /** Replaces or doubts a `price` that is not a labelled unit price times the size. */
 export function repairPrice(
   price: Amount,
@@ -60,9 +79,11 @@ export function repairPrice(
   currency: TagCurrency,
 ): Amount {
   const products = listProducts(rates, sizes, currency);
-  const product = products.find(
-    ({ isExact, rate, factor }) => isExact && isMisreading(price, rate, factor),
-  );
+  const product =
+    products.find(
+      ({ isExact, rate, factor }) =>
+        isExact && isMisreading(price, rate, factor),
+    ) ?? findLostInteger(price, rates, sizes, currency);
   if (!product) {
     return products.length > 0 ? { ...price, verdict: 'contradicted' } : price;
   }

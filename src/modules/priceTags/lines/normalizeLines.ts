@@ -23,7 +23,7 @@ export interface TagLine extends TextRegion {
 /** Longer than any line on a tag; bounds the regular expressions' work. */
 const MAX_LINE_LENGTH = 200;
 /** More than several tags have. Later stages compare lines pairwise. */
-const MAX_LINE_COUNT = 100;
+const MAX_LINE_COUNT = 60;
 /** No upright character is this many times taller than wide. */
 const MAX_CHARACTER_ASPECT_RATIO = 6;
 /** Tilt inflates the frame of a long line, but not the width of its characters. */

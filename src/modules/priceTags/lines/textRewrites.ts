@@ -36,25 +36,21 @@ const createCharacterRewrites = () => [
   createRewrite(/x(?<=\d ?x)(?= *r\$)/, 'x de ', ['r$']),
   // "S2.99"
   createRewrite(/(?<=(?<![a-z\d.,])|\dx|for)s(?=\d)|^s$/, '$', ['$']),
-  // "E2", "1e99", "?45": PP-OCR has no "£", "€" or "₹".
+  // "E2", "1e99": PP-OCR has neither "£" nor "€".
   createRewrite(/\b[ef](?=\d{1,2}(?!\d))|^e$/, '£', ['£']),
   createRewrite(
-    /^e(?=$|\d{1,2}$)|\be(?=\d+[.,]\d\d)|(?:(?<=(?<!.)\d+|[.,]\d\d ?)e|(?<=(?<!.)\d)c)(?=(?:\d\d)?$|\/)/,
+    /^e(?=$|\d{1,2}$)|\be(?=\d+[.,]\d\d)|(?<=(?<!.)\d+|[.,]\d\d ?)e(?=(?:\d\d)?$|\/)/,
     '€',
     ['€'],
   ),
-  createRewrite(/\?(?=\d)/, '₹', ['₹']),
   // A raised "¢" on a line of its own
   createRewrite(/^c$/, '¢', ['$']),
-  // "12 zt"
-  createRewrite(/(?<![a-z])z[t1i]\b/, 'zl', ['zl']),
   // "Ro 7.900"
   createRewrite(/\br[od]?(?=\.? ?\d)/, 'rp', ['rp']),
   // "W1,500"
   createRewrite(/\bw(?= ?\d)/, '₩', ['₩']),
-  // "Y298", "98月", "298m"
+  // "Y298", "98月"
   createRewrite(/\by(?=\d)|(?<=\d\d)[月丹内門](?!\d)/, '¥', ['¥', '円']),
-  createRewrite(/(?<=(?<!.)[\d,]{2,5})[mp]$/, '', ['¥', '円']),
   // "25.000d"
   createRewrite(/(?<=\d{3} ?)d\b/, '₫', ['₫']),
   // Cyrillic in Latin letters: "85р", "кг", "450г", "0,9л", "за".
@@ -70,6 +66,8 @@ const createCharacterRewrites = () => [
   ),
   // The litre of "0,5 l Kasten" and "1,25-l-Flasche".
   createRewrite(/(\b\d[.,]\d\d?[ -])[1i|](?=[ -][a-z]{3})/, '$1l'),
+  // "/KO"
+  createRewrite(/\/k[oa08]?$/, '/kg'),
   // "2 F0R"
   createRewrite(/0(?<=[a-z]0)(?=[a-y])/, 'o'),
   // "3OOG"
@@ -104,8 +102,6 @@ const createMarkRewrites = () => [
     /(?<=\d)(?:[·•]|[.,]{2}| [.,] ?|[.,] )(?=\d\d(?![.,]?\d| ?%))/,
     '.',
   ),
-  // "12. 990"
-  createRewrite(/(?<=\d[.,]) (?=\d{3}(?:$| ?¤))/, ''),
   // The colon of "29:90" is the Swedish decimal mark.
   createRewrite(/(?<=\d):(?=\d\d)/, '.', ['kr', 'sek']),
   // "-.99"

@@ -18,7 +18,7 @@ const AMOUNT_LINE = /^[^a-z%]*(?:¤|\d[.,:]\d\d)[^a-z%]*$/;
 
 const getPatterns = createLazyValue(() => {
   const keyword =
-    '{buy}|{bought}|{free}|{halfPrice}|{forPriceOf}|{second}|{third}|%|bogo|(?<![\\d.,])\\d\\.?{ordinalSuffix}|\\d[\\s-]?(?:{multiBuy}|[x=+g])[\\s-]?\\d\\d?(?![.,]?\\d)|for ?(?:one|two|three)';
+    '{buy}|{bought}|{free}|{halfPrice}|{forPriceOf}|{second}|{third}|%|bogo|(?<![\\d.,])\\d\\.?{ordinalSuffix}|\\d[\\s-]?(?:{multiBuy}|[x=+g])[\\s-]?\\d\\d?(?![.,]?\\d)|(?:{two}|{three}|{four}) ?{multiBuy}';
   return {
     /** Every phrase contains one, so most tags need no phrase tried. */
     keyword: new RegExp(expandTerms(keyword)),

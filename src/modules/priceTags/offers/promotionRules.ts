@@ -36,6 +36,9 @@ const BUY = '(?:{buy}|{minimumCount}) {lot}? <count>';
 const BOUGHT = '<count> {item}? {bought}';
 const CONDITION = [BUY, BOUGHT, '<count> {item}? {orMore}'];
 const SAVING = ['{savingPrefix} <amount>', '<amount> {savingSuffix}'];
+/** A noun and short words: "Artikel zum", unlike the rest of "Second Nature nuts". */
+const ORDINAL_LINK =
+  '(?: {item}|[ ][a-z]+(?=[ ]))?(?: {bought}| {savingPrefix}| [a-z]{1,4}(?=[ ])){0,3} [a-z=]{0,3}';
 const FIXED_PRICE = '(?:{multiBuy}|{average}|a|at)? {current}? <amount>';
 
 /** Every phrase of `firstParts` beside every one of `secondParts`, in both orders. */
@@ -91,7 +94,8 @@ export const PROMOTION_RULES: PromotionRule[] = [
   // "2ª unidad -50%", "le 3ème offert", "50% off the second"
   {
     phrases: [
-      ...combinePhrases(['<ordinal>'], ['<reduction>']),
+      `<ordinal>${ORDINAL_LINK} <reduction>`,
+      '<reduction>…<ordinal>',
       '{buy} {lot}? <setSize>…{cheapest}…<reduction>',
     ],
     createPromotion: ({ ordinal = 0, percent }) =>

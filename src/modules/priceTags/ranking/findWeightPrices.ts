@@ -73,8 +73,8 @@ export function findWeightPrices(
         ? matchPriceContext(amount.token)
         : amount.context,
     }));
-  const priceCaptions = captions.filter(({ context }) =>
-    isPriceRole(context.role),
+  const priceCaptions = captions.filter(
+    ({ context }) => isPriceRole(context.role) && context.quantity === 1,
   );
   return { saleUnit, amounts: applyCaptions(prices, priceCaptions) };
 }

@@ -1,7 +1,7 @@
 import { getGaps } from '../../geometry/frames';
 import type { Frame } from '../../geometry/types';
 import type { MinorAmount } from '../../money/types';
-import { isExplicitAmount, isPrice, type Amount } from '../amounts/amount';
+import { isPrice, type Amount } from '../amounts/amount';
 import type { Token } from '../amounts/extractTokens';
 import { getFramingWeight } from '../lines/textLayout';
 
@@ -14,8 +14,7 @@ export interface ScoredAmount extends Amount {
 /** Factors of an amount's prominence, besides the weight of its form. */
 const WEIGHTS = {
   secondValue: 0.45,
-  /** A second value that the tag prints again, explicitly, is the right one. */
-  confirmedSecondValue: 1.05,
+  /** Replaces the weight of the form. */
   confirmed: 1.3,
   /** North American tags print the unit price on the left, as large as the price. */
   leftOfEqualAmount: 0.8,
@@ -48,13 +47,6 @@ function getLayoutWeight({ token, context }: Amount, amounts: Amount[]) {
   return isLeftOfPrice ? WEIGHTS.leftOfEqualAmount : 1;
 }
 
-function getSecondValueWeight(valueMinor: MinorAmount, amounts: Amount[]) {
-  const isConfirmed = amounts.some(
-    amount => isExplicitAmount(amount) && amount.valuesMinor[0] === valueMinor,
-  );
-  return isConfirmed ? WEIGHTS.confirmedSecondValue : WEIGHTS.secondValue;
-}
-
 /** Returns every value of every amount, highest score first. */
 export function scoreAmounts(
   amounts: Amount[],
@@ -71,10 +63,7 @@ export function scoreAmounts(
       return amount.valuesMinor.map((amountMinor, index) => ({
         ...amount,
         amountMinor,
-        score:
-          index === 0
-            ? score
-            : score * getSecondValueWeight(amountMinor, amounts),
+        score: index === 0 ? score : score * WEIGHTS.secondValue,
       }));
     })
     .sort((first, second) => second.score - first.score);

@@ -24,7 +24,7 @@ export const nl: Vocabulary = {
   get: 'krijg, ontvang',
   pay: 'betalen, betaal',
   free: 'gratis, cadeau',
-  halfPrice: 'halve prijs',
+  halfPrice: 'halve prijs, de helft',
   forPriceOf: 'voor de prijs van',
   one: 'een',
   two: 'twee',
