@@ -1,33 +1,60 @@
-/** Runs seeded inputs through the pure modules on Node and on Hermes, and compares the results. */
-import { isDeepStrictEqual } from 'node:util';
+/**
+ * Runs seeded inputs through the pure modules on Node and on Hermes, and compares
+ * the results. Arguments, such as `parsePriceTag`, select operations.
+ */
 import { createCases } from './inputs/createCases';
 import { runCase } from './operations';
 import { runOnHermes } from './runOnHermes.mts';
 
 const MAX_PRINTED_FAILURES = 10;
+/** ECMAScript lets engines differ in the last bits of `Math.pow` and its kin. */
+const FRACTION_TOLERANCE = 1e-12;
 
 /** Values reach Hermes and return from it as JSON. */
 function copyAsJson<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value));
 }
 
-const cases = copyAsJson(createCases());
-const hermesResults = runOnHermes<unknown[]>('test/hermes/testEntry.ts', cases);
-const failures = cases
-  .map((testCase, index) => ({
-    ...testCase,
-    node: copyAsJson(runCase(testCase)),
-    hermes: hermesResults[index],
-  }))
-  .filter(({ node, hermes }) => node.error || !isDeepStrictEqual(node, hermes));
+function listDifferences(
+  node: unknown,
+  hermes: unknown,
+  path: string,
+): string[] {
+  if (node instanceof Object && hermes instanceof Object) {
+    return Object.keys({ ...node, ...hermes }).flatMap(key =>
+      listDifferences(
+        Reflect.get(node, key),
+        Reflect.get(hermes, key),
+        `${path}.${key}`,
+      ),
+    );
+  }
+  const isEqual =
+    typeof node === 'number' && typeof hermes === 'number'
+      ? Math.abs(node - hermes) <= FRACTION_TOLERANCE
+      : node === hermes;
+  return isEqual
+    ? []
+    : [
+        `${path} is ${JSON.stringify(node)} on Node and ${JSON.stringify(hermes)} on Hermes`,
+      ];
+}
 
-for (const { name, parameters, node, hermes } of failures.slice(
+const cases = copyAsJson(createCases(process.argv.slice(2)));
+const hermesResults = runOnHermes<unknown[]>('test/hermes/testEntry.ts', cases);
+const failures = cases.flatMap((testCase, index) => {
+  const nodeResult = copyAsJson(runCase(testCase));
+  const [reason] = nodeResult.error
+    ? [`Node throws ${nodeResult.error}`]
+    : listDifferences(nodeResult, hermesResults[index], 'result');
+  return reason ? [{ ...testCase, reason }] : [];
+});
+
+for (const { name, parameters, reason } of failures.slice(
   0,
   MAX_PRINTED_FAILURES,
 )) {
-  console.log(`FAIL ${name} ${JSON.stringify(parameters)}`);
-  console.log(`  Node:   ${JSON.stringify(node)}`);
-  console.log(`  Hermes: ${JSON.stringify(hermes)}`);
+  console.log(`FAIL ${name}: ${reason}\n  ${JSON.stringify(parameters)}`);
 }
 for (const name of new Set(cases.map(testCase => testCase.name))) {
   const [caseCount, failureCount] = [cases, failures].map(

@@ -1,6 +1,14 @@
 /** The output function of the Hermes command line. */
 declare function print(text: string): void;
 
+// React Native's Hermes has this method, and version 0.12 does not.
+// eslint-disable-next-line no-extend-native
+Object.defineProperty(Array.prototype, 'at', {
+  value(this: unknown[], index: number) {
+    return this[index < 0 ? this.length + index : index];
+  },
+});
+
 /** Escapes all but ASCII, so that the output does not depend on the host's encoding. */
 function printJson(value: unknown): void {
   print(

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { stackLines } from '../../modules/priceTags/tagLines';
 import {
@@ -43,4 +44,27 @@ export const tagParameters = fc
       ' | ',
     );
     return [stackLines(fillSymbol(layout, syntax)), { syntax, framingBox }];
+  });
+
+const offerLayouts = readFileSync(
+  'test/modules/priceTags/offerWordings.txt',
+  'utf8',
+)
+  .split('\n')
+  .flatMap(row => /^[A-Z]+ ; (.+) ; /.exec(row)?.[1] ?? []);
+
+export const offerTagParameters = fc
+  .tuple(addNoise(fc.constantFrom(...offerLayouts)), currencyFormat)
+  .map(([layout, syntax]) => [stackLines(layout), { syntax }]);
+
+/** Successive frames of one tag, some of them misread. */
+export const frameParameters = fc
+  .tuple(productName, fillDigits(amountTemplate), currencyFormat)
+  .chain(([name, price, syntax]) => {
+    const layout = fillSymbol(`${name} | ${price}@90`, syntax);
+    const frame = addNoise(fc.constant(layout)).map(text => [
+      stackLines(text),
+      syntax,
+    ]);
+    return fc.array(frame, { minLength: 1, maxLength: 6 });
   });
