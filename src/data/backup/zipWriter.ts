@@ -6,6 +6,9 @@ import {
   COMPRESSION_METHODS,
 } from './zipFormat';
 
+/** On Hermes, the default level takes 40% longer for a 20% smaller entry. */
+const DEFLATE_OPTIONS = { level: 1 } as const;
+
 type WriteBytes = (bytes: Uint8Array) => Promise<void>;
 
 export interface ZipWriter {
@@ -65,7 +68,7 @@ export function createZipWriter(
           crc: calculateCrc32(bytes),
           compression: COMPRESSION_METHODS.deflate,
         },
-        deflateSync(bytes),
+        deflateSync(bytes, DEFLATE_OPTIONS),
       ),
     async addFile(filename, sourcePath, crc) {
       const size = await fileSystem.getFileSize(sourcePath);
@@ -77,7 +80,7 @@ export function createZipWriter(
       await addPackedEntry({ filename, size, crc, compression }, placeholder);
     },
     async addStream(name, produce) {
-      const entry = new ZipDeflate(name, { level: 1 });
+      const entry = new ZipDeflate(name, DEFLATE_OPTIONS);
       zip.add(entry);
       const result = await produce(bytes => {
         entry.push(bytes);

@@ -1,6 +1,6 @@
-import { fromByteArray, toByteArray } from 'base64-js';
 import * as RNFS from 'react-native-fs';
 import type { FileRange, FileSystem } from '../fileSystem';
+import { createBase64Transfers } from './base64Transfers';
 import { DOCUMENT_DIRECTORY } from './dataDirectories';
 import { convertPathToUri } from './fileUri';
 import { assertFreeSpace, getFreeBytes } from './freeSpace';
@@ -30,6 +30,7 @@ async function appendBase64(path: string, base64: string): Promise<void> {
 
 export function createNativeFileSystem(): FileSystem {
   return {
+    ...createBase64Transfers({ readBase64, appendBase64 }),
     documentDirectory: DOCUMENT_DIRECTORY,
     temporaryDirectory: TEMPORARY_DIRECTORY,
     makeDirectory: path => RNFS.mkdir(path),
@@ -54,11 +55,5 @@ export function createNativeFileSystem(): FileSystem {
       }
       await RNFS.moveFile(sourcePath, destinationPath);
     },
-
-    readBytes: async (path, offset, length) =>
-      toByteArray(await readBase64({ path, offset, length })),
-    appendBytes: (path, bytes) => appendBase64(path, fromByteArray(bytes)),
-    appendFileRange: async (path, source) =>
-      appendBase64(path, await readBase64(source)),
   };
 }
