@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openStorage } from '../../src/data/openStorage';
 import { createDefaultSettings } from '../../src/modules/settings/defaultSettings';
+import { createTagLines } from '../fakes/priceReader';
 import { US_LOCALE } from '../fakes/services';
-import { stackLines } from '../modules/priceTags/tagLines';
 import {
   advanceTime,
   createServicesWithTrip,
@@ -20,11 +20,7 @@ const COFFEE = 'Ground coffee | $6.49@60';
 async function openScanner(layout) {
   const services = await renderActiveTrip();
   async function showTag(nextLayout) {
-    const lines = stackLines(nextLayout).map(({ text, height }) => ({
-      text,
-      height,
-    }));
-    services.priceReader.readLines = async () => lines;
+    services.priceReader.readLines = async () => createTagLines(nextLayout);
     for (let step = 0; step < 16; step++) {
       await advanceTime(50);
     }

@@ -2,8 +2,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openStorage } from '../../src/data/openStorage';
 import { createDefaultSettings } from '../../src/modules/settings/defaultSettings';
 import { createItemDraft } from '../../src/modules/trips/items';
+import { createTagLines } from '../fakes/priceReader';
 import { US_LOCALE } from '../fakes/services';
-import { stackLines } from '../modules/priceTags/tagLines';
 import {
   createServicesWithTrip,
   expectText,
@@ -16,7 +16,7 @@ import {
 
 async function captureTag(layout, items = []) {
   const services = await renderActiveTrip(items);
-  services.priceReader.readLines = async () => stackLines(layout);
+  services.priceReader.readLines = async () => createTagLines(layout);
   await pressButton('Scan price');
   await pressButton('Capture');
   return services;
@@ -209,7 +209,7 @@ describe('the panel', () => {
     await startTrip('Corner Market');
     await storage.close();
     services.priceReader.readLines = async () =>
-      stackLines('GROUND COFEEE | $6.49@60');
+      createTagLines('GROUND COFEEE | $6.49@60');
     renderApp(services);
     await pressButton('Scan price');
     await pressButton('Capture');

@@ -51,7 +51,7 @@ export function useLiveReading(
     path: await session.captureSnapshot(),
   }));
   const handleUpdate = useEffectEvent((update: LiveUpdate) => {
-    if (Date.now() < touchEndTime.current + RELEASE_DELAY_MS) {
+    if (isLocked || Date.now() < touchEndTime.current + RELEASE_DELAY_MS) {
       return;
     }
     const displayedVote = result?.vote ?? null;

@@ -28,10 +28,11 @@ export function usePriceScanner(params: PriceScannerParams) {
   const [addedTags, setAddedTags] = useState<AddedTag[]>([]);
   /** Null until the shopper captures or uses the panel; from then on no frame changes it. */
   const [edits, setEdits] = useState<TagEdits | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
   const session = useCameraSession();
   const { capture, startCapture, discardCapture } = usePriceCapture(session);
   const live = useLiveReading(session, {
-    isLocked: edits !== null,
+    isLocked: edits !== null || isAdding,
   });
 
   const { vote, image } = capture ?? live.result ?? {};
@@ -51,6 +52,7 @@ export function usePriceScanner(params: PriceScannerParams) {
   function resumeCamera() {
     discardCapture();
     setEdits(null);
+    setIsAdding(false);
     live.restart();
   }
 
@@ -69,7 +71,7 @@ export function usePriceScanner(params: PriceScannerParams) {
 
   function openEditor(fields: Partial<ItemDraft>) {
     hideNotices();
-    editTag();
+    setIsAdding(true);
     if (params.target === 'editor') {
       navigation.popTo('ItemEditor', { scannedTag: fields }, { merge: true });
     } else {
@@ -81,7 +83,7 @@ export function usePriceScanner(params: PriceScannerParams) {
     write: typeof writer.addWithUndo,
     scannedItem: ScannedItem,
   ) {
-    editTag();
+    setIsAdding(true);
     image?.retain();
     const item = await write(scannedItem);
     const pictureWrite =
@@ -97,6 +99,7 @@ export function usePriceScanner(params: PriceScannerParams) {
         { itemId: item.id, reading: vote.reading },
       ]);
     }
+    setIsAdding(item !== null);
     return item !== null;
   }
 

@@ -90,6 +90,7 @@ export function hasSimilarText(
   );
 }
 
+/** One frame can lack a line of the other's name. */
 export function isSameTag(first: FrameReading, second: FrameReading): boolean {
   if (first.gtin && second.gtin) {
     return first.gtin === second.gtin;
@@ -98,5 +99,17 @@ export function isSameTag(first: FrameReading, second: FrameReading): boolean {
     hasSimilarText(first, second) &&
     !(hasForeignPrice(first, second) && hasForeignPrice(second, first)) &&
     (hasVisibleName(first, second) || hasVisibleName(second, first))
+  );
+}
+
+/** Stricter than `isSameTag`: "Oat drink" is not "Chocolate oat drink". */
+export function isSameProduct(
+  first: FrameReading,
+  second: FrameReading,
+): boolean {
+  return (
+    isSameTag(first, second) &&
+    hasVisibleName(first, second) &&
+    hasVisibleName(second, first)
   );
 }

@@ -5,7 +5,7 @@ import type { KnownProduct } from '../products/types';
 import { createItemDraft } from '../trips/items';
 import { canRaiseQuantity, findMatchingItem } from '../trips/matchingItem';
 import type { Item, ItemDraft, Trip } from '../trips/types';
-import { isSameTag } from '../liveReading/tagIdentity';
+import { isSameProduct } from '../liveReading/tagIdentity';
 import type { FrameReading } from '../liveReading/types';
 
 /** A tag that was added since the scanner opened. */
@@ -63,7 +63,7 @@ export function findTagItem(
       item =>
         canRaiseQuantity(item, draft) &&
         addedTags.some(
-          tag => tag.itemId === item.id && isSameTag(tag.reading, reading),
+          tag => tag.itemId === item.id && isSameProduct(tag.reading, reading),
         ),
     )
   );

@@ -4,6 +4,7 @@ import {
   type PriceScanner,
 } from '../../hooks/scanning/usePriceScanner';
 import type { ScreenProps } from '../../hooks/shared/routes';
+import { getPriceMinor } from '../../modules/liveReading/voteOnReadings';
 import { CandidateOutlines, LiveOutline } from './CandidateOutlines';
 import { CandidatePanel } from './CandidatePanel';
 import { CapturePanel } from './CapturePanel';
@@ -16,6 +17,7 @@ function CurrentPanel({ scanner }: { scanner: PriceScanner }) {
   }
   return selectedCandidate ? (
     <CandidatePanel
+      key={getPriceMinor(vote.reading)}
       scanner={scanner}
       vote={vote}
       candidate={selectedCandidate}

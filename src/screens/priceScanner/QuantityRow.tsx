@@ -113,6 +113,7 @@ export function QuantityRow({ scanner, form }: TagPanelProps) {
           <BareInput
             {...quantityInput.inputProps}
             label={t('item.quantity')}
+            placeholder=""
             variant="strong"
             style={styles.quantity}
           />
