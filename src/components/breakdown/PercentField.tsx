@@ -23,7 +23,12 @@ export function PercentField({
   );
   return (
     <FormField isInline label={props.label} error={input.error}>
-      <UnitTextField {...props} input={input} frameStyle={styles.field} />
+      <UnitTextField
+        {...props}
+        input={input}
+        unit="%"
+        frameStyle={styles.field}
+      />
     </FormField>
   );
 }

@@ -1,17 +1,12 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolateColor } from 'react-native-reanimated';
+import { interpolateColor } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import type { BudgetStatus } from '../../modules/budget/budgetStatus';
 import type { IndicatorStyle } from '../../modules/trips/types';
-import { createStyleHook, useAppTheme } from '../../theme/appTheme';
-import { radius } from '../../theme/tokens';
-import {
-  PROGRESS_BAR_HEIGHT,
-  ProgressBar,
-  useAnimatedWidth,
-} from '../ui/primitives/ProgressBar';
+import { useAppTheme } from '../../theme/appTheme';
+import { ProgressBar } from '../ui/primitives/ProgressBar';
 
 const GRADIENT_STOPS = [
   { ratio: 0, color: 'gradientStart' },
@@ -24,22 +19,25 @@ const LEVEL_FILLS = {
   nearLimit: 'warningFill',
   overLimit: 'dangerFill',
 } as const;
-const MARKER_WIDTH = 4;
-const MARKER_HEIGHT = 18;
+const SCALE_HEIGHT = 4;
 
+/** A bar in the colour that `ratio` has on the scale below it. */
 function GradientScale({ ratio }: { ratio: number }) {
-  const styles = useStyles();
   const { palette } = useAppTheme();
   const gradientId = useId();
-  const widthStyle = useAnimatedWidth(ratio);
-  const backgroundColor = interpolateColor(
+  const fillColor = interpolateColor(
     ratio,
     GRADIENT_STOPS.map(stop => stop.ratio),
     GRADIENT_STOPS.map(stop => palette[stop.color]),
   );
   return (
     <>
-      <Svg width="100%" height={PROGRESS_BAR_HEIGHT}>
+      <ProgressBar
+        ratio={ratio}
+        fillColor={fillColor}
+        fillTestID="gradient-marker"
+      />
+      <Svg width="100%" height={SCALE_HEIGHT}>
         <Defs>
           <LinearGradient id={gradientId}>
             {GRADIENT_STOPS.map(stop => (
@@ -54,18 +52,10 @@ function GradientScale({ ratio }: { ratio: number }) {
         <Rect
           width="100%"
           height="100%"
-          rx={PROGRESS_BAR_HEIGHT / 2}
+          rx={SCALE_HEIGHT / 2}
           fill={`url(#${gradientId})`}
         />
       </Svg>
-      <View style={styles.markerTrack}>
-        <Animated.View style={[styles.spent, widthStyle]} />
-        <View
-          testID="gradient-marker"
-          style={[styles.marker, { backgroundColor }]}
-        />
-        <View style={styles.unspent} />
-      </View>
     </>
   );
 }
@@ -80,7 +70,6 @@ export function BudgetIndicator({
   indicatorStyle,
 }: BudgetIndicatorProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <View
       accessible
@@ -104,25 +93,11 @@ export function BudgetIndicator({
   );
 }
 
-const useStyles = createStyleHook(({ palette }) => ({
+const styles = StyleSheet.create({
   indicator: {
-    height: MARKER_HEIGHT,
+    height: 18,
     alignSelf: 'stretch',
     justifyContent: 'center',
+    gap: 3,
   },
-  markerTrack: {
-    ...StyleSheet.absoluteFill,
-    flexDirection: 'row',
-  },
-  marker: { width: MARKER_WIDTH, borderRadius: 1 },
-  spent: { flexShrink: 1 },
-  unspent: {
-    flex: 1,
-    height: PROGRESS_BAR_HEIGHT,
-    alignSelf: 'center',
-    opacity: 0.8,
-    borderTopRightRadius: radius.full,
-    borderBottomRightRadius: radius.full,
-    backgroundColor: palette.track,
-  },
-}));
+});

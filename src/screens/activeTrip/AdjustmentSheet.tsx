@@ -36,6 +36,7 @@ function AdjustmentFields({
   return (
     <>
       <ChoiceGroup
+        isGrid
         label={t('adjustment.title')}
         options={ADJUSTMENT_KINDS.filter(
           option => allowsPercent || option !== 'percentCoupon',

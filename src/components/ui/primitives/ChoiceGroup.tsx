@@ -10,6 +10,8 @@ interface ChoiceGroupProps<Value> {
   label: string;
   options: readonly Value[];
   value: Value;
+  /** Two options per line. */
+  isGrid?: boolean;
   getOptionLabel(option: Value): string;
   onChange(option: NoInfer<Value>): void;
 }
@@ -21,6 +23,7 @@ export function ChoiceGroup<Value extends string | number>({
   value,
   getOptionLabel,
   onChange,
+  isGrid,
 }: ChoiceGroupProps<Value>) {
   const { cardContentWidth, fontScale } = useAppTheme();
   const labelWidths = options.map(option =>
@@ -39,6 +42,7 @@ export function ChoiceGroup<Value extends string | number>({
           onPress={() => onChange(option)}
           style={[
             styles.option,
+            isGrid && styles.gridOption,
             canBeEqual && [styles.equalOption, { minWidth }],
           ]}
         />
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   option: { flexGrow: 1, paddingHorizontal: OPTION_PADDING },
+  gridOption: { minWidth: '45%' },
   equalOption: { flexBasis: 0 },
 });

@@ -7,10 +7,10 @@ import { createStyleHook, useAppTheme } from '../../../theme/appTheme';
 import type { ColorName } from '../../../theme/palettes';
 import { ANIMATION_DURATION_MS, radius } from '../../../theme/tokens';
 
-export const PROGRESS_BAR_HEIGHT = 10;
+const PROGRESS_BAR_HEIGHT = 10;
 
 /** A style whose width animates to `ratio` of the parent's. */
-export function useAnimatedWidth(ratio: number) {
+function useAnimatedWidth(ratio: number) {
   return useAnimatedStyle(() => ({
     width: withTiming(`${ratio * 100}%` as const, {
       duration: ANIMATION_DURATION_MS,
@@ -22,11 +22,16 @@ interface ProgressBarProps extends Omit<ViewProps, 'style'> {
   /** From 0 to 1. */
   ratio: number;
   color?: ColorName;
+  /** A calculated colour, which replaces `color`. */
+  fillColor?: string;
+  fillTestID?: string;
 }
 
 export function ProgressBar({
   ratio,
   color = 'brandFill',
+  fillColor,
+  fillTestID,
   ...props
 }: ProgressBarProps) {
   const styles = useStyles();
@@ -35,7 +40,12 @@ export function ProgressBar({
   return (
     <View style={styles.track} {...props}>
       <Animated.View
-        style={[styles.fill, { backgroundColor: palette[color] }, widthStyle]}
+        testID={fillTestID}
+        style={[
+          styles.fill,
+          { backgroundColor: fillColor ?? palette[color] },
+          widthStyle,
+        ]}
       />
     </View>
   );
