@@ -24,18 +24,12 @@ import type { Services } from './services/services';
 import { createDialogStore } from './store/dialogStore';
 
 function AppContent({ startup }: { startup: Startup }) {
-  const { state, retryStartup, startWithEmptyStorage } = startup;
+  const { state } = startup;
   switch (state.status) {
     case 'loading':
       return <LoadingState />;
     case 'failed':
-      return (
-        <RecoveryScreen
-          error={state.error}
-          onRetry={retryStartup}
-          onReset={startWithEmptyStorage}
-        />
-      );
+      return <RecoveryScreen error={state.error} startup={startup} />;
     case 'ready':
       return (
         <RuntimeContext value={state.runtime}>

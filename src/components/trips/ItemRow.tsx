@@ -36,7 +36,7 @@ export function ItemPricingDetails({ row }: { row: ItemRowContent }) {
   );
 }
 
-/** The control stands before the amount, or below it where the title would lack room. */
+/** The control stands before the amount, or below it on a narrow display. */
 export function ItemRow({ row, control, ...props }: ItemRowProps) {
   const { contentWidth, fontScale } = useAppTheme();
   const amountWidth =
@@ -49,10 +49,14 @@ export function ItemRow({ row, control, ...props }: ItemRowProps) {
     MIN_TITLE_WIDTH * fontScale -
     (row.photoFile ? size.touchTarget + space.sm : 0);
   const isStacked = freeWidth < Math.max(amountWidth, controlWidth);
-  const isInline = freeWidth >= amountWidth + controlWidth + space.md;
+  // The middle of the row must open the item.
+  const isInline = amountWidth + controlWidth + 2 * PADDING < contentWidth / 2;
   const amountStyle = isInline
     ? { width: amountWidth + controlWidth + space.xs }
-    : control && { minWidth: controlWidth, paddingBottom: size.touchTarget };
+    : control && {
+        minWidth: controlWidth,
+        paddingBottom: size.touchTarget - 6,
+      };
 
   return (
     <View>
@@ -120,8 +124,8 @@ const styles = StyleSheet.create({
   amount: { alignItems: 'flex-end' },
   control: {
     position: 'absolute',
-    top: 6,
-    bottom: 6,
+    top: space.xs,
+    bottom: space.xs,
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },

@@ -38,6 +38,7 @@ function NoticeRow({ notice }: { notice: Notice }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const toastRef = useToastRef();
+  const { width } = useAppTheme();
   const runUndo = useExclusiveAction(async () => {
     const result = await onUndo?.();
     if (result !== null && result !== false) {
@@ -46,11 +47,13 @@ function NoticeRow({ notice }: { notice: Notice }) {
   });
   return (
     <View role="alert" style={[styles.notice, !onUndo && styles.passThrough]}>
-      <Icon {...TONE_ICONS[tone]} size={20} />
+      {!(onUndo && width < size.narrowDisplay) && (
+        <Icon {...TONE_ICONS[tone]} size={20} />
+      )}
       <AppText
         variant="detail"
         testID="user-text"
-        numberOfLines={onUndo ? 2 : undefined}
+        numberOfLines={onUndo ? 3 : undefined}
         style={styles.text}
       >
         {text}
