@@ -3,7 +3,13 @@ import type { TripRecord } from '../backup/records';
 import { formatDecimal, formatPlainAmount } from '../money/formatNumber';
 import type { AmountSyntax } from '../money/types';
 import { createCsvLabels, CSV_HEADERS } from './csvLabels';
-import { COLUMN_TYPES, createItemRows, type Column, type Row } from './rows';
+import {
+  COLUMN_TYPES,
+  createItemRow,
+  createTripRow,
+  type Column,
+  type Row,
+} from './rows';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
@@ -38,9 +44,17 @@ export function formatCsvHeader(syntax: AmountSyntax): string {
 /** One line per item. Quotes keep a field whole in an import that splits at both separators. */
 export function formatCsvTrip(trip: TripRecord, syntax: AmountSyntax): string {
   const columns = [...CSV_HEADERS.keys()];
-  const lines = createItemRows(trip, createCsvLabels(syntax)).map(row =>
-    columns.map(column => formatField(row, column, syntax)),
+  const labels = createCsvLabels(syntax);
+  const tripRow = createTripRow(trip, labels);
+  const tripFields = columns.map(column =>
+    formatField(tripRow, column, syntax),
   );
+  const lines = trip.items.map(item => {
+    const row = createItemRow(item, trip, labels);
+    return columns.map((column, index) =>
+      column in row ? formatField(row, column, syntax) : tripFields[index],
+    );
+  });
   const text = Papa.unparse(lines, {
     delimiter: getSeparator(syntax),
     newline: LINE_END,

@@ -76,27 +76,26 @@ export function createTripRow(trip: TripRecord, labels: RowLabels): Row {
   };
 }
 
-/** Each row repeats the trip's values, except that `deposit` and `saved` are the item's. */
-export function createItemRows(trip: TripRecord, labels: RowLabels): Row[] {
-  const tripRow = createTripRow(trip, labels);
-  return trip.items.map(item => {
-    const { needsPrice, offer, packageSize, saleUnit, taxRateIndex } = item;
-    return {
-      ...tripRow,
-      item: labels.getItemTitle(item),
-      quantity: item.quantity,
-      saleUnit: saleUnit === 'each' ? labels.each : saleUnit,
-      unitPrice: needsPrice ? null : item.unitPriceMinor,
-      offer: offer && labels.describeOffer(offer, saleUnit),
-      discount: needsPrice ? null : item.grossMinor - item.netMinor,
-      netPrice: needsPrice ? null : item.netMinor,
-      deposit: item.depositTotalMinor || null,
-      saved: item.savedMinor || null,
-      taxRate: taxRateIndex === null ? null : trip.taxRates[taxRateIndex],
-      packSize: packageSize?.amount,
-      packUnit: packageSize?.unit === 'count' ? labels.each : packageSize?.unit,
-      code: item.codeValue,
-      notes: item.notes,
-    };
-  });
+export function createItemRow(
+  item: ItemRecord,
+  trip: TripRecord,
+  labels: RowLabels,
+): Row {
+  const { needsPrice, offer, packageSize, saleUnit, taxRateIndex } = item;
+  return {
+    item: labels.getItemTitle(item),
+    quantity: item.quantity,
+    saleUnit: saleUnit === 'each' ? labels.each : saleUnit,
+    unitPrice: needsPrice ? null : item.unitPriceMinor,
+    offer: offer && labels.describeOffer(offer, saleUnit),
+    discount: needsPrice ? null : item.grossMinor - item.netMinor,
+    netPrice: needsPrice ? null : item.netMinor,
+    deposit: item.depositTotalMinor || null,
+    saved: item.savedMinor || null,
+    taxRate: taxRateIndex === null ? null : trip.taxRates[taxRateIndex],
+    packSize: packageSize?.amount,
+    packUnit: packageSize?.unit === 'count' ? labels.each : packageSize?.unit,
+    code: item.codeValue,
+    notes: item.notes,
+  };
 }

@@ -1,7 +1,7 @@
 import type { TripRecord } from '../backup/records';
 import {
   COLUMN_TYPES,
-  createItemRows,
+  createItemRow,
   createTripRow,
   type Column,
   type Row,
@@ -68,7 +68,15 @@ export const SHEETS: [Sheet, Sheet] = [
       'notes',
       'tripId',
     ],
-    createRows: createItemRows,
+    createRows(trip, labels) {
+      const { date, store, tripId } = createTripRow(trip, labels);
+      return trip.items.map(item => ({
+        ...createItemRow(item, trip, labels),
+        date,
+        store,
+        tripId,
+      }));
+    },
   },
 ];
 
