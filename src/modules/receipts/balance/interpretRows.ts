@@ -165,9 +165,7 @@ function interpretItem(row: Row, amount: MinorAmount, tally: Tally) {
       'item',
       row.role ?? 'summary',
       amount,
-      [0, COSTS.plausible],
-      [-amount, COSTS.speculative],
-    );
+      [0, COSTS.plausible], [-amount, tally.isInSummary ? COSTS.unlikely : COSTS.speculative]);
   }
   return choose(
     'item',
@@ -182,7 +180,7 @@ function isRunningSum(row: Row, tally: Tally): boolean {
   const { sumMinor, taxMinor, chargeCount, isInSummary } = tally;
   return (
     chargeCount >=
-      (isSumRow(row) || isPaymentRow(row) || isInSummary ? 1 : 2) &&
+      (isSumRow(row) || (isPaymentRow(row) && row.isRoleCertain) || isInSummary ? 1 : 2) &&
     (row.amountMinor === sumMinor || row.amountMinor === sumMinor + taxMinor)
   );
 }

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { MinorAmount } from '../../money/types';
 import { groupBy, sortBy } from '../collections';
+import { hasName } from '../rows/words';
 import {
   EVIDENCE,
   getPrintedAmount,
@@ -42,7 +43,7 @@ function summarizeEntries(entries: Entry[]) {
     ({ row, index, amountMinor, isRunningSum }) =>
       isPaymentRow(row) &&
       amountMinor === 0 &&
-      (index >= firstSumIndex || isRunningSum),
+      (index >= firstSumIndex || (isRunningSum && row.isRoleCertain)),
   );
   const paymentIndex =
     payments.find(({ index }) => index >= firstSumIndex)?.index ??
@@ -84,11 +85,15 @@ function isSuperseded(summary: Summary, entry: Entry): boolean {
   const { charges, totals, cardPayment } = summary;
   const amount = getPrintedAmount(entry);
   const laterCharges = charges.filter(({ index }) => index > entry.index);
+  // Unknown rows in the footer read as items too, but repeat the total.
+  const continuesWithItems =
+    laterCharges.some(({ kind, row }) => kind === 'item' && hasName(row.label)) &&
+    !laterCharges.some(({ amountMinor }) => amountMinor === amount);
   const canReplace = (later: Entry) =>
     getPrintedAmount(later) !== amount && getPrintedAmount(later) > amount / 2;
   if (
     rateLabel(entry) < EVIDENCE.total &&
-    (laterCharges.some(({ kind }) => kind === 'item') ||
+    (continuesWithItems ||
       (cardPayment && canReplace(cardPayment)))
   ) {
     return true;

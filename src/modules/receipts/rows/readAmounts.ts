@@ -42,16 +42,18 @@ const getPatterns = createLazyValue(() => {
   };
 });
 
-/** A third decimal is a tax flag or a misread currency sign: "23.806". */
+/** A third decimal is usually a tax flag or a misread currency sign: "23.806". */
+function hasExtraDecimal(number: string, syntax: AmountSyntax): boolean {
+  return syntax.fractionDigits === 2 && WITH_THREE_DECIMALS.test(number) && !hasThreeDecimals(syntax);
+}
+
 function readAmount(number: string, syntax: AmountSyntax): MinorAmount | null {
-  const hasCents = syntax.fractionDigits === 2;
-  let amountMinor = null;
-  if (WITH_CENTS.test(number) || (!hasCents && WHOLE_AMOUNT.test(number))) {
-    amountMinor = readPrintedAmount(number, syntax);
-  } else if (hasCents && WITH_THREE_DECIMALS.test(number)) {
-    const digits = hasThreeDecimals(syntax) ? number : number.slice(0, -1);
-    amountMinor = readPrintedAmount(digits, syntax);
+  const otherForm = syntax.fractionDigits === 2 ? WITH_THREE_DECIMALS : WHOLE_AMOUNT;
+  if (!WITH_CENTS.test(number) && !otherForm.test(number)) {
+    return null;
   }
+  const digits = hasExtraDecimal(number, syntax) ? number.slice(0, -1) : number;
+  const amountMinor = readPrintedAmount(digits, syntax);
   return amountMinor !== null && amountMinor <= MAX_AMOUNT_MINOR
     ? amountMinor
     : null;
@@ -119,6 +121,8 @@ export function readAmounts(text: string, syntax: AmountSyntax): RowAmounts {
       .map(applySign),
     amountsMinor,
     isUnitPrice:
+      // Fuel is priced to a tenth of a cent.
+      hasExtraDecimal(number, syntax) ||
       patterns.unitPricePrefix.test(label) ||
       patterns.unitPriceSuffix.test(suffix),
     endIndex: index + number.length,

@@ -16,5 +16,5 @@ export const es: ReceiptVocabulary = {
   cash: 'efectivo, contado, metalico',
   payment:
     'tarjeta, tarj, entregado, entrega, pago, pagado, importe, credito, debito',
-  filler: 'compra, venta, articulos?, bancaria, factura, ticket, de, su',
+  filler: 'compra, venta, articulos?, art, bancaria, factura, ticket, de, su',
 };

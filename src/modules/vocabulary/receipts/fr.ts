@@ -15,7 +15,7 @@ export const fr: ReceiptVocabulary = {
     'remises?, reductions?, rabais, bon de reduction, ristourne, escompte',
   refund: 'annulation, remboursement, deconsigne',
   deposit: 'vidange',
-  fee: 'frais, ecofrais, pourboire',
+  fee: 'frais de [a-z]+, ecofrais, pourboire',
   cash: 'especes?, comptant',
   payment: `paiement, reglement, carte, carte bancaire, carte bleue, cb, cheque,
     sans contact, bancontact, (?:ticket|titre)s? restaurant, recu`,
