@@ -3,7 +3,7 @@ import type { Frame, Size } from '../geometry/types';
 
 /** Room for the status bar with the top bar, and for the panel. */
 const TOP_MARGIN = 116;
-const BOTTOM_MARGIN = 190;
+const BOTTOM_MARGIN = 236;
 
 /** The scanners' aiming frame, as tall as the view allows. */
 export function calculateReceiptBox(viewSize: Size): Frame {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ItemPhoto } from '../../components/trips/ItemPhoto';
 import { Row } from '../../components/ui/layout/Row';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText, Caption } from '../../components/ui/primitives/AppText';
+import { Card } from '../../components/ui/primitives/Card';
 import { Figure } from '../../components/ui/primitives/Figure';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import {
@@ -24,6 +25,7 @@ import type {
   Comparison,
   IndexedLine,
 } from '../../modules/receipts/reconciliation/types';
+import { space } from '../../theme/tokens';
 
 export type CorrectionRequest =
   | { type: 'lineAmount'; line: IndexedLine }
@@ -104,7 +106,7 @@ export function ComparisonSheet({
           </AppText>
         </>
       )}
-      <View>
+      <Card style={styles.corrections}>
         <Caption>{t('receipt.corrections')}</Caption>
         {lines.map(line => (
           <MenuRow
@@ -133,9 +135,9 @@ export function ComparisonSheet({
             }
           />
         )}
-      </View>
+      </Card>
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: 4 / 5 } });
+const styles = StyleSheet.create({ picture: { aspectRatio: 4 / 5 }, corrections: { gap: space.sm, paddingBottom: space.sm } });

@@ -13,7 +13,7 @@ const OUTCOMES = {
   more: { tone: 'warning', color: 'warningText' },
   less: { tone: 'success', color: 'withinText' },
   none: { tone: 'success', color: 'withinText' },
-  unknown: { tone: 'plain', color: 'mutedText' },
+  unknown: { tone: 'plain', color: 'secondaryText' },
 } as const;
 
 function getOutcome(differenceMinor: number | null): keyof typeof OUTCOMES {
@@ -38,7 +38,9 @@ export function DifferenceCard({
   const differenceMinor =
     totalMinor === null ? null : totalMinor - trip.totalMinor;
   const outcome = getOutcome(differenceMinor);
-  const { tone, color } = OUTCOMES[outcome];
+  // A total that its lines do not confirm can be misread, so it gets no verdict in colour.
+  const isConfirmed = reading.isBalanced || reading.lines.length === 0;
+  const { tone, color } = OUTCOMES[isConfirmed ? outcome : 'unknown'];
   return (
     <Card tone={tone} style={styles.card}>
       <View style={styles.caption}>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { MenuRow } from '../../components/ui/primitives/MenuRow';
 import {
@@ -80,7 +79,7 @@ export function PairingSheet({
       controller={sheet}
       title={t(hasLines ? 'receipt.pairWithItem' : 'receipt.pairWithLine')}
     >
-      <View>
+      
         {hasLines && ownCharge && (
           <MenuRow
             icon="link-off"
@@ -89,7 +88,7 @@ export function PairingSheet({
           />
         )}
         {hasLines ? renderCharges() : renderLines()}
-      </View>
+      
     </BottomSheet>
   );
 }
