@@ -1,8 +1,8 @@
+import { getLongEdge } from '../../src/modules/geometry/frames';
 import type { Size } from '../../src/modules/geometry/types';
 import { calculateReceiptBox } from '../../src/modules/receipts/receiptBox';
 import {
   createDrawingContext,
-  getLongEdge,
   scaleSize,
   type DrawingContext,
 } from '../canvas';

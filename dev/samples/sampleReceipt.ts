@@ -23,14 +23,16 @@ function abbreviateName(name: string): string {
   return foldText(name).toUpperCase().slice(0, MAX_NAME_LENGTH).trim();
 }
 
-/** Raises one item's amount, preferring a scanned one, which has a tag picture. */
+/** Raises one item's amount, preferring one with a tag picture, then one that leaves the tax alone. */
 function addOvercharge(
   items: Item[],
   { fractionDigits }: CurrencyFormat,
 ): Item[] {
   const pricedItems = items.filter(item => item.netMinor > 0);
   const target =
-    pricedItems.find(item => item.source === 'ocr') ?? pricedItems[0];
+    pricedItems.find(item => item.source === 'ocr') ??
+    pricedItems.find(item => item.taxRateIndex === null) ??
+    pricedItems[0];
   return items.map(item => {
     const excessMinor =
       item === target

@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { openStorage } from '../../src/data/openStorage';
 import { createDefaultSettings } from '../../src/modules/settings/defaultSettings';
 import { US_LOCALE } from '../fakes/services';
-import { advanceTime, createServicesWithTrip, expectText, fillField, pressButton, renderApp } from './renderApp';
+import {
+  advanceTime,
+  createServicesWithTrip,
+  expectText,
+  fillField,
+  pressButton,
+  renderApp,
+} from './renderApp';
 
 const ITEMS = [
   { name: 'Whole milk', unitPriceMinor: 129 },
@@ -15,23 +23,34 @@ async function pressButtons(...labels) {
   for (const label of labels) {
     await pressButton(label);
     await advanceTime(TRANSITION_TIMEOUT_MS);
+    // The mocked modal does not report its dismissal as iOS does.
+    for (const { props } of screen.UNSAFE_queryAllByType(Modal)) {
+      await act(async () => props.visible || props.onDismiss());
+    }
   }
 }
 
 /** Opens the check of a finished trip of 6.64 while another trip is active. */
 async function openReceiptCheck() {
   const services = await createServicesWithTrip(ITEMS);
-  const storage = await openStorage(services, { defaultSettings: createDefaultSettings(US_LOCALE) });
+  const storage = await openStorage(services, {
+    defaultSettings: createDefaultSettings(US_LOCALE),
+  });
   const { trip } = await storage.trips.getActiveTrip();
   await storage.trips.finishTrip(trip.id);
-  await storage.trips.startTrip({ storeName: 'Bakery', budgetMinor: 500, indicatorStyle: 'bar' });
+  await storage.trips.startTrip({
+    storeName: 'Bakery',
+    budgetMinor: 500,
+    indicatorStyle: 'bar',
+  });
   await storage.close();
   renderApp(services);
   await pressButtons('Back', /^Corner Market,/, 'Check the receipt');
   return {
     services,
     showReceipt(...rows) {
-      services.priceReader.readLines = async () => rows.map(text => ({ text, height: 20 }));
+      services.priceReader.readLines = async () =>
+        rows.map(text => ({ text, height: 20 }));
     },
   };
 }

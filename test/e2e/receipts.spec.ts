@@ -4,13 +4,19 @@ const SCAN_TIMEOUT = { timeout: 120_000 };
 
 test.describe.configure({ timeout: 300_000 });
 
-test('the sample receipt names the overcharged line and shows its tag', async ({ app, page, preview }) => {
+test('the sample receipt names the overcharged line and shows its tag', async ({
+  app,
+  page,
+  preview,
+}) => {
   await app.startTrip('50', 'Corner Market');
   await app.addItem({ name: 'Chopped tomatoes', price: '0.89', quantity: '3' });
   await app.addItem({ price: '6.00', discount: ['Percent', '25'] });
   await app.pressButton('Scan price');
   await app.getButton('Add & scan next').click(SCAN_TIMEOUT);
-  await expect.poll(() => preview.listFiles('/documents/tagPictures')).toHaveLength(1);
+  await expect
+    .poll(() => preview.listFiles('/documents/tagPictures'))
+    .toHaveLength(1);
   await app.pressButton('Close');
   await app.finishTrip();
 
@@ -29,5 +35,7 @@ test('the sample receipt names the overcharged line and shows its tag', async ({
 
   await page.reload();
   await app.openTab('History');
-  await expect(app.getRow('Corner Market').last()).toHaveAccessibleName(/12\.91/);
+  await expect(app.getRow('Corner Market').last()).toHaveAccessibleName(
+    /12\.91/,
+  );
 });

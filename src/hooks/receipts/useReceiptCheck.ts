@@ -81,7 +81,9 @@ export function useReceiptCheck(
           }),
     );
     if (result !== null) {
-      showNotices([{ text: t('receipt.added'), tone: 'success' }]);
+      showNotices([{ text: t('receipt.added'), tone: 'success' }], {
+        position: 'top',
+      });
     }
     return result !== null;
   }

@@ -3,16 +3,12 @@ import {
   assignDiscounts,
   expectsSaving,
 } from './reconciliation/assignDiscounts';
+import { listDiscountsBelow } from './reconciliation/listBundles';
+import { matchNames } from './reconciliation/matchNames';
 import {
-  listChargeBundles,
-  listDiscountsBelow,
-} from './reconciliation/listBundles';
-import {
-  listGrossBundles,
   pairByAmount,
-  pairByAmountAndName,
   pairByElimination,
-  pairByName,
+  pairRemainingAmounts,
 } from './reconciliation/pairBundles';
 import {
   createPairingState,
@@ -135,10 +131,10 @@ export function reconcileReceipt(
   applyOverrides(state, overrides);
   pairByKind(state, 'tax');
   pairByKind(state, 'deposit');
-  pairByAmountAndName(state);
-  pairByAmount(state, listChargeBundles(state));
-  pairByName(state);
-  pairByAmount(state, listGrossBundles(state));
+  matchNames(state, { requiresEqualAmounts: true }).forEach(state.addPairing);
+  pairByAmount(state);
+  matchNames(state, { requiresEqualAmounts: false }).forEach(state.addPairing);
+  pairRemainingAmounts(state);
   pairVoids(state);
   pairByElimination(state);
   assignDiscounts(state);

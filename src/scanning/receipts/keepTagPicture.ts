@@ -1,14 +1,11 @@
 import { ignoreError } from '../../data/errors';
+import type { Storage } from '../../data/repositories';
 import { deleteTemporaryFile } from '../../services/deleteTemporaryFile';
 import type { Services } from '../../services/services';
 
 interface TagPictureDependencies {
   services: Pick<Services, 'fileSystem' | 'imageResizer'>;
-  storage: {
-    tagPictures: {
-      storeTagPicture(itemId: string, imagePath: string): Promise<void>;
-    };
-  };
+  storage: Pick<Storage, 'tagPictures'>;
 }
 
 const RESIZE_OPTIONS = { maxEdge: 800, quality: 75 };

@@ -98,7 +98,7 @@ export function ComparisonSheet({
         <>
           <ItemPhoto
             file={{ path: tagPicturePath, revision: 0 }}
-            resizeMode="contain"
+
             style={styles.picture}
           />
           <AppText variant="detail" color="mutedText">
@@ -140,4 +140,7 @@ export function ComparisonSheet({
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: 4 / 5 }, corrections: { gap: space.sm, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 3 / 4 },
+  corrections: { gap: space.sm, paddingBottom: space.sm },
+});

@@ -79,16 +79,14 @@ export function PairingSheet({
       controller={sheet}
       title={t(hasLines ? 'receipt.pairWithItem' : 'receipt.pairWithLine')}
     >
-      
-        {hasLines && ownCharge && (
-          <MenuRow
-            icon="link-off"
-            label={t('receipt.notInTrip')}
-            onPress={() => pairLines(ownLines, null)}
-          />
-        )}
-        {hasLines ? renderCharges() : renderLines()}
-      
+      {hasLines && ownCharge && (
+        <MenuRow
+          icon="link-off"
+          label={t('receipt.notInTrip')}
+          onPress={() => pairLines(ownLines, null)}
+        />
+      )}
+      {hasLines ? renderCharges() : renderLines()}
     </BottomSheet>
   );
 }

@@ -187,6 +187,10 @@ describe('the total', () => {
 
   test.each([
     ['its label is misread', 'MILK|1.29\nRICE|2.35\nTOTRL|3.64'],
+    [
+      'unknown rows follow it',
+      'MILK|1.29\nRICE|2.35\nTOTAL GOODS|3.64\nRATE A 3.50|0.14\nVENTA|3.64',
+    ],
     ['its label is lost', 'MILK|1.29\nRICE|2.35\n|3.64\nVISA|3.64'],
     [
       'one of its digits is misread',

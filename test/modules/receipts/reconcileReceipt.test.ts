@@ -161,6 +161,39 @@ test.each([
     [],
   ],
   [
+    'an extra line at an overcharged item’s price',
+    [['Milk', 100]],
+    [
+      ['CARRIER BAG', 100],
+      ['MILK', 120],
+    ],
+    ['onlyOnReceipt CARRIER BAG 100', 'chargedMore Milk 20'],
+  ],
+  [
+    'a heading that was read as the first name',
+    [
+      ['Milk', 100],
+      ['Bread', 250],
+    ],
+    [
+      ['GROCERY', 100],
+      ['MILK', 250],
+    ],
+    [],
+  ],
+  [
+    'an unnamed item at an overcharged line’s price',
+    [
+      [null, 199],
+      ['Milk', 150],
+    ],
+    [
+      ['MILK', 199],
+      ['JAM', 199],
+    ],
+    ['chargedMore Milk 49'],
+  ],
+  [
     'one item on several lines',
     [
       ['Beans', 80, { quantity: 3 }],

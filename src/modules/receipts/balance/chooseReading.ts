@@ -7,9 +7,10 @@ import type { ReceiptLine, ReceiptReading } from '../types';
 import { COSTS } from './costs';
 import { EVIDENCE } from './evidence';
 import { findBalance, type Balance } from './findBalance';
-import { interpretRows, type Entry } from './interpretRows';
+import { interpretRows } from './interpretRows';
 import { listTotals, type TotalCandidate } from './listTotals';
 import { inferTenderRows, isPaymentRow, isSumRow } from './roles';
+import type { Entry } from './types';
 
 export interface ScoredReading {
   reading: ReceiptReading;

@@ -1,7 +1,7 @@
 import { sumValues } from '../../checkout/amounts';
 import type { MinorAmount } from '../../money/types';
-import type { Entry } from './interpretRows';
 import { isPaymentRow, isSumRow, isTotalRow } from './roles';
+import type { Entry } from './types';
 
 /** How strongly each observation marks an amount as the total. */
 export const EVIDENCE = {

@@ -2,7 +2,7 @@ import { sumValues } from '../../checkout/amounts';
 import type { MinorAmount } from '../../money/types';
 import { groupBy, sortBy } from '../collections';
 import { COSTS, MAX_READING_COST, MAX_TRUSTED_COST } from './costs';
-import type { Entry } from './interpretRows';
+import type { Entry } from './types';
 
 /** Gives one or more entries another amount. */
 interface Revision {

@@ -9,8 +9,8 @@ import {
   rateLabel,
   ratePayments,
 } from './evidence';
-import type { Entry } from './interpretRows';
 import { isPaymentRow, isSumRow, isTotalRow } from './roles';
+import type { Entry } from './types';
 
 export interface TotalCandidate {
   totalMinor: MinorAmount;
@@ -87,14 +87,14 @@ function isSuperseded(summary: Summary, entry: Entry): boolean {
   const laterCharges = charges.filter(({ index }) => index > entry.index);
   // Unknown rows in the footer read as items too, but repeat the total.
   const continuesWithItems =
-    laterCharges.some(({ kind, row }) => kind === 'item' && hasName(row.label)) &&
-    !laterCharges.some(({ amountMinor }) => amountMinor === amount);
+    laterCharges.some(
+      ({ kind, row }) => kind === 'item' && hasName(row.label),
+    ) && !laterCharges.some(({ amountMinor }) => amountMinor === amount);
   const canReplace = (later: Entry) =>
     getPrintedAmount(later) !== amount && getPrintedAmount(later) > amount / 2;
   if (
     rateLabel(entry) < EVIDENCE.total &&
-    (continuesWithItems ||
-      (cardPayment && canReplace(cardPayment)))
+    (continuesWithItems || (cardPayment && canReplace(cardPayment)))
   ) {
     return true;
   }

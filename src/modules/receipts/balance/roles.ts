@@ -22,12 +22,15 @@ export function inferTenderRows(rows: Row[]): Row[] {
       return (
         !row.isRoleCertain &&
         change?.role === 'change' &&
-        Math.abs(row.amountMinor ?? 0) - Math.abs(change.amountMinor ?? 0) === total?.amountMinor
+        Math.abs(row.amountMinor ?? 0) - Math.abs(change.amountMinor ?? 0) ===
+          total?.amountMinor
       );
     }),
   );
   return rows.map(row =>
-    tenderRows.has(row) && !isSumRow(row) ? { ...row, role: 'cash', isRoleCertain: true } : row,
+    tenderRows.has(row) && !isSumRow(row)
+      ? { ...row, role: 'cash', isRoleCertain: true }
+      : row,
   );
 }
 

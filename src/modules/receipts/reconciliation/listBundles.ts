@@ -10,11 +10,14 @@ export interface Bundle<Part> {
   words: string[];
 }
 
+export type ChargeBundle = Bundle<Charge>;
+export type LineBundle = Bundle<IndexedLine>;
+
 /** Bounds the bundles of one name, which a receipt can repeat on every line. */
 const MAX_REPEATS = 24;
 
 /** Each free charge alone, then those that share a group key, a name or, unnamed, an amount. */
-export function listChargeBundles(state: PairingState): Bundle<Charge>[] {
+export function listChargeBundles(state: PairingState): ChargeBundle[] {
   const charges = state.listFreeCharges();
   const memberships = charges.flatMap(charge =>
     [
@@ -60,7 +63,7 @@ function listRuns(lines: IndexedLine[], sizes: number[]): IndexedLine[][] {
 }
 
 /** Each free line alone, then repeats of one name; each with and without its discounts. */
-export function listLineBundles(state: PairingState): Bundle<IndexedLine>[] {
+export function listLineBundles(state: PairingState): LineBundle[] {
   const lines = state.listFreeLines();
   const sizes = [
     ...new Set(state.listFreeCharges().map(charge => charge.unitCount)),
@@ -85,4 +88,43 @@ export function listLineBundles(state: PairingState): Bundle<IndexedLine>[] {
       return { parts, amountMinor: sumAmounts(parts), words };
     });
   });
+}
+
+/** The free items at the amount that a till prints before it deducts their saving. */
+export function listGrossBundles(state: PairingState): ChargeBundle[] {
+  return listChargeBundles(state).flatMap(bundle => {
+    const savedMinor =
+      bundle.parts.length === 1 ? bundle.parts[0]?.savedMinor : 0;
+    return savedMinor
+      ? { ...bundle, amountMinor: bundle.amountMinor + savedMinor }
+      : [];
+  });
+}
+
+export function countItemLines({ parts }: LineBundle): number {
+  return parts.filter(line => line.amountMinor > 0).length;
+}
+
+/** More lines than units mean that the till counted one too many. */
+export function hasEnoughUnits(
+  charges: ChargeBundle,
+  lines: LineBundle,
+): boolean {
+  return (
+    countItemLines(lines) <=
+    charges.parts.reduce((count, part) => count + part.unitCount, 0)
+  );
+}
+
+/** 0 for equal amounts, and 1 or more for amounts of different sign. */
+export function measureAmountGap(
+  charges: ChargeBundle,
+  lines: LineBundle,
+): number {
+  const largest = Math.max(
+    1,
+    Math.abs(charges.amountMinor),
+    Math.abs(lines.amountMinor),
+  );
+  return Math.abs(charges.amountMinor - lines.amountMinor) / largest;
 }

@@ -54,9 +54,14 @@ export function describeLine(
   const getFreeText = (rowIndex: number) =>
     isCharged(rowIndex) ? '' : (rows[rowIndex]?.text ?? '');
   const ownLabel = rows[index]?.label ?? '';
-  const textsAbove = isCharged(index - 1) ? [] : [getFreeText(index - 1), getFreeText(index - 2)];
+  const textsAbove = isCharged(index - 1)
+    ? []
+    : [getFreeText(index - 1), getFreeText(index - 2)];
   // A row with a price of its own describes an offer or a deposit.
-  const labels = [ownLabel, ...sortBy(textsAbove, text => (/[.,]\d\d(?! ?[\dlk])/i.test(text) ? 1 : 0))];
+  const labels = [
+    ownLabel,
+    ...sortBy(textsAbove, text => (/[.,]\d\d(?! ?[\dlk])/i.test(text) ? 1 : 0)),
+  ];
   const name = cleanName(labels.find(hasName) ?? ownLabel);
   const count = LEADING_COUNT.exec(name)?.[1];
   const factor = [ownLabel, getFreeText(index + 1), getFreeText(index - 1)]

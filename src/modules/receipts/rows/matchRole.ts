@@ -77,7 +77,9 @@ function findWholeLabelRole(letters: string): RowRole | undefined {
   const { roles, companions } = getPatterns();
   return roles.find(({ unspaced }) => {
     const remainders = letters.split(unspaced);
-    return remainders.length > 1 && remainders.every(text => companions.test(text));
+    return (
+      remainders.length > 1 && remainders.every(text => companions.test(text))
+    );
   })?.role;
 }
 

@@ -44,11 +44,16 @@ const getPatterns = createLazyValue(() => {
 
 /** A third decimal is usually a tax flag or a misread currency sign: "23.806". */
 function hasExtraDecimal(number: string, syntax: AmountSyntax): boolean {
-  return syntax.fractionDigits === 2 && WITH_THREE_DECIMALS.test(number) && !hasThreeDecimals(syntax);
+  return (
+    syntax.fractionDigits === 2 &&
+    WITH_THREE_DECIMALS.test(number) &&
+    !hasThreeDecimals(syntax)
+  );
 }
 
 function readAmount(number: string, syntax: AmountSyntax): MinorAmount | null {
-  const otherForm = syntax.fractionDigits === 2 ? WITH_THREE_DECIMALS : WHOLE_AMOUNT;
+  const otherForm =
+    syntax.fractionDigits === 2 ? WITH_THREE_DECIMALS : WHOLE_AMOUNT;
   if (!WITH_CENTS.test(number) && !otherForm.test(number)) {
     return null;
   }
