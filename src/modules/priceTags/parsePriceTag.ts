@@ -1,3 +1,4 @@
+import { roundToStep } from '../checkout/amounts';
 import type { Frame } from '../geometry/types';
 import type { AmountSyntax } from '../money/types';
 import { isExplicitAmount } from './amounts/amount';
@@ -97,7 +98,10 @@ export function parsePriceTag(
     saleUnit: byWeight?.saleUnit ?? 'each',
     depositMinor: byWeight
       ? 0
-      : findDeposit(amounts, price, size?.containerCount ?? 1),
+      : roundToStep(
+          findDeposit(amounts, price, size?.containerCount ?? 1),
+          fractionDigits,
+        ),
     packageSize: size?.size ?? null,
     gtin: findGtin(lines, anchor, region),
     suggestedName: name?.text ?? null,

@@ -216,3 +216,11 @@ test('a yen price with tax is charged in whole yen', () => {
     18100,
   );
 });
+
+test('offers and deposits are whole in a currency without cents', () => {
+  const layout = '¥168@60 | 3 for ¥430.92@40 | deposit ¥10.80';
+  expect(readPricing('¥', layout)).toMatchObject({
+    offer: { totalMinor: 43100 },
+    depositMinor: 1100,
+  });
+});

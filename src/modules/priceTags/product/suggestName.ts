@@ -9,6 +9,7 @@ import {
   getTextDistance,
   getWholeLine,
 } from '../lines/textLayout';
+import { roundScore } from '../roundScore';
 import { CYRILLIC_SYMBOLS } from '../tagCurrency';
 import type { PrintedSize } from './findSizes';
 import { groupNameLines } from './groupNameLines';
@@ -140,7 +141,10 @@ export function suggestName(
 ): { text: string; lines: TagLine[]; score: number } | null {
   const anchors = listAnchors(sources);
   const [best] = groupNameLines(listNameLines(anchors, sources))
-    .map(lines => ({ lines, score: scoreBlock(lines, anchors, sources) }))
+    .map(lines => ({
+      lines,
+      score: roundScore(scoreBlock(lines, anchors, sources)),
+    }))
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((first, second) => second.score - first.score);
   if (!best) {

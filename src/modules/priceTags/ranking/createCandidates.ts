@@ -1,5 +1,5 @@
 import { roundToStep } from '../../checkout/amounts';
-import { deriveUnitPrice } from '../../checkout/offers';
+import { deriveUnitPrice, getOfferKey } from '../../checkout/offers';
 import { createLazyValue } from '../../createLazyValue';
 import type { MinorAmount } from '../../money/types';
 import { compilePhrases } from '../../vocabulary/phrases';
@@ -65,31 +65,31 @@ function createCandidate(
   price: RankedPrice,
   sources: CandidateSources,
 ): PriceCandidate {
-  const { prices, fractionDigits } = sources;
-  const { amountMinor } = price;
+  const { fractionDigits } = sources;
+  // Without cents, the till charges a printed 181.44 as 181.
+  const roundPrice = (printed: RankedPrice) => ({
+    ...printed,
+    amountMinor: roundToStep(printed.amountMinor, fractionDigits),
+  });
+  const prices = sources.prices.map(roundPrice);
+  const charged = roundPrice(price);
   const quantity = getUnitCount(price);
-  const referenceMinor = findReferencePrice(price, prices);
   const isTier = price.label === 'quantityTier';
   const singleOffer =
-    quantity > 1 || (isTier && price !== prices[0])
+    quantity > 1 || (isTier && price !== sources.prices[0])
       ? null
-      : findOffer(price, sources);
+      : findOffer(charged, { ...sources, prices });
   // On a tag with one price, "buy 6" is the condition of the promotion on it.
   const label = isTier && singleOffer ? null : price.label;
   return {
-    amountMinor,
+    amountMinor: price.amountMinor,
     quantity,
-    unitPriceMinor:
-      quantity > 1
-        ? deriveUnitPrice(
-            { count: quantity, totalMinor: amountMinor },
-            fractionDigits,
-          )
-        : roundToStep(amountMinor, fractionDigits),
-    offer: quantity > 1 ? createMultiBuy(price) : singleOffer,
-    referencePriceMinor: referenceMinor
-      ? roundToStep(referenceMinor, fractionDigits)
-      : null,
+    unitPriceMinor: deriveUnitPrice(
+      { count: quantity, totalMinor: charged.amountMinor },
+      fractionDigits,
+    ),
+    offer: quantity > 1 ? createMultiBuy(charged) : singleOffer,
+    referencePriceMinor: findReferencePrice(charged, prices) ?? null,
     label,
     frame: price.token.frame,
     confidence: estimateConfidence(price, label, sources),
@@ -106,10 +106,11 @@ export function createCandidates(sources: CandidateSources): PriceCandidate[] {
   const [single, ...others] = candidates;
   const offer = single?.offer;
   const multiBuyIndex = candidates.findIndex(
-    ({ quantity, amountMinor }) =>
-      offer?.type === 'multiBuy' &&
-      offer.count === quantity &&
-      offer.totalMinor === amountMinor,
+    candidate =>
+      offer &&
+      candidate.offer &&
+      candidate.quantity > 1 &&
+      getOfferKey(candidate.offer) === getOfferKey(offer),
   );
   const multiBuy = candidates[multiBuyIndex];
   const multiBuyPrice = prices[multiBuyIndex];

@@ -1,6 +1,7 @@
 import { getUnitCount, isExplicitAmount, type Amount } from '../amounts/amount';
 import { getDigits, type Token } from '../amounts/extractTokens';
 import { canShareTag, getTextDistance, isInSameRow } from '../lines/textLayout';
+import { roundScore } from '../roundScore';
 import type { PriceLabel } from '../types';
 import type { RankedPrice } from './rankPrices';
 
@@ -130,5 +131,5 @@ export function estimateConfidence(
     (hasUnreadDigits(largest, sources) ? LOG_ODDS.unreadDigits : 0) +
     (isImplausible ? LOG_ODDS.implausibleReduction : 0) +
     (lacksRegularPrice ? LOG_ODDS.missingRegularPrice : 0);
-  return 1 / (1 + Math.exp(-logOdds));
+  return roundScore(1 / (1 + Math.exp(-logOdds)));
 }
