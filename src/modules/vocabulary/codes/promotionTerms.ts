@@ -12,8 +12,8 @@ export interface PromotionTerms {
 
 export const PROMOTION_TERMS: Record<string, PromotionTerms> = {
   en: {
-    keyword: `your?, we, our, is, are, costs, when, this, today, tonight, win, winners?,
-      prizes?, giveaway, jackpot, sweepstakes?, raffle, lottery, spree, save, earn,
+    keyword: `your?, we, our, is, are, will, when, this, today, tonight, win, winners?,
+      prizes?, giveaway, jackpot, sweepstakes?, raffle, lottery, spree, saves?, earns?,
       redeem, donat(?:e|ions?), subscri[a-z]+, newsletter, survey, refer(?:ral)?,
       coupons?, vouchers?, gift (?:cards?|certificates?), cash back, rebate, refund,
       promo(?:tion)?, sign up, app, orders?, purchases?, minimum, invoice, payment,
@@ -22,15 +22,16 @@ export const PROMOTION_TERMS: Record<string, PromotionTerms> = {
       send, add, use, receive, unlock, download, register, visit, call, text, spend,
       help, collect, enter, top up`,
     connector: `an, the, for, of, to, on, in, at, by, with, or, and, than, towards?,
-      back, less, worth, above, below`,
-    amountLabel: `(?:sub)?total, balance, due, paid, change, tip, fine, bonus, credit,
+      back, less, worth, value, above, below, due, drop, credit, rewards?, gets?,
+      receives?, costs?, pays?, gives?, fined, charged?`,
+    amountLabel: `(?:sub)?total, balance, paid, change, tip, fine, bonus, credit,
       rewards?, gift, discount, savings?, limit, min, max`,
   },
   de: {
     keyword: `sie, ihre?[nmr]?, du (?:sparst|zahlst), dir, dich, dein(?:e[nmr]?)?, wir,
       unser(?:e[nmr]?)?, ist, sind, kostet, heute, [a-z]*gewinn[a-z]*, sparen, sichern,
       spenden?, [a-z]*gutschein[a-z]*, [a-z]*rabatt, [a-z]*guthaben, [a-z]*pramie,
-      geschenkt, einkauf[a-z]*, [a-z]*bestell[a-z]+, rechnung[a-z]*, alles`,
+      [a-z]+geschenk, geschenkt, einkauf[a-z]*, [a-z]*bestell[a-z]+, rechnung[a-z]*, alles`,
     imperative:
       'spare(?! (?:rib|part|key|t[iy]re)), hole?, sichere, kaufe?, erhalte',
     connector:
@@ -51,7 +52,7 @@ export const PROMOTION_TERMS: Record<string, PromotionTerms> = {
       cupon(?:es)?, sorteo, premios?, compras?, pedidos?, tarjeta regalo, factura`,
     imperative: `consigue, obten, recibe, lleva[a-z]*, participa, paga, dona, regala,
       aprovecha, disfruta, escanea, recarga, todo`,
-    connector: 'para, con',
+    connector: 'para, con, gratis',
     amountLabel: 'saldo, importe, propina, bono, vale, dto',
   },
   pt: {
@@ -80,6 +81,8 @@ export const PROMOTION_TERMS: Record<string, PromotionTerms> = {
       'twoj[aei]?, wygraj, z?a?oszczedz[a-z]*, rabat[a-z]*, kupon, zakupy',
     imperative: 'odbierz, kup, zyskaj',
   },
+  sv: { keyword: 'vinn, presentkort, kupong' },
+  id: { keyword: 'diskon, menangkan, potongan' },
   ru: { keyword: 'выигра[а-я]+, скидк[а-я], получи(?:те)?, купон, итого' },
   ja: {
     keyword:
