@@ -9,7 +9,10 @@ import {
   type CodeScan,
 } from '../../modules/trips/codeItems';
 import { createItemDraft } from '../../modules/trips/items';
-import { findMatchingItem } from '../../modules/trips/matchingItem';
+import {
+  canRaiseQuantity,
+  findMatchingItem,
+} from '../../modules/trips/matchingItem';
 import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
 import { usePreferences } from '../shared/usePreferences';
@@ -61,9 +64,12 @@ export function useCodeProposal(detection: CodeDetection | null) {
       ? { ...recalledFields, offer: null }
       : recalledFields;
   const draft = createItemDraft(fields, trip);
+  const productItems = selectProductItems(items, scan);
   const matchingItem = scan.product.isWeighedGoods
     ? undefined
-    : findMatchingItem(items, draft);
+    : (findMatchingItem(items, draft) ??
+      // A merged product can be in the trip under another code.
+      productItems.find(item => canRaiseQuantity(item, draft)));
   const { tripTotalMinor } = previewAddition(
     { trip, items },
     { draft, matchingItem },
@@ -76,7 +82,7 @@ export function useCodeProposal(detection: CodeDetection | null) {
     fields,
     draft,
     matchingItem,
-    productItems: selectProductItems(items, scan),
+    productItems,
     needsWeight: needsWeight(scan),
     tripTotalMinor,
     recalledOffer: recalledFields.offer ?? null,
