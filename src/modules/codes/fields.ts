@@ -14,7 +14,7 @@ import {
   SALE_PRICE_FIELDS,
   SIZE_FIELDS,
   UNIT_FIELDS,
-} from './fieldNames';
+} from '../vocabulary/codes/fieldNames';
 import { expandUpcE, GTIN_LENGTH, normalizeGtin } from './gtin';
 import { isLocalCurrency, readNumericPrice, readScaledPrice } from './prices';
 import { getUniqueValue, type ProductDetails } from './productDetails';

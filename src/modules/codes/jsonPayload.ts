@@ -1,5 +1,9 @@
 import type { AmountSyntax } from '../money/types';
-import { AMOUNT_FIELDS, CONTAINER_FIELDS, NAME_FIELDS } from './fieldNames';
+import {
+  AMOUNT_FIELDS,
+  CONTAINER_FIELDS,
+  NAME_FIELDS,
+} from '../vocabulary/codes/fieldNames';
 import {
   isPriceField,
   normalizeFieldName,

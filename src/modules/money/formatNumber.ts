@@ -86,10 +86,3 @@ export function abbreviateAmount(
     groupDigits(formatDecimal(value, format.decimalDelimiter), format) + suffix
   );
 }
-
-export function formatCompactAmount(
-  amountMinor: MinorAmount,
-  decimalDelimiter: DecimalDelimiter,
-): string {
-  return abbreviateAmount(amountMinor, { decimalDelimiter });
-}

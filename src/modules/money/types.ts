@@ -35,17 +35,6 @@ export interface CurrencyFormat extends CurrencySettings, AmountSyntax {
   digitGrouping?: DigitGrouping;
 }
 
-export const DISCOUNT_TYPES = ['none', 'percent', 'fixed'] as const;
-export type DiscountType = (typeof DISCOUNT_TYPES)[number];
-
-export interface ItemPricing {
-  unitPriceMinor: MinorAmount;
-  quantity: number;
-  discountType: DiscountType;
-  /** Decimal text with `.`: a percentage, an amount in major units, or "0". */
-  discountValue: string;
-}
-
 export type NumberError =
   'empty' | 'unreadable' | 'negative' | 'tooManyDecimals' | 'outOfRange';
 
