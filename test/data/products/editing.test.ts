@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { createRandom } from '../../../dev/sampleData/random';
 import { createBackupBytes, restoreBackupBytes } from '../support/backupFiles';
 import {
   copyServices,
@@ -103,3 +104,43 @@ test('a kill at any statement of a merge leaves the products before it', async (
   device = await openTestDevice(copyServices(device));
   expect(await listCounts()).toEqual(['Coffee 2', 'Tea 2']);
 });
+
+test.each([1, 2, 3])(
+  'products after random writes equal those derived afresh (seed %d)',
+  async seed => {
+    const random = createRandom(seed);
+    const { items } = device.storage;
+    const pickName = () => random.pickElement([...'abcdef']);
+    const pickIdentity = () => ({
+      name: random.getBoolean(0.85) ? pickName() : null,
+      productKey: random.pickElement([null, null, null, 'x', 'y', '212345']),
+    });
+    const { id: tripId } = await device.startTrip();
+    for (let step = 1; step <= 45; step++) {
+      await device.addItem(tripId, pickIdentity());
+      const tripItems = (await device.storage.trips.getTrip(tripId)).items;
+      const { id, productId } = random.pickElement(tripItems);
+      const otherId = random.pickElement(tripItems).productId ?? productId;
+      await random.pickElement([
+        () => items.updateItem(id, pickIdentity()),
+        () => items.updateItem(id, pickIdentity()),
+        () => items.deleteItem(id),
+        () => items.deleteItem(id),
+        () =>
+          device.storage.trips.updateTrip(tripId, { storeName: pickName() }),
+        () => productId && products.renameProduct(productId, pickName()),
+        () => productId && products.mergeProducts([productId, otherId], 'g'),
+        () => productId && products.resetProduct(productId),
+      ])();
+      if (step % 9 === 0) {
+        const newDevice = await openTestDevice();
+        await restoreBackupBytes(newDevice, await createBackupBytes(device));
+        const readState = async checkedDevice => [
+          await readProducts(checkedDevice),
+          await checkedDevice.connection.execute('SELECT * FROM productLookup'),
+        ];
+        expect(await readState(device)).toEqual(await readState(newDevice));
+      }
+    }
+  },
+);
