@@ -121,9 +121,9 @@ test('onboarding panels can be swiped', async ({ freshApp: app, page }) => {
   await expect(app.getHeading('Stay within your limit')).toBeInViewport();
 });
 
-for (const [locale, expectedPreview] of [
+for (const [locale, expectedPreview, skipLabel = 'Skip'] of [
   ['en-US', '$1,234.50'],
-  ['de-DE', '1.234,50 €'],
+  ['de-DE', '1.234,50 €', 'Überspringen'],
   ['id-ID', 'Rp 1.234'],
 ]) {
   test.describe(locale, () => {
@@ -131,7 +131,7 @@ for (const [locale, expectedPreview] of [
     test('the price format defaults from the device', async ({
       freshApp: app,
     }) => {
-      await app.pressButton('Skip');
+      await app.pressButton(skipLabel);
       await expect(app.getByTestId('price-preview')).toHaveText(
         expectedPreview,
       );

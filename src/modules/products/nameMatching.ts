@@ -119,8 +119,8 @@ function isMisreadName(scannedKey: string, name: string): boolean {
 }
 
 /**
- * Finds the candidate of which `scannedName` is a reading. Numbers and short words must
- * agree, since they name sizes and variants. Null also when two names fit equally well.
+ * Finds the candidate of which `scannedName` is a reading. Numbers and the shortest words
+ * must agree, since they name sizes and variants. Null also when two names fit equally well.
  */
 export function findMisreadName<Candidate extends { name: string }>(
   scannedName: string,

@@ -36,7 +36,7 @@ export interface KnownProduct {
   name: string | null;
   /** A code key that identifies the product at the store of the query. */
   productKey: string | null;
-  /** The latest priced purchase, preferring the store of the query. */
+  /** The latest purchase with a shelf price, preferring the store of the query. */
   lastPurchase: Purchase | null;
 }
 

@@ -35,7 +35,7 @@ export function removePunctuation(text: string): string {
 }
 
 /** Splits at spaces and at every punctuation mark. */
-export function splitAtPunctuation(text: string): string[] {
+function splitAtPunctuation(text: string): string[] {
   return text.replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
 }
 
