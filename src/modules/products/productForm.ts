@@ -1,12 +1,11 @@
 import { z } from 'zod';
-import { createOptionalTextSchema } from '../forms/fieldSchemas';
 import { toZodIssue } from '../forms/issues';
-import { MAX_ITEM_NAME_LENGTH } from '../trips/limits';
+import { itemNameSchema } from '../forms/itemForm';
 import { createNameKey } from './identity';
 
 export function createProductFormSchema() {
   return z.object({
-    name: createOptionalTextSchema(MAX_ITEM_NAME_LENGTH)
+    name: itemNameSchema
       .transform(name => name ?? '')
       .refine(createNameKey, toZodIssue({ reason: 'nameRequired' })),
   });
