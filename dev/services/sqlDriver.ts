@@ -32,10 +32,17 @@ export function createSqlDriver(
         throw error;
       }
       return createSqlConnection({
-        execute: (statement, parameters) =>
-          callSqlite(api =>
-            api.execute(name, statement, parameters, store.getState().diskFull),
-          ),
+        async execute(statement, parameters) {
+          const { diskFull } = store.getState();
+          const rows = await callSqlite(api =>
+            api.execute(name, statement, parameters, diskFull),
+          );
+          // No other statement shrinks a database file.
+          if (statement === 'VACUUM') {
+            freeDiskSpace(store);
+          }
+          return rows;
+        },
         close: () =>
           callSqlite(api => api.closeDatabase(name)).finally(releaseLock),
       });
