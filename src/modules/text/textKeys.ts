@@ -1,4 +1,9 @@
-import { foldCase, foldText, normalizeCharacters } from './foldText';
+import {
+  collapseSpaces,
+  foldCase,
+  foldText,
+  normalizeCharacters,
+} from './foldText';
 
 /** Leaves out "+", which tells variants apart, and "%" and "_", which are searched as text. */
 const PUNCTUATION =
@@ -19,10 +24,9 @@ export interface SearchTerm {
 
 /** Equal for names that differ only in case, spacing, width or apostrophe style. */
 export function createStoreKey(storeName: string): string {
-  return foldCase(normalizeCharacters(storeName))
-    .replace(/\s+/g, ' ')
-    .trim()
-    .normalize('NFC');
+  return collapseSpaces(foldCase(normalizeCharacters(storeName))).normalize(
+    'NFC',
+  );
 }
 
 /** Keeps a decimal mark or a fraction bar between digits: "1,5" gives "1.5", not "15". */
