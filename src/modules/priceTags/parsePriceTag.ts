@@ -16,6 +16,7 @@ import { findDeposit, inferDeposits } from './offers/findDeposit';
 import { inferOfferRoles } from './offers/inferOfferRoles';
 import { findGtin } from './product/findGtin';
 import { findSizes, selectSize } from './product/findSizes';
+import { locateTag } from './product/locateTag';
 import { suggestName } from './product/suggestName';
 import { createCandidates } from './ranking/createCandidates';
 import { findWeightPrices } from './ranking/findWeightPrices';
@@ -67,9 +68,8 @@ export function parsePriceTag(
     inferOfferRoles({ ...sources, prices: scoredPrices }),
   );
   const [price] = prices;
-  // The largest price locates the tag better than a small regular one.
-  const anchor = scoredPrices[0]?.token;
-  if (!price || !anchor) {
+  const anchor = locateTag(scoredPrices[0]?.token, lines, framingBox);
+  if (!anchor) {
     return EMPTY_READING;
   }
 
@@ -85,7 +85,9 @@ export function parsePriceTag(
     symbol: currency.symbol,
     framingBox,
   });
-  const size = byWeight ? null : selectSize(sizes, price, name?.lines ?? []);
+  const size = byWeight
+    ? null
+    : selectSize(sizes, anchor, price?.packageSize, name?.lines ?? []);
   return {
     candidates: createCandidates({
       ...sources,
@@ -93,19 +95,21 @@ export function parsePriceTag(
       lines,
       amounts,
       tokens,
+      framingBox,
       isByWeight: byWeight !== null,
     }),
     saleUnit: byWeight?.saleUnit ?? 'each',
-    depositMinor: byWeight
-      ? 0
-      : roundToStep(
-          findDeposit(amounts, price, size?.containerCount ?? 1),
-          fractionDigits,
-        ),
+    depositMinor:
+      byWeight || !price
+        ? 0
+        : roundToStep(
+            findDeposit(amounts, price, size?.containerCount ?? 1),
+            fractionDigits,
+          ),
     packageSize: size?.size ?? null,
     gtin: findGtin(lines, anchor, region),
     suggestedName: name?.text ?? null,
     nameScore: name?.score ?? 0,
-    isConfirmed: price.verdict === 'confirmed',
+    isConfirmed: price?.verdict === 'confirmed',
   };
 }

@@ -132,6 +132,18 @@ describe('chips', () => {
     ]);
   });
 
+  test('a caption between two prices describes the lower one', () => {
+    const lines = [
+      createLine('€2.79 each', 22, 16, 52),
+      createLine('From 3 units', 17, 16, 94),
+      createLine('€2.49', 46, 126, 114),
+    ];
+    expect(readPricing('€', lines)).toMatchObject({
+      unitPriceMinor: 279,
+      offer: { tiers: [{ minQuantity: 3, unitPriceMinor: 249 }] },
+    });
+  });
+
   test('a meal-deal price is never preselected', () => {
     expect(
       readTag('£', '£3.85@70 | Meal deal | Wrap | £2.75@40').candidates,

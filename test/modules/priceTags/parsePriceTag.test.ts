@@ -64,6 +64,11 @@ describe('framing box', () => {
     expect(readFramed([outside, inside])).toEqual([299, 749]);
   });
 
+  test('a price outside is doubtful', () => {
+    const [price] = parsePriceTag([outside], { syntax, framingBox }).candidates;
+    expect(price.confidence).toBeLessThan(0.6);
+  });
+
   test('a price outside is still read', () => {
     expect(readFramed([outside])).toEqual([749]);
   });

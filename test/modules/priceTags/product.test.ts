@@ -27,6 +27,7 @@ describe('suggested name', () => {
     ],
     ['€', 'Limonade Zitrone regular | 2,99@60', 'Limonade Zitrone regular'],
     ['£', 'ProteinBar5OG | £2.99@60', 'Protein Bar 50G'],
+    ['£', '£2.99@60 | 53 per kg', null],
     ['$', 'Buy 1 get 1 free | 2.99@60', null],
     ['₽', 'Сметана свежая | 74,50@60', 'Сметана свежая'],
     ['₽', 'Cmetaha cbexar | 74,50@60', null],
@@ -38,6 +39,17 @@ describe('suggested name', () => {
     ['$', 'Whole Milk', null],
   ])('%s: %s', (symbol, layout, expectedName) => {
     expect(readTag(symbol, layout).suggestedName).toBe(expectedName);
+  });
+
+  test('is found beside a barcode when the price was not read', () => {
+    expect(
+      readTag('€', 'GEL DOUCHE AMANDE 250 ml | 4006381333931'),
+    ).toMatchObject({
+      candidates: [],
+      suggestedName: 'GEL DOUCHE AMANDE 250 ml',
+      packageSize: { amount: 250 },
+      gtin: '04006381333931',
+    });
   });
 
   test('ignores text far from the price', () => {

@@ -1,3 +1,4 @@
+import type { PackageSize } from '../../checkout/types';
 import {
   findMeasures,
   findPieceCount,
@@ -6,7 +7,7 @@ import {
 import type { Amount } from '../amounts/amount';
 import type { Caption } from '../amounts/applyCaptions';
 import type { AmountRole } from '../amounts/contextRules';
-import type { TagLine } from '../lines/normalizeLines';
+import type { TagLine, TextRegion } from '../lines/normalizeLines';
 import { getTextDistance } from '../lines/textLayout';
 
 export interface PrintedSize extends SizeMatch {
@@ -91,12 +92,13 @@ export function findSizes(
 /** The size that the unit price agrees with, else the one in or nearest to the name. */
 export function selectSize(
   sizes: PrintedSize[],
-  price: Amount,
+  anchor: TextRegion,
+  confirmedSize: PackageSize | undefined,
   nameLines: TagLine[],
 ): PrintedSize | undefined {
   const getDistance = ({ line }: PrintedSize) =>
     Math.min(
-      getTextDistance(price.token, line) * PRICE_HEIGHT_RATIO + 1,
+      getTextDistance(anchor, line) * PRICE_HEIGHT_RATIO + 1,
       ...nameLines.map(nameLine =>
         nameLine.lineIndex === line.lineIndex
           ? -1
@@ -104,7 +106,7 @@ export function selectSize(
       ),
     );
   return (
-    sizes.find(({ size }) => size === price.packageSize) ??
+    sizes.find(({ size }) => size === confirmedSize) ??
     sizes
       .filter(size => !size.isGuess && getDistance(size) <= MAX_DISTANCE)
       .sort((first, second) => getDistance(first) - getDistance(second))[0]

@@ -1,6 +1,12 @@
+import type { Frame } from '../../geometry/types';
 import { getUnitCount, isExplicitAmount, type Amount } from '../amounts/amount';
 import { getDigits, type Token } from '../amounts/extractTokens';
-import { canShareTag, getTextDistance, isInSameRow } from '../lines/textLayout';
+import {
+  canShareTag,
+  getFramingWeight,
+  getTextDistance,
+  isInSameRow,
+} from '../lines/textLayout';
 import { roundScore } from '../roundScore';
 import type { PriceLabel } from '../types';
 import type { RankedPrice } from './rankPrices';
@@ -11,6 +17,7 @@ export interface ConfidenceSources {
   amounts: Amount[];
   tokens: Token[];
   isByWeight: boolean;
+  framingBox?: Frame;
 }
 
 /** What each piece of evidence adds to the log-odds that a price is right. */
@@ -29,8 +36,10 @@ const LOG_ODDS = {
   repaired: 1.3,
   derived: 0.2,
   contradicted: -1.2,
-  /** Per halving of the height below that of ordinary text. */
+  /** Per halving of the height below `MIN_PROMINENCES`. */
   smallPrint: -4,
+  /** Per halving of the framing weight. */
+  outsideFramingBox: -2,
   /** Another unlabelled price scores as high. */
   equalRival: -3.2,
   /** A taller number, or digits that touch the price, gave no amount. */
@@ -40,12 +49,12 @@ const LOG_ODDS = {
   missingRegularPrice: -3,
 };
 
-const PRICE_ENDING = /[1-9]\d*(?:\d[59]|9\d|[58]0)$/;
+const PRICE_ENDING = /^[1-9]\d?(?:\d[59]|9\d|[58]0)$/;
 /** A rival counts from this share of the price's score. */
 const MIN_RIVAL_SCORE = 0.6;
 const MIN_FORMER_PRICE_RATIO = 0.35;
-/** A unit price in ordinary print is more often all that was read of an item's tag. */
-const MIN_WEIGHT_PRICE_PROMINENCE = 1.8;
+/** In ordinary print, a number is often all that was read of a tag with a larger price. */
+const MIN_PROMINENCES = { marked: 1, unmarked: 1.4, byWeight: 1.8 };
 const MIN_TALLER_RATIO = 1.2;
 
 function getFormEvidence(price: RankedPrice): number {
@@ -91,7 +100,12 @@ function hasUnreadDigits(
     token =>
       token.text.length <= 3 &&
       !/[a-z%\d]/.test(token.before + token.after) &&
-      amounts.every(amount => amount.token !== token) &&
+      amounts.every(
+        amount =>
+          amount.token !== token ||
+          (amount.form.maxProminence && !amount.context),
+      ) &&
+      token !== price &&
       (token.height > price.height * MIN_TALLER_RATIO
         ? getTextDistance(token, price) < 1
         : isInSameRow(token, price) && getTextDistance(token, price) === 0),
@@ -122,11 +136,15 @@ export function estimateConfidence(
   const lacksRegularPrice =
     price === sources.prices[0] &&
     (chipLabel === 'loyalty' || chipLabel === 'quantityTier');
-  const minProminence = sources.isByWeight ? MIN_WEIGHT_PRICE_PROMINENCE : 1;
+  const minProminence = sources.isByWeight
+    ? MIN_PROMINENCES.byWeight
+    : MIN_PROMINENCES[largest.token.marker ? 'marked' : 'unmarked'];
   const logOdds =
     getFormEvidence(price) +
     LOG_ODDS.smallPrint *
       Math.max(0, Math.log2(minProminence / largest.token.prominence)) +
+    LOG_ODDS.outsideFramingBox *
+      -Math.log2(getFramingWeight(largest.token, sources.framingBox)) +
     LOG_ODDS.equalRival * getRivalShare(price, largest.score, sources.prices) +
     (hasUnreadDigits(largest, sources) ? LOG_ODDS.unreadDigits : 0) +
     (isImplausible ? LOG_ODDS.implausibleReduction : 0) +

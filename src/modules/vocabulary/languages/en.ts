@@ -51,7 +51,7 @@ export const en: Vocabulary = {
   container: 'bottles?, cans?',
   single: `single (?:price|sell|item|unit), ^singles?\\W*$, individual price,
     ^individually$, lesser quantit[a-z]+, less than \\d+`,
-  minimumCount: 'min(?:imum)?(?= [2-6](?!\\d)), at least, multiples of',
+  minimumCount: 'min(?:imum)?(?= [2-6](?!\\d)), at least, multiples of, from',
   orMore: 'or more, (?:and|&) up',
   get: 'get, receive',
   pay: 'pay',
@@ -84,5 +84,5 @@ export const en: Vocabulary = {
     mix (?:&|and) match, [a-z]utri score, abcde, made in,
     ^(?:assorted|selected|all) varieties, while, thank, ^per, www, code,
     gift card, credit card, financing, you pay, sales tax, (?:inc|ltd)\\W*$,
-    location, per {item}`,
+    location, per {item}, per (?:100 )?{measure}, best before, use by`,
 };

@@ -49,5 +49,5 @@ export const fr: Vocabulary = {
   cheapest: 'moins cher',
   excluded: 'non (?:compris|inclus)',
   mealDeal: 'formule(?: (?:repas|midi))?(?= (?:a )?\\W*$)',
-  slogan: 'remise, prix, promo[a-z]*, offre, soldes, origine, ^soit',
+  slogan: 'remise, prix, promo[a-z]*, offre, soldes, origine, ^soit, consommer',
 };
