@@ -125,7 +125,7 @@ export const CONTEXT_RULES: ContextRule[] = [
     role: 'multiBuy',
     before: [
       `${COUNT} (?:{item} )?{multiBuy} {current}?, ${COUNT} /, {lot} ${COUNT};? {item}?`,
-      `${COUNT} {multiBuyUnit}, ^([2-5]) x, {buy} ${COUNT} {item}? .? {pay}`,
+      `${COUNT} {multiBuyUnit}, ^([2-5]) x, {buy} ${COUNT} {item}? .? (?:{pay}|@)`,
     ],
     after: [`(?:{multiBuy}|{lot}) ${COUNT} {item}?$`],
   },
