@@ -1,6 +1,6 @@
 import type { Size } from '../modules/geometry/types';
 
-export interface ImageFile extends Size {
+interface ImageFile extends Size {
   path: string;
 }
 

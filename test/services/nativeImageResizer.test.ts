@@ -19,6 +19,21 @@ const resizeImage = () =>
   });
 
 describeEachPlatform(platform => {
+  test('canEnlarge turns off onlyScaleDown', async () => {
+    const path = `${CONTAINER}/Caches/output.jpg`;
+    writeFile(path);
+    createResizedImage.mockResolvedValue({ path, width: 600, height: 800 });
+    await createNativeImageResizer().resizeImage(`${CONTAINER}/source.jpg`, {
+      maxEdge: 800,
+      quality: 80,
+      canEnlarge: true,
+    });
+    expect(createResizedImage.mock.lastCall.slice(5, 7)).toEqual([
+      'contain',
+      false,
+    ]);
+  });
+
   test('scales a file URI down, without metadata, into the temporary directory', async () => {
     const name = { android: 'output.JPEG', ios: 'OUTPUT.jpg' }[platform];
     const path = `${CONTAINER}/Caches/${name}`;

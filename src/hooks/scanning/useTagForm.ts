@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useMemo, useState } from 'react';
 import { getQuantityDecimals } from '../../modules/forms/fieldSchemas';
 import { createItemFormSchemas } from '../../modules/forms/itemForm';
 import { createTagFormValues } from '../../modules/scannedItems/tagForm';
@@ -12,18 +11,18 @@ import type { FrameReading } from '../../modules/liveReading/types';
 import { parseSaleQuantity } from '../../modules/measures/parseSaleQuantity';
 import { AMOUNT_DECIMALS } from '../../modules/money/limits';
 import type { PriceCandidate } from '../../modules/priceTags/types';
+import {
+  previewAddition,
+  type ScannedItem,
+} from '../../modules/scannedItems/previewAddition';
 import { queryKeys } from '../../store/queryKeys';
 import { useRuntime } from '../shared/contexts';
-import { useNumberInput } from '../shared/formInputs';
 import { useErrorMap } from '../shared/useErrorMap';
 import { useFinalAction } from '../shared/useExclusiveAction';
 import { usePreferences } from '../shared/usePreferences';
 import { useActiveTrip } from '../trips/useActiveTrip';
 import type { PriceScanner } from './usePriceScanner';
-import {
-  previewAddition,
-  type ScannedItem,
-} from '../../modules/scannedItems/previewAddition';
+import { useTagInput } from './useTagInput';
 
 export type TagForm = ReturnType<typeof useTagForm>;
 
@@ -49,7 +48,6 @@ export function useTagForm(
   const { trip, items } = useActiveTrip();
   const product = useScannedProduct(reading);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const inputs = useRef<Record<string, TextInput | null>>({});
   const { saleUnit } = reading;
   const isPriceOptional = candidate.quantity > 1;
   const { formSchema } = useMemo(
@@ -92,37 +90,20 @@ export function useTagForm(
     ),
   };
 
-  function useInput(
-    name: 'price' | 'quantity',
-    value: string,
-    maxDecimals: number,
-    message?: string,
-  ) {
-    const { inputProps, isFocused } = useNumberInput(
-      {
-        field: {
-          value,
-          ref: input => {
-            inputs.current[name] = input;
-          },
-          onChange: text => editTag({ [name]: text }),
-          onBlur: () => undefined,
-        },
-        fieldState: {},
-      },
-      maxDecimals,
-    );
-    return {
-      error: isSubmitted || (value !== '' && !isFocused) ? message : undefined,
-      inputProps: {
-        ...inputProps,
-        onFocus() {
-          inputProps.onFocus();
-          editTag();
-        },
-      },
-    };
-  }
+  const priceInput = useTagInput(editTag, {
+    name: 'price',
+    value: priceText,
+    maxDecimals: AMOUNT_DECIMALS,
+    error: findError('unitPrice', 'offer'),
+    isSubmitted,
+  });
+  const quantityInput = useTagInput(editTag, {
+    name: 'quantity',
+    value: values.quantity,
+    maxDecimals: getQuantityDecimals(saleUnit),
+    error: findError('quantity'),
+    isSubmitted,
+  });
 
   return {
     product,
@@ -133,23 +114,13 @@ export function useTagForm(
     previewItem: (item: ScannedItem) =>
       previewAddition({ trip, items }, item, format.fractionDigits),
     nameError: findError('name'),
-    priceInput: useInput(
-      'price',
-      priceText,
-      AMOUNT_DECIMALS,
-      findError('unitPrice', 'offer'),
-    ),
-    quantityInput: useInput(
-      'quantity',
-      values.quantity,
-      getQuantityDecimals(saleUnit),
-      findError('quantity'),
-    ),
+    priceInput,
+    quantityInput,
     submit: useFinalAction(
       async (write: (item: ScannedItem) => Promise<boolean>) => {
         setIsSubmitted(true);
         if (findError('quantity')) {
-          inputs.current.quantity?.focus();
+          quantityInput.requestFocus();
         }
         return scannedItem !== undefined && write(scannedItem);
       },

@@ -2,8 +2,8 @@ import { getOfferKey } from '../checkout/offers';
 import { hasVisibleName } from './tagIdentity';
 import type { FrameReading } from './types';
 
-/** What seeing a name in both latest readings adds to its `nameScore`. */
-const NAME_AGREEMENT_WEIGHT = 0.3;
+/** For a name that neither of the last two readings shows. */
+const OUTDATED_NAME_WEIGHT = 0.5;
 
 /** The last of the values with the highest score. `values` is not empty. */
 function findBest<Value>(values: Value[], getScore: (value: Value) => number) {
@@ -35,16 +35,16 @@ export function mergeReadings(readings: FrameReading[]): FrameReading {
     const terms = listTerms(reading);
     return allTerms.filter(term => terms.includes(term)).length;
   });
-  const latestReadings = readings.slice(-2);
-  const { suggestedName, nameScore, textKey } = findBest(readings, reading => {
-    const agreeing = latestReadings.filter(other =>
-      hasVisibleName(reading, other),
-    );
-    const agreement = agreeing.length / latestReadings.length;
-    return reading.suggestedName === null
-      ? 0
-      : reading.nameScore + agreement * NAME_AGREEMENT_WEIGHT;
-  });
+  // Equal scores go to the reading with the most text, which is the sharpest.
+  const { suggestedName, nameScore, textKey } = findBest(
+    [...readings].sort(
+      (first, second) => first.textKey.length - second.textKey.length,
+    ),
+    reading =>
+      readings.slice(-2).some(latest => hasVisibleName(reading, latest))
+        ? reading.nameScore
+        : reading.nameScore * OUTDATED_NAME_WEIGHT,
+  );
   const { packageSize } = findBest(readings, reading =>
     reading.packageSize ? 1 + Number(reading.isConfirmed) : 0,
   );

@@ -13,8 +13,10 @@ const MIN_DOUBTFUL_FRAMES = 4;
  * first; those of other tags have no vote.
  */
 export function stabilizeReadings(frames: FrameReading[]): VoteResult {
-  const latest = frames.filter(getPriceMinor).at(-1);
-  const tagFrames = frames.filter(frame => latest && frame.textKey !== '' && isSameTag(frame, latest));
+  const latest = frames.filter(getPriceMinor).at(-1) ?? frames.at(-1);
+  const tagFrames = frames.filter(
+    frame => latest && frame.textKey !== '' && isSameTag(frame, latest),
+  );
   const { reading, status } = voteOnReadings(tagFrames);
   const agreeingFrames = tagFrames.filter(
     frame => getPriceMinor(frame) === getPriceMinor(reading),

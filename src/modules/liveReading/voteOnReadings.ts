@@ -5,12 +5,12 @@ import type { FrameReading, VoteResult } from './types';
 
 export const EMPTY_FRAME: FrameReading = { ...EMPTY_READING, textKey: '' };
 
-/** The lead, in summed confidence, that confirms a price. */
-const MIN_STABLE_LEAD = 1.2;
-/** A single pass is stable from this confidence. */
-const MIN_SINGLE_CONFIDENCE = 0.9;
-/** Repeating a weak reading, such as a fragment of the price, never confirms it. */
-const MIN_PEAK_CONFIDENCE = 0.6;
+/** The lead that confirms a price: two readings at a confidence of 0.93, or four at 0.73. */
+const MIN_STABLE_LEAD = 5.2;
+/** The weight that confirms a single reading: a confidence of 0.9. */
+const MIN_SINGLE_WEIGHT = 2.3;
+/** No reading rules out a misread digit. */
+const MAX_CONFIDENCE = 0.97;
 /** A price that enough other readings show to be conditional or a fragment counts less. */
 const PARTIAL_WEIGHT = 0.25;
 const MIN_FULLER_RATIO = 0.4;
@@ -20,8 +20,11 @@ export function getPriceMinor({ candidates }: FrameReading) {
   return candidates[0]?.amountMinor;
 }
 
-function getConfidence({ candidates }: FrameReading): number {
-  return candidates[0]?.confidence ?? 0;
+/** Adding weights multiplies the probabilities that the readings are wrong. */
+function getWeight({ candidates }: FrameReading): number {
+  return -Math.log(
+    1 - Math.min(candidates[0]?.confidence ?? 0, MAX_CONFIDENCE),
+  );
 }
 
 /** The amounts that `reading` shows with a condition: a card, a quantity or tax. */
@@ -45,8 +48,8 @@ function isFragment(amountMinor: number, priceMinor: number): boolean {
 
 /** One tally per preselected price, heaviest first. */
 function countVotes(readings: FrameReading[]) {
-  const sumConfidence = (voters: FrameReading[]) =>
-    sumValues(voters.map(getConfidence));
+  const sumWeights = (voters: FrameReading[]) =>
+    sumValues(voters.map(getWeight));
   return [...new Set(readings.flatMap(reading => getPriceMinor(reading) ?? []))]
     .map(priceMinor => {
       const voters = readings.filter(
@@ -58,9 +61,8 @@ function countVotes(readings: FrameReading[]) {
           (listConditionalAmounts(other).includes(priceMinor) ||
             isFragment(priceMinor, getPriceMinor(other) ?? 0)),
       );
-      const weight = sumConfidence(voters);
-      const isPartial =
-        sumConfidence(fullerReadings) >= weight * MIN_FULLER_RATIO;
+      const weight = sumWeights(voters);
+      const isPartial = sumWeights(fullerReadings) >= weight * MIN_FULLER_RATIO;
       return { voters, weight: weight * (isPartial ? PARTIAL_WEIGHT : 1) };
     })
     .sort((first, second) => second.weight - first.weight);
@@ -87,14 +89,14 @@ function addRivals(
 export function voteOnReadings(readings: FrameReading[]): VoteResult {
   const [winner, ...rivals] = countVotes(readings);
   if (!winner) {
-    return { reading: readings.at(-1) ?? EMPTY_FRAME, status: 'pending' };
+    return {
+      reading: mergeReadings([EMPTY_FRAME, ...readings]),
+      status: 'pending',
+    };
   }
   const { voters, weight } = winner;
-  const minLead =
-    readings.length === 1 ? MIN_SINGLE_CONFIDENCE : MIN_STABLE_LEAD;
-  const isStable =
-    weight - (rivals[0]?.weight ?? 0) >= minLead &&
-    Math.max(...voters.map(getConfidence)) >= MIN_PEAK_CONFIDENCE;
+  const minLead = readings.length === 1 ? MIN_SINGLE_WEIGHT : MIN_STABLE_LEAD;
+  const isStable = weight - (rivals[0]?.weight ?? 0) >= minLead;
   const reading = mergeReadings(voters);
   const rivalReadings = rivals.map(rival => mergeReadings(rival.voters));
   return isStable

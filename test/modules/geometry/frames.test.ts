@@ -1,3 +1,4 @@
+import { calculateFramingBox } from '../../../src/modules/geometry/framingBox';
 import {
   mapImageFrameToView,
   mapViewFrameToImage,
@@ -37,4 +38,10 @@ test.each([
   expect(mapViewFrameToImage(viewFrame, imageSize, viewSize)).toEqual(
     imageFrame,
   );
+});
+
+test('the framing box clears the top bar of a 320 × 568 display', () => {
+  expect(
+    calculateFramingBox({ width: 320, height: 568 }).top,
+  ).toBeGreaterThanOrEqual(132);
 });
