@@ -14,8 +14,8 @@ export type ReceiptScanner = ReturnType<typeof useReceiptScanner>;
 type ScanFailure =
   'diskFull' | 'notReceipt' | 'nothingNew' | 'unreadable' | 'galleryDenied';
 
-/** A price tag has an amount or two as well. */
-const MIN_LINES_WITHOUT_TOTAL = 3;
+/** A price tag with offers and unit prices has up to four amounts. */
+const MIN_LINES_WITHOUT_TOTAL = 5;
 
 function findFailure(
   { reading }: ReceiptScan,

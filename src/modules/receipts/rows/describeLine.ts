@@ -1,6 +1,7 @@
 import { findNumbers, readDecimal } from '../../money/numberGrammar';
 import { MAX_QUANTITY } from '../../money/limits';
 import type { MinorAmount } from '../../money/types';
+import { collapseSpaces } from '../../text/foldText';
 import { sortBy } from '../collections';
 import type { Row } from './types';
 import { hasName } from './words';
@@ -16,9 +17,8 @@ function cleanName(label: string): string {
   const name = label
     .replace(TRAILING_QUANTITY, '')
     .replace(ARTICLE_NUMBER, ' ')
-    .replace(/^[\s*#%_.:+-]+|[\s*#_:=/-]+$/g, '')
-    .replace(/\s+/g, ' ');
-  return hasName(name) ? name : label;
+    .replace(/^[\s*#%_.:+-]+|[\s*#_:=/-]+$/g, '');
+  return hasName(name) ? collapseSpaces(name) : label;
 }
 
 /** A number in `text` that gives `amountMinor` when multiplied by another one. */

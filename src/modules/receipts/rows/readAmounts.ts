@@ -1,7 +1,7 @@
 import { createLazyValue } from '../../createLazyValue';
 import { CURRENCY_SIGNS, hasThreeDecimals } from '../../money/currencyMarkers';
 import { MAX_AMOUNT_MINOR } from '../../money/limits';
-import { findNumbers, readPrintedAmount } from '../../money/numberGrammar';
+import { findNumbers, GROUPED_INTEGER, readPrintedAmount } from '../../money/numberGrammar';
 import type { AmountSyntax, MinorAmount } from '../../money/types';
 import { compilePhrases, expandTerms } from '../../vocabulary/phrases';
 import type { Row } from './types';
@@ -16,7 +16,7 @@ type RowAmounts = Pick<
 
 const WITH_CENTS = /^[\d.,']{0,9}[.,]\d\d$/;
 const WITH_THREE_DECIMALS = /^\d{1,4}[.,]\d{3}$/;
-const WHOLE_AMOUNT = /^(?:0|[1-9]\d{0,6}|[1-9]\d{0,2}(?:[.,']\d{3})+)$/;
+const WHOLE_AMOUNT = new RegExp(`^(?:0|[1-9]\\d{0,6}|${GROUPED_INTEGER})$`);
 /** Tax flags, a currency or a department after an amount: " B", " N F", "€ 11", " 22%". */
 const FLAGS =
   /^(?:[^A-Za-z\d]*(?:[A-Za-z]{1,4}(?![A-Za-z])|\d{1,2}(?:[.,]\d\d? ?%)?(?![.,]?\d))){0,3}[^A-Za-z\d]*$/;
@@ -31,7 +31,8 @@ const getPatterns = createLazyValue(() => {
     prefix: compile(`[(<]?-? ?(?:${currency} ?)?-?$`),
     negativeSuffix: compile(`^ ?(?:${currency}|[a-z])? ?-(?![\\d-])|^ ?cr$`),
     nonMoneySuffix: compile(
-      '^ ?(?:%|(?:kg|lbs?|oz|ml|ltr?|uhr|[ap]m|pts)(?![a-z]))',
+      // "x 2" follows a unit price, which is money.
+'^ ?(?:%|(?![x\\d])(?:{kilogram}|{pound}|{ounce}|{millilitre}|{nonMoneySuffix})(?![a-z]))',
     ),
     unitPricePrefix: compile(
       '(?:@|(?<![a-z\\d])\\d[\\d.,]{0,6} ?(?:{measure}|{item})?\\.? ?(?:[x*/]|at|{multiBuy}))$',

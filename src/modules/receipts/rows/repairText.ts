@@ -1,5 +1,5 @@
 import { normalizeNotation } from '../../money/numberGrammar';
-import { normalizeCharacters } from '../../text/foldText';
+import { collapseSpaces, normalizeCharacters } from '../../text/foldText';
 
 /** Longer than a printed row; bounds the work of every regular expression. */
 const MAX_TEXT_LENGTH = 160;
@@ -24,8 +24,7 @@ const REPAIRS: [RegExp, string][] = [
 
 /** Undoes the usual recognition errors in and around amounts. */
 export function repairText(text: string): string {
-  const plainText = normalizeCharacters(text.slice(0, MAX_TEXT_LENGTH))
-    .replace(/\s+/g, ' ')
+  const plainText = collapseSpaces(normalizeCharacters(text.slice(0, MAX_TEXT_LENGTH)))
     .replace(LETTERED_AMOUNT, amount =>
       /\d/.test(amount)
         ? amount.replace(/o/gi, '0').replace(/[Il]/g, '1')
