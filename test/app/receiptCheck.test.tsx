@@ -57,7 +57,13 @@ async function openReceiptCheck() {
 
 test('a long receipt is joined from sections, and a missed line joins the trip', async () => {
   const { services, showReceipt } = await openReceiptCheck();
-  showReceipt('GUM 0.99', 'VOID GUM -0.99', 'WHL MILK 1.29', 'BRN RICE 2.55', 'PAPER BAG 0.10');
+  showReceipt(
+    'GUM 0.99',
+    'VOID GUM -0.99',
+    'WHL MILK 1.29',
+    'BRN RICE 2.55',
+    'PAPER BAG 0.10',
+  );
   await pressButtons('Photograph it', 'Capture');
   await expectText('5 lines so far');
   await pressButtons('Capture');

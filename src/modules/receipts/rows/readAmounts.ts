@@ -1,7 +1,11 @@
 import { createLazyValue } from '../../createLazyValue';
 import { CURRENCY_SIGNS, hasThreeDecimals } from '../../money/currencyMarkers';
 import { MAX_AMOUNT_MINOR } from '../../money/limits';
-import { findNumbers, GROUPED_INTEGER, readPrintedAmount } from '../../money/numberGrammar';
+import {
+  findNumbers,
+  GROUPED_INTEGER,
+  readPrintedAmount,
+} from '../../money/numberGrammar';
 import type { AmountSyntax, MinorAmount } from '../../money/types';
 import { compilePhrases, expandTerms } from '../../vocabulary/phrases';
 import type { Row } from './types';
@@ -32,7 +36,7 @@ const getPatterns = createLazyValue(() => {
     negativeSuffix: compile(`^ ?(?:${currency}|[a-z])? ?-(?![\\d-])|^ ?cr$`),
     nonMoneySuffix: compile(
       // "x 2" follows a unit price, which is money.
-'^ ?(?:%|(?![x\\d])(?:{kilogram}|{pound}|{ounce}|{millilitre}|{nonMoneySuffix})(?![a-z]))',
+      '^ ?(?:%|(?![x\\d])(?:{kilogram}|{pound}|{ounce}|{millilitre}|{nonMoneySuffix})(?![a-z]))',
     ),
     unitPricePrefix: compile(
       '(?:@|(?<![a-z\\d])\\d[\\d.,]{0,6} ?(?:{measure}|{item})?\\.? ?(?:[x*/]|at|{multiBuy}))$',

@@ -24,12 +24,13 @@ const REPAIRS: [RegExp, string][] = [
 
 /** Undoes the usual recognition errors in and around amounts. */
 export function repairText(text: string): string {
-  const plainText = collapseSpaces(normalizeCharacters(text.slice(0, MAX_TEXT_LENGTH)))
-    .replace(LETTERED_AMOUNT, amount =>
-      /\d/.test(amount)
-        ? amount.replace(/o/gi, '0').replace(/[Il]/g, '1')
-        : amount,
-    );
+  const plainText = collapseSpaces(
+    normalizeCharacters(text.slice(0, MAX_TEXT_LENGTH)),
+  ).replace(LETTERED_AMOUNT, amount =>
+    /\d/.test(amount)
+      ? amount.replace(/o/gi, '0').replace(/[Il]/g, '1')
+      : amount,
+  );
   return normalizeNotation(
     REPAIRS.reduce(
       (result, [pattern, replacement]) => result.replace(pattern, replacement),

@@ -43,5 +43,3 @@ export function createReceipt(text: string, syntax = DOLLARS) {
     });
   return { rows, expected, syntax };
 }
-
-export type ConstructedReceipt = ReturnType<typeof createReceipt>;
