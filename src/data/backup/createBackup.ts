@@ -9,6 +9,7 @@ import {
   SHARED_RECORDS_ENTRY_NAME,
 } from '../../modules/backup/format';
 import type { ItemRecord } from '../../modules/backup/itemRecord';
+import { serializeTripRecord } from '../../modules/backup/records';
 import { getSizeIfExists } from '../files/optionalPaths';
 import { mergeSettings, selectSettings } from '../rows/settingsRow';
 import { selectValue } from '../rows/statements';
@@ -54,7 +55,7 @@ async function writeBackup(
           await addPhoto(item, item.photoFileName);
         }
       }
-      return JSON.stringify(trip);
+      return serializeTripRecord(trip);
     },
     writeChunk: records =>
       addJsonEntry(getTripEntryName(++tripFileCount), `[${records}]`),

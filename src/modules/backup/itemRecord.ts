@@ -71,22 +71,23 @@ export const version1ItemSchema = z
   .object({
     id: idSchema,
     itemNumber: counterSchema.positive(),
-    name: createTextSchema(MAX_ITEM_NAME_LENGTH).nullable(),
+    name: createTextSchema(MAX_ITEM_NAME_LENGTH).nullable().default(null),
     unitPriceMinor: amountSchema,
     quantity: quantitySchema,
     discountType: z.enum(DISCOUNT_TYPES),
     discountValue: z.string().regex(/^\d{1,9}(\.\d{1,8})?$/),
-    notes: createTextSchema(MAX_NOTES_LENGTH).nullable(),
-    codeValue: createTextSchema(MAX_CODE_LENGTH).nullable(),
+    notes: createTextSchema(MAX_NOTES_LENGTH).nullable().default(null),
+    codeValue: createTextSchema(MAX_CODE_LENGTH).nullable().default(null),
     // A later release can add a symbology without raising the format's version.
     codeFormat: z
       .string()
       .nullable()
+      .default(null)
       .transform(value => CODE_FORMATS.find(known => known === value) ?? null),
-    productKey: createTextSchema(MAX_CODE_LENGTH).nullable(),
+    productKey: createTextSchema(MAX_CODE_LENGTH).nullable().default(null),
     source: z.enum(ITEM_SOURCES),
     needsPrice: z.boolean(),
-    photoFileName: z.string().nullable(),
+    photoFileName: z.string().nullable().default(null),
     photoRevision: counterSchema,
     createdAt: timestampSchema,
   })
@@ -109,14 +110,15 @@ export const version1ItemSchema = z
 export const itemRecordSchema = version1ItemSchema
   .safeExtend({
     saleUnit: z.enum(SALE_UNITS),
-    offer: offerSchema.nullable(),
-    offerGroup: idSchema.nullable(),
+    offer: offerSchema.nullable().default(null),
+    offerGroup: idSchema.nullable().default(null),
     depositMinor: amountSchema,
-    taxRateIndex: counterSchema.lt(MAX_TAX_RATES).nullable(),
-    referencePriceMinor: amountSchema.nullable(),
+    taxRateIndex: counterSchema.lt(MAX_TAX_RATES).nullable().default(null),
+    referencePriceMinor: amountSchema.nullable().default(null),
     packageSize: z
       .object({ amount: z.number().positive(), unit: z.enum(PACKAGE_UNITS) })
-      .nullable(),
+      .nullable()
+      .default(null),
     grossMinor: lineTotalSchema,
     netMinor: lineTotalSchema,
     savedMinor: lineTotalSchema,

@@ -31,11 +31,11 @@ const adjustmentSchema = z.discriminatedUnion('type', [
 ]);
 
 const DRAFT_FIELDS = {
-  storeName: createTextSchema(MAX_STORE_NAME_LENGTH).nullable(),
+  storeName: createTextSchema(MAX_STORE_NAME_LENGTH).nullable().default(null),
   budgetMinor: amountSchema.positive(),
   indicatorStyle: z.enum(INDICATOR_STYLES),
   startedAt: timestampSchema,
-  completedAt: timestampSchema.nullable(),
+  completedAt: timestampSchema.nullable().default(null),
 };
 
 const CHECKOUT_FIELDS = {
@@ -49,7 +49,7 @@ const CHECKOUT_FIELDS = {
     ),
   isTaxedByDefault: z.boolean(),
   usesCardPrices: z.boolean(),
-  paidMinor: amountSchema.nullable(),
+  paidMinor: amountSchema.nullable().default(null),
 };
 
 /** Validates each saved trip, so that every stored trip can be restored. */
@@ -127,3 +127,8 @@ export type Version1TripRecord = z.infer<typeof version1TripSchema>;
 
 /** Holds the calculated amounts too, because they are facts; omits counts and keys. */
 export type TripRecord = z.infer<typeof tripRecordSchema>;
+
+/** Omits null fields, which are a third of the text that a backup deflates. */
+export function serializeTripRecord(trip: TripRecord): string {
+  return JSON.stringify(trip, (_, value) => value ?? undefined);
+}
