@@ -75,7 +75,7 @@ test('a refused restore names its cause and changes nothing', async ({
   await expect(app.getHeading('Green Grocer')).toBeVisible();
 });
 
-test('a cancelled or failed backup leaves no file, and Delete all data frees a full disk', async ({
+test('a cancelled or failed backup leaves no file, and Delete all data blocks the screen', async ({
   app,
   preview,
 }) => {

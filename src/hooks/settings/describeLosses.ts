@@ -17,3 +17,16 @@ export function describeLosses(
     .filter(Boolean)
     .join(' ');
 }
+
+/** `losses` is empty for a complete rescue. */
+export function describeRescue(t: TFunction, report: ReadReport) {
+  const hint = t('recovery.restoreHint');
+  if (report.tripCount === 0) {
+    return { title: t('recovery.noneRescued'), losses: hint };
+  }
+  const losses = describeLosses(t, report);
+  return {
+    title: t('recovery.rescued', { count: report.tripCount }),
+    losses: losses && `${losses} ${hint}`,
+  };
+}

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../../store/queryKeys';
 import { useDialogStore, useRuntime } from '../shared/contexts';
-import { describeLosses } from './describeLosses';
+import { describeRescue } from './describeLosses';
 import { useDataActionRunner, type DataAction } from './useDataActionRunner';
 import { useProgressTask } from './useProgressTask';
 
@@ -22,10 +22,7 @@ export function useDataActions() {
     const report = await runTask(t('recovery.rescuing'), options =>
       storage.backups.rescueSetAsideData(options).finally(reloadState),
     );
-    return {
-      title: t('recovery.rescued', { count: report.tripCount }),
-      losses: describeLosses(t, report),
-    };
+    return describeRescue(t, report);
   };
 
   const deleteAllData: DataAction = async () => {

@@ -18,7 +18,8 @@ const MIME_TYPES = {
 export function useExportActions() {
   const { t } = useTranslation();
   const { documentPicker, fileSystem } = useServices();
-  const { storage, reloadState, checkForDamage } = useRuntime();
+  const { storage, settingsStore, reloadHistory, checkForDamage } =
+    useRuntime();
   const runAction = useDataActionRunner(checkForDamage);
   const { runTask } = useProgressTask();
   const labels = useSpreadsheetLabels();
@@ -57,7 +58,8 @@ export function useExportActions() {
         // The file is saved even when noting that fails.
         storage.backups
           .markBackupSaved()
-          .then(reloadState)
+          .then(settingsStore.getState().reloadSettings)
+          .then(reloadHistory)
           .catch(checkForDamage),
       ),
     exportSpreadsheet: () =>

@@ -16,7 +16,7 @@ export const backup = {
   save: 'Sicherung speichern',
   lastSaved: 'Zuletzt: {{date}}',
   neverSaved: 'Noch keine Sicherung',
-  restore: 'Sicherung wieder\u00adherstellen',
+  restore: 'Sicherung laden',
   checking: 'Sicherung wird geprüft',
   restoreTitle: 'Diese Sicherung wieder\u00adherstellen?',
   contents: 'Stand: {{date}}. Sie enthält {{trips}}, {{items}} und {{photos}}.',
@@ -166,6 +166,7 @@ export const recovery = {
   rescuing: 'Einkäufe werden gerettet',
   rescued_one: '{{count}} Einkauf gerettet',
   rescued_other: '{{count}} Einkäufe gerettet',
+  noneRescued: 'Kein Einkauf ließ sich retten',
   nothingLost: 'Kein Einkauf und kein Foto ging verloren.',
   restoreHint:
     'Mit einer Sicherung kannst du Fehlendes in den Optionen zurückholen.',

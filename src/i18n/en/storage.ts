@@ -160,6 +160,7 @@ export const recovery = {
   rescuing: 'Rescuing your trips',
   rescued_one: '{{count}} trip rescued',
   rescued_other: '{{count}} trips rescued',
+  noneRescued: 'No trip could be rescued',
   nothingLost: 'No trip or photo was lost.',
   restoreHint:
     'If you have a backup, restore it in Settings to bring back what is missing.',

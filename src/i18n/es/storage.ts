@@ -169,6 +169,7 @@ export const recovery = {
   rescuing: 'Rescatando tus compras',
   rescued_one: '{{count}} compra rescatada',
   rescued_other: '{{count}} compras rescatadas',
+  noneRescued: 'No se pudo rescatar ninguna compra',
   nothingLost: 'No se perdió ninguna compra ni foto.',
   restoreHint:
     'Si tienes una copia de seguridad, restáurala en Ajustes para recuperar lo que falta.',

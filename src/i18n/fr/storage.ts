@@ -170,6 +170,7 @@ export const recovery = {
   rescuing: 'Récupération de vos sorties',
   rescued_one: '{{count}} sortie récupérée',
   rescued_other: '{{count}} sorties récupérées',
+  noneRescued: 'Aucune sortie n’a pu être récupérée',
   nothingLost: 'Aucune sortie ni photo n’a été perdue.',
   restoreHint:
     'Si vous avez une sauvegarde, restaurez-la dans les Réglages pour retrouver ce qui manque.',

@@ -163,6 +163,7 @@ export const recovery = {
   rescuing: 'Recuperando suas compras',
   rescued_one: '{{count}} compra recuperada',
   rescued_other: '{{count}} compras recuperadas',
+  noneRescued: 'Não foi possível recuperar nenhuma compra',
   nothingLost: 'Nenhuma compra ou foto foi perdida.',
   restoreHint:
     'Se você tem um backup, restaure-o em Ajustes para trazer de volta o que falta.',

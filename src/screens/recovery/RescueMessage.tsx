@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusMessage } from '../../components/ui/layout/StatusMessage';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import type { ReadReport } from '../../data/types';
-import { describeLosses } from '../../hooks/settings/describeLosses';
+import { describeRescue } from '../../hooks/settings/describeLosses';
 import { useDataActionRunner } from '../../hooks/settings/useDataActionRunner';
 import { useProgressTask } from '../../hooks/settings/useProgressTask';
 import { useDialogStore } from '../../hooks/shared/contexts';
@@ -36,17 +36,12 @@ export function RescueMessage({ startup }: { startup: Startup }) {
   }
 
   if (report) {
-    const losses = describeLosses(t, report);
-    const isComplete = losses === '' && report.tripCount > 0;
+    const { title, losses } = describeRescue(t, report);
     return (
       <StatusMessage
-        icon={isComplete ? 'check-circle-outline' : 'lifebuoy'}
-        title={t('recovery.rescued', { count: report.tripCount })}
-        body={
-          isComplete
-            ? t('recovery.nothingLost')
-            : `${losses} ${t('recovery.restoreHint')}`.trim()
-        }
+        icon={losses ? 'lifebuoy' : 'check-circle-outline'}
+        title={title}
+        body={losses || t('recovery.nothingLost')}
       >
         <ActionButton
           label={t('recovery.continue')}

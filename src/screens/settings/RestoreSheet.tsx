@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/ui/fields/FormField';
-import { Row } from '../../components/ui/layout/Row';
+import { Row, rowItem } from '../../components/ui/layout/Row';
 import { BottomSheet } from '../../components/ui/overlays/BottomSheet';
 import { ActionButton } from '../../components/ui/primitives/ActionButton';
 import { AppText } from '../../components/ui/primitives/AppText';
@@ -55,8 +55,8 @@ export function RestoreSheet({ summary, onAnswer }: RestoreRequest) {
     describeLosses(t, summary),
   ].filter(Boolean);
 
-  function closeWithAnswer() {
-    answer.current = hasChanges ? conflictChoice : null;
+  function confirmRestore() {
+    answer.current = conflictChoice;
     sheet.closeSheet();
   }
 
@@ -67,10 +67,21 @@ export function RestoreSheet({ summary, onAnswer }: RestoreRequest) {
         hasChanges ? t('backup.restoreTitle') : t('backup.nothingNewTitle')
       }
       footer={
-        <ActionButton
-          label={hasChanges ? t('backup.restoreAction') : t('common.ok')}
-          onPress={closeWithAnswer}
-        />
+        <Row>
+          <ActionButton
+            variant="secondary"
+            label={hasChanges ? t('common.cancel') : t('common.ok')}
+            onPress={() => sheet.closeSheet()}
+            style={rowItem.growLeast}
+          />
+          {hasChanges && (
+            <ActionButton
+              label={t('backup.restoreAction')}
+              onPress={confirmRestore}
+              style={rowItem.grow}
+            />
+          )}
+        </Row>
       }
     >
       <AppText color="secondaryText">
