@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PhotoChange } from '../../data/repositories';
+import type { PhotoChange } from '../../data/types';
 import type { Item } from '../../modules/trips/types';
 import { deleteTemporaryFile } from '../../services/deleteTemporaryFile';
 import type { PhotoPickResult, PhotoSource } from '../../services/images';

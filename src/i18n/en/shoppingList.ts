@@ -3,7 +3,7 @@ export const shoppingList = {
   entries_one: '{{count}} entry',
   entries_other: '{{count}} entries',
   input: 'Add to list',
-  inputPlaceholder: 'Type, or paste a list',
+  inputPlaceholder: 'Type or paste',
   nameTooLong:
     '“{{start}}…” is longer than {{maximum}} characters. Put each entry on its own line.',
   noEntries: 'There is no entry in this text.',

@@ -3,7 +3,7 @@ export const shoppingList = {
   entries_one: '{{count}} produit',
   entries_other: '{{count}} produits',
   input: 'Ajouter à la liste',
-  inputPlaceholder: 'Saisir ou coller',
+  inputPlaceholder: 'À acheter',
   nameTooLong:
     '«\u00a0{{start}}…\u00a0» dépasse {{maximum}} caractères. Mettez un produit par ligne.',
   noEntries: 'Ce texte ne contient aucun produit.',

@@ -13,10 +13,11 @@ const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 const CHAT_PREFIX = /^\[\d[^\]]{3,30}\] [^:]{1,40}: /;
 /** Bullets, check boxes and numbering, in any sequence. */
 const LIST_MARKERS =
-  /^(?:(?:[-+>·•‣⁃∙\u2190-\u21ff\u25a0-\u25ff☐-☒⚪⚫✅✓-✘❌❏-❒➔-➾⬛⬜\uf000-\uf0ff]|🔲|🔳|🔸|🔹)\ufe0f? ?|\*(?![^ ].*\*$) ?|\[[ x✓]?\] ?|\([ x]?\) |\(?\d{1,3}(?:\)|\.(?!\d)) ?)+/i;
-const EMPHASIS = /^([*_~]{1,2})(.+)\1$/;
+  /^(?:(?:[-+>·•‣⁃∙\u2190-\u21ff\u25a0-\u25ff☐-☒⚪⚫✅✓-✘❌❏-❒➔-➾⬛⬜\uf000-\uf0ff]|🔲|🔳|🔸|🔹)\ufe0f? ?|\*(?![^ ].{0,120}\*$) ?|\[[ x✓]?\] ?|\([ x]?\) |\(?\d{1,3}(?:\)|\.(?!\d)) ?)+/i;
+const EMPHASIS = /^(~~|[*_~])(.+)\1$/;
 const PUNCTUATION_ONLY = /^[!-/:-@[-`{-~… ]*$/;
-const SECTION_HEADING = /^#+ |:$/;
+/** Also a Markdown code fence, whose backticks have been normalized. */
+const SECTION_HEADING = /^#+ |^'''|:$/;
 /** "Dairy: " before entries, unlike "milk: 2". */
 const INLINE_HEADING = /^[^\d:,;]+: (?=.+, ?\D)/;
 /** Before the last entry of a sentence. */
@@ -29,7 +30,7 @@ const CELL_SEPARATOR = /[\t;|•、]/;
 const COMMA = /(?:(?<!\d),|,(?!\d))(?![^(),]*(?:,[^(),]*){0,5}\))/;
 
 function removeMarkup(text: string): string {
-  return collapseSpaces(text)
+  return collapseSpaces(text.replaceAll('**', ''))
     .replace(CHAT_PREFIX, '')
     .replace(LIST_MARKERS, '')
     .replace(EMPHASIS, '$2')
@@ -66,6 +67,14 @@ function attachQuantities(cells: string[]): string[] {
   return texts;
 }
 
+function isHeaderRow(line: string): boolean {
+  return (
+    line
+      .split(/[\t;|,]/)
+      .filter(cell => TITLE.test(foldText(removeMarkup(cell)))).length > 1
+  );
+}
+
 function splitLine(line: string, isOnlyLine: boolean): string[] {
   const cells = line.split(CELL_SEPARATOR).map(removeMarkup).filter(Boolean);
   return attachQuantities(
@@ -86,7 +95,7 @@ function splitLine(line: string, isOnlyLine: boolean): string[] {
 export function parseListText(text: string): EntryDraft[] {
   const lines = normalizeCharacters(text)
     .split(LINE_BREAK)
-    .filter(line => line.trim() !== '');
+    .filter(line => line.trim() !== '' && !isHeaderRow(line));
   return lines
     .flatMap(line => splitLine(line, lines.length === 1))
     .map(splitQuantity);

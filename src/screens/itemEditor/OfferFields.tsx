@@ -159,7 +159,7 @@ export const OFFER_FIELDS = {
 const useStyles = createStyleHook(({ fontScale }) => ({
   columns: { alignItems: 'flex-end' },
   column: { flexGrow: 1, flexBasis: 88 * fontScale },
-  count: { width: 64 * fontScale, paddingHorizontal: 0 },
-  total: { flexGrow: 1, flexBasis: 110 * fontScale },
+  count: { width: 64 * fontScale, flexGrow: 1, paddingHorizontal: 0 },
+  total: { flexGrow: 100, flexBasis: 110 * fontScale },
   addTier: { alignSelf: 'flex-start' },
 }));

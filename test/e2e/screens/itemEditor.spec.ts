@@ -26,7 +26,7 @@ testScreens('item editor', async ({ app, content, inspectState }) => {
   await addMultiBuy();
   await inspectState('editor-multi-buy');
   await app.pressButton('Save & add next');
-  await app.getButton('Undo').waitFor();
+  await app.getText(/^✓/).waitFor();
   await app.fillItem({ name: content.itemName.slice(0, 3) });
   await inspectState('editor-suggestions');
   await app.pressButton(new RegExp(`^${content.itemName} ·`));

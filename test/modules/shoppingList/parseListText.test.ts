@@ -25,6 +25,11 @@ test.each([
     'headings',
     'Shopping list\n=====\n## Dairy\nmilk 2x\neggs\n**Bakery:**\nrye bread',
   ],
+  ['Markdown', '```text\n- 2 **milk**\n- ~~eggs~~\n- _rye bread_\n```'],
+  [
+    'a header with further columns',
+    'Item, Quantity, Remarks\nmilk, 2\neggs, 1\nrye bread, 1',
+  ],
   ['one line', '2 milk, eggs, rye bread'],
   ['a sentence', '2 milk, eggs and rye bread.'],
   ['a heading before commas', 'Dairy: 2 milk, eggs\nrye bread'],

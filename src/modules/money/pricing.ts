@@ -1,1 +1,0 @@
-export { stepQuantity } from '../checkout/itemPricing';
