@@ -68,7 +68,7 @@ export function insertItems(
   return insertRows(tx, 'items', rows);
 }
 
-export function parseItemRow(row: RowOf<Item>): Item {
+function parseItemRow(row: RowOf<Item>): Item {
   assertStoredTimestamps(row.createdAt);
   return {
     ...row,

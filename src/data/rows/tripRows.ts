@@ -19,7 +19,7 @@ import {
 import { getStoreKey, insertStores } from './storeRows';
 
 /** The columns of a trip that only the data layer reads. */
-export interface TripInternals
+interface TripInternals
   extends
     Pick<TripRecord, 'lastItemNumber' | 'revision' | 'sequence'>,
     Pick<LineSums, 'taxableMinor'> {
@@ -35,7 +35,7 @@ export interface StoredTrip extends TripInternals {
 const INTERNAL_COLUMNS =
   'lastItemNumber, revision, sequence, taxableMinor, lineSavedMinor, writerId';
 
-export function parseTripRow(row: RowOf<Trip>): Trip {
+function parseTripRow(row: RowOf<Trip>): Trip {
   assertStoredTimestamps(row.startedAt, row.completedAt);
   return {
     ...row,
