@@ -3,12 +3,7 @@ import type { TripOutcome } from '../../modules/backup/mergeRules';
 import type { Item } from '../../modules/trips/types';
 import { getSizeIfExists } from '../files/optionalPaths';
 import { updateRow } from '../rows/statements';
-import type { Merge } from './types';
-
-export type StoredItem = Pick<
-  Item,
-  'id' | 'tripId' | 'photoFileName' | 'photoRevision'
->;
+import type { Merge, StoredItem } from './types';
 
 type PhotoFields = Pick<Item, 'photoFileName' | 'photoRevision'>;
 

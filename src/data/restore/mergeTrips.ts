@@ -5,7 +5,6 @@ import {
 } from '../../modules/backup/mergeRules';
 import type { TripRecord } from '../../modules/backup/records';
 import { countUnits } from '../../modules/checkout/itemPricing';
-import { createRecordError } from '../backup/backupReader';
 import { moveNewerTripsLast } from '../products/tripSequence';
 import { selectItems } from '../rows/itemRows';
 import { insertStores } from '../rows/storeRows';
@@ -16,12 +15,9 @@ import {
   selectStoredTrip,
 } from '../rows/tripRows';
 import { selectRevision } from '../writes/tripEdit';
-import {
-  mergeItemPhoto,
-  recoverItemPhoto,
-  type StoredItem,
-} from './mergePhotos';
-import type { Merge } from './types';
+import { mergeItemPhoto, recoverItemPhoto } from './mergePhotos';
+import type { Merge, StoredItem } from './types';
+import { createUniquenessCheck } from './uniquenessCheck';
 
 type StoredItems = Map<string, StoredItem>;
 
@@ -37,31 +33,6 @@ async function selectStoredItems({ tx }: Merge, trips: TripRecord[]) {
     [JSON.stringify(trips.flatMap(trip => trip.items.map(item => item.id)))],
   );
   return new Map(rows.map(row => [row.id, row]));
-}
-
-/** Returns a function that rejects a second use of an id or of the active state. */
-function createUniquenessCheck() {
-  const usedKeys = new Set<string>();
-  return (trips: TripRecord[], storedItems: StoredItems, entryName = '') =>
-    trips.forEach((trip, tripIndex) => {
-      function claimKey(key: string, ...path: PropertyKey[]) {
-        const ownerId = storedItems.get(key)?.tripId ?? trip.id;
-        if (usedKeys.has(key) || ownerId !== trip.id) {
-          throw createRecordError(entryName, {
-            path: [tripIndex, ...path],
-            message: `${key} is not unique`,
-          });
-        }
-        usedKeys.add(key);
-      }
-      claimKey(`trip ${trip.id}`, 'id');
-      if (trip.state === 'active') {
-        claimKey('state active', 'state');
-      }
-      trip.items.forEach((item, index) =>
-        claimKey(item.id, 'items', index, 'id'),
-      );
-    });
 }
 
 /** Counts `trip` and stages its photos. Resolves null when the stored copy stays. */

@@ -1,7 +1,7 @@
 import type { BackupManifest } from '../../modules/backup/format';
 import type { TripOutcome } from '../../modules/backup/mergeRules';
 import type { TripRecord } from '../../modules/backup/records';
-import type { IsoTimestamp } from '../../modules/trips/types';
+import type { IsoTimestamp, Item } from '../../modules/trips/types';
 import type { SqlExecutor } from '../../services/sql';
 import type { Lineage } from '../backup/lineage';
 import type { SharedRecords } from '../backup/sharedRecords';
@@ -43,6 +43,11 @@ export interface BackupSummary {
   /** The source's symbol, when the amounts will be displayed with another. */
   otherCurrencySymbol: string | null;
 }
+
+export type StoredItem = Pick<
+  Item,
+  'id' | 'tripId' | 'photoFileName' | 'photoRevision'
+>;
 
 export interface Merge {
   context: StorageContext;
