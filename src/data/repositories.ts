@@ -13,8 +13,6 @@ import * as setAsideData from './salvage/setAsideData';
 import * as shoppingList from './shoppingList/operations';
 import type { StorageContext } from './storageContext';
 
-export type * from './types';
-
 type Operation = (
   context: StorageContext,
   ...args: never[]

@@ -27,7 +27,7 @@ export function useExportActions() {
   function saveFile(
     kind: keyof typeof MIME_TYPES,
     createFile: (options: TransferOptions) => Promise<ExportResult>,
-    onSaved?: () => Promise<void>,
+    onSaved?: () => Promise<unknown>,
   ) {
     return runAction(
       async () => {
