@@ -13,10 +13,6 @@ export function createDrawingContext({ width, height }: Size): DrawingContext {
   return context;
 }
 
-export function getLongEdge({ width, height }: Size): number {
-  return Math.max(width, height);
-}
-
 export function scaleSize({ width, height }: Size, scale: number): Size {
   return {
     width: Math.max(1, Math.round(width * scale)),

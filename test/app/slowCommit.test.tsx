@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import {
   advanceTime,
   createServicesWithTrip,
@@ -26,8 +27,7 @@ test('no screen of the active trip outlasts a slow Finish', async () => {
   await pressButton('Finish');
   await advanceTime(500);
   await pressButton('Finish trip');
-  await advanceTime(500);
-  await advanceTime(500);
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
   await pressButton('Add manually');
   await advanceTime(COMMIT_DELAY_MS);
   await pressButton('Done');

@@ -29,11 +29,18 @@ interface ChartLabelProps {
   centerX: number;
   top: number;
   isSelected: boolean;
+  averageTop: number;
 }
 
-function ChartLabel({ text, centerX, top, isSelected }: ChartLabelProps) {
-  // The background interrupts the average line.
-  const backgroundColor = useAppTheme().palette.card;
+function ChartLabel({
+  text,
+  centerX,
+  top,
+  isSelected,
+  averageTop,
+}: ChartLabelProps) {
+  const { palette } = useAppTheme();
+  const isOnAverageLine = averageTop >= top && averageTop < top + LABEL_HEIGHT;
   return (
     <View style={[styles.label, { top, left: centerX - LABEL_WIDTH / 2 }]}>
       <AppText
@@ -42,7 +49,7 @@ function ChartLabel({ text, centerX, top, isSelected }: ChartLabelProps) {
         maxScale={MAX_LABEL_SCALE}
         isCentered
         selectable={false}
-        style={{ backgroundColor }}
+        style={isOnAverageLine && { backgroundColor: palette.card }}
       >
         {text}
       </AppText>
@@ -99,7 +106,9 @@ export function MonthlyChart({
   const hasSecondLine = ticks.some(tick => tick.showsMonthName && tick.year);
   const getTop = (amountMinor: number) =>
     PLOT_HEIGHT * (1 - amountMinor / highestMinor);
+  const averageTop = LABEL_HEIGHT + getTop(averageMinor) - 1;
   const getLabelProps = (index: number) => ({
+    averageTop,
     centerX: clamp((index + 0.5) * columnWidth, space.md, width - space.md),
     isSelected: index === selectedIndex,
   });
@@ -152,13 +161,7 @@ export function MonthlyChart({
           disablePress
         />
       </View>
-      <View
-        testID="average-line"
-        style={[
-          styles.overlay,
-          { top: LABEL_HEIGHT + getTop(averageMinor) - 1 },
-        ]}
-      >
+      <View testID="average-line" style={[styles.overlay, { top: averageTop }]}>
         <AverageLine width={width} />
       </View>
       {months.map(
