@@ -12,9 +12,10 @@ require('../../index');
 const [registeredName, getRootComponent] = registerComponent.mock.calls[0];
 const RootComponent = getRootComponent();
 
+/** The mocked phone's language is de-CH. */
 const findFirstPanel = () =>
   screen.findByText(
-    'Point at the price tag',
+    'Halte aufs Preisschild',
     {},
     { timeout: START_UP_TIMEOUT_MS },
   );
