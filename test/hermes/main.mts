@@ -5,6 +5,7 @@
 import { createCases } from './inputs/createCases';
 import { runCase } from './operations';
 import { runOnHermes } from './runOnHermes.mts';
+import type { TestOutput } from './testEntry';
 
 const MAX_PRINTED_FAILURES = 10;
 /** ECMAScript lets engines differ in the last bits of `Math.pow` and its kin. */
@@ -41,7 +42,10 @@ function listDifferences(
 }
 
 const cases = copyAsJson(createCases(process.argv.slice(2)));
-const hermesResults = runOnHermes<unknown[]>('test/hermes/testEntry.ts', cases);
+const hermesResults = runOnHermes<TestOutput>(
+  'test/hermes/testEntry.ts',
+  cases,
+);
 const failures = cases.flatMap((testCase, index) => {
   const nodeResult = copyAsJson(runCase(testCase));
   const [reason] = nodeResult.error

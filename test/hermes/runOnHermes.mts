@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { appendFileSync } from 'node:fs';
 import { basename } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { runMetro } from '../../scripts/runMetro.mts';
 
 const HERMES_BY_HOST: Record<string, string> = {
@@ -9,7 +10,12 @@ const HERMES_BY_HOST: Record<string, string> = {
 };
 const HERMES_PATH =
   process.env.HERMES_PATH ??
-  `node_modules/hermes-engine-cli/${HERMES_BY_HOST[process.platform] ?? 'linux64-bin/hermes'}`;
+  fileURLToPath(
+    new URL(
+      HERMES_BY_HOST[process.platform] ?? 'linux64-bin/hermes',
+      import.meta.resolve('hermes-engine-cli/package.json'),
+    ),
+  );
 
 /** Bundles `entryPath`, which calls `registerMain`, and returns what that function resolves. */
 export function runOnHermes<Output>(entryPath: string, input: unknown): Output {
