@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BudgetCard } from '../../components/budget/BudgetCard';
+import { BackupReminder } from '../../components/settings/BackupReminder';
 import { TripRow } from '../../components/trips/TripRow';
 import { ListCell } from '../../components/ui/layout/ListRow';
 import { QueryFallback } from '../../components/ui/layout/QueryFallback';
@@ -88,6 +89,7 @@ export function ShopScreen() {
               hasActiveTrip={activeTrip !== undefined}
             />
             <ShoppingListRow />
+            <BackupReminder />
             {/* The rows omit the current year, so they are formatted again in a new month. */}
             <RecentTrips key={spending.month} trips={recentTrips} />
           </>

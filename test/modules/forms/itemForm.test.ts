@@ -91,7 +91,7 @@ test.each([
   [{ notes: 'x'.repeat(1001) }, 'notes', 'at most 1000 characters'],
   [{ saleUnit: 'kg', quantity: '' }, 'quantity', 'Enter the weight'],
   [{ saleUnit: '100g', quantity: '0.250' }, 'quantity', 'in grams'],
-  [{ quantity: '500 g' }, 'quantity', 'unit does not fit'],
+  [{ quantity: '500 g' }, 'quantity', 'unit does not match'],
   [{ quantity: '2.5', offer: THREE_FOR_FIVE }, 'quantity', 'whole items'],
   [{ saleUnit: 'kg', offer: createOffer('buyGet') }, 'quantity', 'whole items'],
   [{ offer: { ...THREE_FOR_FIVE, count: '0' } }, 'offer.count', 'whole number'],
