@@ -17,7 +17,7 @@ export interface TouchableProps extends Omit<
   onPress(): void;
 }
 
-export function usePressedStyle() {
+function usePressedStyle() {
   return useReducedMotion() ? styles.dimmed : [styles.dimmed, styles.scaled];
 }
 
