@@ -9,7 +9,7 @@ import {
 } from '../../modules/scannedItems/tagItems';
 import type { FrameReading } from '../../modules/liveReading/types';
 import { parseSaleQuantity } from '../../modules/measures/parseSaleQuantity';
-import { AMOUNT_DECIMALS } from '../../modules/money/limits';
+import { getTypedDecimals } from '../../modules/money/parseNumber';
 import type { PriceCandidate } from '../../modules/priceTags/types';
 import {
   previewAddition,
@@ -93,7 +93,7 @@ export function useTagForm(
   const priceInput = useTagInput(editTag, {
     name: 'price',
     value: priceText,
-    maxDecimals: AMOUNT_DECIMALS,
+    maxDecimals: getTypedDecimals(format),
     error: findError('unitPrice', 'offer'),
     isSubmitted,
   });
