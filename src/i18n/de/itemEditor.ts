@@ -35,7 +35,7 @@ export const itemEditor = {
   offerRemainder: '{{offer}} und {{quantity}} zu {{amount}}',
   offerNotReached: '{{offer}}. Nimm dafür noch {{quantity}} mehr.',
   offerWithoutSaving: '{{offer}}. Das ist nicht günstiger als der Einzelpreis.',
-  joinGroup: 'Zusammen zählen mit {{names}}',
+  joinGroup: 'Zählt mit {{names}}',
   deposit: 'Pfand',
   addDeposit: 'Pfand hinzufügen',
   removeDeposit: 'Pfand entfernen',

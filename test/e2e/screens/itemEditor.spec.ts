@@ -37,7 +37,7 @@ testScreens('item editor', async ({ app, content, inspectState }) => {
   await app.pressButton('Add deposit');
   await inspectState('editor-buy-get');
   await app.pressButton('More');
-  await app.getRadio('per kg').click();
+  await app.getRadio(/kg$/).click();
   await app.getField('Unit price').focus();
   await inspectState('editor-units');
   await app.getRadio('Bulk price').click();
