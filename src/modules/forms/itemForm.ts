@@ -45,7 +45,7 @@ export interface ItemFormValues extends Pick<
   notes: string;
 }
 
-export type PricingFormOutput = ItemPricing & Pick<ItemDraft, 'needsPrice'>;
+type PricingFormOutput = ItemPricing & Pick<ItemDraft, 'needsPrice'>;
 export type ItemFormOutput = PricingFormOutput &
   Pick<ItemDraft, 'name' | 'notes' | 'packageSize'>;
 
