@@ -3,7 +3,7 @@ import {
   assignDiscounts,
   expectsSaving,
 } from './reconciliation/assignDiscounts';
-import { listDiscountsBelow } from './reconciliation/listBundles';
+import { listOwnDiscounts } from './reconciliation/listBundles';
 import { matchNames } from './reconciliation/matchNames';
 import {
   pairByAmount,
@@ -75,10 +75,8 @@ function pairVoids(state: PairingState): void {
 }
 
 function pairRemainder(state: PairingState): void {
-  const lastItem = state.lines.filter(line => line.kind === 'item').pop();
   for (const line of state.listFreeLines()) {
-    const hasOwnDiscounts = line.kind === 'item' && line !== lastItem;
-    const discounts = hasOwnDiscounts ? listDiscountsBelow(state, line) : [];
+    const discounts = listOwnDiscounts(state, line);
     state.addPairing({ charges: [], lines: [line, ...discounts] });
   }
   groupBy(state.listFreeCharges(), charge =>

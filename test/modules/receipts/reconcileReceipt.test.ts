@@ -363,6 +363,51 @@ test.each([
     [['MELON', 299]],
     ['unconfirmed Melon 299'],
   ],
+  [
+    'reduced tags with one discount at the end',
+    [
+      ['Ham', 200],
+      ['Jam', 150],
+      ['Tea', 300],
+    ],
+    [
+      ['HAM', 260],
+      ['JAM', 190],
+      ['TEA', 325],
+      ['PROMOTIONS', -100],
+    ],
+    ['chargedMore Tea 25'],
+  ],
+  [
+    'reduced tags with one discount below the second',
+    [
+      ['Ham', 240],
+      ['Jam', 110],
+      ['Tea', 300],
+    ],
+    [
+      ['HAM', 260],
+      ['JAM', 190],
+      ['MIX AND MATCH', -100],
+      ['TEA', 300],
+    ],
+    [],
+  ],
+  [
+    'two equal lines of which one has a discount',
+    [
+      ['Bread', 145],
+      ['Bread', 36],
+      ['Tea', 300],
+    ],
+    [
+      ['BREAD', 145],
+      ['SECOND -70%', -102],
+      ['BREAD', 145],
+      ['TEA', 300],
+    ],
+    ['chargedMore Bread 7'],
+  ],
 ])('reconciles %s', (_name, items, lines, expected) => {
   expect(listDifferences(createReading(lines), createCharges(items))).toEqual(
     expected,

@@ -1,11 +1,14 @@
 import { sumValues } from '../../checkout/amounts';
+import type { MinorAmount } from '../../money/types';
 import { groupBy, sortBy } from '../collections';
 import { compareNames, MIN_NAME_SIMILARITY } from './compareNames';
-import { listDiscountsBelow } from './listBundles';
+import { listOwnDiscounts } from './listBundles';
 import { getDifference, sumAmounts, type PairingState } from './pairingState';
 import type { IndexedLine, Pairing } from './types';
 
 const MAX_COMPARED_PAIRINGS = 40;
+/** With more, some subset would match a discount by chance. */
+const MAX_SUBSET_PAIRINGS = 6;
 
 function listFreeDiscounts(state: PairingState): IndexedLine[] {
   return state.listFreeLines().filter(line => line.kind === 'discount');
@@ -72,6 +75,48 @@ function assignAsSum(state: PairingState): void {
   }
 }
 
+/** A subset of `pairings` for each sum of their differences. */
+function indexSubsets(pairings: Pairing[]): Map<MinorAmount, Pairing[]> {
+  const subsets = new Map<MinorAmount, Pairing[]>([[0, []]]);
+  for (const pairing of pairings) {
+    for (const [sumMinor, subset] of [...subsets]) {
+      const nextMinor = sumMinor + getDifference(pairing);
+      subsets.set(nextMinor, subsets.get(nextMinor) ?? [...subset, pairing]);
+    }
+  }
+  return subsets;
+}
+
+/**
+ * Tags can show reduced prices for which the till prints the full prices and one
+ * discount. That discount is free, or exceeds the saving of the item above it.
+ */
+function assignSharedDiscounts(state: PairingState): void {
+  const overcharges = listOvercharges(state);
+  const subsets = indexSubsets(overcharges.slice(0, MAX_SUBSET_PAIRINGS));
+  subsets.set(sumValues(overcharges.map(getDifference)), overcharges);
+  const findCovered = (surplusMinor: MinorAmount) => {
+    const subset = subsets.get(-surplusMinor) ?? [];
+    return subset.every(pairing => getDifference(pairing) > 0) ? subset : [];
+  };
+  const discounts = listFreeDiscounts(state);
+  for (const lines of [discounts, ...discounts.map(line => [line])]) {
+    const [target, ...others] = findCovered(sumAmounts(lines));
+    if (target && lines.every(state.isFree)) {
+      mergePairings([target, ...others]);
+      lines.forEach(line => state.addLine(target, line));
+    }
+  }
+  for (const pairing of state.pairings) {
+    if (
+      getDifference(pairing) < 0 &&
+      pairing.lines.some(line => line.kind === 'discount')
+    ) {
+      mergePairings([...findCovered(getDifference(pairing)), pairing]);
+    }
+  }
+}
+
 function assignByName(state: PairingState): void {
   const pairings = listOvercharges(state).slice(0, MAX_COMPARED_PAIRINGS);
   for (const discount of listFreeDiscounts(state)) {
@@ -87,13 +132,10 @@ function assignByName(state: PairingState): void {
   }
 }
 
-/** Discounts below the last item can be for the whole basket, so they stay on their own. */
 function assignByPosition(state: PairingState): void {
-  const lastItem = state.lines.filter(line => line.kind === 'item').pop();
   for (const pairing of state.pairings) {
     pairing.lines
-      .filter(line => line.kind === 'item' && line !== lastItem)
-      .flatMap(line => listDiscountsBelow(state, line))
+      .flatMap(line => listOwnDiscounts(state, line))
       .forEach(line => state.addLine(pairing, line));
   }
 }
@@ -103,6 +145,7 @@ export function assignDiscounts(state: PairingState): void {
   mergeOfferGroups(state);
   assignByAmount(state);
   assignAsSum(state);
+  assignSharedDiscounts(state);
   assignByName(state);
   assignByPosition(state);
   assignAsSum(state);

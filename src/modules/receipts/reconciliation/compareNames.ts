@@ -5,6 +5,8 @@ import { listWords } from '../rows/words';
 
 /** At or above this, two names are taken to mean one product. */
 export const MIN_NAME_SIMILARITY = 0.45;
+/** Above this, two names differ only by lost spaces and misread letters. */
+const MIN_SPELLING_SIMILARITY = 0.8;
 const MIN_WORD_LENGTH = 2;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_EMBEDDED_LENGTH = 4;
@@ -81,6 +83,14 @@ function measureCoverage(words: string[], otherWords: string[]) {
  * "Milk" matches "WHOLE MILK 1L", and "Chopped tomatoes" matches "CHPD TOM".
  */
 export function compareNames(first: string[], second: string[]): number {
+  const [firstText, secondText] = [first.join(''), second.join('')];
+  const spellingSimilarity =
+    1 -
+    distance(firstText, secondText) /
+      Math.max(firstText.length, secondText.length);
+  if (spellingSimilarity > MIN_SPELLING_SIMILARITY) {
+    return spellingSimilarity;
+  }
   const coverages = [
     measureCoverage(first, second),
     measureCoverage(second, first),

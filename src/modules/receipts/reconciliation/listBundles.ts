@@ -1,5 +1,6 @@
+import { sumValues } from '../../checkout/amounts';
 import type { MinorAmount } from '../../money/types';
-import { groupBy } from '../collections';
+import { groupBy, sortBy } from '../collections';
 import { sumAmounts, type PairingState } from './pairingState';
 import type { Charge, IndexedLine } from './types';
 
@@ -11,7 +12,10 @@ export interface Bundle<Part> {
 }
 
 export type ChargeBundle = Bundle<Charge>;
-export type LineBundle = Bundle<IndexedLine>;
+export interface LineBundle extends Bundle<IndexedLine> {
+  /** The discounts printed below `parts` that the bundle leaves out. */
+  omittedDiscountCount: number;
+}
 
 /** Bounds the bundles of one name, which a receipt can repeat on every line. */
 const MAX_REPEATS = 24;
@@ -36,7 +40,7 @@ export function listChargeBundles(state: PairingState): ChargeBundle[] {
 }
 
 /** The free discounts that are printed directly below `line`. */
-export function listDiscountsBelow(
+function listDiscountsBelow(
   state: PairingState,
   line: IndexedLine,
 ): IndexedLine[] {
@@ -50,6 +54,16 @@ export function listDiscountsBelow(
       discounts.push(next);
     }
   }
+}
+
+/** Discounts below the last item can be for the whole basket, so they are not its own. */
+export function listOwnDiscounts(
+  state: PairingState,
+  line: IndexedLine,
+): IndexedLine[] {
+  return line.kind === 'item' && line !== state.lastItemLine
+    ? listDiscountsBelow(state, line)
+    : [];
 }
 
 /** Runs of `lines` whose length is one of `sizes`, and all of them together. */
@@ -73,7 +87,7 @@ export function listLineBundles(state: PairingState): LineBundle[] {
     line => state.getWords(line.text).join(''),
   );
   const runs = [...repeats.values()].flatMap(group => listRuns(group, sizes));
-  return [...lines.map(line => [line]), ...runs].flatMap(run => {
+  const bundles = [...lines.map(line => [line]), ...runs].flatMap(run => {
     const discounts = run.flatMap(line =>
       line.kind === 'item' ? listDiscountsBelow(state, line) : [],
     );
@@ -85,9 +99,16 @@ export function listLineBundles(state: PairingState): LineBundle[] {
     return [...discountCounts].map(count => {
       const parts = [...run, ...discounts.slice(0, count)];
       const words = state.getWords(run[0]?.text ?? null);
-      return { parts, amountMinor: sumAmounts(parts), words };
+      return {
+        parts,
+        amountMinor: sumAmounts(parts),
+        words,
+        omittedDiscountCount: discounts.length - count,
+      };
     });
   });
+  // Of two equal lines, a full price takes the one that has no discount.
+  return sortBy(bundles, bundle => bundle.omittedDiscountCount);
 }
 
 /** The free items at the amount that a till prints before it deducts their saving. */
@@ -112,7 +133,7 @@ export function hasEnoughUnits(
 ): boolean {
   return (
     countItemLines(lines) <=
-    charges.parts.reduce((count, part) => count + part.unitCount, 0)
+    sumValues(charges.parts.map(part => part.unitCount))
   );
 }
 

@@ -15,6 +15,8 @@ import type { Pairing } from './types';
 const MAX_CANDIDATES = 24;
 /** Lets the nearer amount decide between names that match about equally well. */
 const AMOUNT_GAP_WEIGHT = 0.2;
+/** Outweighs a misread letter in one of two equal names. */
+const OMITTED_DISCOUNT_PENALTY = 0.2;
 
 /** From the whole name down to each initial, which an abbreviation keeps. */
 function listNameKeys({ words }: Bundle<unknown>): string[] {
@@ -53,7 +55,11 @@ export function matchNames(
     return [...new Set(entries.map(entry => entry.bundle))].flatMap(lines => {
       const similarity = compareNames(charges.words, lines.words);
       const rank =
-        AMOUNT_GAP_WEIGHT * measureAmountGap(charges, lines) - similarity;
+        AMOUNT_GAP_WEIGHT * measureAmountGap(charges, lines) +
+        (requiresEqualAmounts && lines.omittedDiscountCount > 0
+          ? OMITTED_DISCOUNT_PENALTY
+          : 0) -
+        similarity;
       return similarity >= MIN_NAME_SIMILARITY && hasEnoughUnits(charges, lines)
         ? { charges: charges.parts, lines: lines.parts, rank }
         : [];

@@ -20,6 +20,7 @@ export function createPairingState(charges: Charge[], lines: IndexedLine[]) {
 
   return {
     lines,
+    lastItemLine: lines.filter(line => line.kind === 'item').pop(),
     pairings,
     isFree,
     listFreeCharges: () => charges.filter(isFree),
@@ -31,18 +32,17 @@ export function createPairingState(charges: Charge[], lines: IndexedLine[]) {
       return words;
     },
 
-    /** Does nothing, and returns false, when a part of `pairing` is already paired. */
-    addPairing(pairing: Pairing): boolean {
+    /** Does nothing when a part of `pairing` is already paired. */
+    addPairing(pairing: Pairing): void {
       const parts = [...pairing.charges, ...pairing.lines];
       if (parts.length === 0 || !parts.every(isFree)) {
-        return false;
+        return;
       }
       parts.forEach(part => pairedParts.add(part));
       pairings.push({
         charges: [...pairing.charges],
         lines: [...pairing.lines],
       });
-      return true;
     },
 
     addLine(pairing: Pairing, line: IndexedLine): void {
