@@ -38,7 +38,7 @@ export function createReview(reading?: ReceiptReading): Review {
 }
 
 /** An item with a negative amount is a discount, and the reverse. */
-export function applySign(
+export function getKindForSign(
   kind: ReceiptLineKind,
   amountMinor: MinorAmount,
 ): ReceiptLineKind {
@@ -54,6 +54,44 @@ function createReading(
 ): ReceiptReading {
   const isBalanced = lines.length > 0 && sumAmounts(lines) === totalMinor;
   return { lines, totalMinor, isBalanced };
+}
+
+/**
+ * Moves the corrections that `review` made to `previous` onto `next`, the reading
+ * after another photo: those of unchanged lines, and a typed total that `next`
+ * does not replace.
+ */
+export function transferCorrections(
+  { reading, overrides }: Review,
+  previous: ReceiptReading,
+  next: ReceiptReading,
+): Review {
+  if (
+    next.isBalanced ||
+    (reading === previous && Object.keys(overrides).length === 0)
+  ) {
+    return createReview(next);
+  }
+  const isUnchanged = next.lines.map(
+    ({ text, amountMinor }, index) =>
+      text === previous.lines[index]?.text &&
+      amountMinor === previous.lines[index]?.amountMinor,
+  );
+  const lines = next.lines.map(
+    (line, index) => (isUnchanged[index] && reading.lines[index]) || line,
+  );
+  const keepsTypedTotal =
+    reading.totalMinor !== previous.totalMinor &&
+    (next.totalMinor === null || next.totalMinor === previous.totalMinor);
+  return {
+    reading: createReading(
+      lines,
+      keepsTypedTotal ? reading.totalMinor : next.totalMinor,
+    ),
+    overrides: Object.fromEntries(
+      Object.entries(overrides).filter(([index]) => isUnchanged[Number(index)]),
+    ),
+  };
 }
 
 export function applyCorrection(
@@ -73,7 +111,7 @@ export function applyCorrection(
         index === lineIndex
           ? {
               ...line,
-              kind: applySign(line.kind, amountMinor),
+              kind: getKindForSign(line.kind, amountMinor),
               amountMinor,
               isDoubtful: false,
             }
@@ -87,7 +125,7 @@ export function applyCorrection(
     }
     case 'unreadLine': {
       const { charge, text, amountMinor } = correction;
-      const kind = applySign(LINE_KINDS[charge.kind], amountMinor);
+      const kind = getKindForSign(LINE_KINDS[charge.kind], amountMinor);
       const line = {
         kind,
         text,

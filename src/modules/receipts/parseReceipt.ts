@@ -68,8 +68,12 @@ export function parseReceipt(
     });
     for (const rows of joinSections(sectionRows)) {
       const result = chooseReading(rows);
-      // Shifted amounts give wrong labels, so a shift needs a conclusive result.
-      const isEligible = expectedOffset === 0 || result.isConclusive;
+      // Shifted amounts give wrong labels, and can turn a tax into the change.
+      const isEligible =
+        expectedOffset === 0 ||
+        (result.isConclusive &&
+          (result.isTotalLabelled ||
+            result.reading.totalMinor === best?.reading.totalMinor));
       if (!best || (isEligible && result.score > best.score + MIN_SCORE_GAIN)) {
         best = result;
       }

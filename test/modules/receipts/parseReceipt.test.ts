@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { deskewLines } from '../../../src/modules/receipts/layout/deskew';
 import { parseReceipt } from '../../../src/modules/receipts/parseReceipt';
 import { ENGLISH_RECEIPTS } from './support/englishReceipts';
 import { EUROPEAN_RECEIPTS } from './support/europeanReceipts';
@@ -103,6 +104,9 @@ describe('lines', () => {
     ['2 BEANS|3.98', 'BEANS', 2],
     ['BEANS\n 0.500 kg x 7.96|3.98', 'BEANS', 0.5],
     ['BEANS\n 2.29 ea or 2/3.98\n 2 @ 1.99|3.98', 'BEANS', 2],
+    ['2x 1.99 BEANS|3.98', 'BEANS', 2],
+    ['E  96716 BEANS|3.98', 'BEANS', null],
+    ['BEANS\nWAS 4.98 YOU SAVED 1.00|3.98', 'BEANS', null],
     ['EGG CUSTARD|3.98', 'EGG CUSTARD', null],
     ['COLA 1.25L|3.98', 'COLA 1.25L', null],
   ])('reads the name and quantity of %j', (rows, text, quantity) => {
@@ -123,6 +127,11 @@ describe('lines', () => {
     ['1O,5O', 1050],
     ['2,49 1', 249],
     ['2 49', 249],
+    ['O,551', 55],
+    ['3,4911', 349],
+    ['-f0.50', -50],
+    ['-S0.50', -50],
+    ['-R0.50', -50],
     ['0,50-', -50],
     ['-€0,50', -50],
     ['(0,50)', -50],
@@ -134,6 +143,60 @@ describe('lines', () => {
     );
     expect(summarizeReading(reading)).toMatchObject({
       amountsMinor: [2000, amountMinor],
+      isBalanced: true,
+    });
+  });
+
+  test('reads names that are printed below their amounts', () => {
+    const { lines } = parseText(
+      'TAX INVOICE\n1007  2  5.00|10.00\nSPRAY OIL\n2210  1  2.30|2.30\nTAPE\nTOTAL|12.30',
+    );
+    expect(lines.map(line => line.text)).toEqual(['SPRAY OIL', 'TAPE']);
+  });
+
+  test('ignores a column of tax flags that is read as one word', () => {
+    const names = ['MILK', 'RICE', 'BREAD', 'BEANS'];
+    const { rows } = createReceipt(
+      `${names.map(name => `${name}|1.10\n`).join('')}TOTAL|4.40`,
+    );
+    const cornerPoints = [
+      [20, 0],
+      [45, 0],
+      [45, 117],
+      [20, 117],
+    ].map(([x, y]) => ({ x, y }));
+    const [fragments] = deskewLines([
+      ...photographRows(rows),
+      { text: '2221', height: 117, cornerPoints },
+    ]);
+    expect(fragments.map(fragment => fragment.text)).toEqual(
+      photographRows(rows).map(line => line.text),
+    );
+  });
+
+  test('keeps an item that costs as much as those above it, without a balance', () => {
+    const reading = parseText(
+      'BALL|1.97\nROPE|1.97\nTREATS|3.94\nLIMES|1.76\nTOTAL|14.60',
+    );
+    expect(summarizeReading(reading).amountsMinor).toEqual([
+      197, 197, 394, 176,
+    ]);
+  });
+
+  test.each([
+    'SALES TAX A=7.00%',
+    'TAX A',
+    'Sales Iax',
+    'SaiesTax',
+    'Totai G5T',
+    '7%ST',
+    'MN TX 7.0000 on',
+  ])('reads %j as added tax', label => {
+    const reading = parseText(
+      `MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\n${label}|0.25\nTOTAL|3.89`,
+    );
+    expect(summarizeReading(reading)).toMatchObject({
+      taxMinor: 25,
       isBalanced: true,
     });
   });
@@ -177,6 +240,21 @@ describe('the total', () => {
       512,
     ],
     [
+      'a misread total equals the sum before a discount',
+      'MILK|1.29\nRICE|2.35\nCOUPON|-0.30\nTOTAL|3.64',
+      364,
+    ],
+    [
+      'cash is rounded and a line is missing',
+      'MILK|1.29\nRICE|2.35\nTOTAL|7.18\nCASH|10.00\nCHANGE|2.90',
+      718,
+    ],
+    [
+      'only a payment with cash back is read',
+      'MILK|1.29\nRICE|2.35\nCASH BACK|20.00\nDEBIT|23.64',
+      364,
+    ],
+    [
       'items follow a subtotal',
       'MILK|1.29\nRICE|2.35\nSUBTOTAL|3.64\nBREAD|2.10',
       null,
@@ -190,6 +268,23 @@ describe('the total', () => {
     [
       'unknown rows follow it',
       'MILK|1.29\nRICE|2.35\nTOTAL GOODS|3.64\nRATE A 3.50|0.14\nVENTA|3.64',
+    ],
+    [
+      'its misread label precedes unknown rows',
+      'MILK|1.29\nRICE|2.35\nTOIAL|3.64\nWALLET|2.00\nLOYALTY FUND|1.64',
+    ],
+    [
+      'an unknown label follows its adjustments',
+      'MILK|1.29\nRICE|2.85\nTOTAL|4.14\nCOUPON|-0.50\nLEFT OVER|3.64\nVISA|3.64',
+    ],
+    ['only exact cash states it', 'MILK|1.29\nRICE|2.35\nCASH|3.64'],
+    [
+      'only its amount is unread',
+      'MILK|1.29\nRICE|2.10\nOrder Total|3.39\nTax|0.25\nGrand Total\nCredit|3.64',
+    ],
+    [
+      'it is labelled as the rounding',
+      'MILK|1.29\nRICE|2.34\nTOTAL|3.63\nRounding Adj|0.01\nRounding|3.64',
     ],
     ['its label is lost', 'MILK|1.29\nRICE|2.35\n|3.64\nVISA|3.64'],
     [

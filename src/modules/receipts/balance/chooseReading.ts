@@ -1,22 +1,28 @@
 import { sumValues } from '../../checkout/amounts';
 import { sortBy } from '../collections';
-import { applySign } from '../corrections';
-import { describeLine } from '../rows/describeLine';
+import { getKindForSign } from '../corrections';
+import { describeLine, hasNamesBelow } from '../rows/describeLine';
 import type { Row } from '../rows/types';
 import type { ReceiptLine, ReceiptReading } from '../types';
-import { COSTS } from './costs';
+import { COSTS, MAX_READING_COST, MAX_TRUSTED_COST } from './costs';
 import { EVIDENCE } from './evidence';
 import { findBalance, type Balance } from './findBalance';
 import { interpretRows } from './interpretRows';
 import { listTotals, type TotalCandidate } from './listTotals';
-import { inferTenderRows, isPaymentRow, isSumRow } from './roles';
+import {
+  inferTenderRows,
+  inferTotalRow,
+  isPaymentRow,
+  isSumRow,
+} from './roles';
 import type { Entry } from './types';
 
 export interface ScoredReading {
   reading: ReceiptReading;
   score: number;
-  /** True when the rows balance with at most one plausible revision, on a labelled total. */
+  /** True when the rows balance with at most one plausible revision, on a well-supported total. */
   isConclusive: boolean;
+  isTotalLabelled: boolean;
 }
 
 /** Exceeds the highest cost of a balance, but not the evidence of a labelled, paid total. */
@@ -42,15 +48,23 @@ function createLines(
     charges
       .filter(({ entry }) => entry.kind === 'item' && entry.groupKey === null)
       .pop()?.index ?? 0;
+  const areNamesBelow = hasNamesBelow(
+    rows,
+    charges.flatMap(({ entry }) => (entry.kind === 'item' ? entry.index : [])),
+  );
   return charges.map(charge => {
     const { entry, amountMinor } = charge;
     // A tax among the items is a levy on one of them, such as a sugar tax.
     const kind =
       entry.kind === 'tax' && entry.index < lastItemIndex ? 'fee' : entry.kind;
     return {
-      kind: applySign(kind, amountMinor),
+      kind: getKindForSign(kind, amountMinor),
       amountMinor,
-      ...describeLine(rows, charge, index => chargedIndexes.has(index)),
+      ...describeLine(
+        rows,
+        { ...charge, isNameBelow: areNamesBelow && kind === 'item' },
+        index => chargedIndexes.has(index),
+      ),
       isDoubtful: balance?.doubtfulEntries.has(entry) ?? false,
     };
   });
@@ -71,7 +85,12 @@ function isTaxAdded(entries: Entry[], totalMinor: number): boolean {
 }
 
 function evaluateTotal(allEntries: Entry[], candidate: TotalCandidate) {
-  const { totalMinor, endIndexes, evidence } = candidate;
+  const { totalMinor, endIndexes, evidence, isConfirmed } = candidate;
+  // A costly balance on an unconfirmed total more likely fits a misread total.
+  const maxCost =
+    isConfirmed && evidence >= EVIDENCE.total
+      ? MAX_READING_COST
+      : MAX_TRUSTED_COST;
   const bodies = endIndexes.map(endIndex =>
     allEntries
       .slice(0, endIndex)
@@ -90,7 +109,7 @@ function evaluateTotal(allEntries: Entry[], candidate: TotalCandidate) {
       untaxedBody.length < body.length ? [body, untaxedBody] : [body];
     const [best] = sortBy(
       variants.flatMap(entries => {
-        const balance = findBalance(entries, totalMinor);
+        const balance = findBalance(entries, totalMinor, maxCost);
         return balance ? { entries, balance } : [];
       }),
       ({ balance }) => balance.cost,
@@ -107,7 +126,7 @@ function evaluateTotal(allEntries: Entry[], candidate: TotalCandidate) {
 
 /** Chooses the total and the charges that the rows support best. */
 export function chooseReading(rows: Row[]): ScoredReading {
-  const allEntries = interpretRows(inferTenderRows(rows));
+  const allEntries = interpretRows(inferTotalRow(inferTenderRows(rows)));
   const [best] = sortBy(
     listTotals(allEntries).map(total => evaluateTotal(allEntries, total)),
     ({ score }) => -score,
@@ -124,6 +143,7 @@ export function chooseReading(rows: Row[]): ScoredReading {
       isBalanced: balance !== null,
     },
     score: best?.score ?? 0,
+    isTotalLabelled: best?.isLabelled ?? false,
     isConclusive:
       balance !== null &&
       balance.cost <= COSTS.plausible &&

@@ -56,7 +56,10 @@ export function ratePayments(
   const changeMinor = changeAmounts.find(Boolean) ?? 0;
   const amounts = [...new Set(payments.map(getPrintedAmount))];
   const paidAmounts = payments
-    .filter(({ row }) => changeAmounts.length > 0 || row.role === 'payment')
+    .filter(
+      ({ row, isRunningSum }) =>
+        changeAmounts.length > 0 || row.role === 'payment' || isRunningSum,
+    )
     .map(getPrintedAmount)
     .concat(amounts.length > 1 ? sumValues(amounts) : [])
     .filter(amount => amount > changeMinor);

@@ -134,10 +134,11 @@ function listSolutions(
   return sortBy(solutions, sumCosts);
 }
 
-/** Finds the cheapest revision of `entries` that sums to `totalMinor`, if there is one. */
+/** Finds the cheapest revision of `entries` that sums to `totalMinor` within `maxCost`. */
 export function findBalance(
   entries: Entry[],
   totalMinor: MinorAmount,
+  maxCost: number,
 ): Balance | null {
   const differenceMinor =
     totalMinor - sumValues(entries.map(entry => entry.amountMinor));
@@ -151,7 +152,7 @@ export function findBalance(
   const solutions = listSolutions(
     sortBy(listRevisions(entries), revision => revision.cost),
     differenceMinor,
-  ).filter(solution => sumCosts(solution) * costFactor <= MAX_READING_COST);
+  ).filter(solution => sumCosts(solution) * costFactor <= maxCost);
   const [best] = solutions;
   if (!best) {
     return null;

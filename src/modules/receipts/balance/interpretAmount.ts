@@ -13,8 +13,9 @@ type Interpretation = Pick<
 >;
 
 const MAX_TAX_SHARE = 0.3;
-/** Below a subtotal, too short for a product: "HS1", "T4X 2 7.9%". */
-const MISREAD_TAX_LABEL = /^\S{0,3}(?: \d)?$|^.{0,12}\d ?%$/;
+/** Below a subtotal, too short for a product, or with a rate: "HS1", "T4X 2 7.9%", "MN 8.025 on". */
+const MISREAD_TAX_LABEL =
+  /^(?:\d+ ?% ?)?\S{0,3}(?: \d)?$|^.{0,12}\d ?%$|\d\.\d+ ?%|\d\.\d{3,} ?(?:on)?$|\d\.\d{4}/;
 
 /** `amountMinor` is the most likely reading, and 0 means no charge. */
 function listReadings(
@@ -102,12 +103,15 @@ function interpretKnownRole(row: Row, amount: MinorAmount, tally: Tally) {
         : listReadings(row.role, 'indented', 0, [amount, COSTS.plausible]);
     default:
       // A gift card can be bought, but not after the sum.
-      return (row.isRoleCertain && (tally.isInSummary || isSumRow(row))) ||
+      return (row.isRoleCertain &&
+        (tally.isInSummary || isSumRow(row) || row.role === 'change')) ||
         Math.abs(amount) === tally.sumMinor
         ? listReadings('item', null, 0)
         : listReadings('item', null, 0, [
             amount,
-            row.isRoleCertain ? COSTS.unlikely : COSTS.plausible,
+            row.isRoleCertain && row.role !== 'payment'
+              ? COSTS.unlikely
+              : COSTS.plausible,
           ]);
   }
 }
@@ -122,8 +126,10 @@ function interpretItem(row: Row, amount: MinorAmount, tally: Tally) {
       cost,
     ]);
   }
-  if (!isNamed && tally.lastAmountMinor < 0 && amount === tally.lastItemMinor) {
-    return listReadings('item', 'discountedPrice', 0, [amount, COSTS.possible]);
+  if (tally.lastAmountMinor < 0 && amount === tally.lastItemMinor) {
+    return isNamed
+      ? listReadings('item', 'discountedPrice', amount, [0, COSTS.possible])
+      : listReadings('item', 'discountedPrice', 0, [amount, COSTS.possible]);
   }
   if (hasRole(row, 'discount', 'refund', 'savings')) {
     return listReadings(
@@ -156,6 +162,15 @@ export function interpretAmount(row: Row, tally: Tally): Interpretation {
   const amount = row.amountMinor;
   if (!amount) {
     return listReadings(row.role === 'tax' ? 'tax' : 'item', null, 0);
+  }
+  // The phrase refers to the amount in its label: "WAS 6.20 YOU SAVED 1.24   4.96".
+  if (
+    !tally.isInSummary &&
+    amount > 0 &&
+    hasRole(row, 'information', 'savings') &&
+    /\d[.,]\d\d$/.test(row.label)
+  ) {
+    return interpretItem(row, amount, tally);
   }
   const hasKnownRole =
     row.isRoleCertain ||

@@ -1,15 +1,14 @@
 import { distance } from 'fastest-levenshtein';
 import type { MinorAmount } from '../../money/types';
 import { groupBy, sortBy } from '../collections';
-import { hasName } from '../rows/words';
+import { EVIDENCE, getPrintedAmount, rateLabel } from './evidence';
+import { isSumRow } from './roles';
 import {
-  EVIDENCE,
-  getPrintedAmount,
-  listAdjustedSubtotals,
-  rateLabel,
-  ratePayments,
-} from './evidence';
-import { isPaymentRow, isSumRow, isTotalRow } from './roles';
+  isSuperseded,
+  rateConfirmation,
+  summarizeEntries,
+  type Summary,
+} from './summary';
 import type { Entry } from './types';
 
 export interface TotalCandidate {
@@ -19,102 +18,14 @@ export interface TotalCandidate {
   paymentIndex: number;
   /** How strongly the receipt marks the amount as its total, whatever the items sum to. */
   evidence: number;
+  /** True when the subtotal or a payment gives the same amount or, without payments, any other row. */
+  isConfirmed: boolean;
+  isLabelled: boolean;
 }
 
 const MAX_CANDIDATES = 4;
 const MAX_END_INDEXES = 3;
-
-function canBeTotal(entry: Entry): boolean {
-  const { row, isRunningSum } = entry;
-  return (
-    getPrintedAmount(entry) !== 0 &&
-    (!row.isRoleCertain ||
-      isSumRow(row) ||
-      isPaymentRow(row) ||
-      (row.role === 'information' && isRunningSum))
-  );
-}
-
-/** The parts of a receipt that bear on every candidate. */
-function summarizeEntries(entries: Entry[]) {
-  const printed = entries.filter(canBeTotal);
-  const firstSumIndex = printed.find(entry => rateLabel(entry) > 0)?.index ?? 0;
-  const payments = printed.filter(
-    ({ row, index, amountMinor, isRunningSum }) =>
-      isPaymentRow(row) &&
-      amountMinor === 0 &&
-      (index >= firstSumIndex || (isRunningSum && row.isRoleCertain)),
-  );
-  const paymentIndex =
-    payments.find(({ index }) => index >= firstSumIndex)?.index ??
-    entries.length;
-  const body = entries.slice(0, paymentIndex);
-  return {
-    printed,
-    paymentIndex,
-    cardPayment: payments.slice(0, 1).find(({ row }) => row.role === 'payment'),
-    charges: body.filter(entry => entry.amountMinor !== 0),
-    totals: body
-      .filter(
-        entry => isTotalRow(entry.row) && rateLabel(entry) > EVIDENCE.subtotal,
-      )
-      .filter(entry => entry.row.isRoleCertain || getPrintedAmount(entry) !== 0)
-      .slice(-MAX_CANDIDATES),
-    paymentEvidence: ratePayments(payments, entries),
-    adjustedSubtotals: listAdjustedSubtotals(body),
-    occurrences: groupBy(
-      entries.flatMap(({ row }) => [...new Set(row.amountsMinor)]),
-      amount => amount,
-    ),
-  };
-}
-
-type Summary = ReturnType<typeof summarizeEntries>;
-
-function rateConfirmation(summary: Summary, totalMinor: MinorAmount): number {
-  const amount = Math.abs(totalMinor);
-  const isRepeated = (summary.occurrences.get(amount)?.length ?? 0) > 1;
-  return (
-    summary.paymentEvidence.get(amount) ??
-    (isRepeated ? EVIDENCE.repetition : 0)
-  );
-}
-
-/** True when later charges, a later total or the payment show that `entry` was not final. */
-function isSuperseded(summary: Summary, entry: Entry): boolean {
-  const { charges, totals, cardPayment } = summary;
-  const amount = getPrintedAmount(entry);
-  const laterCharges = charges.filter(({ index }) => index > entry.index);
-  // Unknown rows in the footer read as items too, but repeat the total.
-  const continuesWithItems =
-    laterCharges.some(
-      ({ kind, row }) => kind === 'item' && hasName(row.label),
-    ) && !laterCharges.some(({ amountMinor }) => amountMinor === amount);
-  const canReplace = (later: Entry) =>
-    getPrintedAmount(later) !== amount && getPrintedAmount(later) > amount / 2;
-  if (
-    rateLabel(entry) < EVIDENCE.total &&
-    (continuesWithItems || (cardPayment && canReplace(cardPayment)))
-  ) {
-    return true;
-  }
-  return totals.some(later => {
-    const laterAmount = getPrintedAmount(later);
-    const chargesBetween = laterCharges.filter(
-      ({ index }) => index < later.index,
-    );
-    if (laterAmount === 0) {
-      return chargesBetween.some(({ kind }) => kind !== 'tax');
-    }
-    return (
-      later.index > entry.index &&
-      canReplace(later) &&
-      (chargesBetween.length > 0 ||
-        rateLabel(later) > rateLabel(entry) ||
-        rateConfirmation(summary, laterAmount) >= EVIDENCE.payment)
-    );
-  });
-}
+const MAX_CASH_ROUNDING_MINOR = 9;
 
 function createCandidate(
   summary: Summary,
@@ -125,7 +36,7 @@ function createCandidate(
   const totals = summary.totals.filter(getPrintedAmount);
   const rateEntry = (entry: Entry) =>
     rateLabel(entry) +
-    (entry.index > paymentIndex && totals.length > 0
+    (entry.index > paymentIndex && summary.totals.length > 0
       ? EVIDENCE.afterPayment
       : 0);
   const sortedGroup = sortBy(
@@ -142,7 +53,10 @@ function createCandidate(
       rateConfirmation(summary, getPrintedAmount(total)) === 0 &&
       !adjustedSubtotals.includes(getPrintedAmount(total)) &&
       distance(String(getPrintedAmount(total)), String(totalMinor)) === 1 &&
-      (entry || confirmation >= EVIDENCE.payment),
+      (entry ||
+        (confirmation >= EVIDENCE.payment &&
+          Math.abs(getPrintedAmount(total) - totalMinor) >
+            MAX_CASH_ROUNDING_MINOR)),
   );
   // A coupon below the total is a means of payment, so what it leaves is no total.
   const isAdjustedSubtotal =
@@ -155,10 +69,20 @@ function createCandidate(
     confirmation >= EVIDENCE.payment ||
     !isSuperseded(summary, entry);
   const firstChargeIndex = summary.charges[0]?.index ?? -1;
+  // A smaller, unlabelled amount below the last total is a part of its payment.
+  const lastTotalIndex =
+    summary.totals
+      .slice(-1)
+      .find(
+        total =>
+          total.row.isRoleCertain && getPrintedAmount(total) > totalMinor,
+      )?.index ?? Infinity;
   const endEntries = [
     misreadTotal,
     ...sortedGroup.filter(({ row }) => isSumRow(row)),
-    group.find(({ index }) => index > firstChargeIndex),
+    group.find(
+      ({ index }) => index > firstChargeIndex && index <= lastTotalIndex,
+    ),
   ];
   return {
     totalMinor,
@@ -167,6 +91,11 @@ function createCandidate(
       MAX_END_INDEXES,
     ),
     paymentIndex,
+    isLabelled: labelEvidence >= EVIDENCE.uncertainTotal,
+    isConfirmed:
+      confirmation >
+        (summary.paymentEvidence.size > 0 ? EVIDENCE.repetition : 0) ||
+      adjustedSubtotals.includes(totalMinor),
     evidence:
       labelEvidence +
       confirmation +

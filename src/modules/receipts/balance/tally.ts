@@ -12,6 +12,8 @@ export interface Tally {
   sectionMinor: MinorAmount;
   /** As printed in the last sum row. */
   subtotalMinor: MinorAmount;
+  /** As printed in the next sum row; 0 when none follows. */
+  nextSumMinor: MinorAmount;
   taxMinor: MinorAmount;
   discountMinor: MinorAmount;
   /** The last item less the discounts that followed it. */
@@ -22,12 +24,16 @@ export interface Tally {
   isPaid: boolean;
 }
 
+/** Taxes and fees raise a subtotal by less than this factor. */
+const MAX_SUM_GROWTH = 1.5;
+
 export function createTally(): Tally {
   return {
     chargeCount: 0,
     sumMinor: 0,
     sectionMinor: 0,
     subtotalMinor: 0,
+    nextSumMinor: 0,
     taxMinor: 0,
     discountMinor: 0,
     lastItemMinor: 0,
@@ -38,8 +44,15 @@ export function createTally(): Tally {
 }
 
 export function isRunningSum(row: Row, tally: Tally): boolean {
-  const { sumMinor, taxMinor, chargeCount, isInSummary } = tally;
+  const { sumMinor, taxMinor, chargeCount, isInSummary, nextSumMinor } = tally;
+  // An item can cost as much as those above it, and the next sum then includes it.
+  const isItem =
+    row.role === null &&
+    !isInSummary &&
+    nextSumMinor > MAX_SUM_GROWTH * sumMinor &&
+    hasName(row.label);
   return (
+    !isItem &&
     chargeCount >=
       (isSumRow(row) || (isPaymentRow(row) && row.isRoleCertain) || isInSummary
         ? 1

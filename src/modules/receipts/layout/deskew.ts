@@ -115,20 +115,27 @@ function hasDirection(box: TextBox): boolean {
   return box.text.length >= MIN_DIRECTED_LENGTH;
 }
 
+/** Engines read the tax flags of several rows as one vertical word, which belongs to no row. */
+function isFlagColumn({ text, width, height }: TextBox): boolean {
+  return /^\w{2,}$/.test(text) && height > 2 * width;
+}
+
 function rotateUpright(boxes: TextBox[]): Fragment[] {
   const dominantAngle = findDominantAngle(boxes.filter(hasDirection));
-  return boxes.map(({ text, center, width, height, angle }) => {
-    const { x, y } = rotatePoint(center, -dominantAngle);
-    const slope = Math.tan(angle - dominantAngle);
-    return {
-      text,
-      left: x - width / 2,
-      right: x + width / 2,
-      y,
-      height: Math.max(1, height),
-      slope: Math.abs(slope) < 0.5 ? slope : 0,
-    };
-  });
+  return boxes
+    .filter(box => !isFlagColumn(box))
+    .map(({ text, center, width, height, angle }) => {
+      const { x, y } = rotatePoint(center, -dominantAngle);
+      const slope = Math.tan(angle - dominantAngle);
+      return {
+        text,
+        left: x - width / 2,
+        right: x + width / 2,
+        y,
+        height: Math.max(1, height),
+        slope: Math.abs(slope) < 0.5 ? slope : 0,
+      };
+    });
 }
 
 /**

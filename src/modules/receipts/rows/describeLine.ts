@@ -8,14 +8,18 @@ import { hasName } from './words';
 
 const LEADING_COUNT = /^\(?([1-9]\d?)(?:\)| ?[x*] | (?=[A-Za-z]{2})) ?/i;
 /** An article number with any flag after it, at the start or end of a word. */
-const ARTICLE_NUMBER = /\d{6,}(?: ?[A-Z]{1,2}$)?|^\d{3,5} (?:\d{3,5} )?/g;
+const ARTICLE_NUMBER =
+  /\d{6,}(?: ?[A-Z]{1,2}$)?|^(?:[A-Z] )?\d{3,5} (?:\d{3,5} )?/g;
+/** The 1,45 of "2x 1,45 Oats". */
+const LEADING_UNIT_PRICE = /(?<=\d ?[x*]) ?\d+[.,]\d\d(?= [a-z]{3})/i;
 /** "2 x 0,99", "1UN X13,20", "0,99 x 2", "1*1,99=" or a bare unit price, to the end. */
 const TRAILING_QUANTITY =
-  /(?:(?<![^ ])[\d.,]+ ?[a-z]{0,3}\.? ?[x*@] ?\D?| \D?)\d*[.,]\d\d(?: ?[x*] ?[\d.,]+|\W*|\W?\/\w+)$/i;
+  /(?:(?<![^ ])[\d.,]+ ?[a-z]{0,3}\.? ?[x*@] ?\D?| \D?)\d*[.,]\d\d(?:\W{0,3}[x*] ?[\d.,]+|\W*|\W?\/\w+)$/i;
 
 function cleanName(label: string): string {
   const name = label
     .replace(TRAILING_QUANTITY, '')
+    .replace(LEADING_UNIT_PRICE, '')
     .replace(ARTICLE_NUMBER, ' ')
     .replace(/^[\s*#%_.:+-]+|[\s*#_:=/-]+$/g, '');
   return hasName(name) ? collapseSpaces(name) : label;
@@ -42,13 +46,29 @@ function findFactor(text: string, amountMinor: MinorAmount): number | null {
   return null;
 }
 
+/** True when the till prints each item's code and amount first, and its name in the next row. */
+export function hasNamesBelow(rows: Row[], itemIndexes: number[]): boolean {
+  const isNameRow = (row: Row | undefined) =>
+    row?.amountMinor === null && row.role === null && hasName(row.text);
+  return (
+    !isNameRow(rows[(itemIndexes[0] ?? 0) - 1]) &&
+    itemIndexes.every(
+      index => !hasName(rows[index]?.label ?? '') && isNameRow(rows[index + 1]),
+    )
+  );
+}
+
 /**
  * Finds the name and quantity of the charge in `rows[index]`. Either can stand
  * in a neighbouring row, unless `isCharged` says that it is a line of its own.
  */
 export function describeLine(
   rows: Row[],
-  { index, amountMinor }: { index: number; amountMinor: MinorAmount },
+  {
+    index,
+    amountMinor,
+    isNameBelow,
+  }: { index: number; amountMinor: MinorAmount; isNameBelow: boolean },
   isCharged: (rowIndex: number) => boolean,
 ): { text: string; quantity: number | null } {
   const getFreeText = (rowIndex: number) =>
@@ -59,7 +79,7 @@ export function describeLine(
     : [getFreeText(index - 1), getFreeText(index - 2)];
   // A row with a price of its own describes an offer or a deposit.
   const labels = [
-    ownLabel,
+    isNameBelow ? getFreeText(index + 1) : ownLabel,
     ...sortBy(textsAbove, text => (/[.,]\d\d(?! ?[\dlk])/i.test(text) ? 1 : 0)),
   ];
   const name = cleanName(labels.find(hasName) ?? ownLabel);

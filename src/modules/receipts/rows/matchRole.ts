@@ -34,6 +34,9 @@ const FUZZY_ROLES: RowRole[] = [
   'change',
   'cash',
   'payment',
+  'tax',
+  'rounding',
+  'discount',
 ];
 const MIN_FUZZY_LENGTH = 5;
 const LETTERS_PER_ERROR = 4.5;
@@ -41,6 +44,7 @@ const LETTERS_PER_ERROR = 4.5;
 const MIN_DISTINCTIVE_LENGTH = 8;
 const MIN_EMBEDDED_LENGTH = 7;
 const MIN_LEADING_LENGTH = 5;
+const CURRENCY_CODE_LENGTH = 3;
 const MAX_PHRASE_LETTERS = 32;
 const NO_ROLE: RoleMatch = { role: null, isRoleCertain: false };
 
@@ -92,10 +96,24 @@ function findPartialMatch(text: string, letters: string): RoleMatch | null {
     const phrase =
       spaced.exec(text)?.[0] ?? letters.match(unspaced)?.find(isProminent);
     if (phrase) {
-      return { role, isRoleCertain: phrase.length >= MIN_DISTINCTIVE_LENGTH };
+      return {
+        role,
+        isRoleCertain: phrase.length >= MIN_DISTINCTIVE_LENGTH,
+        isNearMatch:
+          letters.startsWith(phrase) &&
+          letters.length - phrase.length <= CURRENCY_CODE_LENGTH,
+      };
     }
   }
   return null;
+}
+
+/** "Total" leads many labels, and decides nothing alone: "Ttal savings", "Totai GST". */
+function findRoleAfterMisreadTotal(letters: string): RowRole | undefined {
+  return [5, 4, 6]
+    .filter(length => distance(letters.slice(0, length), 'total') === 1)
+    .map(length => findWholeLabelRole(`total${letters.slice(length)}`))
+    .find(Boolean);
 }
 
 function findMisreadRole(letters: string): RowRole | undefined {
@@ -104,10 +122,14 @@ function findMisreadRole(letters: string): RowRole | undefined {
     ...new Set([letters, letters.replace(trailingFiller, '')]),
   ];
   return fuzzyPhrases.find(phrase => {
-    const maxErrors = Math.floor(phrase.letters.length / LETTERS_PER_ERROR);
-    return spellings.some(
+    const { length } = phrase.letters;
+    const maxErrors = Math.floor(length / LETTERS_PER_ERROR);
+    // A chain puts its own name before the phrase: "MEMBER SAVTNGS".
+    const canEndLabel =
+      phrase.role === 'discount' && length >= MIN_EMBEDDED_LENGTH;
+    return (canEndLabel ? [letters.slice(-length)] : spellings).some(
       spelling =>
-        Math.abs(spelling.length - phrase.letters.length) <= maxErrors &&
+        Math.abs(spelling.length - length) <= maxErrors &&
         distance(spelling, phrase.letters) <= maxErrors,
     );
   })?.role;
@@ -116,6 +138,8 @@ function findMisreadRole(letters: string): RowRole | undefined {
 export function matchRole(label: string): RoleMatch {
   const text = foldText(label)
     .replace(/(?<=[a-z])0(?=[a-z])/g, 'o')
+    .replace(/(?<=[a-z])5(?=[a-z])|(?<![^ ])5(?=u[bm])/g, 's')
+    .replace(/(?<![a-z\d])(?:[i1]ax|t[r4]x)(?![a-z])/g, 'tax')
     .replace(/(?<=ota)[1i|](?![\d.,])/g, 'l');
   const words = listWords(text);
   // Single letters are tax flags, unless they spell the phrase: "T O T A L".
@@ -126,10 +150,20 @@ export function matchRole(label: string): RoleMatch {
   if (wholeLabelRole) {
     return { role: wholeLabelRole, isRoleCertain: true };
   }
+  const repairedRole = spellings.map(findRoleAfterMisreadTotal).find(Boolean);
+  if (repairedRole) {
+    return {
+      role: repairedRole,
+      isRoleCertain: repairedRole !== 'total',
+      isNearMatch: true,
+    };
+  }
   const partialMatch = findPartialMatch(text, words.join(''));
   if (partialMatch) {
     return partialMatch;
   }
   const misreadRole = spellings.map(findMisreadRole).find(Boolean);
-  return misreadRole ? { role: misreadRole, isRoleCertain: false } : NO_ROLE;
+  return misreadRole
+    ? { role: misreadRole, isRoleCertain: false, isNearMatch: true }
+    : NO_ROLE;
 }

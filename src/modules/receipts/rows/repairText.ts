@@ -5,7 +5,7 @@ import { collapseSpaces, normalizeCharacters } from '../../text/foldText';
 const MAX_TEXT_LENGTH = 160;
 /** An amount in which O, I or l may stand for a digit: "1O.OO", "EURO.0O". */
 const LETTERED_AMOUNT =
-  /(?:(?<![A-Za-z])[OoIl]|(?<=EUR)O|\d)[\dOo]{0,3}[.,][\dOoIl]{2}(?![a-z\d]|Z)/g;
+  /(?:(?<![A-Za-z])[OoIl]|(?<=EUR)O|\d)[\dOo]{0,3}[.,][\dOoIl]{2}(?![a-zZ]|\d\d)/g;
 
 const REPAIRS: [RegExp, string][] = [
   // "1, 15", "17 ,76", "1..99", "1·99"
@@ -14,6 +14,8 @@ const REPAIRS: [RegExp, string][] = [
   // A unit price joined to the amount: "7,997,99", "x7.997,99"
   [/(\d([.,])\d\d)(\d{1,4}\2\d\d)(?![.,]?\d)/g, '$1 $3'],
   [/([x*@] ?\d{1,3}[.,]\d\d)(\d{1,2}[.,]\d\d)(?=\D*$)/gi, '$1 $2'],
+  // A currency sign that is a letter or read as one: "-R9.00", "-S0.80", "-f1.50"
+  [/(?<![^ ])(-?)[SsEfR](?=\d+[.,]\d\d)/g, '$1'],
   // "1.751b" is 1.75 lb.
   [/(\d\.\d\d) ?[1I]b/g, '$1 lb'],
   // A hyphen that joins an amount to an earlier number: "0,50-1,00"

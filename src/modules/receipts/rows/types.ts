@@ -5,6 +5,8 @@ export interface RoleMatch {
   role: RowRole | null;
   /** False when the phrase could also be part of a product name: "Colgate Total". */
   isRoleCertain: boolean;
+  /** True when the label differs from a phrase only as misreading would: "TOIAL", "SUMME EVR". */
+  isNearMatch?: boolean;
 }
 
 export interface Row extends RoleMatch {

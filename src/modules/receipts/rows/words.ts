@@ -10,7 +10,7 @@ const getQuantityWord = createLazyValue(
   () =>
     new RegExp(
       expandTerms(
-        '^(?:{kilogram}|{pound}|{each}|{currency}|{multiBuy}|stk|stuck|szt|und?|{price}|reduced|qty|net|at|or|x){1,3}$',
+        '^(?:{kilogram}|{pound}|{each}|{currency}|{multiBuy}|stk|stuck|szt|und?|{price}|reduced|was|now|you|saved|item|tare|qty|net|at|or|x){1,3}$',
       ),
     ),
 );

@@ -5,7 +5,7 @@ export const es: ReceiptVocabulary = {
     articulos vendidos, sin iva, ^iva incl[a-z]*, acumulado`,
   savings: `ahorro, ahorrado, ahorraste, total descuentos?, total dtos?,
     total ventajas, total promociones`,
-  change: 'cambio, vuelto, a devolver',
+  change: 'cambios?, vuelto, a devolver',
   amountDue: 'a pagar, total iva incl[a-z]*, total impuestos incl[a-z]*',
   tax: 'impuestos?, igic, igv, ieps',
   rounding: 'redondeo',

@@ -2,7 +2,7 @@ import type { ReceiptVocabulary } from './types';
 
 export const it: ReceiptVocabulary = {
   information:
-    'di cui, imponibile, punti, numero (?:pezzi|articoli), non riscosso',
+    'di cui, imponibile, punti, numero (?:pezzi|articoli), non riscosso, sconto a pagare',
   savings: 'risparmiato, risparmio, totale scont[oi]',
   change: 'resto',
   subtotal: 'subtotale, sub totale, totale parziale',

@@ -4,8 +4,10 @@ import type { ReceiptVocabulary } from './types';
 export const otherLanguages: ReceiptVocabulary = {
   change: `vaxel, tillbaka, vraceno, visszajaro, para ustu, kembali(?:an)?, сдача,
     お釣り?, おつり, 找零, 거스름돈`,
-  subtotal: 'mezisoucet, ara toplam, подытог, 小 計, 小 计',
-  amountDue: 'att betala, a betale, at betale, k uhrade, fizetendo, к оплате',
+  subtotal: 'mezisoucet, ara toplam, harga jual, подытог, 小 計, 小 计',
+  amountDue:
+    'att betala, a betale, at betale, k uhrade, fizetendo, total belanja, к оплате',
+  savings: 'anda hemat',
   tax: 'moms, mva, alv, dph, afa, kdv, topkdv, ppn, pajak, ндс, 消費税, 外税, 부가세',
   cash: `kontant, kateinen, hotovost, keszpenz, nakit, tunai, наличными, 現金,
     お預り, 现金, 현금`,

@@ -11,7 +11,7 @@ export const pt: ReceiptVocabulary = {
   discount: 'descontos?, cupom, promocao, poupanca imediata',
   refund: 'cancelamento, cancelado, estorno, devolucao',
   deposit: 'vasilhame, tara',
-  fee: 'taxa, acrescimos?, gorjeta',
+  fee: 'taxa (?:de )?(?:entrega|servico), acrescimos?, gorjeta',
   cash: 'dinheiro, numerario',
   payment: 'pagamento, cartao, pix, multibanco, recebido, tef',
   filler: 'valor, r, da, nota',
