@@ -110,3 +110,24 @@ test('a photo that is no receipt leads to a typed total, which is saved and remo
   await pressButtons('Undo');
   await expectText('Your total was $6.64');
 });
+
+test('a typed total and a corrected amount survive another section', async () => {
+  const { showReceipt } = await openReceiptCheck();
+  showReceipt(
+    'GUM 0.99',
+    'MINTS 0.75',
+    'WHL MILK 7.29',
+    'BRN RICE 2.55',
+    'PAPER BAG 0.10',
+  );
+  await pressButtons('Photograph it', 'Capture', 'Done', 'Type the total');
+  await fillField('Total on the receipt', '8.68');
+  await pressButtons('Compare', /^Whole milk, Expected/, /^Change \$7\.29/);
+  await fillField('Amount on the receipt', '1.29');
+  await pressButtons('Save');
+
+  showReceipt('BRN RICE 2.55', 'PAPER BAG 0.10', 'GRN TEA 3.00');
+  await pressButtons('Add the next part', 'Photograph it', 'Capture', 'Done');
+  await expectText('Charged more');
+  await expectText('$2.04 more');
+});

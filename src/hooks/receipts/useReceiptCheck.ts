@@ -5,6 +5,7 @@ import type { MinorAmount } from '../../modules/money/types';
 import {
   applyCorrection,
   createReview,
+  transferCorrections,
   type Correction,
 } from '../../modules/receipts/corrections';
 import type { Addition } from '../../modules/receipts/createAddition';
@@ -32,20 +33,30 @@ function useTagPicturePaths() {
   return data ?? {};
 }
 
-/** The corrections belong to `scannedReading`, and a new one starts without them. */
 function useReview(scannedReading: ReceiptReading | undefined) {
   const initialReview = useMemo(
     () => createReview(scannedReading),
     [scannedReading],
   );
   const [state, setState] = useState({ initialReview, review: initialReview });
-  const review =
-    state.initialReview === initialReview ? state.review : initialReview;
+  const review = useMemo(
+    () =>
+      state.initialReview === initialReview
+        ? state.review
+        : transferCorrections(
+            state.review,
+            state.initialReview.reading,
+            initialReview.reading,
+          ),
+    [initialReview, state],
+  );
   return {
     ...review,
     hasCorrectedLines:
-      review.reading.lines !== initialReview.reading.lines ||
-      review.overrides !== initialReview.overrides,
+      review.reading.lines.some(
+        (line, index) =>
+          line.amountMinor !== initialReview.reading.lines[index]?.amountMinor,
+      ) || Object.keys(review.overrides).length > 0,
     correctReading: (correction: Correction) =>
       setState({ initialReview, review: applyCorrection(review, correction) }),
   };

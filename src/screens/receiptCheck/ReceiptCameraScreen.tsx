@@ -26,7 +26,8 @@ export function ReceiptCameraScreen({
         ? navigation.setParams({ scan: nextScan })
         : returnToCheck({ scan: nextScan }),
   );
-  const typeTotal = () => returnToCheck({ isTypingTotal: true });
+  const typeTotal = () =>
+    returnToCheck({ isTypingTotal: true, ...(scan && { scan }) });
 
   function getPanel() {
     const exitAction = scan
