@@ -7,8 +7,8 @@ import {
   type View,
 } from 'react-native';
 
-/** Room below the field for its validation message. */
-const FIELD_MARGIN = 32;
+/** Room below the field for its validation message or suggestions. */
+const FIELD_MARGIN = 64;
 
 /** Scrolls the focused field into the area that the keyboard leaves, which iOS does not do itself. */
 export function useKeyboardScroll() {
