@@ -25,6 +25,7 @@ const ACTIVE_TRIP_STATE = {
   routes: [{ name: 'Tabs' }, { name: 'ActiveTrip' }],
 };
 
+/** With `getComponent`, Metro's inline requires load each screen's modules when it first opens. */
 export function AppNavigator() {
   const { isDark, palette } = useAppTheme();
   const { settingsStore, activeTripStore } = useRuntime();
@@ -58,20 +59,29 @@ export function AppNavigator() {
         >
           {onboardingDone ? (
             <>
-              <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="ActiveTrip" component={ActiveTripScreen} />
-              <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-              <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+              <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+              <Stack.Screen
+                name="ActiveTrip"
+                getComponent={() => ActiveTripScreen}
+              />
+              <Stack.Screen
+                name="ItemEditor"
+                getComponent={() => ItemEditorScreen}
+              />
+              <Stack.Screen
+                name="TripDetail"
+                getComponent={() => TripDetailScreen}
+              />
               <Stack.Screen
                 name="ShoppingList"
-                component={ShoppingListScreen}
+                getComponent={() => ShoppingListScreen}
               />
-              <Stack.Screen name="Product" component={ProductScreen} />
+              <Stack.Screen name="Product" getComponent={() => ProductScreen} />
               <Stack.Screen
                 name="ReceiptCheck"
-                component={ReceiptCheckScreen}
+                getComponent={() => ReceiptCheckScreen}
               />
-              <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="About" getComponent={() => AboutScreen} />
               <Stack.Group
                 screenOptions={{
                   animation: 'fade',
@@ -81,20 +91,23 @@ export function AppNavigator() {
               >
                 <Stack.Screen
                   name="PriceScanner"
-                  component={PriceScannerScreen}
+                  getComponent={() => PriceScannerScreen}
                 />
                 <Stack.Screen
                   name="CodeScanner"
-                  component={CodeScannerScreen}
+                  getComponent={() => CodeScannerScreen}
                 />
                 <Stack.Screen
                   name="ReceiptCamera"
-                  component={ReceiptCameraScreen}
+                  getComponent={() => ReceiptCameraScreen}
                 />
               </Stack.Group>
             </>
           ) : (
-            <Stack.Screen name="Onboarding" component={FirstLaunchScreen} />
+            <Stack.Screen
+              name="Onboarding"
+              getComponent={() => FirstLaunchScreen}
+            />
           )}
         </Stack.Navigator>
       </NewTripProvider>

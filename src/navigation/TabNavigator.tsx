@@ -32,12 +32,15 @@ export function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
     >
       <Tabs.Screen
         name="Shop"
-        component={ShopScreen}
+        getComponent={() => ShopScreen}
         listeners={{ tabPress: openActiveTrip }}
       />
-      <Tabs.Screen name="History" component={TripHistoryScreen} />
-      <Tabs.Screen name="Analytics" component={SpendingAnalyticsScreen} />
-      <Tabs.Screen name="Settings" component={PreferencesScreen} />
+      <Tabs.Screen name="History" getComponent={() => TripHistoryScreen} />
+      <Tabs.Screen
+        name="Analytics"
+        getComponent={() => SpendingAnalyticsScreen}
+      />
+      <Tabs.Screen name="Settings" getComponent={() => PreferencesScreen} />
     </Tabs.Navigator>
   );
 }
