@@ -13,6 +13,7 @@ import { joinSplitCounts } from './lines/joinSplitCounts';
 import { normalizeLines, type TagLine } from './lines/normalizeLines';
 import { extractPromotion } from './offers/extractPromotion';
 import { findDeposit, inferDeposits } from './offers/findDeposit';
+import { inferMealDeals } from './offers/inferMealDeals';
 import { inferOfferRoles } from './offers/inferOfferRoles';
 import { findGtin } from './product/findGtin';
 import { findSizes, selectSize } from './product/findSizes';
@@ -65,7 +66,10 @@ export function parsePriceTag(
   // Offers and deposits count whole units.
   const sources = { promotion: byWeight ? null : promotion, fractionDigits };
   const prices = rankPrices(
-    inferOfferRoles({ ...sources, prices: scoredPrices }),
+    inferOfferRoles({
+      ...sources,
+      prices: inferMealDeals(scoredPrices, lines),
+    }),
   );
   const [price] = prices;
   const anchor = locateTag(scoredPrices[0]?.token, lines, framingBox);
@@ -110,6 +114,6 @@ export function parsePriceTag(
     gtin: findGtin(lines, anchor, region),
     suggestedName: name?.text ?? null,
     nameScore: name?.score ?? 0,
-    isConfirmed: price?.verdict === 'confirmed',
+    isConfirmed: price?.checkResult === 'confirmed',
   };
 }

@@ -47,6 +47,8 @@ type ConnectorTerm =
 
 /** The parts of an offer on several units. */
 type OfferTerm =
+  /** Announces one: "oferta 3x2". */
+  | 'promotion'
   /** Before its count: "buy 2". */
   | 'buy'
   /** After its count: "2 achetés". */
@@ -81,6 +83,8 @@ type NonMoneyTerm =
 type RoleTerm =
   | 'savingPrefix'
   | 'savingSuffix'
+  /** A saving that the till does not take off: "gift card". */
+  | 'reward'
   | 'instalmentPrefix'
   | 'instalmentSuffix'
   | 'unitPriceLabel'
@@ -104,6 +108,8 @@ type RoleTerm =
   /** Introduces an offer's price per unit: "soit 2,25". */
   | 'average'
   | 'mealDeal'
+  /** Names a meal deal or a product: "combo". */
+  | 'meal'
   /** "Reg. 4.99": the previous price on a sale tag, the regular one beside an offer. */
   | 'reference'
   /** India's maximum retail price, which applies unless a lower one is printed. */

@@ -73,7 +73,7 @@ describe('confidence', () => {
   test.each([
     ['a possible fragment', 'Milk | Dairy | 99@60'],
     ['small print', 'Milk@40 | Dairy@40 | 2.99@12'],
-    ['an equal rival', 'Milk | Dairy | Fresh | 2.99@60 | 3.49@60'],
+    ['an equally large price', 'Milk | Dairy | Fresh | 2.99@60 | 3.49@60'],
     ['taller unread digits', 'Milk | Dairy | 10@70 | 23.70@45'],
     ['an implausible reduction', 'Milk | Was 21.90 | 6.90@60'],
     ['a missing regular price', 'Milk | 2.50@60 | when you buy 3'],

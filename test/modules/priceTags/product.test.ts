@@ -37,6 +37,11 @@ describe('suggested name', () => {
     ['$', 'SKU 4006381333931 | 2.99@60', null],
     ['€', '25% korting | 2,99@60', null],
     ['$', 'Whole Milk', null],
+    ['$', 'Tea | 2.99@60', 'Tea'],
+    ['$', '2.99@60 | OAEK', null],
+    ['$', 'Happy Easter@40 | 2.99@60', null],
+    ['$', '2.99@60 | Or with your store account', null],
+    ['$', '2.99@60 | Min 24 | 408215', null],
   ])('%s: %s', (symbol, layout, expectedName) => {
     expect(readTag(symbol, layout).suggestedName).toBe(expectedName);
   });

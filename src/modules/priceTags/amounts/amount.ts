@@ -13,7 +13,7 @@ export interface Amount {
   valuesMinor: MinorAmount[];
   context: AmountContext | null;
   /** What the other numbers on the tag say about the first value. */
-  verdict?: 'confirmed' | 'repaired' | 'derived' | 'contradicted';
+  checkResult?: 'confirmed' | 'repaired' | 'derived' | 'contradicted';
   /** The size that links the amount to its unit price. */
   packageSize?: PackageSize;
 }

@@ -117,9 +117,10 @@ export const CONTEXT_RULES: ContextRule[] = [
     before: ['{deposit} (?:{of}|{per} {item})?'],
     after: ['{deposit}(?![\\s:¤]*\\d+[.,¢])'],
   },
-  { role: 'fee', before: ['{fee}, (?<!\\w)\\+'] },
+  { role: 'fee', before: ['{fee}, (?<!\\w|\\b{alternative} )\\+'] },
   // "6 x 0,33"
   { role: 'notMoney', number: /^[^¤]/, before: ['\\d x'] },
+  { role: 'mealDeal', nearby: ['{mealDeal}'] },
   { role: 'quantityTier', before: [`${MINIMUM_QUANTITY} {item}? {multiBuy}?`] },
   {
     role: 'multiBuy',
@@ -129,7 +130,6 @@ export const CONTEXT_RULES: ContextRule[] = [
     ],
     after: [`(?:{multiBuy}|{lot}) ${COUNT} {item}?$`],
   },
-  { role: 'mealDeal', nearby: ['{mealDeal}'] },
   {
     role: 'previous',
     before: ['{previous}'],
@@ -156,6 +156,14 @@ export const CONTEXT_RULES: ContextRule[] = [
   },
   { role: 'current', nearby: ['{minimumCount} 1(?![\\d.,])[a-z]*'] },
   { role: 'countTotal', before: [`^${COUNT} (?:{item} a?|[a@=]) {current}?`] },
+  // "3 barras 1,50 €". On a line of their own, such words are a pack size.
+  {
+    role: 'countTotal',
+    number: /^¤|[.,]/,
+    before: [
+      `^${COUNT}\\s(?!{measure}\\b)[a-z]{3}[a-z]* {multiBuy}? {current}?`,
+    ],
+  },
   { role: 'reference', before: ['{reference}, {maximumPrice}'] },
   {
     role: 'current',

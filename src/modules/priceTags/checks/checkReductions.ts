@@ -77,7 +77,7 @@ function selectPlausibleValue(amount: Amount, amounts: Amount[]): Amount {
   const valueMinor = amount.valuesMinor.find(
     value => value < formerMinor && value * MAX_FORMER_RATIO > formerMinor,
   );
-  return valueMinor && !amount.verdict
+  return valueMinor && !amount.checkResult
     ? { ...amount, valuesMinor: [valueMinor] }
     : amount;
 }
@@ -95,9 +95,9 @@ function checkReducedPrice({ price, former, difference }: Reduction): Amount {
     ? {
         ...price,
         valuesMinor: [priceMinor, exactMinor],
-        verdict: 'contradicted',
+        checkResult: 'contradicted',
       }
-    : { ...price, valuesMinor: [priceMinor], verdict: 'confirmed' };
+    : { ...price, valuesMinor: [priceMinor], checkResult: 'confirmed' };
 }
 
 /**
@@ -118,7 +118,7 @@ export function checkReductions(
     }
     if (amount === reduction?.former) {
       const former = amount.context ? amount : assignRole(amount, 'reference');
-      return { ...former, verdict: 'confirmed' };
+      return { ...former, checkResult: 'confirmed' };
     }
     return amount.token === reduction?.difference
       ? assignRole(amount, 'saving')

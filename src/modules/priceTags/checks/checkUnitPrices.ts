@@ -106,7 +106,7 @@ export function checkUnitPrices(
         ...amount,
         valuesMinor: [valueMinor],
         packageSize,
-        verdict: 'confirmed',
+        checkResult: 'confirmed',
       };
     }
     if (agreement) {

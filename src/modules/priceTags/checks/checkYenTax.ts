@@ -30,10 +30,10 @@ export function checkYenTax(
   const prices = amounts.filter(isPrice);
   return amounts.map(amount => {
     if (isPrice(amount) && prices.some(gross => includesTaxOn(gross, amount))) {
-      return { ...assignRole(amount, 'beforeTax'), verdict: 'confirmed' };
+      return { ...assignRole(amount, 'beforeTax'), checkResult: 'confirmed' };
     }
     return prices.some(net => includesTaxOn(amount, net))
-      ? { ...amount, verdict: 'confirmed' }
+      ? { ...amount, checkResult: 'confirmed' }
       : amount;
   });
 }

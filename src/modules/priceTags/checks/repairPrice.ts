@@ -34,17 +34,17 @@ function isMisreading(price: Amount, rate: Rate, factor: number): boolean {
 }
 
 /** The prices that the labelled unit prices and the sizes multiply to. */
-function listProducts(
+function listImpliedPrices(
   rates: Rate[],
   sizes: PrintedSize[],
   currency: TagCurrency,
 ) {
   return rates.flatMap(rate =>
-    sizes.flatMap(({ size, isGuess }) => {
+    sizes.flatMap(({ size, needsConfirmation }) => {
       const factor = size.amount / (rate.measure?.amount ?? 1);
       const valueMinor = Math.round(rate.valueMinor * factor);
       const isExact = factor * rate.precisionMinor <= 1;
-      return !isGuess &&
+      return !needsConfirmation &&
         rate.measure?.unit === size.unit &&
         isInScanRange(valueMinor, currency)
         ? { rate, size, factor, valueMinor, isExact }
@@ -64,7 +64,7 @@ function findLostInteger(
     [UNIT_SIZES.kg, UNIT_SIZES.l].map(measure => ({ ...rate, measure })),
   );
   return token.text.length === 2
-    ? listProducts(assumedRates, sizes, currency).find(
+    ? listImpliedPrices(assumedRates, sizes, currency).find(
         ({ isExact, valueMinor }) =>
           isExact && String(valueMinor).slice(1) === token.text,
       )
@@ -78,21 +78,23 @@ export function repairPrice(
   sizes: PrintedSize[],
   currency: TagCurrency,
 ): Amount {
-  const products = listProducts(rates, sizes, currency);
-  const product =
-    products.find(
+  const impliedPrices = listImpliedPrices(rates, sizes, currency);
+  const impliedPrice =
+    impliedPrices.find(
       ({ isExact, rate, factor }) =>
         isExact && isMisreading(price, rate, factor),
     ) ?? findLostInteger(price, rates, sizes, currency);
-  if (!product) {
-    return products.length > 0 ? { ...price, verdict: 'contradicted' } : price;
+  if (!impliedPrice) {
+    return impliedPrices.length > 0
+      ? { ...price, checkResult: 'contradicted' }
+      : price;
   }
-  const valuesMinor = [product.valueMinor, getLikeliestValue(price)];
+  const valuesMinor = [impliedPrice.valueMinor, getLikeliestValue(price)];
   return {
     ...price,
     valuesMinor,
-    packageSize: product.size,
-    verdict: 'repaired',
+    packageSize: impliedPrice.size,
+    checkResult: 'repaired',
   };
 }
 
@@ -107,15 +109,15 @@ export function derivePrice(
   currency: TagCurrency,
 ): Amount {
   const ownRates = rates.filter(({ token }) => token === unitPrice.token);
-  const [product] = listProducts(ownRates, sizes, currency);
-  return product?.isExact &&
+  const [impliedPrice] = listImpliedPrices(ownRates, sizes, currency);
+  return impliedPrice?.isExact &&
     unitPrice.token.prominence < MAX_UNIT_PRICE_PROMINENCE
     ? {
         ...unitPrice,
-        valuesMinor: [product.valueMinor],
+        valuesMinor: [impliedPrice.valueMinor],
         context: null,
-        packageSize: product.size,
-        verdict: 'derived',
+        packageSize: impliedPrice.size,
+        checkResult: 'derived',
       }
     : unitPrice;
 }

@@ -1,6 +1,7 @@
 import type { Frame } from '../../geometry/types';
 import { collapseSpaces, foldText } from '../../text/foldText';
 import type { RecognizedLine, RecognizedWord } from '../types';
+import { rewriteCountWords } from './rewriteCountWords';
 import { createTextRewriter } from './textRewrites';
 
 /** The geometry of a line or of a part of one. */
@@ -96,7 +97,7 @@ export function normalizeLines(
     .sort((first, second) => first.lineIndex - second.lineIndex)
     .map(({ line, lineIndex, frame, height }) => {
       const printedText = splitJoinedWords(collapseSpaces(line.text));
-      const text = rewriteText(foldText(printedText));
+      const text = rewriteText(rewriteCountWords(foldText(printedText)));
       const words = line.elements ?? [];
       return { lineIndex, height, frame, printedText, text, words };
     });

@@ -5,7 +5,7 @@ import {
   getOverlapRatio,
 } from '../../geometry/frames';
 import type { Frame } from '../../geometry/types';
-import type { TextRegion } from './normalizeLines';
+import type { TagLine, TextRegion } from './normalizeLines';
 
 /** In multiples of the height of a tag's largest amount. */
 const TYPICAL_TAG_RADIUS = 1.5;
@@ -32,6 +32,19 @@ export function isLikelyOnAnotherTag(
 export function getWholeLine(region: TextRegion): TextRegion {
   const { lineIndex, height, lineFrame } = region;
   return lineFrame ? { lineIndex, height, frame: lineFrame } : region;
+}
+
+/** True when `pattern` matches the line of `region`, or a line within its height of it. */
+export function hasAdjacentText(
+  region: TextRegion,
+  lines: TagLine[],
+  pattern: RegExp,
+): boolean {
+  return lines.some(
+    line =>
+      getTextDistance(getWholeLine(region), line) <= 1 &&
+      pattern.test(line.text),
+  );
 }
 
 /** False when the two are too far apart for one tag, given the taller one's height. */

@@ -72,8 +72,8 @@ const createCharacterRewrites = () => [
   createRewrite(/0(?<=[a-z]0)(?=[a-y])/, 'o'),
   // "3OOG"
   createRewrite(/(?<=\do?)o(?=o? ?(?:g|ml)\b)/, '0'),
-  // "Two for $5"
-  createRewrite(/^two(?= ?for)/, '2'),
+  // "Half dozen $6" has the form of "6 pcs $6".
+  createRewrite(/^(?:half|1\/2) (?:a )?dozen(?= (?:for|[$£€]))/, '6 pcs'),
   // The ordinal "2º", which folds to "2o".
   createRewrite(/(?<=(?<!.)[23])o(?= ?[a-z-])/, '°'),
   // Digits: "1O,90", "2.5O", "S.99", "l.99", "B.49". The "l" of "1.5l" stays a unit.

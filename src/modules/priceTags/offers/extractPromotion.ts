@@ -4,7 +4,8 @@ import { expandTerms } from '../../vocabulary/phrases';
 import type { TagLine } from '../lines/normalizeLines';
 import { canShareTag } from '../lines/textLayout';
 import { compilePromotionPhrase } from './promotionPhrases';
-import { PROMOTION_RULES, type Promotion } from './promotionRules';
+import { PROMOTION_RULES } from './promotionRules';
+import { appendTiers, type Promotion } from './promotions';
 
 export interface PrintedPromotion {
   createOffer: Promotion;
@@ -18,7 +19,7 @@ const AMOUNT_LINE = /^[^a-z%]*(?:¤|\d[.,:]\d\d)[^a-z%]*$/;
 
 const getPatterns = createLazyValue(() => {
   const keyword =
-    '{buy}|{bought}|{free}|{halfPrice}|{forPriceOf}|{second}|{third}|%|bogo|(?<![\\d.,])\\d\\.?{ordinalSuffix}|\\d[\\s-]?(?:{multiBuy}|[x=+g])[\\s-]?\\d\\d?(?![.,]?\\d)|(?:{two}|{three}|{four}) ?{multiBuy}';
+    '{buy}|{bought}|{free}|{halfPrice}|{forPriceOf}|{second}|{third}|%|bogo|\\bo(?:n|ff) (?:any )?\\d|(?<![\\d.,])\\d\\.?{ordinalSuffix}|\\d[\\s-]?(?:{multiBuy}|[x=+g])[\\s-]?\\d\\d?(?![.,]?\\d)|(?:{two}|{three}|{four}) ?{multiBuy}';
   return {
     /** Every phrase contains one, so most tags need no phrase tried. */
     keyword: new RegExp(expandTerms(keyword)),
@@ -57,17 +58,36 @@ function removeRange(lines: TagLine[], start: number, end: number): TagLine[] {
   });
 }
 
-function matchPromotion(fragments: TagLine[], syntax: AmountSyntax) {
+function matchPromotion(
+  fragments: TagLine[],
+  syntax: AmountSyntax,
+): (PrintedPromotion & { isCaption?: boolean }) | null {
   const text = joinLines(fragments);
   for (const { rule, findPhrase } of getMatchers()) {
-    const match = findPhrase(text, syntax);
+    const match =
+      !rule.excludedRegions?.includes(syntax.region ?? '') &&
+      findPhrase(text, syntax);
     const createOffer = match && rule.createPromotion(match.values);
     const lines = match ? removeRange(fragments, match.start, match.end) : [];
     const isContiguous = lines.every((line, index) =>
       canShareTag(line, lines[index - 1] ?? line),
     );
     if (createOffer && isContiguous) {
-      return { createOffer, lines, isCaption: rule.isCaption };
+      // "Buy 2, save 10%" can continue with "Buy 4, save 20%".
+      const laterFragments = fragments.filter(fragment =>
+        lines.every(
+          line =>
+            line.lineIndex < fragment.lineIndex && canShareTag(line, fragment),
+        ),
+      );
+      const next = rule.isCaption && matchPromotion(laterFragments, syntax);
+      return {
+        createOffer: next
+          ? appendTiers(createOffer, next.createOffer)
+          : createOffer,
+        lines,
+        isCaption: rule.isCaption,
+      };
     }
   }
   return null;

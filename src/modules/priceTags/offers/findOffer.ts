@@ -84,12 +84,12 @@ export function findOffer(
   )
     ? [promotion.createOffer(price.amountMinor, fractionDigits)]
     : [];
-  // Beside free units, a printed price is only their average. Beside a rounded
-  // percentage, it is the exact one.
+  // Beside free units, a printed price is only their average. A stated saving or
+  // percentage only describes it.
   const offers =
-    statedOffers[0]?.type === 'buyGet'
+    statedOffers[0]?.type === 'buyGet' || printedOffers.length === 0
       ? statedOffers
-      : [...printedOffers, ...statedOffers];
+      : printedOffers;
   const offer = offers.find(candidate =>
     isPlausibleReduction(
       calculateOfferSet(candidate, price.amountMinor, fractionDigits),

@@ -1,4 +1,11 @@
-import { assignRole, hasRole, isUnqualified } from '../amounts/amount';
+import { createLazyValue } from '../../createLazyValue';
+import { compilePhrases } from '../../vocabulary/phrases';
+import {
+  assignRole,
+  getUnitCount,
+  hasRole,
+  isUnqualified,
+} from '../amounts/amount';
 import { canShareTag } from '../lines/textLayout';
 import type { ScoredAmount } from '../ranking/scoreAmounts';
 import {
@@ -10,6 +17,10 @@ import {
 /** The range of a multi-buy's total, as a share of its units' single prices. */
 const MIN_TOTAL_RATIO = 0.55;
 const MAX_TOTAL_RATIO = 0.97;
+
+const getMinimumPattern = createLazyValue(
+  () => new RegExp(compilePhrases(['{minimumCount}, {quantityTier}'])),
+);
 
 /** "2 Stück 3,00" beside 1,79, unlike "10 Stück 2,99" beside its price per piece. */
 function isMultiBuyTotal(
@@ -51,6 +62,39 @@ function isPromotionResult(
   );
 }
 
+/** "Must buy 5" describes "5 for $10", not the higher price of one unit beside it. */
+function exceedsMultiBuyRate(
+  price: ScoredAmount,
+  others: ScoredAmount[],
+): boolean {
+  return (
+    hasRole(price, 'quantityTier') &&
+    others.some(
+      other =>
+        hasRole(other, 'multiBuy') &&
+        getUnitCount(other) === price.context?.quantity &&
+        other.amountMinor / getUnitCount(other) < price.amountMinor - 1,
+    )
+  );
+}
+
+/** Where "ab 2 Stück je 1,49" is the only current price, one unit costs the 1,99 of "statt 1,99". */
+function isReplacedByTier(
+  price: ScoredAmount,
+  others: ScoredAmount[],
+): boolean {
+  return (
+    hasRole(price, 'previous') &&
+    others.every(other => hasRole(other, 'quantityTier')) &&
+    others.some(
+      ({ context }) =>
+        context &&
+        context.quantity > 1 &&
+        getMinimumPattern().test(context.phrase),
+    )
+  );
+}
+
 /**
  * Finds the conditional prices whose wording was not read, from the other prices
  * of their tag. Removes the prices that only restate the promotion.
@@ -69,6 +113,12 @@ export function inferOfferRoles(sources: OfferSources): ScoredAmount[] {
       )
     ) {
       return [];
+    }
+    if (
+      exceedsMultiBuyRate(price, others) ||
+      (!sources.promotion && isReplacedByTier(price, others))
+    ) {
+      return assignRole(price, 'single');
     }
     const quantity = price.context?.quantity ?? 1;
     if (isMultiBuyTotal(price, quantity, others)) {

@@ -1,7 +1,7 @@
-import { createLazyValue } from '../../createLazyValue';
 import { readPrintedAmount } from '../../money/numberGrammar';
 import type { AmountSyntax } from '../../money/types';
 import { expandTerms } from '../../vocabulary/phrases';
+import { readNumberWord } from '../../vocabulary/readNumberWord';
 import type { PromotionValues } from './promotionRules';
 
 interface Slot {
@@ -9,21 +9,6 @@ interface Slot {
   /** A regular expression without capture groups. */
   source: string;
 }
-
-/** The values of the words that slots capture. */
-const TERM_VALUES = {
-  one: 1,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-  second: 2,
-  third: 3,
-  fourth: 4,
-  halfPrice: 50,
-  free: 100,
-};
 
 /** The first alternative is the "1" of "GET150%OFF". */
 const COUNT =
@@ -58,17 +43,9 @@ const SLOT_REFERENCES = /<(\w+)>/g;
 const SEPARATOR = "[\\s.,:;!'-]{0,3}";
 const FILLER = '[^\\d¤]{0,32}?';
 
-const getTermPatterns = createLazyValue(() =>
-  Object.entries(TERM_VALUES).map(([term, value]) => ({
-    pattern: new RegExp(expandTerms(`^{${term}}$`)),
-    value,
-  })),
-);
-
 function readSlot(text: string, { key }: Slot, syntax: AmountSyntax): number {
   if (key !== 'amountMinor' || text.endsWith('¢')) {
-    const term = getTermPatterns().find(({ pattern }) => pattern.test(text));
-    return term?.value ?? parseInt(text, 10);
+    return readNumberWord(text) ?? parseInt(text, 10);
   }
   return readPrintedAmount(text.replace(/[¤ ]/g, ''), syntax) ?? 0;
 }

@@ -1,12 +1,12 @@
 import { calculatePercentage, roundToStep } from '../../checkout/amounts';
-import type { FractionDigits, Offer } from '../../checkout/types';
 import type { MinorAmount } from '../../money/types';
-
-/** An offer that a tag states relative to the price of one unit. */
-export type Promotion = (
-  unitPriceMinor: MinorAmount,
-  fractionDigits: FractionDigits,
-) => Offer;
+import {
+  createBuyGet,
+  createFreeUnits,
+  createSetPrice,
+  createTier,
+  type Promotion,
+} from './promotions';
 
 /** The values that a phrase can capture. */
 export interface PromotionValues {
@@ -28,17 +28,23 @@ interface PromotionRule {
   createPromotion(values: Partial<PromotionValues>): Promotion | null;
   /** The phrase can also be the caption of a printed price, so it stays in its line. */
   isCaption?: boolean;
+  excludedRegions?: string[];
 }
 
-const FREE_PERCENT = 100;
+/** Product names there state inches and feet without a unit: "Timber 3x2". */
+const IMPERIAL_REGIONS = ['US', 'CA', 'GB', 'IE', 'AU', 'NZ'];
 
 const BUY = '(?:{buy}|{minimumCount}) {lot}? <count>';
 const BOUGHT = '<count> {item}? {bought}';
 const CONDITION = [BUY, BOUGHT, '<count> {item}? {orMore}'];
-const SAVING = ['{savingPrefix} <amount>', '<amount> {savingSuffix}'];
+const SAVING = [
+  '(?!{reward}){savingPrefix} <amount>',
+  '<amount> (?!{reward}){savingSuffix}',
+];
 /** A noun and short words: "Artikel zum", unlike the rest of "Second Nature nuts". */
 const ORDINAL_LINK =
   '(?: {item}|[ ][a-z]+(?=[ ]))?(?: {bought}| {savingPrefix}| [a-z]{1,4}(?=[ ])){0,3} [a-z=]{0,3}';
+const NO_UNIT = '(?![ .]?(?:{measure}|{item}|x|in)\\b)';
 const FIXED_PRICE = '(?:{multiBuy}|{average}|a|at)? {current}? <amount>';
 
 /** Every phrase of `firstParts` beside every one of `secondParts`, in both orders. */
@@ -46,47 +52,6 @@ function combinePhrases(firstParts: string[], secondParts: string[]): string[] {
   return firstParts.flatMap(first =>
     secondParts.flatMap(second => [`${first}…${second}`, `${second}…${first}`]),
   );
-}
-
-function createBuyGet(
-  buyCount: number,
-  getCount: number,
-  percent = FREE_PERCENT,
-): Promotion | null {
-  return buyCount > 0 && getCount > 0
-    ? () => ({ type: 'buyGet', buyCount, getCount, percent: String(percent) })
-    : null;
-}
-
-/** `count` units for the price of `paidCount`, plus `extraMinor`. */
-function createSetPrice(
-  count: number,
-  paidCount: number,
-  extraMinor: MinorAmount,
-): Promotion | null {
-  return count > 1
-    ? unitPriceMinor => ({
-        type: 'multiBuy',
-        count,
-        totalMinor: unitPriceMinor * paidCount + extraMinor,
-      })
-    : null;
-}
-
-function createTier(
-  minQuantity: number,
-  getSaving: (...parameters: Parameters<Promotion>) => MinorAmount,
-): Promotion | null {
-  return minQuantity > 1
-    ? (priceMinor, fractionDigits) => {
-        const unitPriceMinor =
-          priceMinor - getSaving(priceMinor, fractionDigits);
-        return {
-          type: 'quantityTier',
-          tiers: [{ minQuantity, unitPriceMinor }],
-        };
-      }
-    : null;
 }
 
 /** The first rule that matches and returns a promotion applies. */
@@ -100,6 +65,12 @@ export const PROMOTION_RULES: PromotionRule[] = [
     ],
     createPromotion: ({ ordinal = 0, percent }) =>
       createBuyGet(ordinal - 1, 1, percent),
+  },
+  // "2 x 1½"
+  {
+    phrases: ['(?<!.)2 x 1 (?:1/2|y medio)(?!.)'],
+    excludedRegions: IMPERIAL_REGIONS,
+    createPromotion: () => createBuyGet(1, 1, 50),
   },
   // "2ª unidad a 1 €"
   {
@@ -122,24 +93,29 @@ export const PROMOTION_RULES: PromotionRule[] = [
       ),
       ...combinePhrases([BOUGHT], ['<otherCount> {item}? {pay}']),
       '<count> {item}? {forPriceOf} <otherCount>',
-      '<count> (?:{multiBuy}|x|=) <otherCount>(?![ .]?(?:{measure}|{item}|x|in)\\b)',
+      `<count> (?:{multiBuy}|=) <otherCount>${NO_UNIT}`,
+      '(?<!.)<count> x <otherCount>(?!.)',
     ],
-    // More than half free is a multi-buy that lost its currency sign: "5 for 1".
-    createPromotion: ({ count = 0, otherCount = 0 }) =>
-      otherCount * 2 >= count
-        ? createBuyGet(otherCount, count - otherCount)
-        : null,
+    createPromotion: createFreeUnits,
+  },
+  // "Promo 4x2" and "Galletas 3x2", whereas "Marco 6x4" states a dimension
+  {
+    phrases: [
+      `(?:(?<![a-z].*)|{promotion} |{buy} |(?=2 x 1|3 x 2|4 x 3))<count> x <otherCount>${NO_UNIT}`,
+    ],
+    excludedRegions: IMPERIAL_REGIONS,
+    createPromotion: createFreeUnits,
   },
   // "Buy 2 get 1 free", "2 achetés + 1 offert", "1+1", "B1G1 50%", "BOGO"
   {
     phrases: [
+      '<count> \\+ <otherCount> (?:{item}|a|aan)? <reduction>',
       `${BUY}…{get} <otherCount>(?:…<reduction>)?`,
       ...combinePhrases(
         [BUY, BOUGHT],
         ['<otherCount> {item}? [a-z]{0,3} <reduction>'],
       ),
-      '<count> \\+ <otherCount> (?:{item}|a|aan)? <reduction>',
-      '(?<!.)<count> \\+ <otherCount>(?!.)',
+      '(?:(?<!.)|{promotion} )<count> \\+ <otherCount>(?: {promotion}|(?!.))',
       '\\bb<count>g<otherCount>(?: <reduction>)?',
       '\\bbogo(?: <reduction>|f?\\b)',
     ],
@@ -170,9 +146,14 @@ export const PROMOTION_RULES: PromotionRule[] = [
     createPromotion: ({ count = 0, amountMinor = 0 }) =>
       createTier(count, () => amountMinor),
   },
-  // "Save $2 when you buy 3"
+  // "Save $2 when you buy 3", "$1 off 2"
   {
-    phrases: combinePhrases(['{buy} {lot}? <count>'], SAVING),
+    phrases: [
+      ...combinePhrases(['{buy} {lot}? <count>'], SAVING),
+      ...SAVING.map(
+        phrase => `${phrase}(?:[ ]on)?(?:[ ]{lot})?[ ]<count>(?!.)`,
+      ),
+    ],
     isCaption: true,
     createPromotion: ({ count = 0, amountMinor = 0 }) =>
       createSetPrice(count, count, -amountMinor),

@@ -13,7 +13,7 @@ import { getTextDistance } from '../lines/textLayout';
 export interface PrintedSize extends SizeMatch {
   line: TagLine;
   /** A reading that counts only when the unit price agrees with it. */
-  isGuess?: boolean;
+  needsConfirmation?: boolean;
 }
 
 const MAX_SIZE_COUNT = 12;
@@ -29,7 +29,7 @@ const UNIT_PRICE_NUMBER = /^10*$|[.,]\d\d$/;
 function listMisreadLitres(line: TagLine): PrintedSize[] {
   const numberText = MISREAD_LITRES.exec(line.text)?.[1];
   const matches = numberText ? findMeasures(`${numberText} l`) : [];
-  return matches.map(match => ({ ...match, line, isGuess: true }));
+  return matches.map(match => ({ ...match, line, needsConfirmation: true }));
 }
 
 /** "6 pack 330 ml" gives the volume of one can, whereas a mass is usually the total. */
@@ -42,7 +42,7 @@ function listMultipacks(measures: PrintedSize[], counts: PrintedSize[]) {
           containerCount: count.containerCount,
           numberText,
           line,
-          isGuess: size.unit === 'g',
+          needsConfirmation: size.unit === 'g',
         }
       : [];
   });
@@ -108,7 +108,9 @@ export function selectSize(
   return (
     sizes.find(({ size }) => size === confirmedSize) ??
     sizes
-      .filter(size => !size.isGuess && getDistance(size) <= MAX_DISTANCE)
+      .filter(
+        size => !size.needsConfirmation && getDistance(size) <= MAX_DISTANCE,
+      )
       .sort((first, second) => getDistance(first) - getDistance(second))[0]
   );
 }

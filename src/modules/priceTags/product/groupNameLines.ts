@@ -16,14 +16,14 @@ function getOffsets(line: TagLine, next: TagLine) {
     return null;
   }
   if (!line.frame || !next.frame) {
-    const drop = next.lineIndex - line.lineIndex;
-    return { drop, gapX: 0, gapY: drop - 1, misalignment: 0 };
+    const offsetY = next.lineIndex - line.lineIndex;
+    return { offsetY, gapX: 0, gapY: offsetY - 1, misalignment: 0 };
   }
   const center = getCenter(line.frame);
   const nextCenter = getCenter(next.frame);
   const gaps = getGaps(line.frame, next.frame);
   return {
-    drop: (nextCenter.y - center.y) / height,
+    offsetY: (nextCenter.y - center.y) / height,
     gapX: gaps.x / height,
     gapY: gaps.y / height,
     misalignment:
@@ -38,7 +38,7 @@ function continuesRow(line: TagLine, next: TagLine): boolean {
   const offsets = getOffsets(line, next);
   return (
     offsets !== null &&
-    Math.abs(offsets.drop) < MAX_ROW_OFFSET &&
+    Math.abs(offsets.offsetY) < MAX_ROW_OFFSET &&
     Math.abs(offsets.gapX) < MAX_LINE_GAP
   );
 }
@@ -61,7 +61,7 @@ function chainLines(
   const getPosition = (line: TagLine) => line.frame?.[edge] ?? line.lineIndex;
   const chains: NameLine[][] = [];
   for (const line of [...lines].sort(
-    (a, b) => getPosition(a) - getPosition(b),
+    (first, second) => getPosition(first) - getPosition(second),
   )) {
     const chain = chains.find(members =>
       members.slice(-1).every(last => isContinuation(last, line)),

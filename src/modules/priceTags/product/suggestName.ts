@@ -39,13 +39,20 @@ const NON_LATIN_SYMBOLS = [
 ];
 const TRAILING_PRICE = /\s\S*\d[.,]\d\d\b.*$/;
 const ITEM_NUMBER = /\d{5}/;
+const MIN_WORD_LENGTH = 3;
 
 const MAX_NAME_LENGTH = 90;
 /** Each further letter adds less evidence, and little beyond twice this count. */
 const TYPICAL_LETTER_COUNT = 14;
 /** As a share of the price's height. Smaller is small print; much larger is packaging. */
 const TYPICAL_HEIGHTS = { min: 0.3, max: 0.9 };
-const WEIGHTS = { belowPrice: 0.8, withoutSize: 0.8, withoutItemNumber: 0.8 };
+const WEIGHTS = {
+  belowPrice: 0.8,
+  withoutSize: 0.8,
+  withoutItemNumber: 0.8,
+  /** Illegible print usually yields one short run of letters. */
+  singleWord: 0.8,
+};
 const MAX_ITEM_NUMBER_DISTANCE = 2.5;
 const MIN_SCORE = 0.22;
 
@@ -88,6 +95,9 @@ function scoreBlock(
     line =>
       ITEM_NUMBER.test(line.text) && isNear(line, MAX_ITEM_NUMBER_DISTANCE),
   );
+  const wordCount = block
+    .flatMap(({ printedText }) => printedText.split(/[ .,]/))
+    .filter(word => word.length >= MIN_WORD_LENGTH).length;
   return (
     Math.sqrt(1 - Math.exp(-letterCount / TYPICAL_LETTER_COUNT)) *
     Math.min(1, height / TYPICAL_HEIGHTS.min, TYPICAL_HEIGHTS.max / height) *
@@ -95,7 +105,10 @@ function scoreBlock(
     Math.sqrt(getMean(line => getFramingWeight(line, framingBox))) *
     (block.every(line => isBelow(line, price)) ? WEIGHTS.belowPrice : 1) *
     (sizes.some(({ line }) => isNear(line, 1)) ? 1 : WEIGHTS.withoutSize) *
-    (hasItemNumber ? 1 : WEIGHTS.withoutItemNumber)
+    (hasItemNumber ? 1 : WEIGHTS.withoutItemNumber) *
+    (wordCount > 1 || letterCount > TYPICAL_LETTER_COUNT
+      ? 1
+      : WEIGHTS.singleWord)
   );
 }
 

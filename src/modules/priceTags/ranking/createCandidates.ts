@@ -5,11 +5,7 @@ import type { MinorAmount } from '../../money/types';
 import { compilePhrases } from '../../vocabulary/phrases';
 import { getUnitCount } from '../amounts/amount';
 import type { TagLine } from '../lines/normalizeLines';
-import {
-  canShareTag,
-  getTextDistance,
-  getWholeLine,
-} from '../lines/textLayout';
+import { canShareTag, hasAdjacentText } from '../lines/textLayout';
 import {
   createMultiBuy,
   findOffer,
@@ -29,21 +25,10 @@ interface CandidateSources
 }
 
 const MAX_CANDIDATE_COUNT = 4;
-/** In multiples of the multi-buy's height. */
-const MAX_CARD_CAPTION_DISTANCE = 1;
 
 const getLoyaltyPattern = createLazyValue(
   () => new RegExp(compilePhrases(['{loyalty}'])),
 );
-
-/** "Any 3 for £5 Clubcard Price" */
-function requiresCard({ token }: RankedPrice, lines: TagLine[]): boolean {
-  return lines.some(
-    line =>
-      getTextDistance(getWholeLine(token), line) <= MAX_CARD_CAPTION_DISTANCE &&
-      getLoyaltyPattern().test(line.text),
-  );
-}
 
 function findReferencePrice(
   price: RankedPrice,
@@ -118,7 +103,13 @@ export function createCandidates(sources: CandidateSources): PriceCandidate[] {
     return candidates;
   }
   const remaining = others.filter(candidate => candidate !== multiBuy);
-  return requiresCard(multiBuyPrice, sources.lines)
+  // "Any 3 for £5 Clubcard Price"
+  const requiresCard = hasAdjacentText(
+    multiBuyPrice.token,
+    sources.lines,
+    getLoyaltyPattern(),
+  );
+  return requiresCard
     ? [
         { ...single, label: 'regular', offer: null },
         {

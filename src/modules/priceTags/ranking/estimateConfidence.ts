@@ -41,7 +41,7 @@ const LOG_ODDS = {
   /** Per halving of the framing weight. */
   outsideFramingBox: -2,
   /** Another unlabelled price scores as high. */
-  equalRival: -3.2,
+  equalCompetitor: -3.2,
   /** A taller number, or digits that touch the price, gave no amount. */
   unreadDigits: -3,
   implausibleReduction: -3,
@@ -50,24 +50,24 @@ const LOG_ODDS = {
 };
 
 const PRICE_ENDING = /^[1-9]\d?(?:\d[59]|9\d|[58]0)$/;
-/** A rival counts from this share of the price's score. */
-const MIN_RIVAL_SCORE = 0.6;
+/** A competitor counts from this share of the price's score. */
+const MIN_COMPETITOR_SCORE = 0.6;
 const MIN_FORMER_PRICE_RATIO = 0.35;
 /** In ordinary print, a number is often all that was read of a tag with a larger price. */
 const MIN_PROMINENCES = { marked: 1, unmarked: 1.4, byWeight: 1.8 };
 const MIN_TALLER_RATIO = 1.2;
 
 function getFormEvidence(price: RankedPrice): number {
-  const { form, token, verdict, amountMinor, valuesMinor } = price;
+  const { form, token, checkResult, amountMinor, valuesMinor } = price;
   if (amountMinor !== valuesMinor[0]) {
     return LOG_ODDS.secondValue;
   }
-  if (verdict === 'repaired' || verdict === 'derived') {
-    return LOG_ODDS[verdict];
+  if (checkResult === 'repaired' || checkResult === 'derived') {
+    return LOG_ODDS[checkResult];
   }
-  const verdictEvidence = verdict ? LOG_ODDS[verdict] : 0;
+  const checkEvidence = checkResult ? LOG_ODDS[checkResult] : 0;
   if (form.weight === 1) {
-    return LOG_ODDS.completeForm + verdictEvidence;
+    return LOG_ODDS.completeForm + checkEvidence;
   }
   const digits = getDigits(token.text);
   const hasCents = digits.length > 2 && amountMinor % 100 > 0;
@@ -75,21 +75,24 @@ function getFormEvidence(price: RankedPrice): number {
   return (
     (PRICE_ENDING.test(digits) ? LOG_ODDS.priceEnding : runEvidence) +
     (token.marker ? LOG_ODDS.currencyMarker : 0) +
-    verdictEvidence
+    checkEvidence
   );
 }
 
-/** From 0, without a rival, to 1 for a rival that scores as high as `score`. */
-function getRivalShare(
+/** From 0, without a competitor, to 1 for a competitor that scores as high as `score`. */
+function getCompetitorWeight(
   price: RankedPrice,
   score: number,
   prices: RankedPrice[],
 ) {
-  const rival = prices.find(
+  const competitor = prices.find(
     ({ token, label }) => token !== price.token && label === null,
   );
-  const ratio = (rival?.score ?? 0) / score;
-  return Math.max(0, (ratio - MIN_RIVAL_SCORE) / (1 - MIN_RIVAL_SCORE));
+  const ratio = (competitor?.score ?? 0) / score;
+  return Math.max(
+    0,
+    (ratio - MIN_COMPETITOR_SCORE) / (1 - MIN_COMPETITOR_SCORE),
+  );
 }
 
 function hasUnreadDigits(
@@ -145,7 +148,8 @@ export function estimateConfidence(
       Math.max(0, Math.log2(minProminence / largest.token.prominence)) +
     LOG_ODDS.outsideFramingBox *
       -Math.log2(getFramingWeight(largest.token, sources.framingBox)) +
-    LOG_ODDS.equalRival * getRivalShare(price, largest.score, sources.prices) +
+    LOG_ODDS.equalCompetitor *
+      getCompetitorWeight(price, largest.score, sources.prices) +
     (hasUnreadDigits(largest, sources) ? LOG_ODDS.unreadDigits : 0) +
     (isImplausible ? LOG_ODDS.implausibleReduction : 0) +
     (lacksRegularPrice ? LOG_ODDS.missingRegularPrice : 0);

@@ -57,7 +57,7 @@ export function scoreAmounts(
       const { token, form } = amount;
       const score =
         Math.min(token.prominence, form.maxProminence ?? Infinity) *
-        (amount.verdict === 'confirmed' ? WEIGHTS.confirmed : form.weight) *
+        (amount.checkResult === 'confirmed' ? WEIGHTS.confirmed : form.weight) *
         getLayoutWeight(amount, amounts) *
         getFramingWeight(token, framingBox);
       return amount.valuesMinor.map((amountMinor, index) => ({

@@ -34,6 +34,8 @@ export const pt: Vocabulary = {
   two: 'dois, duas',
   three: 'tres',
   four: 'quatro',
+  five: 'cinco',
+  six: 'seis',
   second: 'segund[ao]',
   third: 'terceir[ao]',
   fourth: 'quart[ao]',
@@ -44,5 +46,6 @@ export const pt: Vocabulary = {
   packCount: 'un, unid, rolos',
   cheapest: 'mais barat[ao]',
   excluded: 'nao inclu',
+  meal: '^n?o (?:menu|combo), (?:\\+|com) (?:bebida|refrigerante)',
   slogan: 'desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$',
 };

@@ -11,7 +11,7 @@ export const symbols: Vocabulary = {
   pound: '[li1]bs?',
   ounce: '[o0]z',
   fluidOunce: 'fl [o0]z',
-  litre: 'l, ltr?s?, lit(?:er|re|r[oai]?)s?',
+  litre: "l(?!['’][a-z]), ltr?s?, lit(?:er|re|r[oai]?)s?",
   centilitre: 'cl',
   millilitre: 'm[li1]',
   otherMeasure: `mg, dl, cc, [cm]?m, met(?:er|re|ro), kcal, kj, mah, [gt]b,
@@ -26,4 +26,5 @@ export const symbols: Vocabulary = {
   currency: `eur, euros?, usd, gbp, chf, s?fr, kr, [dn][ko]k, sek, zl, pln, kc,
     czk, huf, lei, ron, (?<!\\d)r[spm], inr, idr, php, aed, vnd, yen, won`,
   item: '{each}, {container}',
+  slogan: '{promotion}, ^{alternative}\\s, ^m(?:in|ax) \\d',
 };
