@@ -1,3 +1,5 @@
+import { describePhotoFailure } from '../../src/hooks/shared/describeError';
+import { createTranslator } from '../../src/i18n/createTranslator';
 import { expectErrorCode } from './support/deviceState';
 import {
   copyServices,
@@ -57,6 +59,16 @@ test('with little free space an item is saved without its photo', async () => {
     item: { photoFileName: null },
     trip: { itemCount: 2 },
   });
+});
+
+test('on a full disk, the message says which photo the item has', async () => {
+  const { t } = createTranslator('en');
+  device.fileSystem.freeBytes = 0;
+  const replaced = await changePhoto(device.createPhoto('second'));
+  expect(device.readPhoto(replaced.item)).toBe('first');
+  expect(describePhotoFailure(t, replaced)).toMatch('with its earlier photo');
+  const added = await device.addItem(item.tripId, {}, 'second');
+  expect(describePhotoFailure(t, added)).toMatch('without the photo');
 });
 
 test('an unreadable replacement saves the edit and keeps the old photo', async () => {
