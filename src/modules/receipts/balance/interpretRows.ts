@@ -43,7 +43,11 @@ export function interpretRows(rows: Row[]): Entry[] {
         (entry.kind === 'tax' ||
           !row.isRoleCertain ||
           hasRole(row, 'discount', 'deposit', 'fee')));
-    for (const amountMinor of canBeCharge ? row.variantsMinor : []) {
+    for (const variantMinor of canBeCharge ? row.variantsMinor : []) {
+      const amountMinor =
+        row.isRoleCertain && row.role === 'discount'
+          ? -Math.abs(variantMinor)
+          : variantMinor;
       const cost = row.amountMinor === null ? COSTS.possible : COSTS.unlikely;
       entry.alternatives.push({ amountMinor, cost });
     }

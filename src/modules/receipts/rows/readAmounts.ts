@@ -21,9 +21,9 @@ type RowAmounts = Pick<
 const WITH_CENTS = /^[\d.,']{0,9}[.,]\d\d$/;
 const WITH_THREE_DECIMALS = /^\d{1,4}[.,]\d{3}$/;
 const WHOLE_AMOUNT = new RegExp(`^(?:0|[1-9]\\d{0,6}|${GROUPED_INTEGER})$`);
-/** Tax flags, a currency or a department after an amount: " B", " N F", "€ 11", " 22%". */
+/** Tax flags, a currency or a department after an amount: " B", " N F", " GPMRJ", "€ 11", " 22%". */
 const FLAGS =
-  /^(?:[^A-Za-z\d]*(?:[A-Za-z]{1,4}(?![A-Za-z])|\d{1,2}(?:[.,]\d\d? ?%)?(?![.,]?\d))){0,3}[^A-Za-z\d]*$/;
+  /^(?:[^A-Za-z\d]*(?:(?:[A-Za-z]{1,4}|[B-DF-HJ-NP-TV-Z]{5,6})(?![A-Za-z])|\d{1,2}(?:[.,]\d\d? ?%)?(?![.,]?\d))){0,3}[^A-Za-z\d]*$/;
 /** An amount with a lost or misread mark, or joined to a numeric flag: "599", "5:99", "5,9", "5,9911". */
 const MALFORMED_AMOUNT =
   /(?<![\d.,:/])(-?)(?:(\d{0,3})[ :'-]?(\d\d)|(\d{1,3})[.,] ?(\d) ?(?:(\d)\d{0,2})?)(-?)(?: ?[A-Za-z*€]{1,2})?$/;

@@ -2,7 +2,7 @@ import type { ReceiptVocabulary } from './types';
 
 export const de: ReceiptVocabulary = {
   information: `netto, nettobetrag, nettoumsatz, nettosumme, nettowert, punkte[a-z]*,
-    [a-z]*punkte, guthaben, anzahl artikel, normalpreis, statt, ohne mwst,
+    [a-z]*punkte, guthaben, anzahl artikel, normalpreis, statt, uvp, ohne mwst,
     exkl mwst, enthalten, enth, ^inkl, cumulus punkte`,
   savings: `gespart, ersparnis, sie sparen, vorteile, gesamtrabatt, rabatt gesamt,
     gesamter preisvorteil, summe rabatte?, total rabatte?`,
