@@ -9,7 +9,7 @@ import * as settings from './operations/settings';
 import * as trips from './operations/trips';
 import * as products from './products/operations';
 import * as tagPictures from './receipts/tagPictures';
-import * as setAsideData from './salvage/setAsideData';
+import * as earlierGenerations from './salvage/earlierGenerations';
 import * as shoppingList from './shoppingList/operations';
 import type { StorageContext } from './storageContext';
 
@@ -62,7 +62,7 @@ export function createRepositories(
       ...backupWriter,
       ...restore,
       ...fileExports,
-      ...setAsideData,
+      ...earlierGenerations,
     }),
     ...bindModule({ ...deletion, close: () => context.database.close() }),
     getPhotoPath: context.photoFiles.getPath,

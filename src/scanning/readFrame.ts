@@ -41,7 +41,7 @@ const PASSES = [
   { boxEdge: 864, detectionRatio: 1, canEnlarge: true },
   { boxEdge: 640, detectionRatio: 1, canEnlarge: true },
   { boxEdge: 1024, detectionRatio: 1, canEnlarge: true },
-];
+] as const;
 const MAX_DETECTION_EDGE = 960;
 
 /** Writes the upright copy of `frame` for the pass `passIndex`. The caller releases it. */
@@ -51,7 +51,7 @@ export async function scaleCameraFrame(
   passIndex: number,
 ): Promise<ScaledImage> {
   const { boxEdge, detectionRatio, canEnlarge } =
-    PASSES[passIndex % PASSES.length]!;
+    PASSES[passIndex % PASSES.length] ?? PASSES[0];
   const scale = boxEdge / getLongEdge(framingBox);
   const maxEdge = Math.round(getLongEdge(viewSize) * scale);
   const image = await imageResizer.resizeImage(path, {

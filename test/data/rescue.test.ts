@@ -189,14 +189,14 @@ test('what "Start afresh" set aside can be merged into the new trips', async () 
   await createNextGeneration(services);
   const device = await openTestDevice(services);
   await device.completeTrip({ time: '2027-02-01' });
-  const { hasSetAsideData, rescueSetAsideData } = device.storage.backups;
-  expect(await hasSetAsideData()).toBe(true);
-  expect(await rescueSetAsideData(TRANSFER_OPTIONS)).toEqual(NO_LOSSES);
+  const { hasUnrescuedData, rescueEarlierGenerations } = device.storage.backups;
+  expect(await hasUnrescuedData()).toBe(true);
+  expect(await rescueEarlierGenerations(TRANSFER_OPTIONS)).toEqual(NO_LOSSES);
   expect((await readState(device)).trips).toEqual([
     ...intactState.trips,
     expect.anything(),
   ]);
-  expect(await hasSetAsideData()).toBe(false);
+  expect(await hasUnrescuedData()).toBe(false);
 });
 
 describe('an interrupted rescue loses nothing', () => {

@@ -15,7 +15,10 @@ function startLoop({ services, request, captureFrame }) {
 }
 
 test('is stable at the second frame, and runs on while there is text', async () => {
-  const device = createScanDevice();
+  // The fake reader does not scale its frames with each pass, so the lines have none.
+  const device = createScanDevice(
+    TAG_LINES.map(({ text, height }) => ({ text, height })),
+  );
   const loop = startLoop(device);
   await jest.advanceTimersByTimeAsync(31_000);
   expect(loop.statuses.slice(0, 2)).toEqual(['pending', 'stable']);

@@ -13,14 +13,14 @@ export function useDataActions() {
   const { showDialog } = useDialogStore().getState();
   const runAction = useDataActionRunner(checkForDamage);
   const { runTask, runBlockingTask } = useProgressTask();
-  const { data: hasSetAsideData = false } = useQuery({
-    queryKey: queryKeys.createHistoryKey('setAsideData'),
-    queryFn: () => storage.backups.hasSetAsideData(),
+  const { data: hasUnrescuedData = false } = useQuery({
+    queryKey: queryKeys.createHistoryKey('earlierGenerations'),
+    queryFn: () => storage.backups.hasUnrescuedData(),
   });
 
-  const rescueSetAsideData: DataAction = async () => {
+  const rescueEarlierGenerations: DataAction = async () => {
     const report = await runTask(t('recovery.rescuing'), options =>
-      storage.backups.rescueSetAsideData(options).finally(reloadState),
+      storage.backups.rescueEarlierGenerations(options).finally(reloadState),
     );
     return describeRescue(t, report);
   };
@@ -45,9 +45,9 @@ export function useDataActions() {
   };
 
   return {
-    hasSetAsideData,
-    rescueSetAsideData: () =>
-      runAction(rescueSetAsideData, t('recovery.rescueFailed')),
+    hasUnrescuedData,
+    rescueEarlierGenerations: () =>
+      runAction(rescueEarlierGenerations, t('recovery.rescueFailed')),
     deleteAllData: () => runAction(deleteAllData, t('data.deleteAllFailed')),
   };
 }

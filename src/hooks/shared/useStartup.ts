@@ -59,7 +59,7 @@ function useRuntimeMaintenance(runtime: AppRuntime | null) {
 /** Opens the storage while the app is mounted. */
 export function useStartup(services: Services) {
   const [state, setState] = useState<StartupState>({ status: 'loading' });
-  const [attempt, setAttempt] = useState({ shouldSetAside: false });
+  const [attempt, setAttempt] = useState({ shouldCreateGeneration: false });
   const [{ theme, language }, setFlags] = useState(() =>
     readStartupFlags(services.flagStorage),
   );
@@ -70,7 +70,7 @@ export function useStartup(services: Services) {
       setState({ status: 'failed', error });
     const opening = waitForCloses(services).then(async () => {
       setState({ status: 'loading' });
-      if (attempt.shouldSetAside) {
+      if (attempt.shouldCreateGeneration) {
         await createNextGeneration(services);
       }
       const runtime = await openAppRuntime(services, reportFailure);
@@ -108,7 +108,7 @@ export function useStartup(services: Services) {
     theme,
     language,
     rescueTrips,
-    retryStartup: () => setAttempt({ shouldSetAside: false }),
-    startWithEmptyStorage: () => setAttempt({ shouldSetAside: true }),
+    retryStartup: () => setAttempt({ shouldCreateGeneration: false }),
+    startWithEmptyStorage: () => setAttempt({ shouldCreateGeneration: true }),
   };
 }

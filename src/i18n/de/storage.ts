@@ -172,8 +172,8 @@ export const recovery = {
     'Mit einer Sicherung kannst du Fehlendes in den Optionen zurückholen.',
   rescueFailed: 'Die Rettung wurde nicht beendet',
   continue: 'Weiter',
-  rescueSetAside: 'Frühere Einkäufe retten',
-  rescueSetAsideDetail: 'Bei „Neu anfangen“ aufbewahrt',
+  rescueEarlier: 'Frühere Einkäufe retten',
+  rescueEarlierDetail: 'Bei „Neu anfangen“ aufbewahrt',
   startAfresh: 'Neu anfangen',
   startAfreshTitle: 'Ohne Einkäufe anfangen?',
   startAfreshBody:

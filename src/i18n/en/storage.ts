@@ -166,8 +166,8 @@ export const recovery = {
     'If you have a backup, restore it in Settings to bring back what is missing.',
   rescueFailed: 'The rescue did not finish',
   continue: 'Continue',
-  rescueSetAside: 'Rescue earlier trips',
-  rescueSetAsideDetail: 'Kept aside by “Start afresh”',
+  rescueEarlier: 'Rescue earlier trips',
+  rescueEarlierDetail: 'Kept aside by “Start afresh”',
   startAfresh: 'Start afresh',
   startAfreshTitle: 'Start with no trips?',
   startAfreshBody:

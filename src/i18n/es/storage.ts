@@ -175,8 +175,8 @@ export const recovery = {
     'Si tienes una copia de seguridad, restáurala en Ajustes para recuperar lo que falta.',
   rescueFailed: 'El rescate no se completó',
   continue: 'Continuar',
-  rescueSetAside: 'Rescatar compras anteriores',
-  rescueSetAsideDetail: 'Apartadas por «Empezar de cero»',
+  rescueEarlier: 'Rescatar compras anteriores',
+  rescueEarlierDetail: 'Apartadas por «Empezar de cero»',
   startAfresh: 'Empezar de cero',
   startAfreshTitle: '¿Empezar sin compras?',
   startAfreshBody:

@@ -176,8 +176,8 @@ export const recovery = {
     'Si vous avez une sauvegarde, restaurez-la dans les Réglages pour retrouver ce qui manque.',
   rescueFailed: 'La récupération n’a pas abouti',
   continue: 'Continuer',
-  rescueSetAside: 'Récupérer les anciennes sorties',
-  rescueSetAsideDetail: 'Mises de côté par «\u00a0Repartir de zéro\u00a0»',
+  rescueEarlier: 'Récupérer les anciennes sorties',
+  rescueEarlierDetail: 'Mises de côté par «\u00a0Repartir de zéro\u00a0»',
   startAfresh: 'Repartir de zéro',
   startAfreshTitle: 'Repartir sans aucune sortie\u00a0?',
   startAfreshBody:

@@ -169,8 +169,8 @@ export const recovery = {
     'Se você tem um backup, restaure-o em Ajustes para trazer de volta o que falta.',
   rescueFailed: 'A recuperação não foi concluída',
   continue: 'Continuar',
-  rescueSetAside: 'Recuperar compras anteriores',
-  rescueSetAsideDetail: 'Guardadas por “Começar do zero”',
+  rescueEarlier: 'Recuperar compras anteriores',
+  rescueEarlierDetail: 'Guardadas por “Começar do zero”',
   startAfresh: 'Começar do zero',
   startAfreshTitle: 'Começar sem compras?',
   startAfreshBody:

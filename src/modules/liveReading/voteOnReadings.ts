@@ -13,7 +13,7 @@ const MIN_SINGLE_WEIGHT = 2.3;
 const MAX_CONFIDENCE = 0.97;
 /** A price that enough other readings show to be conditional or a fragment counts less. */
 const PARTIAL_WEIGHT = 0.25;
-const MIN_FULLER_RATIO = 0.4;
+const MIN_COMPLETE_RATIO = 0.4;
 const MAX_CANDIDATE_COUNT = 4;
 
 export function getPriceMinor({ candidates }: FrameReading) {
@@ -55,51 +55,52 @@ function countVotes(readings: FrameReading[]) {
       const voters = readings.filter(
         reading => getPriceMinor(reading) === priceMinor,
       );
-      const fullerReadings = readings.filter(
+      const completeReadings = readings.filter(
         other =>
           !voters.includes(other) &&
           (listConditionalAmounts(other).includes(priceMinor) ||
             isFragment(priceMinor, getPriceMinor(other) ?? 0)),
       );
       const weight = sumWeights(voters);
-      const isPartial = sumWeights(fullerReadings) >= weight * MIN_FULLER_RATIO;
+      const isPartial =
+        sumWeights(completeReadings) >= weight * MIN_COMPLETE_RATIO;
       return { voters, weight: weight * (isPartial ? PARTIAL_WEIGHT : 1) };
     })
     .sort((first, second) => second.weight - first.weight);
 }
 
-/** Offers the outvoted prices too, so that one tap corrects a wrong winner. */
-function addRivals(
+/** Offers the outvoted prices too, so that one tap corrects a wrong preselection. */
+function addAlternatives(
   reading: FrameReading,
-  rivals: FrameReading[],
+  alternatives: FrameReading[],
 ): FrameReading {
-  const [winner, ...others] = reading.candidates;
-  const rivalCandidates = rivals
+  const [topCandidate, ...others] = reading.candidates;
+  const alternativeCandidates = alternatives
     .flatMap(({ candidates }) => candidates.slice(0, 1))
-    .filter(rival =>
+    .filter(candidate =>
       reading.candidates.every(
-        ({ amountMinor }) => amountMinor !== rival.amountMinor,
+        ({ amountMinor }) => amountMinor !== candidate.amountMinor,
       ),
     );
-  const candidates = [winner ?? [], rivalCandidates, others].flat();
+  const candidates = [topCandidate ?? [], alternativeCandidates, others].flat();
   return { ...reading, candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };
 }
 
 /** Votes on the preselected prices of several readings of one tag, oldest first. */
 export function voteOnReadings(readings: FrameReading[]): VoteResult {
-  const [winner, ...rivals] = countVotes(readings);
-  if (!winner) {
+  const [topTally, ...otherTallies] = countVotes(readings);
+  if (!topTally) {
     return {
       reading: mergeReadings([EMPTY_FRAME, ...readings]),
       status: 'pending',
     };
   }
-  const { voters, weight } = winner;
+  const { voters, weight } = topTally;
   const minLead = readings.length === 1 ? MIN_SINGLE_WEIGHT : MIN_STABLE_LEAD;
-  const isStable = weight - (rivals[0]?.weight ?? 0) >= minLead;
+  const isStable = weight - (otherTallies[0]?.weight ?? 0) >= minLead;
   const reading = mergeReadings(voters);
-  const rivalReadings = rivals.map(rival => mergeReadings(rival.voters));
+  const alternatives = otherTallies.map(tally => mergeReadings(tally.voters));
   return isStable
     ? { reading, status: 'stable' }
-    : { reading: addRivals(reading, rivalReadings), status: 'doubtful' };
+    : { reading: addAlternatives(reading, alternatives), status: 'doubtful' };
 }

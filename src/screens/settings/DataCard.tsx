@@ -19,7 +19,7 @@ export function DataCard() {
   const { formatDateTime } = useDateFormatter();
   const { saveBackup, exportSpreadsheet, exportCsv } = useExportActions();
   const { restoreBackup, request } = useRestoreAction();
-  const { hasSetAsideData, rescueSetAsideData, deleteAllData } =
+  const { hasUnrescuedData, rescueEarlierGenerations, deleteAllData } =
     useDataActions();
   return (
     <Card style={styles.card}>
@@ -53,12 +53,12 @@ export function DataCard() {
         label={t('backup.exportCsv')}
         onPress={exportCsv}
       />
-      {hasSetAsideData && (
+      {hasUnrescuedData && (
         <MenuRow
           icon="lifebuoy"
-          label={t('recovery.rescueSetAside')}
-          detail={t('recovery.rescueSetAsideDetail')}
-          onPress={rescueSetAsideData}
+          label={t('recovery.rescueEarlier')}
+          detail={t('recovery.rescueEarlierDetail')}
+          onPress={rescueEarlierGenerations}
         />
       )}
       <MenuRow

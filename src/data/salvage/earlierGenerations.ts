@@ -4,14 +4,14 @@ import type { StorageContext } from '../storageContext';
 import type { ReadReport, TransferOptions } from '../types';
 import { mergeGeneration } from './mergeGeneration';
 
-export async function hasSetAsideData(
+export async function hasUnrescuedData(
   context: StorageContext,
 ): Promise<boolean> {
   return (await findUnrescuedGeneration(context, context.generation)) !== null;
 }
 
 /** Merges the generation that "Start afresh" left behind into the current one. */
-export async function rescueSetAsideData(
+export async function rescueEarlierGenerations(
   context: StorageContext,
   options: TransferOptions,
 ): Promise<ReadReport> {
