@@ -27,7 +27,7 @@ function failsIntegrityCheck(database: SqlExecutor): Promise<boolean> {
 
 /**
  * Resolves a `StorageError` when the cause of `error` is known, else `error`.
- * Only SQLite's own verdict counts as damage.
+ * Only SQLite's own error counts as damage.
  */
 export async function identifyError(
   error: unknown,

@@ -14,6 +14,8 @@ const CONNECTION_PRAGMAS = [
   'secure_delete = ON',
   // SQLite finds no writable temporary directory on Android.
   'temp_store = MEMORY',
+  // Up to 16 MB, so that a restore or deletion of many trips rewrites few index pages.
+  'cache_size = -16000',
 ];
 
 /** Parses the schema and reads the root page of each table, in constant time. */

@@ -38,7 +38,7 @@ export function DifferenceCard({
   const differenceMinor =
     totalMinor === null ? null : totalMinor - trip.totalMinor;
   const outcome = getOutcome(differenceMinor);
-  // A total that its lines do not confirm can be misread, so it gets no verdict in colour.
+  // A total that its lines do not confirm can be misread, so it has a neutral colour.
   const isConfirmed = reading.isBalanced || reading.lines.length === 0;
   const { tone, color } = OUTCOMES[isConfirmed ? outcome : 'unknown'];
   return (

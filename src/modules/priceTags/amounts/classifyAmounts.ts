@@ -4,7 +4,7 @@ import { readAmount } from './amountForms';
 import type { Token } from './extractTokens';
 import { matchInlineContext } from './matchContext';
 
-/** More than the stray characters that an engine makes of a small sign or a border. */
+/** More than the noise characters that an engine makes of a small sign or a border. */
 const UNKNOWN_WORDS = /(?:[a-z\u0370-\u1fff\u3040-\ud7ff].*){3}|\d.*\d/;
 
 /** A large "349" is a price even where the engine merged other text into its line. */

@@ -54,7 +54,7 @@ const getPatterns = createLazyValue(() => ({
   each: new RegExp(expandTerms('^ ?{each}\\b')),
 }));
 
-/** A stray character, a sentence, or a date or item number. */
+/** A noise character, a sentence, or a date or item number. */
 const NO_CAPTION = /^(?:.|.{48,}|[\d ./:-]{5,})$/;
 const OTHER_AMOUNT = /\d[.,:]\d|¤ ?\d|\d¢/;
 

@@ -57,7 +57,7 @@ export function rateNameLine({ printedText, text }: TagLine): number {
     : 0;
 }
 
-/** Removes stray marks, and repairs "Bar5OG" and "C0RN". */
+/** Removes noise characters, and repairs "Bar5OG" and "C0RN". */
 export function cleanNameText(printedText: string): string {
   return printedText
     .replace(/^[^\wÀ-ỿ("]+|[^\wÀ-ỿ.,)%"&+]+$/g, '')

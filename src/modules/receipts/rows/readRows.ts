@@ -64,7 +64,7 @@ export function readRows(
   let amountIndex = 0;
   return entries.map(({ row, amountRight }) => {
     const nearbyRights = sliceAround(amountRights, amountIndex, COLUMN_RADIUS);
-    // The second largest, so that one stray number cannot move the column.
+    // The second largest, so that one outlier cannot move the column.
     const columnRight = sortBy(nearbyRights, right => -right)[1] ?? -Infinity;
     amountIndex += row.amountMinor === null ? 0 : 1;
     const tolerance = Math.max(1, COLUMN_TOLERANCE * characterWidth);

@@ -16,7 +16,7 @@ const REPAIRS: [RegExp, string][] = [
   [/([x*@] ?\d{1,3}[.,]\d\d)(\d{1,2}[.,]\d\d)(?=\D*$)/gi, '$1 $2'],
   // A currency sign that is a letter or read as one: "-R9.00", "-S0.80", "-f1.50"
   [/(?<![^ ])(-?)[SsEfR](?=\d+[.,]\d\d)/g, '$1'],
-  // A speck before the amount: ".3.49"
+  // Noise before the amount: ".3.49"
   [/(?<![^ ])[.,](?=\d{1,3}[.,]\d\d(?![.,]?\d))/g, ''],
   // A minus read as a similar character: "~0.50", "0.50一"
   [/(?<![^ ])[~一](?=\d+[.,]\d\d)|(?<=[.,]\d\d)[~一]/g, '-'],
