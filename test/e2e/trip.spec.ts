@@ -251,3 +251,19 @@ test('a finished trip changes its date and store while another is active', async
   await app.pressButton('Back');
   await expect(app.getRow('Harbour Foods')).toContainText('27 Feb');
 });
+
+test('a reopened trip says that its paid total still counts', async ({
+  app,
+}) => {
+  await app.completeTrip('50', 'Green Grocer', [{ price: '10' }]);
+  await app.getRow('Green Grocer').click();
+  await app.pressButton('Check the receipt');
+  await app.pressButton('Type the total');
+  await app.getField('Total on the receipt').fill('12');
+  await app.answerDialog('Compare');
+  await app.pressButton('Save €12.00 as paid');
+  await app.pressButton('Reopen');
+  await expect(app.getText(/^The paid total, €12\.00,/)).toBeVisible();
+  await app.pressButton('Finish');
+  await expect(app.dialog).toContainText('The paid total, €12.00,');
+});

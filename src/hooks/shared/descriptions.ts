@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 import type { BudgetStatus } from '../../modules/budget/budgetStatus';
 import { formatAmount } from '../../modules/money/formatNumber';
 import type { CurrencyFormat } from '../../modules/money/types';
-import type { Item } from '../../modules/trips/types';
+import { countUnpricedItems } from '../../modules/trips/items';
+import type { Item, TripWithItems } from '../../modules/trips/types';
 
 export function getItemTitle(
   t: TFunction,
@@ -20,4 +21,20 @@ export function describeBalance(
   return t(status.level === 'overLimit' ? 'budget.overBy' : 'budget.left', {
     amount: formatAmount(status.differenceMinor, format),
   });
+}
+
+/** The reasons why the active trip's total is not what it will count as spent. */
+export function listTotalWarnings(
+  t: TFunction,
+  { trip, items }: TripWithItems,
+  format: CurrencyFormat,
+): string[] {
+  const count = countUnpricedItems(items);
+  const warnings: string[] =
+    count > 0 ? [t('trip.unpricedWarning', { count })] : [];
+  if (trip.paidMinor !== null) {
+    const amount = formatAmount(trip.paidMinor, format);
+    warnings.push(t('trip.paidTotalNote', { amount }));
+  }
+  return warnings;
 }

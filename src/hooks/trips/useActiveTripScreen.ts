@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
-import { countUnpricedItems } from '../../modules/trips/items';
+import { useTranslation } from 'react-i18next';
 import type { TripChanges } from '../../modules/trips/types';
 import { useDeleteItem } from '../items/useDeleteItem';
+import { listTotalWarnings } from '../shared/descriptions';
 import { useStackNavigation } from '../shared/routes';
+import { usePreferences } from '../shared/usePreferences';
 import { useActiveTrip } from './useActiveTrip';
 import { useCapacityCheck } from './useCapacityCheck';
 import { useTripEnding } from './useTripEnding';
@@ -13,6 +15,7 @@ export type ItemRowActions = ReturnType<
 >['rowActions'];
 
 export function useActiveTripScreen() {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { trip, items } = useActiveTrip();
   const writeTrip = useTripWriter();
@@ -22,7 +25,7 @@ export function useActiveTripScreen() {
   return {
     trip,
     items,
-    unpricedCount: countUnpricedItems(items),
+    totalWarnings: listTotalWarnings(t, { trip, items }, usePreferences()),
     ...useTripEnding({ trip, items }),
     updateTrip: async (changes: TripChanges) =>
       (await writeTrip(actions => actions.updateTrip(trip.id, changes), {

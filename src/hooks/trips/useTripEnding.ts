@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countUnpricedItems } from '../../modules/trips/items';
+import { formatAmount } from '../../modules/money/formatNumber';
 import type { TripWithItems } from '../../modules/trips/types';
 import { useDialogStore, useRuntime } from '../shared/contexts';
+import { listTotalWarnings } from '../shared/descriptions';
 import { hideNotices } from '../shared/notices';
 import { replaceScreens, useStackNavigation } from '../shared/routes';
-import { useAmountFormatter } from '../shared/usePreferences';
+import { usePreferences } from '../shared/usePreferences';
 import { useWriteRunner } from '../shared/useWriteRunner';
 
 /** Finishing and discarding the active trip, each after a confirmation. */
@@ -14,7 +15,7 @@ export function useTripEnding({ trip, items }: TripWithItems) {
   const navigation = useStackNavigation();
   const { finishTrip, deleteTrip } = useRuntime().activeTripStore.getState();
   const { showDialog } = useDialogStore().getState();
-  const formatAmount = useAmountFormatter();
+  const format = usePreferences();
   const runWrite = useWriteRunner();
   const [isEnding, setIsEnding] = useState(false);
   const isReopened = trip.completedAt !== null;
@@ -54,17 +55,14 @@ export function useTripEnding({ trip, items }: TripWithItems) {
         ...(isReopened ? [t('trip.discardReopenedBody')] : []),
       );
     }
-    const unpricedCount = countUnpricedItems(items);
+    const warnings = listTotalWarnings(t, { trip, items }, format);
     const summary = t('trip.finishBody', {
       count: trip.unitCount,
-      total: formatAmount(trip.totalMinor),
+      total: formatAmount(trip.totalMinor, format),
     });
     const isConfirmed = await showDialog({
       title: t('trip.finishTitle'),
-      body:
-        unpricedCount > 0
-          ? `${summary}\n\n${t('trip.unpricedWarning', { count: unpricedCount })}`
-          : summary,
+      body: [summary, ...warnings].join('\n\n'),
       confirmLabel: t('trip.finishAction'),
       dismissLabel: t('trip.keepShopping'),
     });

@@ -46,6 +46,8 @@ export const trip = {
     '{{count}} Artikel für {{total}} wird im Verlauf gespeichert.',
   finishBody_other:
     '{{count}} Artikel für {{total}} werden im Verlauf gespeichert.',
+  paidTotalNote:
+    'Als Ausgabe zählt weiter der bezahlte Betrag, {{amount}}. Du kannst ihn im beendeten Einkauf entfernen.',
   finishAction: 'Einkauf beenden',
   keepShopping: 'Weiter einkaufen',
   unpricedWarning_one: '{{count}} Artikel hat keinen Preis und zählt als null.',

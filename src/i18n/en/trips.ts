@@ -43,6 +43,8 @@ export const trip = {
   finishTitle: 'Finish this trip?',
   finishBody_one: '{{count}} item for {{total}} will be saved to History.',
   finishBody_other: '{{count}} items for {{total}} will be saved to History.',
+  paidTotalNote:
+    'The paid total, {{amount}}, still counts as spent. You can remove it on the finished trip.',
   finishAction: 'Finish trip',
   keepShopping: 'Keep shopping',
   unpricedWarning_one: '{{count}} item needs a price and counts as zero.',

@@ -46,6 +46,8 @@ export const trip = {
     'Se guardará {{count}} artículo por {{total}} en el historial.',
   finishBody_other:
     'Se guardarán {{count}} artículos por {{total}} en el historial.',
+  paidTotalNote:
+    'El total pagado, {{amount}}, sigue contando como gasto. Puedes quitarlo en la compra terminada.',
   finishAction: 'Terminar compra',
   keepShopping: 'Seguir comprando',
   unpricedWarning_one: '{{count}} artículo no tiene precio y cuenta como cero.',

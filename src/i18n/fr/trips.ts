@@ -47,6 +47,8 @@ export const trip = {
     '{{count}} article pour {{total}} sera enregistré dans l’historique.',
   finishBody_other:
     '{{count}} articles pour {{total}} seront enregistrés dans l’historique.',
+  paidTotalNote:
+    'Le montant payé, {{amount}}, compte toujours comme dépense. Vous pourrez le retirer une fois les courses terminées.',
   finishAction: 'Terminer les courses',
   keepShopping: 'Continuer les courses',
   unpricedWarning_one: '{{count}} article n’a pas de prix et compte pour zéro.',

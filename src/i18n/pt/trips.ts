@@ -43,6 +43,8 @@ export const trip = {
   finishTitle: 'Finalizar esta compra?',
   finishBody_one: '{{count}} item por {{total}} será salvo no histórico.',
   finishBody_other: '{{count}} itens por {{total}} serão salvos no histórico.',
+  paidTotalNote:
+    'O total pago, {{amount}}, continua contando como gasto. Você pode removê-lo na compra finalizada.',
   finishAction: 'Finalizar compra',
   keepShopping: 'Continuar comprando',
   unpricedWarning_one: '{{count}} item está sem preço e conta como zero.',

@@ -17,7 +17,7 @@ import { TripSheets, type OpenSheet } from './TripSheets';
 
 export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
   const { t } = useTranslation();
-  const { trip, items, isEnding, unpricedCount, ...actions } =
+  const { trip, items, isEnding, totalWarnings, ...actions } =
     useActiveTripScreen();
   const { isShort } = useAppTheme();
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
@@ -27,11 +27,11 @@ export function ActiveTripScreen({ navigation }: ScreenProps<'ActiveTrip'>) {
       trip={trip}
       onOpenBreakdown={() => setOpenSheet('breakdown')}
     >
-      {unpricedCount > 0 && (
-        <AppText variant="detail" color="warningText">
-          {t('trip.unpricedWarning', { count: unpricedCount })}
+      {totalWarnings.map(warning => (
+        <AppText key={warning} variant="detail" color="warningText">
+          {warning}
         </AppText>
-      )}
+      ))}
     </TripTotalCard>
   );
   const header = (
