@@ -103,3 +103,24 @@ test('the list, its ticks and the monthly budget survive a kill, a backup and a 
   await secondApp.page.reload();
   await expectPlanningData(secondApp);
 });
+
+test('adding an entry keeps the Undo of a deletion, and its own Undo ends at the editor', async ({
+  app,
+}) => {
+  await app.completeTrip('50', 'Green Grocer', [{ name: 'Milk', price: '1' }]);
+  await app.getRow('Green Grocer').click();
+  await app.pressButton('Shop this again');
+  await app.answerDialog('Start');
+  await app.addItem({ name: 'Tea', price: '4' });
+  await app.pressButton('Remove Tea');
+  await app.pressButton(/^Milk · /);
+  await expect(app.getButton('Undo')).toHaveCount(2);
+  await app.getButton('Undo', app.getAlert('Removed Tea')).click();
+  await app.expectTotal('€5.00');
+
+  await app.pressButton('Remove Milk');
+  await app.pressButton(/^Milk · /);
+  await app.getRow('Milk').click();
+  await app.getField('Unit price').click();
+  expect(await app.getAlert('added').count()).toBe(0);
+});

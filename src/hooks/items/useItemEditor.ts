@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   toItemFormValues,
@@ -7,6 +7,8 @@ import {
 import { createItemDraft } from '../../modules/trips/items';
 import type { Item } from '../../modules/trips/types';
 import { getFallbackName } from '../scanning/codeNames';
+import { useToastRef } from '../shared/contexts';
+import { retainNotices } from '../shared/notices';
 import { useStackNavigation } from '../shared/routes';
 import { usePreferences } from '../shared/usePreferences';
 import { useActiveTrip } from '../trips/useActiveTrip';
@@ -44,6 +46,16 @@ export function useItemEditor({
       ...(needsWeight && { quantity: '' }),
     },
     { needsPrice: item?.needsPrice ?? false },
+  );
+  const toastRef = useToastRef();
+  // The Undo of an addition could delete the item that is being edited.
+  useEffect(
+    () =>
+      retainNotices(
+        toastRef.current,
+        notice => !notice.onUndo || notice.deletedItems !== undefined,
+      ),
+    [toastRef],
   );
   const photo = usePhotoDraft(item);
   const productCode = useProductCode(draft);

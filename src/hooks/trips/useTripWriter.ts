@@ -85,7 +85,9 @@ export function useTripWriter() {
         if (!warning && notice.warning === status.level) {
           return createWarningNotice(t, notice.warning, status, settings);
         }
-        return notice.deletedItems && !createNotice ? notice : [];
+        return notice.deletedItems && !notices.some(next => next.deletedItems)
+          ? notice
+          : [];
       });
       showNotices(notices, { position, announcement, retainedNotices });
       haptics.triggerEffect(

@@ -38,7 +38,9 @@ export function createTagDraft({
   return createItemDraft({
     ...pricing,
     ...(listEntry &&
-      pricing.saleUnit === 'each' && { quantity: listEntry.quantity }),
+      pricing.saleUnit === 'each' && {
+        quantity: Math.max(listEntry.quantity, pricing.quantity),
+      }),
     name: listEntry?.name ?? product?.name ?? reading.suggestedName,
     productKey: product ? product.productKey : reading.gtin,
     packageSize: reading.packageSize ?? packageSize,
