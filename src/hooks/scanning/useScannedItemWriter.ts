@@ -5,8 +5,9 @@ import type { Item } from '../../modules/trips/types';
 import type { ActiveTripState } from '../../store/activeTripStore';
 import type { ItemEditorParams } from '../items/itemEditorParams';
 import { useItemAddedNotice } from '../items/useItemAddedNotice';
+import { useToastRef } from '../shared/contexts';
 import { getItemTitle } from '../shared/descriptions';
-import { hideNotices, type Notice } from '../shared/notices';
+import { hideNotices, retainNotices, type Notice } from '../shared/notices';
 import { useStackNavigation } from '../shared/routes';
 import { useTripWriter } from '../trips/useTripWriter';
 
@@ -15,6 +16,7 @@ export function useScannedItemWriter(tripId: string) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const createAddedNotice = useItemAddedNotice();
+  const toastRef = useToastRef();
   const writeTrip = useTripWriter();
 
   // Undo must not outlive the scanner, after which its item can be edited. A
@@ -55,7 +57,7 @@ export function useScannedItemWriter(tripId: string) {
     ) {
       hideNotices();
       const result = await writeTrip(createWrite(scannedItem));
-      if (result) {
+      if (result && navigation.isFocused()) {
         navigation.replace('ItemEditor', {
           ...editorParams,
           itemId: result.item.id,
@@ -72,6 +74,13 @@ export function useScannedItemWriter(tripId: string) {
           ? ({ item }) => createRaisedNotice(item, draft.quantity)
           : createAddedNotice,
       });
+      // The scanner was closed during the write.
+      if (!navigation.isFocused()) {
+        retainNotices(
+          { notices: toastRef.current.notices },
+          notice => !notice.onUndo,
+        );
+      }
       return result?.item ?? null;
     },
   };

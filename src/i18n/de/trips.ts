@@ -64,8 +64,8 @@ export const trip = {
   emptyTitle: 'Dein Wagen ist leer',
   emptyHint:
     'Scanne ein Preisschild oder einen Code für deinen ersten Artikel.',
-  scanPrice: 'Preis scannen',
-  scanCode: 'Code scannen',
+  scanPrice: 'Preis lesen',
+  scanCode: 'Code lesen',
   addManually: 'Eintippen',
 };
 

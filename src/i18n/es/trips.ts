@@ -63,8 +63,8 @@ export const trip = {
     'Esta compra también saldrá del historial, con sus artículos y fotos. No se puede deshacer.',
   emptyTitle: 'Tu carrito está vacío',
   emptyHint: 'Escanea una etiqueta o un código para añadir el primer artículo.',
-  scanPrice: 'Escanear precio',
-  scanCode: 'Escanear código',
+  scanPrice: 'Leer precio',
+  scanCode: 'Leer código',
   addManually: 'Añadir a mano',
 };
 

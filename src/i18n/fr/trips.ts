@@ -65,8 +65,8 @@ export const trip = {
   emptyTitle: 'Votre panier est vide',
   emptyHint:
     'Scannez une étiquette ou un code pour ajouter votre premier article.',
-  scanPrice: 'Scanner un prix',
-  scanCode: 'Scanner un code',
+  scanPrice: 'Lire un prix',
+  scanCode: 'Lire un code',
   addManually: 'Saisir',
 };
 
