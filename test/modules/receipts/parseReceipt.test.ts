@@ -410,3 +410,31 @@ describe('properties', () => {
     );
   });
 });
+
+describe('rows of included tax with a misread label', () => {
+  const parseWithTaxLabel = label =>
+    summarizeReading(
+      parseText(
+        `
+Kubek ceramiczny|12,30A
+Herbatniki|6,30C
+Kwota ${label} A 23%|2,30
+Kwota ${label} C 5%|0,30
+SUMA ${label}|2,60
+SUMA PLN|18,60
+Karta|18,60`,
+        { ...EUROS, currencySymbol: 'zł' },
+      ),
+    );
+
+  test('are recognized despite a similar letter', () => {
+    expect(parseWithTaxLabel('PIU')).toMatchObject({
+      amountsMinor: [1230, 630],
+      isBalanced: true,
+    });
+  });
+
+  test('are not cancelled by their negated sum', () => {
+    expect(parseWithTaxLabel('XYZ').amountsMinor).not.toContain(-260);
+  });
+});

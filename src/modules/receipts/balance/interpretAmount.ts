@@ -140,6 +140,10 @@ function interpretItem(row: Row, amount: MinorAmount, tally: Tally) {
       [0, COSTS.plausible],
     );
   }
+  // Negated, a sum would cancel the rows that it adds up, and any reading would balance.
+  if (isSumRow(row)) {
+    return listReadings('item', row.role, amount, [0, COSTS.plausible]);
+  }
   if (row.role !== null || row.isUnitPrice || tally.isInSummary) {
     return listReadings(
       'item',

@@ -140,6 +140,7 @@ export function matchRole(label: string): RoleMatch {
     .replace(/(?<=[a-z])0(?=[a-z])/g, 'o')
     .replace(/(?<=[a-z])5(?=[a-z])|(?<![^ ])5(?=u[bm])/g, 's')
     .replace(/(?<![a-z\d])(?:[i1]ax|t[r4]x)(?![a-z])/g, 'tax')
+    .replace(/(?<![a-z\d])p[i1]u(?= ?[a-g]?(?: ?\d+ ?%|$))/g, 'ptu')
     .replace(/(?<=ota)[1i|](?![\d.,])/g, 'l');
   const words = listWords(text);
   // Single letters are tax flags, unless they spell the phrase: "T O T A L".
