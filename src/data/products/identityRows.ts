@@ -38,7 +38,8 @@ export function takeStaleIdentities(
        coalesce((SELECT name ${fromEdit}),
          (SELECT name ${fromItems} AND name IS NOT NULL ${LATEST_FIRST})) AS name,
        (SELECT revision ${fromEdit}) AS revision,
-       (SELECT count(*) ${fromItems}) AS purchaseCount,
+       countChange + coalesce((SELECT purchaseCount FROM productIdentities
+         WHERE identityKey = staleIdentities.identityKey), 0) AS purchaseCount,
        (SELECT min(tripSequence) ${fromItems}) AS firstSequence`,
   );
 }

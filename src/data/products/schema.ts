@@ -21,8 +21,9 @@ const ASSIGN_TRIP_SEQUENCES = `WITH startTimes AS (
   WHERE trips.rowid = rowNumber`;
 
 function markStale(row: 'OLD' | 'NEW'): string {
-  return `INSERT INTO staleIdentities SELECT ${row}.identityKey
-    WHERE ${row}.identityKey IS NOT NULL ON CONFLICT DO NOTHING;`;
+  return `INSERT INTO staleIdentities SELECT ${row}.identityKey, ${row === 'NEW' ? 1 : -1}
+    WHERE ${row}.identityKey IS NOT NULL
+    ON CONFLICT DO UPDATE SET countChange = countChange + excluded.countChange;`;
 }
 
 /** Only `productEdits` holds facts; `refreshProducts` derives the other tables. */
@@ -58,7 +59,10 @@ const TABLES = [
     PRIMARY KEY (lookupKey, productId)
   ) STRICT, WITHOUT ROWID`,
 
-  'CREATE TABLE staleIdentities (identityKey TEXT PRIMARY KEY) STRICT, WITHOUT ROWID',
+  `CREATE TABLE staleIdentities (
+    identityKey TEXT PRIMARY KEY,
+    countChange INTEGER NOT NULL DEFAULT 0
+  ) STRICT, WITHOUT ROWID`,
 
   'CREATE INDEX tripsBySequence ON trips (sequence)',
   `CREATE INDEX itemsByIdentity ON items
@@ -85,7 +89,7 @@ const TABLES = [
   END`,
 
   `INSERT INTO staleIdentities
-    SELECT DISTINCT identityKey FROM items WHERE identityKey IS NOT NULL`,
+    SELECT identityKey, count(*) FROM items WHERE identityKey IS NOT NULL GROUP BY identityKey`,
 ];
 
 /** The part of schema 2 that holds products. Derives them from the existing items. */
