@@ -2,9 +2,11 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '../data/errors';
 import { openStorage } from '../data/openStorage';
 import type { Storage } from '../data/repositories';
+import { getMonthKey } from '../modules/history/months';
 import { createDefaultSettings } from '../modules/settings/defaultSettings';
 import type { Services } from '../services/services';
 import { createActiveTripStore } from './activeTripStore';
+import { createMonthQuery, createRecentTripsQuery } from './homeQueries';
 import { queryKeys } from './queryKeys';
 import { createSettingsStore } from './settingsStore';
 import { readStartupFlags } from './startupFlags';
@@ -54,6 +56,11 @@ async function createAppRuntime(
   const [settingsStore, activeTripStore] = await Promise.all([
     createSettingsStore(storage.settings, services),
     createActiveTripStore(storage, reloadHistory),
+    // Home then renders once, without its loading state.
+    queryClient.prefetchQuery(
+      createMonthQuery(storage, getMonthKey(new Date())),
+    ),
+    queryClient.prefetchQuery(createRecentTripsQuery(storage)),
   ]);
   activeTripStore.subscribe(reloadPurchases);
   const reloadListeners = new Set<() => void>();

@@ -100,6 +100,9 @@ export function createPhotoFiles(
 
     async resolveStagedFiles() {
       const names = await listNamesIfExists(fileSystem, stagingDirectory);
+      if (names.length === 0) {
+        return;
+      }
       const uncommittedNames = new Set(
         await findUnreferencedNames(names, "id || '.' || photoRevision"),
       );

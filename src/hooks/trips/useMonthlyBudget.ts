@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { calculateMonthSpending } from '../../modules/budget/monthlyBudget';
 import { getMonthKey } from '../../modules/history/months';
-import { queryKeys } from '../../store/queryKeys';
+import { createMonthQuery } from '../../store/homeQueries';
 import { useRuntime } from '../shared/contexts';
 import { usePreferences } from '../shared/usePreferences';
 import { useToday } from '../shared/useToday';
@@ -15,8 +15,7 @@ export function useMonthlyBudget() {
   const today = useToday();
   const month = getMonthKey(today);
   const query = useQuery({
-    queryKey: queryKeys.createHistoryKey('month', month),
-    queryFn: () => storage.history.getMonthSummary(month),
+    ...createMonthQuery(storage, month),
     placeholderData: keepPreviousData,
   });
   return {

@@ -1,21 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { queryKeys } from '../../store/queryKeys';
+import { createRecentTripsQuery } from '../../store/homeQueries';
 import { useRuntime } from '../shared/contexts';
 import { useMonthlyBudget } from './useMonthlyBudget';
 
-const RECENT_TRIP_COUNT = 3;
-
 export function useShopScreen() {
-  const { history } = useRuntime().storage;
+  const { storage } = useRuntime();
   const { query: monthQuery, spending, activeTrip } = useMonthlyBudget();
-  const tripQuery = useQuery({
-    queryKey: queryKeys.createHistoryKey('recentTrips'),
-    queryFn: () =>
-      history.listTrips(
-        { searchText: '', month: null },
-        { cursor: null, limit: RECENT_TRIP_COUNT },
-      ),
-  });
+  const tripQuery = useQuery(createRecentTripsQuery(storage));
   return {
     activeTrip,
     spending,
