@@ -59,8 +59,10 @@ export async function openStorage(
 ): Promise<Storage> {
   const { fileSystem } = services;
   try {
-    await fileSystem.makeDirectory(fileSystem.documentDirectory);
-    const generation = await findCurrentGeneration(services);
+    const [generation] = await Promise.all([
+      findCurrentGeneration(services),
+      fileSystem.makeDirectory(fileSystem.documentDirectory),
+    ]);
     const context = await openContext(services, options, generation);
     const queue = new Mutex();
     // Reads queue too, so none sees a row whose photo is not yet in position.
