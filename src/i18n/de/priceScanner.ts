@@ -2,11 +2,11 @@ export const scanner = {
   torch: 'Taschenlampe',
   deniedTitle: 'Kein Zugriff auf die Kamera',
   deniedBody:
-    'TagTally braucht die Kamera, um Preisschilder und Codes zu lesen. Bilder werden auf diesem Handy gelesen und verlassen es nie.',
+    'TagTally braucht die Kamera, um Preisschilder, Codes und Bons zu lesen. Bilder werden auf diesem Handy gelesen und verlassen es nie.',
   openSettings: 'Einstellungen öffnen',
   unavailableTitle: 'Die Kamera ist nicht verfügbar',
   unavailableBody:
-    'Dieses Gerät hat keine Kamera, oder eine andere App nutzt sie. Du kannst den Preis eintippen.',
+    'Dieses Gerät hat keine Kamera, oder eine andere App nutzt sie. Du kannst den Betrag eintippen.',
   typePrice: 'Preis eintippen',
 };
 

@@ -2,11 +2,11 @@ export const scanner = {
   torch: 'Torch',
   deniedTitle: 'Camera access is off',
   deniedBody:
-    'TagTally needs the camera to read price tags and codes. Pictures are read on this phone and never leave it.',
+    'TagTally needs the camera to read price tags, codes and receipts. Pictures are read on this phone and never leave it.',
   openSettings: 'Open settings',
   unavailableTitle: 'The camera is not available',
   unavailableBody:
-    'This device has no camera, or another app is using it. You can still type the price.',
+    'This device has no camera, or another app is using it. You can still type the amount.',
   typePrice: 'Type price',
 } as const;
 

@@ -2,11 +2,11 @@ export const scanner = {
   torch: 'Linterna',
   deniedTitle: 'El acceso a la cámara está desactivado',
   deniedBody:
-    'TagTally necesita la cámara para leer etiquetas y códigos. Las imágenes se leen en este teléfono y nunca salen de él.',
+    'TagTally necesita la cámara para leer etiquetas, códigos y tickets. Las imágenes se leen en este teléfono y nunca salen de él.',
   openSettings: 'Abrir ajustes',
   unavailableTitle: 'La cámara no está disponible',
   unavailableBody:
-    'Este dispositivo no tiene cámara u otra app la está usando. Puedes escribir el precio.',
+    'Este dispositivo no tiene cámara u otra app la está usando. Puedes escribir el importe.',
   typePrice: 'Escribir precio',
 };
 

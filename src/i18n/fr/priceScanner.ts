@@ -2,11 +2,11 @@ export const scanner = {
   torch: 'Lampe',
   deniedTitle: 'L’accès à l’appareil photo est désactivé',
   deniedBody:
-    'TagTally a besoin de l’appareil photo pour lire les étiquettes et les codes. Les images sont lues sur ce téléphone et ne le quittent jamais.',
+    'TagTally a besoin de l’appareil photo pour lire les étiquettes, les codes et les tickets. Les images sont lues sur ce téléphone et ne le quittent jamais.',
   openSettings: 'Ouvrir les réglages',
   unavailableTitle: 'L’appareil photo est indisponible',
   unavailableBody:
-    'Cet appareil n’a pas d’appareil photo, ou une autre application l’utilise. Vous pouvez saisir le prix.',
+    'Cet appareil n’a pas d’appareil photo, ou une autre application l’utilise. Vous pouvez saisir le montant.',
   typePrice: 'Saisir le prix',
 };
 

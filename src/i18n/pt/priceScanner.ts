@@ -2,11 +2,11 @@ export const scanner = {
   torch: 'Lanterna',
   deniedTitle: 'O acesso à câmera está desativado',
   deniedBody:
-    'O TagTally precisa da câmera para ler etiquetas e códigos. As imagens são lidas neste telefone e nunca saem dele.',
+    'O TagTally precisa da câmera para ler etiquetas, códigos e notas. As imagens são lidas neste telefone e nunca saem dele.',
   openSettings: 'Abrir ajustes',
   unavailableTitle: 'A câmera não está disponível',
   unavailableBody:
-    'Este aparelho não tem câmera ou outro app está usando-a. Você pode digitar o preço.',
+    'Este aparelho não tem câmera ou outro app está usando-a. Você pode digitar o valor.',
   typePrice: 'Digitar preço',
 };
 
