@@ -51,9 +51,7 @@ export function BreakdownRow(props: BreakdownRowProps) {
   const styles = useStyles();
   const label = useLineLabel(props);
   const isReduction = line.amountMinor < 0;
-  const amount =
-    (isReduction ? '−' : '') +
-    formatAmount(Math.abs(line.amountMinor), usePreferences());
+  const amount = formatAmount(line.amountMinor, usePreferences());
   const content = (
     <Row accessible={!onEdit} testID="breakdown-line" style={styles.row}>
       <View style={styles.title}>

@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
+import { sumValues } from '../../modules/checkout/amounts';
 import type { FileSystem } from '../../services/fileSystem';
 import { ignoreError } from '../errors';
 import { deleteIfExists } from '../files/optionalPaths';
@@ -20,7 +21,7 @@ async function readFile(fileSystem: FileSystem, path: string) {
 }
 
 function sumChecksums(checksums: Crc32ByDigest): number {
-  return [...checksums.values()].reduce((sum, crc32) => sum + crc32, 0);
+  return sumValues([...checksums.values()]);
 }
 
 /** The stored sum exposes a damaged value, which would cost a photo on restore. */

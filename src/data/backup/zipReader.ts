@@ -1,4 +1,5 @@
 import { Inflate } from 'fflate';
+import { sumValues } from '../../modules/checkout/amounts';
 import type { FileSystem } from '../../services/fileSystem';
 import { hasErrorCode, StorageError } from '../errors';
 import {
@@ -100,7 +101,7 @@ export async function openZipReader(
   };
 
   const entries = await readZipDirectory(readRange, fileSize);
-  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.size, 0);
+  const unpackedBytes = sumValues(entries.map(entry => entry.size));
   assertWithinLimits({ unpackedBytes });
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
 

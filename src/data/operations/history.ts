@@ -1,3 +1,4 @@
+import { sumValues } from '../../modules/checkout/amounts';
 import {
   getMonthKey,
   getMonthRange,
@@ -118,7 +119,7 @@ export async function getOverview({
   const months = span ? listMonths(...span).reverse() : [];
   const summaries = await selectMonthSummaries(database, months);
   return {
-    tripCount: summaries.reduce((sum, { tripCount }) => sum + tripCount, 0),
+    tripCount: sumValues(summaries.map(summary => summary.tripCount)),
     months: summaries.flatMap(({ month, tripCount }) =>
       tripCount > 0 ? [month] : [],
     ),
