@@ -5,8 +5,22 @@ import type { RecognizedLine } from '../priceTags/types';
 import { createShapeKey } from '../products/nameMatching';
 import type { FrameReading } from './types';
 
-const MIN_SHARED_TEXT_RATIO = 0.4;
-const MAX_MISREAD_RATIO = 0.2;
+/**
+ * How much two readings of one tag can differ. `sizePattern` matches the start of
+ * a size, which must be equal in both.
+ */
+const TOLERANCES = {
+  sharp: {
+    minSharedTextRatio: 0.4,
+    maxMisreadRatio: 0.25,
+    sizePattern: /^\d[\d.,]*\D?/,
+  },
+  blurred: {
+    minSharedTextRatio: 0.2,
+    maxMisreadRatio: 0.37,
+    sizePattern: /^\d[\d.,]*/,
+  },
+};
 const MIN_DISTINCT_CONFIDENCE = 0.7;
 
 /** Ignores case, accents, spaces, punctuation and look-alike characters. */
@@ -38,10 +52,14 @@ function getSharedRatio(part: string, text: string): number {
   return 1 - missingCount / Math.max(1, trigrams.length);
 }
 
-function containsWord(textKey: string, word: string): boolean {
-  const size = /^\d[\d.,]*\D?/.exec(word)?.[0];
+function containsWord(
+  textKey: string,
+  word: string,
+  { maxMisreadRatio, sizePattern }: typeof TOLERANCES.sharp,
+): boolean {
+  const size = sizePattern.exec(word)?.[0];
   const wordKey = createShapeKey(size ?? word);
-  const maxErrorCount = Math.ceil(wordKey.length * MAX_MISREAD_RATIO);
+  const maxErrorCount = Math.round(wordKey.length * maxMisreadRatio) || 1;
   return (
     textKey.includes(wordKey) ||
     (!size &&
@@ -55,10 +73,11 @@ function containsWord(textKey: string, word: string): boolean {
 export function hasVisibleName(
   { suggestedName }: FrameReading,
   { textKey }: FrameReading,
+  tolerance = TOLERANCES.sharp,
 ): boolean {
   return (suggestedName ?? '')
     .split(' ')
-    .every(word => containsWord(textKey, word));
+    .every(word => containsWord(textKey, word, tolerance));
 }
 
 /** Whether `reading` is sure of a price that `other` neither contains nor nearly reads. */
@@ -81,24 +100,32 @@ function hasForeignPrice(reading: FrameReading, other: FrameReading): boolean {
 export function hasSimilarText(
   first: FrameReading,
   second: FrameReading,
+  { minSharedTextRatio } = TOLERANCES.sharp,
 ): boolean {
   return (
     Math.max(
       getSharedRatio(first.textKey, second.textKey),
       getSharedRatio(second.textKey, first.textKey),
-    ) >= MIN_SHARED_TEXT_RATIO
+    ) >= minSharedTextRatio
   );
 }
 
-/** One frame can lack a line of the other's name. */
+/**
+ * One frame can lack a line of the other's name. Large digits stay legible where
+ * a name is blurred, so equal prices allow more misread letters.
+ */
 export function isSameTag(first: FrameReading, second: FrameReading): boolean {
   if (first.gtin && second.gtin) {
     return first.gtin === second.gtin;
   }
+  const hasSamePrice =
+    first.candidates[0]?.amountMinor === second.candidates[0]?.amountMinor;
+  const tolerance = TOLERANCES[hasSamePrice ? 'blurred' : 'sharp'];
   return (
-    hasSimilarText(first, second) &&
+    hasSimilarText(first, second, tolerance) &&
     !(hasForeignPrice(first, second) && hasForeignPrice(second, first)) &&
-    (hasVisibleName(first, second) || hasVisibleName(second, first))
+    (hasVisibleName(first, second, tolerance) ||
+      hasVisibleName(second, first, tolerance))
   );
 }
 

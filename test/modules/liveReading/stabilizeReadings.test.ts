@@ -68,6 +68,21 @@ describe('stabilizeReadings', () => {
     });
   });
 
+  test('a name that every frame misreads differently does not delay the price', () => {
+    expect(
+      stabilize(
+        'Sparklng lemonaoe 75c1 | $2.40@60',
+        'Spanking lenorade 75d | $2.40@60',
+      ).status,
+    ).toBe('stable');
+  });
+
+  test('three frames confirm raised cents', () => {
+    const layout = 'Peanut butter | Smooth | 349@60';
+    expect(stabilize(layout, layout).status).toBe('pending');
+    expect(stabilize(layout, layout, layout).status).toBe('stable');
+  });
+
   test('repeating a fragment does not confirm it', () => {
     expect(stabilize(...Array(6).fill('Peanut butter | 35@60')).status).toBe(
       'doubtful',
@@ -96,6 +111,7 @@ describe('stabilizeReadings', () => {
 
   test.each([
     ['Strawberry yogurt 150g | $0.59@60', 'Peach yogurt 150g | $0.59@60'],
+    ['Cider gold can | $7.49@60', 'Cider dry can | $7.49@60'],
     ['Fresh milk 1.5% | $0.99@60', 'Fresh milk 3.5% | $0.99@60'],
     ['In stock 2027-01 aisle | $4.35@60', 'In stock 2027-01 aisle | $8.79@60'],
   ])('"%s" has no vote on its neighbour "%s"', (earlier, later) => {

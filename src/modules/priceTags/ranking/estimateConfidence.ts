@@ -24,13 +24,15 @@ export interface ConfidenceSources {
 const LOG_ODDS = {
   /** The form shows where the cents start, or that there are none: "2,49", "¥298". */
   completeForm: 3.2,
-  /** A run of digits with the ending of a price: "249", "3490". */
-  priceEnding: 1.3,
-  /** A run that is read with cents of any other ending: "232". */
-  otherCents: 0.6,
-  /** Any other form can be a fragment: "19", "100", "$6.4". */
+  /** A run of digits that is read with typical cents: "249", "3490". */
+  priceEnding: 2,
+  /** A run with other cents, or in a currency that has none to lose: "232", "98". */
+  otherRun: 1.6,
+  /** A longer run can start with a misread "$": "51099". */
+  longRun: 0.6,
+  /** Any other form can be a fragment: "19", "459" of 45.90, "$6.4". */
   otherForm: -0.2,
-  currencyMarker: 1.4,
+  currencyMarker: 1.8,
   secondValue: -3,
   confirmed: 2.5,
   repaired: 1.3,
@@ -57,6 +59,20 @@ const MIN_FORMER_PRICE_RATIO = 0.35;
 const MIN_PROMINENCES = { marked: 1, unmarked: 1.4, byWeight: 1.8 };
 const MIN_TALLER_RATIO = 1.2;
 
+function getRunEvidence({ form, token, amountMinor }: RankedPrice): number {
+  const digits = getDigits(token.text);
+  if (form.decimalCount === 0 && digits === token.text) {
+    return LOG_ODDS.otherRun;
+  }
+  if (digits.length < 3 || amountMinor % 100 === 0) {
+    return LOG_ODDS.otherForm;
+  }
+  if (PRICE_ENDING.test(digits)) {
+    return LOG_ODDS.priceEnding;
+  }
+  return digits.length > 4 ? LOG_ODDS.longRun : LOG_ODDS.otherRun;
+}
+
 function getFormEvidence(price: RankedPrice): number {
   const { form, token, checkResult, amountMinor, valuesMinor } = price;
   if (amountMinor !== valuesMinor[0]) {
@@ -69,14 +85,9 @@ function getFormEvidence(price: RankedPrice): number {
   if (form.weight === 1) {
     return LOG_ODDS.completeForm + checkEvidence;
   }
-  const digits = getDigits(token.text);
-  const hasCents = digits.length > 2 && amountMinor % 100 > 0;
-  const runEvidence = hasCents ? LOG_ODDS.otherCents : LOG_ODDS.otherForm;
-  return (
-    (PRICE_ENDING.test(digits) ? LOG_ODDS.priceEnding : runEvidence) +
-    (token.marker ? LOG_ODDS.currencyMarker : 0) +
-    checkEvidence
-  );
+  const runEvidence =
+    getRunEvidence(price) + (token.marker ? LOG_ODDS.currencyMarker : 0);
+  return Math.min(runEvidence, LOG_ODDS.completeForm) + checkEvidence;
 }
 
 /** From 0, without a competitor, to 1 for a competitor that scores as high as `score`. */
