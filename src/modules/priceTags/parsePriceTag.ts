@@ -6,9 +6,9 @@ import { applyCaptions, findCaptions } from './amounts/applyCaptions';
 import { classifyAmounts } from './amounts/classifyAmounts';
 import { extractTokens } from './amounts/extractTokens';
 import { joinSplitAmounts } from './amounts/joinSplitAmounts';
+import { checkAddedTax } from './checks/checkAddedTax';
 import { checkReductions } from './checks/checkReductions';
 import { checkUnitPrices } from './checks/checkUnitPrices';
-import { checkYenTax } from './checks/checkYenTax';
 import { joinSplitCounts } from './lines/joinSplitCounts';
 import { normalizeLines, type TagLine } from './lines/normalizeLines';
 import { extractPromotion } from './offers/extractPromotion';
@@ -42,7 +42,7 @@ function readAmounts(lines: TagLine[], currency: TagCurrency) {
   let amounts = inferDeposits(applyCaptions(inlineAmounts, captions));
   amounts = checkUnitPrices(amounts, tokens, sizes, currency);
   amounts = checkReductions(amounts, tokens);
-  amounts = checkYenTax(amounts, currency);
+  amounts = checkAddedTax(amounts, lines, currency);
   return { tokens, amounts, captions, sizes };
 }
 

@@ -95,6 +95,9 @@ type RoleTerm =
   | 'excluded'
   | 'fee'
   | 'tax'
+  | 'withoutTax'
+  /** Says so without naming the tax: "TTC". */
+  | 'withTax'
   | 'threshold'
   | 'previous'
   /** The EU's "lowest price of the last 30 days". */

@@ -53,6 +53,23 @@ describe('other numbers on the tag', () => {
     );
   });
 
+  test.each([
+    ['£', 'Rice | 10.50@60 | 12.60 (inc. VAT)', [1260, 1050]],
+    ['£', 'Rice | £10.50 ex VAT@60 | £12.60 | inc VAT', [1260, 1050]],
+    ['€', 'Riz | 10,50 € HT@60 | 11,08 € TTC', [1108, 1050]],
+    ['€', 'Reis | netto | 10,50@60 | inkl. MwSt. 11,24', [1124, 1050]],
+    ['€', 'Arroz | 10,50 €@60 | sin IVA | 11,55 € con IVA', [1155, 1050]],
+    ['€', 'Rijst | 10,50@60 | 11,45 incl. btw', [1145, 1050]],
+    ['€', 'Reis | 4,99@60 | 5,99 | inkl. MwSt.', [499, 599]],
+    ['€', 'Reis | 4,99@60 | statt 5,99 inkl. MwSt.', [499, 599]],
+    ['€', 'Riz | 5,99 € TTC | 4,99 €@60 | TTC', [499, 599]],
+    ['€', 'Reis | Netto | 4,99@60 | 5,99', [499, 599]],
+    ['$', 'Rice | $4.99 plus tax@60 | $5.99', [499, 599]],
+    ['£', 'Rice | £4.99 ex VAT@60 | £5.99 ex VAT', [499, 599]],
+  ])('%s: tax wording orders "%s"', (currency, layout, expectedAmounts) => {
+    expect(readAmounts(currency, layout)).toEqual(expectedAmounts);
+  });
+
   test('a former price decides whether digits end in cents', () => {
     expect(readAmounts('$', 'TV | $499@60 | Was $799.99')[0]).toBe(49900);
     expect(readAmounts('$', 'Tea | $499@60 | Was $7.99')[0]).toBe(499);
@@ -82,6 +99,19 @@ describe('confidence', () => {
   ])('is low with %s', (_, layout) => {
     expect(readConfidence('$', layout)).toBeLessThan(0.6);
   });
+
+  test.each([
+    ['¥', 'Tea | Green | 98@60', true],
+    ['kr', 'Egg | Large | 4590@60', true],
+    ['kr', 'Egg | Large | 459@60', false],
+    ['$ MX', 'Jabón | Neutro | 850@60', false],
+  ])(
+    '%s: the run of digits in "%s" is likely complete: %s',
+    (currency, layout, isLikely) => {
+      expect(readConfidence(currency, layout) > 0.8).toBe(isLikely);
+      expect(readConfidence(currency, layout) < 0.5).toBe(!isLikely);
+    },
+  );
 
   test('rises when the unit price agrees and falls when it does not', () => {
     const [agreeing, unchecked, disagreeing] = [

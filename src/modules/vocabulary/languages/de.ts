@@ -64,4 +64,6 @@ export const de: Vocabulary = {
   promotion: 'angebot, aktion',
   slogan: `rabatt, [a-z]*preis, billiger, gultig, herkunft,
     [a-z]*pfand, mwst, gmbh\\W*$`,
+  withoutTax: 'netto(?: preis)?, (?:zzgl|ohne) (?:\\d+ % )?{tax}',
+  withTax: 'brutto(?: preis)?',
 };

@@ -88,4 +88,5 @@ export const en: Vocabulary = {
     gift card, credit card, financing, you pay, sales tax, (?:inc|ltd)\\W*$,
     location, per {item}, per (?:100 )?{measure}, best before, use by,
     happy (?:valentine|easter|holiday|halloween)s?, merry christmas`,
+  withoutTax: '(?:excluding|plus|before) {tax}',
 };

@@ -56,4 +56,5 @@ export const es: Vocabulary = {
   meal: '(?:\\+|con) (?:bebida|refresco)',
   promotion: 'ofertas?, promo[a-z]*, aprovecha',
   slogan: 'descuento, unidad, combina[a-z]*, como quieras, precio',
+  withoutTax: '(?:sin|mas|s/) {tax}',
 };

@@ -53,4 +53,6 @@ export const fr: Vocabulary = {
   meal: '^(?:l[ea] |en )?(?:menu|formule), (?:\\+|avec) boisson',
   promotion: 'promo[a-z]*, offre',
   slogan: 'remise, prix, soldes, origine, ^soit, consommer',
+  withoutTax: 'h t(?:va)?, hors (?:taxes?|tva)',
+  withTax: 't t c, tvac',
 };

@@ -49,4 +49,5 @@ export const it: Vocabulary = {
   meal: '(?:\\+|con) (?:bibita|bevanda)',
   promotion: 'offerta',
   slogan: 'prezzo, sconto, srl\\W*$',
+  withoutTax: 'senza {tax}, {tax} esclusa',
 };

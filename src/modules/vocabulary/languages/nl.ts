@@ -45,4 +45,5 @@ export const nl: Vocabulary = {
   meal: '(?:combi|maaltijd) deal, (?:\\+|met) drankje',
   promotion: 'aanbieding, actie, bonus',
   slogan: 'korting, [a-z]*prijs, bv\\W*$',
+  withoutTax: '(?:exclusief|zonder) {tax}',
 };

@@ -48,4 +48,5 @@ export const pt: Vocabulary = {
   excluded: 'nao inclu',
   meal: '^n?o (?:menu|combo), (?:\\+|com) (?:bebida|refrigerante)',
   slogan: 'desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$',
+  withoutTax: 'sem {tax}',
 };

@@ -27,4 +27,5 @@ export const symbols: Vocabulary = {
     czk, huf, lei, ron, (?<!\\d)r[spm], inr, idr, php, aed, vnd, yen, won`,
   item: '{each}, {container}',
   slogan: '{promotion}, ^{alternative}\\s, ^m(?:in|ax) \\d',
+  withoutTax: '(?:\\+|ex[ck]?l?) (?:[\\d.,]+ % )?{tax}',
 };
