@@ -31,7 +31,9 @@ const MAX_CHARACTER_ASPECT_RATIO = 6;
 const MIN_LONG_LINE_LENGTH = 20;
 const MAX_LONG_LINE_ASPECT_RATIO = 2.8;
 const UNKNOWN_HEIGHT = 1;
-const MIN_MEDIAN_SAMPLE_SIZE = 3;
+/** Below the median, since engines miss small print but read slogans and packaging. */
+const BODY_TEXT_QUANTILE = 0.4;
+const MIN_SAMPLE_SIZE = 3;
 
 function isPositive(value: number): boolean {
   return Number.isFinite(value) && value > 0;
@@ -105,14 +107,15 @@ export function normalizeLines(
 
 /**
  * The height of ordinary text, against which a number's prominence is measured.
- * With too few heights for a median, every line counts as prominent.
+ * With too few heights, every line counts as prominent.
  */
 export function getBodyTextHeight(lines: TagLine[]): number {
   const heights = lines
     .map(line => line.height)
     .filter(height => height !== UNKNOWN_HEIGHT)
     .sort((first, second) => first - second);
-  const median =
-    heights[Math.floor((heights.length - 1) / 2)] ?? UNKNOWN_HEIGHT;
-  return heights.length < MIN_MEDIAN_SAMPLE_SIZE ? median / 2 : median;
+  const height =
+    heights[Math.floor((heights.length - 1) * BODY_TEXT_QUANTILE)] ??
+    UNKNOWN_HEIGHT;
+  return heights.length < MIN_SAMPLE_SIZE ? height / 2 : height;
 }

@@ -66,6 +66,8 @@ const createCharacterRewrites = () => [
   ),
   // The litre of "0,5 l Kasten" and "1,25-l-Flasche".
   createRewrite(/(\b\d[.,]\d\d?[ -])[1i|](?=[ -][a-z]{3})/, '$1l'),
+  // Labels cut long names off, so that "33cl" ends as "33c".
+  createRewrite(/c$(?<=[a-z]{3} ?(?:2[05]|33|44|[457]0|75)c)/, 'cl', ['€']),
   // "/KO"
   createRewrite(/\/k[oa08]?$/, '/kg'),
   // "2 F0R"

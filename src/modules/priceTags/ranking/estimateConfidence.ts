@@ -5,6 +5,7 @@ import {
   canShareTag,
   getFramingWeight,
   getTextDistance,
+  isBefore,
   isInSameRow,
 } from '../lines/textLayout';
 import { roundScore } from '../roundScore';
@@ -52,12 +53,14 @@ const LOG_ODDS = {
 };
 
 const PRICE_ENDING = /^[1-9]\d?(?:\d[59]|9\d|[58]0)$/;
+const PRINTED_CENTS = /\D\d\d$/;
 /** A competitor counts from this share of the price's score. */
 const MIN_COMPETITOR_SCORE = 0.6;
 const MIN_FORMER_PRICE_RATIO = 0.35;
 /** In ordinary print, a number is often all that was read of a tag with a larger price. */
 const MIN_PROMINENCES = { marked: 1, unmarked: 1.4, byWeight: 1.8 };
 const MIN_TALLER_RATIO = 1.2;
+const MIN_LEADING_DIGIT_RATIO = 0.6;
 
 function getRunEvidence({ form, token, amountMinor }: RankedPrice): number {
   const digits = getDigits(token.text);
@@ -106,6 +109,17 @@ function getCompetitorWeight(
   );
 }
 
+/** True when `token` touches `price` where a lost leading digit or lost cents would stand. */
+function canExtend(token: Token, price: Token): boolean {
+  return (
+    isInSameRow(token, price) &&
+    getTextDistance(token, price) === 0 &&
+    (isBefore(token, price)
+      ? token.height >= price.height * MIN_LEADING_DIGIT_RATIO
+      : !PRINTED_CENTS.test(price.text))
+  );
+}
+
 function hasUnreadDigits(
   { token: price }: RankedPrice,
   { amounts, tokens }: ConfidenceSources,
@@ -122,7 +136,7 @@ function hasUnreadDigits(
       token !== price &&
       (token.height > price.height * MIN_TALLER_RATIO
         ? getTextDistance(token, price) < 1
-        : isInSameRow(token, price) && getTextDistance(token, price) === 0),
+        : canExtend(token, price)),
   );
 }
 
@@ -144,6 +158,8 @@ export function estimateConfidence(
     former =>
       former.label === 'previous' &&
       isExplicitAmount(former) &&
+      // Beside "$1.79", the "51.99" is a misread "$1.99".
+      (former.token.marker || !price.token.marker) &&
       price.amountMinor / getUnitCount(price) <
         former.amountMinor * MIN_FORMER_PRICE_RATIO,
   );

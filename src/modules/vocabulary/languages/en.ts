@@ -27,7 +27,7 @@ export const en: Vocabulary = {
   savingSuffix: 'off, savings?$, discount$, coupon, {reward}',
   reward: 'rebate, cash back, gift card, voucher, earn, extra bucks',
   instalmentPrefix: 'emi',
-  instalmentSuffix: 'monthly',
+  instalmentSuffix: 'monthly, mo',
   unitPriceLabel: 'unit price(?!.*(?:price|pay)), unit cost',
   deposit: 'deposit, dep(?![a-z]), crv, drs, re-turn, (?:ca )?redemption value',
   fee: 'plus tax, fee, shipping, delivery',
