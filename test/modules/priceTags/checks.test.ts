@@ -83,6 +83,7 @@ describe('confidence', () => {
     'Milk | 3 for $5@60 | $1.89 each',
     'Milk | 2.50@60 | with card | Regular price 3.00',
     'Apples | Loose | $1.99/lb@60',
+    'Milk | $1.49@60 | Was 51.89',
   ])('is high for "%s"', layout => {
     expect(readConfidence('$', layout)).toBeGreaterThan(0.9);
   });
@@ -112,6 +113,16 @@ describe('confidence', () => {
       expect(readConfidence(currency, layout) < 0.5).toBe(!isLikely);
     },
   );
+
+  test.each([
+    ['a small number before the price', createLine('6', 20, 90, 50), true],
+    ['a number after its cents', createLine('12', 20, 218, 50), true],
+    ['a digit of equal height before it', createLine('1', 60, 72, 50), false],
+  ])('depends on whether %s could belong to it', (_, line, isHigh) => {
+    const lines = [createLine('Milk', 20), createLine('2.99', 60, 100, 50)];
+    const [{ confidence }] = readTag('$', [...lines, line]).candidates;
+    expect(confidence > 0.9).toBe(isHigh);
+  });
 
   test('rises when the unit price agrees and falls when it does not', () => {
     const [agreeing, unchecked, disagreeing] = [

@@ -40,6 +40,17 @@ describe('suggested name', () => {
     ['$', 'Tea | 2.99@60', 'Tea'],
     ['$', '2.99@60 | OAEK', null],
     ['$', 'Happy Easter@40 | 2.99@60', null],
+    ['$', 'Happy@40 | Easter@40 | 2.99@60', null],
+    ['$', 'Exp Jun 12, 2027 | 2.99@60', null],
+    [
+      '$',
+      'ORCHAPD | ORCHARD DRY | CIDER CAN | 2.99@60',
+      'ORCHARD DRY CIDER CAN',
+    ],
+    ['R$', 'SABONETE@38 | LAVANDA 90G | 2,99@60', 'SABONETE LAVANDA 90G'],
+    ['R$', 'Economize mais | ARROZ BRANCO | 2,99@60', 'ARROZ BRANCO'],
+    ['₺', 'KAGIT HAVLU | INDIRIMLI FIYAT | 29.90@60', 'KAGIT HAVLU'],
+    ['€', 'Ice Tea Lemon 33C | 1,90@30', 'Ice Tea Lemon 33C'],
     ['$', '2.99@60 | Or with your store account', null],
     ['$', '2.99@60 | Min 24 | 408215', null],
   ])('%s: %s', (symbol, layout, expectedName) => {
@@ -55,6 +66,21 @@ describe('suggested name', () => {
       packageSize: { amount: 250 },
       gtin: '04006381333931',
     });
+  });
+
+  test.each([
+    ['is indented', createLine('RASPBERRY JAM', 20, 50, 21)],
+    [
+      'has more padding',
+      { ...createLine('RASPBERRY JAM', 20, 0, 21), height: 35 },
+    ],
+  ])('includes a second line that %s', (_, secondLine) => {
+    const lines = [
+      createLine('HILL FARM', 20),
+      secondLine,
+      createLine('2.99', 60, 0, 70),
+    ];
+    expect(readTag('$', lines).suggestedName).toBe('HILL FARM RASPBERRY JAM');
   });
 
   test('ignores text far from the price', () => {

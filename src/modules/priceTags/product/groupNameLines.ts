@@ -1,23 +1,59 @@
+import { distance } from 'fastest-levenshtein';
 import { getCenter, getGaps, mergeFrames } from '../../geometry/frames';
+import { createShapeKey } from '../../products/nameMatching';
 import type { TagLine } from '../lines/normalizeLines';
 import type { NameLine } from './nameLines';
 
 const MAX_NAME_LINE_COUNT = 3;
 /** Multiples of a line's height, within which another line continues it. */
 const MAX_LINE_GAP = 0.7;
+const MAX_UNALIGNED_GAP = 0.15;
 const MAX_MISALIGNMENT = 1.2;
 const MAX_ROW_OFFSET = 0.4;
 const MAX_HEIGHT_RATIO = 1.6;
+/** A heading of one word needs the smaller line below it. */
+const MAX_HEADING_RATIO = 2;
+/** As a share of the narrower line. */
+const MIN_UNALIGNED_OVERLAP = 0.4;
+const MAX_PITCH_RATIO = 1.25;
+const MAX_MISREAD_RATIO = 0.3;
+
+function getRatio(first: number, second: number): number {
+  return Math.max(first / second, second / first);
+}
+
+/** Compares the mean width of a character. False without frames. */
+function hasEqualPitch(line: TagLine, next: TagLine): boolean {
+  const getPitch = ({ frame, printedText }: TagLine) =>
+    (frame?.width ?? NaN) / printedText.length;
+  return getRatio(getPitch(line), getPitch(next)) <= MAX_PITCH_RATIO;
+}
+
+/** An engine's padding varies a line's height far more than its width. */
+function hasSimilarPrint(line: TagLine, next: TagLine): boolean {
+  const isHeading =
+    line.height > next.height && !line.printedText.includes(' ');
+  const maxRatio = isHeading ? MAX_HEADING_RATIO : MAX_HEIGHT_RATIO;
+  return (
+    getRatio(line.height, next.height) <= maxRatio || hasEqualPitch(line, next)
+  );
+}
 
 /** The position of `next` relative to `line`, in line heights. Null for unlike print. */
 function getOffsets(line: TagLine, next: TagLine) {
   const height = Math.min(line.height, next.height);
-  if (Math.max(line.height, next.height) > height * MAX_HEIGHT_RATIO) {
+  if (!hasSimilarPrint(line, next)) {
     return null;
   }
   if (!line.frame || !next.frame) {
     const offsetY = next.lineIndex - line.lineIndex;
-    return { offsetY, gapX: 0, gapY: offsetY - 1, misalignment: 0 };
+    return {
+      offsetY,
+      gapX: 0,
+      gapY: offsetY - 1,
+      misalignment: 0,
+      overlapRatio: 1,
+    };
   }
   const center = getCenter(line.frame);
   const nextCenter = getCenter(next.frame);
@@ -26,6 +62,7 @@ function getOffsets(line: TagLine, next: TagLine) {
     offsetY: (nextCenter.y - center.y) / height,
     gapX: gaps.x / height,
     gapY: gaps.y / height,
+    overlapRatio: -gaps.x / Math.min(line.frame.width, next.frame.width),
     misalignment:
       Math.min(
         Math.abs(line.frame.left - next.frame.left),
@@ -43,14 +80,22 @@ function continuesRow(line: TagLine, next: TagLine): boolean {
   );
 }
 
-/** True when `next` is directly below `line`, and aligned left or centred with it. */
+function isUpperCase({ printedText }: TagLine): boolean {
+  return !/[a-z]{3}/.test(printedText);
+}
+
+/** True when `next` is directly below `line`: aligned with it, or touching it in equal print. */
 function continuesBlock(line: TagLine, next: TagLine): boolean {
   const offsets = getOffsets(line, next);
-  return (
-    offsets !== null &&
-    offsets.gapY < MAX_LINE_GAP &&
-    offsets.misalignment < MAX_MISALIGNMENT
-  );
+  if (!offsets) {
+    return false;
+  }
+  return offsets.misalignment < MAX_MISALIGNMENT
+    ? offsets.gapY < MAX_LINE_GAP
+    : offsets.gapY < MAX_UNALIGNED_GAP &&
+        offsets.overlapRatio > MIN_UNALIGNED_OVERLAP &&
+        hasEqualPitch(line, next) &&
+        isUpperCase(line) === isUpperCase(next);
 }
 
 function chainLines(
@@ -79,9 +124,21 @@ function joinRow(line: NameLine, next: NameLine): NameLine {
   return {
     ...line,
     printedText: `${line.printedText} ${next.printedText}`,
+    text: `${line.text} ${next.text}`,
     frame: line.frame && next.frame && mergeFrames(line.frame, next.frame),
     rating: Math.min(line.rating, next.rating),
   };
+}
+
+/** A tag can print the brand above a name that starts with it. */
+function isRepeatedIn(row: NameLine, next: NameLine | undefined): boolean {
+  const key = createShapeKey(row.printedText);
+  const nextKey = createShapeKey(next?.printedText ?? '');
+  return (
+    nextKey.includes(key) ||
+    distance(key, nextKey.slice(0, key.length)) <=
+      key.length * MAX_MISREAD_RATIO
+  );
 }
 
 /** Joins the pieces of each row, and returns the first rows of each block of text. */
@@ -90,6 +147,8 @@ export function groupNameLines(lines: NameLine[]): NameLine[][] {
     row.reduce(joinRow),
   );
   return chainLines(rows, 'top', continuesBlock).map(block =>
-    block.slice(0, MAX_NAME_LINE_COUNT),
+    block
+      .filter((row, index) => !isRepeatedIn(row, block[index + 1]))
+      .slice(0, MAX_NAME_LINE_COUNT),
   );
 }

@@ -22,7 +22,7 @@ const DEFECTS: [pattern: RegExp, weight: number][] = [
     0.5,
   ],
   // An item number or a date.
-  [/\d{5}|\d[/.]\d\d[/.]\d/, 0.35],
+  [/\d{5}|\d[/.]\d\d[/.]\d|\d, ?20\d\d/, 0.35],
   // Scattered letters.
   [/(?:\b[A-Za-z]{1,2} ){2}|\b[A-Z] [A-Z]$/, 0.7],
   // An unpronounceable run.
@@ -30,12 +30,21 @@ const DEFECTS: [pattern: RegExp, weight: number][] = [
   // The cut-off end of a word, or the rest of a sentence.
   [/^[a-z]/, 0.7],
   // A sentence, a field or a bullet point.
-  [/(?: [a-z]+){4}[.,;]|[a-z][:;]|[A-Z]:\d|^[•·>]/, 0.4],
+  [
+    /(?: [a-z]+){4}[.,;]| [a-z']+ [a-z]{5,}[.!]$|[a-z][:;]|[A-Z]:\d|^[•·>]/,
+    0.4,
+  ],
 ];
 
 const getSloganPattern = createLazyValue(
   () => new RegExp(compilePhrases(['{slogan}'])),
 );
+
+/** True when `lines` consist mostly of a slogan that no single one contains. */
+export function isSplitSlogan(lines: TagLine[]): boolean {
+  const text = lines.map(line => line.text).join(' ');
+  return (getSloganPattern().exec(text)?.[0].length ?? 0) * 2 > text.length;
+}
 
 export function countLetters(text: string): number {
   return text.match(LETTERS)?.length ?? 0;

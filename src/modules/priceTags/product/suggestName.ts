@@ -16,6 +16,7 @@ import { groupNameLines } from './groupNameLines';
 import {
   cleanNameText,
   countLetters,
+  isSplitSlogan,
   rateNameLine,
   type NameLine,
 } from './nameLines';
@@ -45,7 +46,7 @@ const MAX_NAME_LENGTH = 90;
 /** Each further letter adds less evidence, and little beyond twice this count. */
 const TYPICAL_LETTER_COUNT = 14;
 /** As a share of the price's height. Smaller is small print; much larger is packaging. */
-const TYPICAL_HEIGHTS = { min: 0.3, max: 0.9 };
+const TYPICAL_HEIGHTS = { min: 0.25, max: 0.9 };
 const WEIGHTS = {
   belowPrice: 0.8,
   withoutSize: 0.8,
@@ -53,6 +54,8 @@ const WEIGHTS = {
   /** Illegible print usually yields one short run of letters. */
   singleWord: 0.8,
 };
+/** In heights of the price. A block this far away scores half. */
+const HALF_SCORE_DISTANCE = 3.5;
 const MAX_ITEM_NUMBER_DISTANCE = 2.5;
 const MIN_SCORE = 0.22;
 
@@ -101,7 +104,7 @@ function scoreBlock(
   return (
     Math.sqrt(1 - Math.exp(-letterCount / TYPICAL_LETTER_COUNT)) *
     Math.min(1, height / TYPICAL_HEIGHTS.min, TYPICAL_HEIGHTS.max / height) *
-    (1 / (1 + (distance / 2.5) ** 2)) *
+    (1 / (1 + (distance / HALF_SCORE_DISTANCE) ** 2)) *
     Math.sqrt(getMean(line => getFramingWeight(line, framingBox))) *
     (block.every(line => isBelow(line, price)) ? WEIGHTS.belowPrice : 1) *
     (sizes.some(({ line }) => isNear(line, 1)) ? 1 : WEIGHTS.withoutSize) *
@@ -154,6 +157,7 @@ export function suggestName(
 ): { text: string; lines: TagLine[]; score: number } | null {
   const anchors = listAnchors(sources);
   const [best] = groupNameLines(listNameLines(anchors, sources))
+    .filter(lines => lines.length === 1 || !isSplitSlogan(lines))
     .map(lines => ({
       lines,
       score: roundScore(scoreBlock(lines, anchors, sources)),

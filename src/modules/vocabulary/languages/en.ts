@@ -87,6 +87,7 @@ export const en: Vocabulary = {
     ^(?:assorted|selected|all) varieties, while, thank, ^per, www, code,
     gift card, credit card, financing, you pay, sales tax, (?:inc|ltd)\\W*$,
     location, per {item}, per (?:100 )?{measure}, best before, use by,
-    happy (?:valentine|easter|holiday|halloween)s?, merry christmas`,
+    happy (?:valentine|easter|holiday|halloween)s?, merry christmas, saves,
+    ^exp, made with(?:out)?`,
   withoutTax: '(?:excluding|plus|before) {tax}',
 };

@@ -57,6 +57,7 @@ export const otherLanguages: Record<string, Vocabulary> = {
   },
   tr: {
     price: 'fiyat',
+    slogan: 'fiyat[a-z]*, indirim[a-z]*, kdv, mense, tarihi, uretim',
   },
   ru: {
     kilogram: 'кг',

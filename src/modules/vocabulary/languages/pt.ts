@@ -47,6 +47,7 @@ export const pt: Vocabulary = {
   cheapest: 'mais barat[ao]',
   excluded: 'nao inclu',
   meal: '^n?o (?:menu|combo), (?:\\+|com) (?:bebida|refrigerante)',
-  slogan: 'desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$',
+  slogan: `desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$,
+    economiz[a-z]+, compr(?:e|ar(?: bem)?), aproveite, ^ou n[oa]`,
   withoutTax: 'sem {tax}',
 };
