@@ -70,6 +70,16 @@ describe('other numbers on the tag', () => {
     expect(readAmounts(currency, layout)).toEqual(expectedAmounts);
   });
 
+  test.each([
+    ['Saft | 24@60 | 49.80', 2490],
+    ['Saft | 24@60 | 99.60/l', 2490],
+    ['Saft | 24@60 | 48.00', 2400],
+    ['Saft | 24@60 | 61.30', 2400],
+    ['Saft | kr 24@60 | 49.80', 2400],
+  ])('without a size, "%s" costs %i', (layout, amountMinor) => {
+    expect(readAmounts('kr', layout)[0]).toBe(amountMinor);
+  });
+
   test('a former price decides whether digits end in cents', () => {
     expect(readAmounts('$', 'TV | $499@60 | Was $799.99')[0]).toBe(49900);
     expect(readAmounts('$', 'Tea | $499@60 | Was $7.99')[0]).toBe(499);

@@ -11,7 +11,7 @@ import { canShareTag } from '../lines/textLayout';
 import type { PrintedSize } from '../product/findSizes';
 import type { TagCurrency } from '../tagCurrency';
 import { readRate, type Rate } from './readRate';
-import { derivePrice, repairPrice } from './repairPrice';
+import { derivePrice, repairPrice, restoreCents } from './repairPrice';
 
 /** What a unit price can refer to. Cents per ounce equal dollars per 100 ounces. */
 const METRIC_BASES = { g: [1000, 100], ml: [1000, 100], count: [1] };
@@ -63,9 +63,6 @@ export function checkUnitPrices(
   sizes: PrintedSize[],
   currency: TagCurrency,
 ): Amount[] {
-  if (sizes.length === 0) {
-    return amounts;
-  }
   const rates = tokens.flatMap(
     token =>
       readRate(
@@ -112,10 +109,15 @@ export function checkUnitPrices(
     if (agreement) {
       return amount.context ? amount : assignRole(amount, 'unitPrice');
     }
-    return amount === prices[0] &&
-      agreements.length === 0 &&
-      getUnitCount(amount) === 1
+    if (
+      amount !== prices[0] ||
+      agreements.length > 0 ||
+      getUnitCount(amount) > 1
+    ) {
+      return amount;
+    }
+    return sizes.length > 0
       ? repairPrice(amount, listRates(amount), listSizes(amount), currency)
-      : amount;
+      : restoreCents(amount, listRates(amount));
   });
 }

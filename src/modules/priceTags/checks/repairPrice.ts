@@ -8,6 +8,9 @@ import type { TagCurrency } from '../tagCurrency';
 import type { Rate } from './readRate';
 
 const MAX_UNIT_PRICE_PROMINENCE = 1.3;
+/** In kilograms or litres. */
+const COMMON_SIZE_FACTORS = [1, 0.5, 0.25, 0.75, 1.5, 2];
+const TYPICAL_CENTS = [49, 50, 90, 95, 99];
 
 /**
  * True when one misreading of `price` explains why it differs from `rate` × `factor`.
@@ -69,6 +72,27 @@ function findLostInteger(
           isExact && String(valueMinor).slice(1) === token.text,
       )
     : undefined;
+}
+
+/**
+ * "19" beside 39.80 is what remains of 19.90, the price of half a kilogram or
+ * litre. For tags whose size was not read.
+ */
+export function restoreCents(price: Amount, rates: Rate[]): Amount {
+  const wholeMinor = getLikeliestValue(price);
+  const valueMinor = rates
+    .filter(({ token }) => /\D\d\d$/.test(token.text))
+    .flatMap(rate =>
+      COMMON_SIZE_FACTORS.map(factor => rate.valueMinor * factor),
+    )
+    .find(value => TYPICAL_CENTS.includes(value - wholeMinor));
+  return valueMinor && price.form.maxProminence
+    ? {
+        ...price,
+        valuesMinor: [valueMinor, wholeMinor],
+        checkResult: 'derived',
+      }
+    : price;
 }
 
 /** Replaces or doubts a `price` that is not a labelled unit price times the size. */

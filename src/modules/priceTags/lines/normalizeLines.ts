@@ -114,8 +114,9 @@ export function getBodyTextHeight(lines: TagLine[]): number {
     .map(line => line.height)
     .filter(height => height !== UNKNOWN_HEIGHT)
     .sort((first, second) => first - second);
-  const height =
-    heights[Math.floor((heights.length - 1) * BODY_TEXT_QUANTILE)] ??
-    UNKNOWN_HEIGHT;
-  return heights.length < MIN_SAMPLE_SIZE ? height / 2 : height;
+  const [lowest = UNKNOWN_HEIGHT] = heights;
+  const index = Math.floor((heights.length - 1) * BODY_TEXT_QUANTILE);
+  return heights.length < MIN_SAMPLE_SIZE
+    ? lowest / 2
+    : (heights[Math.max(1, index)] ?? lowest);
 }
