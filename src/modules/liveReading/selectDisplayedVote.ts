@@ -1,15 +1,28 @@
 import { listTerms } from './mergeReadings';
-import { hasSimilarText, hasVisibleName, isSameTag } from './tagIdentity';
+import {
+  hasSimilarText,
+  hasVisibleName,
+  isSameTag,
+  MIN_DISTINCT_CONFIDENCE,
+} from './tagIdentity';
 import type { FrameReading, VoteResult } from './types';
-import { getPriceMinor } from './voteOnReadings';
+import { getPriceMinor, isPartialPrice } from './voteOnReadings';
 
 /** One blurred frame does not clear the panel. */
 const MAX_MISSING_FRAMES = 2;
 
+function hasOtherPrice(frame: FrameReading, reading: FrameReading): boolean {
+  const [price] = frame.candidates;
+  return (
+    price !== undefined &&
+    price.confidence >= MIN_DISTINCT_CONFIDENCE &&
+    price.amountMinor !== getPriceMinor(reading) &&
+    !isPartialPrice(price.amountMinor, reading)
+  );
+}
+
 function isInView(reading: FrameReading, frames: FrameReading[]): boolean {
   const latest = frames.at(-1);
-  const hasOtherPrice = (frame: FrameReading) =>
-    ![undefined, getPriceMinor(reading)].includes(getPriceMinor(frame));
   if (latest && getPriceMinor(latest) && !isSameTag(reading, latest)) {
     return false;
   }
@@ -19,7 +32,7 @@ function isInView(reading: FrameReading, frames: FrameReading[]): boolean {
       frame =>
         frame.textKey !== '' &&
         hasSimilarText(reading, frame) &&
-        !hasOtherPrice(frame),
+        !hasOtherPrice(frame, reading),
     );
 }
 

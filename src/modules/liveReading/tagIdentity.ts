@@ -21,7 +21,8 @@ const TOLERANCES = {
     sizePattern: /^\d[\d.,]*/,
   },
 };
-const MIN_DISTINCT_CONFIDENCE = 0.7;
+/** A less certain price is more likely misread than another tag's. */
+export const MIN_DISTINCT_CONFIDENCE = 0.7;
 
 /** Ignores case, accents, spaces, punctuation and look-alike characters. */
 export function createTextKey(
@@ -60,11 +61,15 @@ function containsWord(
   const size = sizePattern.exec(word)?.[0];
   const wordKey = createShapeKey(size ?? word);
   const maxErrorCount = Math.round(wordKey.length * maxMisreadRatio) || 1;
+  // Engines drop narrow letters, so the text can be shorter than the word.
+  const lengths = [wordKey.length, wordKey.length - maxErrorCount];
   return (
     textKey.includes(wordKey) ||
     (!size &&
-      listSubstrings(textKey, wordKey.length).some(
-        text => distance(text, wordKey) <= maxErrorCount,
+      lengths.some(length =>
+        listSubstrings(textKey, length).some(
+          text => distance(text, wordKey) <= maxErrorCount,
+        ),
       ))
   );
 }

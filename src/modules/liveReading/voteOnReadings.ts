@@ -46,6 +46,17 @@ function isFragment(amountMinor: number, priceMinor: number): boolean {
   );
 }
 
+/** True when `reading` shows that `priceMinor` is conditional or a fragment. */
+export function isPartialPrice(
+  priceMinor: number,
+  reading: FrameReading,
+): boolean {
+  return (
+    listConditionalAmounts(reading).includes(priceMinor) ||
+    isFragment(priceMinor, getPriceMinor(reading) ?? 0)
+  );
+}
+
 /** One tally per preselected price, heaviest first. */
 function countVotes(readings: FrameReading[]) {
   const sumWeights = (voters: FrameReading[]) =>
@@ -56,10 +67,7 @@ function countVotes(readings: FrameReading[]) {
         reading => getPriceMinor(reading) === priceMinor,
       );
       const completeReadings = readings.filter(
-        other =>
-          !voters.includes(other) &&
-          (listConditionalAmounts(other).includes(priceMinor) ||
-            isFragment(priceMinor, getPriceMinor(other) ?? 0)),
+        other => !voters.includes(other) && isPartialPrice(priceMinor, other),
       );
       const weight = sumWeights(voters);
       const isPartial =

@@ -151,6 +151,21 @@ describe('selectDisplayedVote', () => {
     ).toEqual([null, 129, 129, 129, 129, null]);
   });
 
+  test.each([
+    ['its card price', 'Olive oil | Extra virgin | $6.50@60'],
+    ['a fragment', 'Olive oil | Extra virgin | $8@60'],
+    ['an uncertain number', 'Olive oil | Extra virgin | 65@60'],
+  ])('stays while frames of the tag read only %s', (_title, partial) => {
+    const whole =
+      'Olive oil | Extra virgin | Member price | $6.50@60 | Regular price $8.25';
+    expect(listDisplayedPrices(whole, whole, partial, partial)).toEqual([
+      null,
+      825,
+      825,
+      825,
+    ]);
+  });
+
   test('clears at the first frame of another tag', () => {
     expect(listDisplayedPrices(MILK, MILK, COFFEE, COFFEE)).toEqual([
       null,
@@ -160,14 +175,17 @@ describe('selectDisplayedVote', () => {
     ]);
   });
 
-  test('a misread letter does not change the panel', () => {
-    const votes = listDisplayedVotes(
-      COFFEE,
-      COFFEE,
-      'Grouna coffee 500 g | $6.49@60',
-    );
-    expect(votes[2]).toBe(votes[1]);
-  });
+  test.each(['Grouna', 'Grond'])(
+    'the misread "%s" does not change the panel',
+    word => {
+      const votes = listDisplayedVotes(
+        COFFEE,
+        COFFEE,
+        `${word} coffee 500 g | $6.49@60`,
+      );
+      expect(votes[2]).toBe(votes[1]);
+    },
+  );
 
   test('follows a shorter name at the same price', () => {
     const [chocolate, plain] = [
