@@ -45,6 +45,8 @@ const SAVING = [
 const ORDINAL_LINK =
   '(?: {item}|[ ][a-z]+(?=[ ]))?(?: {bought}| {savingPrefix}| [a-z]{1,4}(?=[ ])){0,3} [a-z=]{0,3}';
 const NO_UNIT = '(?![ .]?(?:{measure}|{item}|x|in)\\b)';
+/** "Yogur 6+2 gratis" states the content of one pack. */
+const NO_BONUS_PACK = '(?!(?=[6-9]|1\\d)(?<=[a-z][ ]?)(?<!{promotion}[ ]?))';
 const FIXED_PRICE = '(?:{multiBuy}|{average}|a|at)? {current}? <amount>';
 
 /** Every phrase of `firstParts` beside every one of `secondParts`, in both orders. */
@@ -109,7 +111,7 @@ export const PROMOTION_RULES: PromotionRule[] = [
   // "Buy 2 get 1 free", "2 achetés + 1 offert", "1+1", "B1G1 50%", "BOGO"
   {
     phrases: [
-      '<count> \\+ <otherCount> (?:{item}|a|aan)? <reduction>',
+      `${NO_BONUS_PACK}<count> \\+ <otherCount> (?:{item}|a|aan)? <reduction>`,
       `${BUY}…{get} <otherCount>(?:…<reduction>)?`,
       ...combinePhrases(
         [BUY, BOUGHT],
@@ -127,9 +129,12 @@ export const PROMOTION_RULES: PromotionRule[] = [
         percent,
       ),
   },
-  // "Buy 6, save 25%", "-25% ab 2 Stück"
+  // "Buy 6, save 25%", "-25% ab 2 Stück", "2 stuks 25% korting"
   {
-    phrases: combinePhrases(CONDITION, ['<percent>']),
+    phrases: [
+      ...combinePhrases(CONDITION, ['<percent>']),
+      '(?<!.)<count> {item}[ :]*<percent> (?:{of} )?{savingPrefix}',
+    ],
     isCaption: true,
     createPromotion: ({ count = 0, percent = 0 }) =>
       createTier(count, (priceMinor, fractionDigits) =>
