@@ -71,6 +71,7 @@ function countVotes(readings: FrameReading[]) {
       );
       const weight = sumWeights(voters);
       const isPartial =
+        completeReadings.some(({ isConfirmed }) => isConfirmed) ||
         sumWeights(completeReadings) >= weight * MIN_COMPLETE_RATIO;
       return { voters, weight: weight * (isPartial ? PARTIAL_WEIGHT : 1) };
     })

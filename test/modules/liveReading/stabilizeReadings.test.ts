@@ -142,6 +142,12 @@ describe('stabilizeReadings', () => {
       amounts: [825, 650],
     });
   });
+
+  test('frames that miss the price with tax do not confirm the one before tax', () => {
+    const netOnly = 'Paper plates | $10.50@60';
+    const whole = `${netOnly} | $12.60 inc. VAT`;
+    expect(stabilize(whole, netOnly, netOnly, netOnly).amounts[0]).toBe(1260);
+  });
 });
 
 describe('selectDisplayedVote', () => {

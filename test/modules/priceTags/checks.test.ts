@@ -11,6 +11,7 @@ describe('other numbers on the tag', () => {
     ['£', 'Soup 400g | £1.99@60 | 49.8p per 100g', 199],
     ['£', 'Bar 50G | £2.85@60 | £57 per kg', 285],
     ['$', 'Granola 11 oz | 4.99@60 | 45.36', 499],
+    ['$', 'Butter 250 g | 549@60 | 2.1960/100G', 549],
     ['kr', 'Kaffe 500 g | 390@60 | 780,00/kg', 39000],
     ['$', 'Soap | 19.99 | -4.00 | 15.99@60', 1599],
     ['€', 'Tee | -33% | 2.99 | 1.99@60', 199],
@@ -56,6 +57,7 @@ describe('other numbers on the tag', () => {
   test.each([
     ['£', 'Rice | 10.50@60 | 12.60 (inc. VAT)', [1260, 1050]],
     ['£', 'Rice | £10.50 ex VAT@60 | £12.60 | inc VAT', [1260, 1050]],
+    ['£', 'Rice | 10.50@60 | 1260 (nc VAT)', [1260, 1050]],
     ['€', 'Riz | 10,50 € HT@60 | 11,08 € TTC', [1108, 1050]],
     ['€', 'Reis | netto | 10,50@60 | inkl. MwSt. 11,24', [1124, 1050]],
     ['€', 'Arroz | 10,50 €@60 | sin IVA | 11,55 € con IVA', [1155, 1050]],
@@ -80,6 +82,10 @@ describe('other numbers on the tag', () => {
     expect(readAmounts('kr', layout)[0]).toBe(amountMinor);
   });
 
+  test('a unit price that lost its mark does not multiply the price by 100', () => {
+    expect(readAmounts('$', 'Butter 250 g | 549@60 | 21960/100G')[0]).toBe(549);
+  });
+
   test('a former price decides whether digits end in cents', () => {
     expect(readAmounts('$', 'TV | $499@60 | Was $799.99')[0]).toBe(49900);
     expect(readAmounts('$', 'Tea | $499@60 | Was $7.99')[0]).toBe(499);
@@ -94,6 +100,7 @@ describe('confidence', () => {
     'Milk | 2.50@60 | with card | Regular price 3.00',
     'Apples | Loose | $1.99/lb@60',
     'Milk | $1.49@60 | Was 51.89',
+    'Lemon soda 0.33@28 | Glass | Cold | 1.49@30',
   ])('is high for "%s"', layout => {
     expect(readConfidence('$', layout)).toBeGreaterThan(0.9);
   });
@@ -114,6 +121,7 @@ describe('confidence', () => {
   test.each([
     ['¥', 'Tea | Green | 98@60', true],
     ['kr', 'Egg | Large | 4590@60', true],
+    ['$ MX', 'Jabón | Neutro | 2400@60', true],
     ['kr', 'Egg | Large | 459@60', false],
     ['$ MX', 'Jabón | Neutro | 850@60', false],
   ])(

@@ -41,6 +41,12 @@ describe('suggested name', () => {
     ['$', '2.99@60 | OAEK', null],
     ['$', 'Happy Easter@40 | 2.99@60', null],
     ['$', 'Happy@40 | Easter@40 | 2.99@60', null],
+    ['€', '1,09@60 | MEHRWEG@50', null],
+    [
+      '$',
+      'Rice Noodles | 4x80g | Assorted | (Excl. Hot Chilli) | 2.99@60',
+      'Rice Noodles',
+    ],
     ['$', 'Exp Jun 12, 2027 | 2.99@60', null],
     [
       '$',

@@ -72,6 +72,11 @@ const getAmountForms = createLazyValue(() => [
     text => [Math.round(Number(getDigits(text)) / 10)],
     { marker: 'subunit', weight: 0 },
   ),
+  // "1.9960", a Canadian unit price
+  createForm('\\d{1,2}[.,]\\d{4}', text => readCents(text.slice(0, -2)), {
+    decimalCount: 2,
+    weight: 0,
+  }),
   // "4.850 DT", "0.475"
   createForm('\\d{0,4}[.,]\\d{3}', readPrinted, { decimalCount: 3, weight: 1 }),
   // "4850", "475": millimes or fils

@@ -10,6 +10,7 @@ const UNKNOWN_WORDS = /(?:[a-z\u0370-\u1fff\u3040-\ud7ff].*){3}|\d.*\d/;
 /** A large "349" is a price even where the engine merged other text into its line. */
 const PRICE_ENDING = /\d:?(?:\d9|9\d)$/;
 const MIN_EMBEDDED_PROMINENCE = 1.8;
+const MIN_OTHER_PRICE_HEIGHT_RATIO = 0.6;
 
 function isProminentEnough(amount: Amount): boolean {
   // "2 for" announces an amount even where the engine dropped the currency sign.
@@ -41,7 +42,7 @@ function isMoney(amount: Amount): boolean {
   );
 }
 
-/** One or two bare digits are a count or a barcode fragment beside a price half their height. */
+/** One or two bare digits are a count or a barcode fragment beside a price of comparable height. */
 function isNoiseToken({ form, token }: Amount, amounts: Amount[]): boolean {
   return (
     form.maxProminence !== undefined &&
@@ -49,7 +50,7 @@ function isNoiseToken({ form, token }: Amount, amounts: Amount[]): boolean {
       other =>
         other.form.maxProminence === undefined &&
         !other.context &&
-        other.token.height > token.height / 2,
+        other.token.height > token.height * MIN_OTHER_PRICE_HEIGHT_RATIO,
     )
   );
 }

@@ -35,7 +35,12 @@ function findAgreement(price: Amount, rates: Rate[], sizes: PrintedSize[]) {
     for (const { size, line } of sizes) {
       const isSizeItself =
         !rate.isLabelled && line.lineIndex === rate.token.lineIndex;
-      const valueMinor = price.valuesMinor.find(value =>
+      // Without a mark, the rate's own magnitude is a guess.
+      const values =
+        /\D/.test(rate.token.text) || rate.token.marker
+          ? price.valuesMinor
+          : price.valuesMinor.slice(0, 1);
+      const valueMinor = values.find(value =>
         listBases(rate, size).some(
           base =>
             (rate.isLabelled || base !== size.amount) &&

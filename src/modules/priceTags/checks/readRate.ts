@@ -14,7 +14,7 @@ export interface Rate {
   measure: PackageSize | null;
 }
 
-const RATE_TEXT = /^\d{0,5}(?:[.,:](\d{1,3}))?$/;
+const RATE_TEXT = /^\d{0,5}(?:[.,:](\d{1,4}))?$/;
 /** Fewer digits agree with a price by chance too often. */
 const MIN_UNLABELLED_DIGITS = 100;
 

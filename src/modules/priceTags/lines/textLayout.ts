@@ -66,7 +66,7 @@ export function getFramingWeight(
 ): number {
   const outsideRatio =
     frame && framingBox ? 1 - getOverlapRatio(frame, framingBox) : 0;
-  return 1 - outsideRatio ** 2 * (1 - OUTSIDE_FRAMING_BOX_WEIGHT);
+  return 1 - outsideRatio * (1 - OUTSIDE_FRAMING_BOX_WEIGHT);
 }
 
 /** True when the middle of `region` is level with `other`. False without frames. */

@@ -34,6 +34,8 @@ const createCharacterRewrites = () => [
   ]),
   // "3x R$ 19,90" is an instalment, whereas "2 x $25" is a multi-buy.
   createRewrite(/x(?<=\d ?x)(?= *r\$)/, 'x de ', ['r$']),
+  // An item number has no cents, so the "#" of "#12,90" is a currency sign.
+  createRewrite(/^#(?=\d{1,3}[.,]\d\d$)/, '¤'),
   // "S2.99"
   createRewrite(/(?<=(?<![a-z\d.,])|\dx|for)s(?=\d)|^s$/, '$', ['$']),
   // "E2", "1e99": PP-OCR has neither "£" nor "€".
@@ -106,6 +108,11 @@ const createMarkRewrites = () => [
   ),
   // The colon of "29:90" is the Swedish decimal mark.
   createRewrite(/(?<=\d):(?=\d\d)/, '.', ['kr', 'sek']),
+  // Small print loses the mark of "5.74 inc. VAT".
+  createRewrite(expandTerms('^(\\d{1,3})(?=\\d\\d\\D{1,8}{tax})'), '$1.', [
+    '£',
+    '€',
+  ]),
   // "-.99"
   createRewrite(/(?<!\d)-{1,2}(?=[.,]\d\d(?!\d))/, '0'),
 ];

@@ -30,10 +30,7 @@ const DEFECTS: [pattern: RegExp, weight: number][] = [
   // The cut-off end of a word, or the rest of a sentence.
   [/^[a-z]/, 0.7],
   // A sentence, a field or a bullet point.
-  [
-    /(?: [a-z]+){4}[.,;]| [a-z']+ [a-z]{5,}[.!]$|[a-z][:;]|[A-Z]:\d|^[•·>]/,
-    0.4,
-  ],
+  [/(?: [a-z]+){4}[.,;]| [A-Za-z]{6,}[.!]$|[a-z][:;]|[A-Z]:\d|^[•·>]/, 0.4],
 ];
 
 const getSloganPattern = createLazyValue(

@@ -53,6 +53,8 @@ const LOG_ODDS = {
 };
 
 const PRICE_ENDING = /^[1-9]\d?(?:\d[59]|9\d|[58]0)$/;
+/** "100" is often 10.00 without its last digit. */
+const SHORT_RUN = /^\d(?:\d|00)?$/;
 const PRINTED_CENTS = /\D\d\d$/;
 /** A competitor counts from this share of the price's score. */
 const MIN_COMPETITOR_SCORE = 0.6;
@@ -67,7 +69,7 @@ function getRunEvidence({ form, token, amountMinor }: RankedPrice): number {
   if (form.decimalCount === 0 && digits === token.text) {
     return LOG_ODDS.otherRun;
   }
-  if (digits.length < 3 || amountMinor % 100 === 0) {
+  if (amountMinor !== Number(digits) || SHORT_RUN.test(digits)) {
     return LOG_ODDS.otherForm;
   }
   if (PRICE_ENDING.test(digits)) {

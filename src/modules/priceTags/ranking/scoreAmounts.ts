@@ -18,7 +18,11 @@ const WEIGHTS = {
   confirmed: 1.3,
   /** North American tags print the unit price on the left, as large as the price. */
   leftOfEqualAmount: 0.8,
+  /** The "0,33" of "Lemon soda 0,33" is a size without its unit. */
+  inName: 0.6,
 };
+
+const NAME_WORDS = /[a-z]{3}\W+[a-z]{3}/;
 
 /** Multiples of the left amount's height. */
 const MAX_ROW_GAP = 0.6;
@@ -44,7 +48,11 @@ function getLayoutWeight({ token, context }: Amount, amounts: Amount[]) {
         isPrice(other) &&
         isLeftOfEqualToken(token, other.token),
     );
-  return isLeftOfPrice ? WEIGHTS.leftOfEqualAmount : 1;
+  const isInName = !context && !token.marker && NAME_WORDS.test(token.before);
+  return (
+    (isLeftOfPrice ? WEIGHTS.leftOfEqualAmount : 1) *
+    (isInName ? WEIGHTS.inName : 1)
+  );
 }
 
 /** Returns every value of every amount, highest score first. */

@@ -62,8 +62,8 @@ export const de: Vocabulary = {
   mealDeal: 'im menu, menu preis',
   meal: '^(?:als |mittags|spar)?menu, ^kombi(?:preis|angebot)?, (?:\\+|mit|inkl) getrank',
   promotion: 'angebot, aktion',
-  slogan: `rabatt, [a-z]*preis, billiger, gultig, herkunft,
-    [a-z]*pfand, mwst, gmbh\\W*$`,
+  slogan: `rabatt, [a-z]*preis, billiger, gultig, herkunft, [a-z]*pfand, mwst,
+    gmbh\\W*$, ^(?:mehr|ein)weg$`,
   withoutTax: 'netto(?: preis)?, (?:zzgl|ohne) (?:\\d+ % )?{tax}',
   withTax: 'brutto(?: preis)?',
 };
