@@ -83,10 +83,13 @@ describe('stabilizeReadings', () => {
     expect(stabilize(layout, layout, layout).status).toBe('stable');
   });
 
-  test('repeating a fragment does not confirm it', () => {
-    expect(stabilize(...Array(6).fill('Peanut butter | 35@60')).status).toBe(
-      'doubtful',
-    );
+  test.each([
+    ['a fragment', '35'],
+    ['a misread cent sign', '994'],
+    ['a multi-buy without its connector', '412'],
+  ])('repeating %s does not confirm it', (_title, digits) => {
+    const layout = `Peanut butter | ${digits}@60`;
+    expect(stabilize(...Array(6).fill(layout)).status).toBe('doubtful');
   });
 
   test('the frames of an earlier tag never change the vote on the next', () => {

@@ -27,10 +27,13 @@ const LOG_ODDS = {
   completeForm: 3.2,
   /** A run of digits that is read with typical cents: "249", "3490". */
   priceEnding: 2,
-  /** A run with other cents, or in a currency that has none to lose: "232", "98". */
-  otherRun: 1.6,
-  /** A longer run can start with a misread "$": "51099". */
-  longRun: 0.6,
+  /** A run in a currency that has no cents to lose: "98". */
+  wholeRun: 1.6,
+  /**
+   * A run with other cents can hold a misread sign or count: "994" of 99¢, "412" of
+   * 4 for $12. Every pass repeats that mistake, so six of them confirm nothing.
+   */
+  otherCents: 0.2,
   /** Any other form can be a fragment: "19", "459" of 45.90, "$6.4". */
   otherForm: -0.2,
   currencyMarker: 1.8,
@@ -52,7 +55,7 @@ const LOG_ODDS = {
   missingRegularPrice: -3,
 };
 
-const PRICE_ENDING = /^[1-9]\d?(?:\d[59]|9\d|[58]0)$/;
+const PRICE_ENDING = /^\d\d?(?:\d[59]|9[678]|[0589]0)$/;
 /** "100" is often 10.00 without its last digit. */
 const SHORT_RUN = /^\d(?:\d|00)?$/;
 const PRINTED_CENTS = /\D\d\d$/;
@@ -67,15 +70,12 @@ const MIN_LEADING_DIGIT_RATIO = 0.6;
 function getRunEvidence({ form, token, amountMinor }: RankedPrice): number {
   const digits = getDigits(token.text);
   if (form.decimalCount === 0 && digits === token.text) {
-    return LOG_ODDS.otherRun;
+    return LOG_ODDS.wholeRun;
   }
   if (amountMinor !== Number(digits) || SHORT_RUN.test(digits)) {
     return LOG_ODDS.otherForm;
   }
-  if (PRICE_ENDING.test(digits)) {
-    return LOG_ODDS.priceEnding;
-  }
-  return digits.length > 4 ? LOG_ODDS.longRun : LOG_ODDS.otherRun;
+  return LOG_ODDS[PRICE_ENDING.test(digits) ? 'priceEnding' : 'otherCents'];
 }
 
 function getFormEvidence(price: RankedPrice): number {
