@@ -47,6 +47,12 @@ describe('suggested name', () => {
       'Rice Noodles | 4x80g | Assorted | (Excl. Hot Chilli) | 2.99@60',
       'Rice Noodles',
     ],
+    ['€', '33C HOPWELL BLOND | HOPWELL | 2,99@60', '33C HOPWELL BLOND'],
+    [
+      '$',
+      'HILL FOOD MART | 12 Main St | LEEKS | NET WEIGHT | PACKED ON | TOTAL $ | 2.99@60',
+      'LEEKS',
+    ],
     ['$', 'Exp Jun 12, 2027 | 2.99@60', null],
     [
       '$',

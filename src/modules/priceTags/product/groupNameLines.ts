@@ -130,15 +130,19 @@ function joinRow(line: NameLine, next: NameLine): NameLine {
   };
 }
 
-/** A tag can print the brand above a name that starts with it. */
-function isRepeatedIn(row: NameLine, next: NameLine | undefined): boolean {
-  const key = createShapeKey(row.printedText);
-  const nextKey = createShapeKey(next?.printedText ?? '');
-  return (
-    nextKey.includes(key) ||
-    distance(key, nextKey.slice(0, key.length)) <=
-      key.length * MAX_MISREAD_RATIO
-  );
+/** A tag can print the brand on its own above or below a name that contains it. */
+function removeRepeatedRows(block: NameLine[]): NameLine[] {
+  const keys = block.map(({ printedText }) => createShapeKey(printedText));
+  return block.filter((_, index) => {
+    const key = keys[index] ?? '';
+    return ![keys[index - 1], keys[index + 1]].some(
+      (other = '') =>
+        other.length > key.length &&
+        (other.includes(key) ||
+          distance(key, other.slice(0, key.length)) <=
+            key.length * MAX_MISREAD_RATIO),
+    );
+  });
 }
 
 /** Joins the pieces of each row, and returns the first rows of each block of text. */
@@ -147,8 +151,6 @@ export function groupNameLines(lines: NameLine[]): NameLine[][] {
     row.reduce(joinRow),
   );
   return chainLines(rows, 'top', continuesBlock).map(block =>
-    block
-      .filter((row, index) => !isRepeatedIn(row, block[index + 1]))
-      .slice(0, MAX_NAME_LINE_COUNT),
+    removeRepeatedRows(block).slice(0, MAX_NAME_LINE_COUNT),
   );
 }

@@ -9,7 +9,8 @@ export interface NameLine extends TagLine {
 
 const LETTERS = /[A-Za-zÀ-ÖØ-öø-ɏͰ-ӿḀ-ỿ]/g;
 const PRONOUNCEABLE_WORD = /(?=[a-z]*[aeiouy])[a-z]{3}|[α-ωа-я]{3}/;
-const AMOUNT = /¤ ?\d|\d ?[¤¢]|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
+const AMOUNT =
+  /¤ ?\d|\d ?¤|\d¢\W*[a-z]{0,4}\W*$|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
 const MIN_LETTER_RATIO = 0.4;
 
 /** Signs that a printed line is no name or was misread, each with its weight. */
@@ -21,8 +22,8 @@ const DEFECTS: [pattern: RegExp, weight: number][] = [
     /\b[A-Za-z]?[a-z][A-Z]{2}|[A-Z]{2}(?:[a-z]+[A-Z]|[a-z]{3})|[a-z][A-Z][a-z]?[A-Z]/,
     0.5,
   ],
-  // An item number or a date.
-  [/\d{5}|\d[/.]\d\d[/.]\d|\d, ?20\d\d/, 0.35],
+  // An item number, a date or a postal code.
+  [/\d{5}|\d[/.]\d\d[/.]\d|\d, ?20\d\d|\b[A-Z]\w[A-Z] \d[A-Z]\d$/, 0.35],
   // Scattered letters.
   [/(?:\b[A-Za-z]{1,2} ){2}|\b[A-Z] [A-Z]$/, 0.7],
   // An unpronounceable run.

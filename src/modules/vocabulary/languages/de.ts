@@ -63,7 +63,7 @@ export const de: Vocabulary = {
   meal: '^(?:als |mittags|spar)?menu, ^kombi(?:preis|angebot)?, (?:\\+|mit|inkl) getrank',
   promotion: 'angebot, aktion',
   slogan: `rabatt, [a-z]*preis, billiger, gultig, herkunft, [a-z]*pfand, mwst,
-    gmbh\\W*$, ^(?:mehr|ein)weg$`,
+    gmbh\\W*$, ^(?:mehr|ein)weg$, nettogewicht, verpackt am, haltbar bis`,
   withoutTax: 'netto(?: preis)?, (?:zzgl|ohne) (?:\\d+ % )?{tax}',
   withTax: 'brutto(?: preis)?',
 };

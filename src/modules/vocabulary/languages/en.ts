@@ -88,6 +88,9 @@ export const en: Vocabulary = {
     code, gift card, credit card, financing, you pay, sales tax,
     (?:inc|ltd)\\W*$, location, per {item}, per (?:100 )?{measure}, best before,
     use by, happy (?:valentine|easter|holiday|halloween)s?, merry christmas,
-    saves, ^exp, made with(?:out)?, excl, exclud[a-z]+, ^includes`,
+    saves, ^exp, made with(?:out)?, excl, exclud[a-z]+, ^includes,
+    (?:food|super) (?:mart|market)\\W*$,
+    ^\\d+\\s[a-z]+\\s(?:st|street|rd|road|ave|avenue|blvd), net [a-z]eight,
+    pack(?:ag)?ed [o0]n, sell by, ^total [s¤]$, ^low\\W*$`,
   withoutTax: '(?:excluding|plus|before) {tax}',
 };

@@ -55,6 +55,7 @@ export const es: Vocabulary = {
   excluded: 'no inclu',
   meal: '(?:\\+|con) (?:bebida|refresco)',
   promotion: 'ofertas?, promo[a-z]*, aprovecha',
-  slogan: 'descuento, unidad, combina[a-z]*, como quieras, precio',
+  slogan: `descuento, unidad, combina[a-z]*, como quieras, precio, peso neto,
+    envasado el`,
   withoutTax: '(?:sin|mas|s/) {tax}',
 };

@@ -52,7 +52,8 @@ export const fr: Vocabulary = {
   excluded: 'non (?:compris|inclus)',
   meal: '^(?:l[ea] |en )?(?:menu|formule), (?:\\+|avec) boisson',
   promotion: 'promo[a-z]*, offre',
-  slogan: 'remise, prix, soldes, origine, ^soit, consommer',
+  slogan: `remise, prix, soldes, origine, ^soit, consommer, poids net,
+    emballe le`,
   withoutTax: 'h t(?:va)?, hors (?:taxes?|tva)',
   withTax: 't t c, tvac',
 };

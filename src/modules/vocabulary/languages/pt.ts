@@ -48,6 +48,7 @@ export const pt: Vocabulary = {
   excluded: 'nao inclu',
   meal: '^n?o (?:menu|combo), (?:\\+|com) (?:bebida|refrigerante)',
   slogan: `desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$,
-    economiz[a-z]+, compr(?:e|ar(?: bem)?), aproveite, ^ou n[oa]`,
+    economiz[a-z]+, compr(?:e|ar(?: bem)?), aproveite, ^ou n[oa],
+    cart(?:ao|oes), sem juros, a prazo`,
   withoutTax: 'sem {tax}',
 };
