@@ -12,6 +12,8 @@ export interface TagCurrency extends AmountSyntax {
   decimalCount: 0 | 2 | 3;
   /** Matches the runs of digits that more likely end in raised cents than not. */
   raisedCentsPattern: RegExp;
+  /** Chinese tags raise one digit: "219" is 21.9. */
+  hasRaisedTenths: boolean;
 }
 
 /** Currencies of countries whose tags are printed in Cyrillic. */
@@ -54,5 +56,6 @@ export function createTagCurrency(syntax: AmountSyntax): TagCurrency {
     symbol,
     decimalCount: fractionDigits && (hasThreeDecimals(syntax) ? 3 : 2),
     raisedCentsPattern: raisedCents?.pattern ?? DEFAULT_RAISED_CENTS_PATTERN,
+    hasRaisedTenths: region === 'CN',
   };
 }

@@ -107,6 +107,7 @@ describe('forms with two readings', () => {
     ['$ MX', '$150', [15000, 150]],
     ['$ MX', '$2490', [2490, 249000]],
     ['$ AR', '$2500', [250000, 2500]],
+    ['元 CN', '219', [2190, 21900]],
     ['$', '99', [99, 9900]],
     ['$', '25', [2500, 25]],
     ['kr', '3440', [3440, 344000]],
@@ -225,5 +226,28 @@ describe('amounts split into lines', () => {
   ])('applies a separate "%s"', (sign, expectedMinor) => {
     const lines = [createLine('79', 100), createLine(sign, 40, 105)];
     expect(readAmounts('$', lines)).toEqual(expectedMinor);
+  });
+});
+
+test('a former price does not take the integer of the price beside it as its cents', () => {
+  const lines = [
+    createLine('48', 66),
+    createLine('38', 60, 105),
+    createLine('49', 30, 166),
+  ];
+  expect(readAmounts('€', lines)[0]).toBe(3849);
+  expect(readAmounts('€', lines.slice(0, 2))).not.toContain(4838);
+});
+
+test('a count that took the "$" of its total is no price', () => {
+  const lines = [
+    createLine('Cola', 20),
+    createLine('10', 100, 65, 30),
+    createLine('3$', 60, 0, 35),
+    createLine('for', 36, 0, 98),
+  ];
+  expect(readTag('$', lines).candidates[0]).toMatchObject({
+    amountMinor: 1000,
+    quantity: 3,
   });
 });

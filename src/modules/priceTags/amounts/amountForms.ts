@@ -36,7 +36,13 @@ const readPrinted: AmountReader = (text, currency) => [
   readPrintedAmount(text, currency) ?? 0,
 ];
 
-const readCentsOrWhole: AmountReader = (text, { raisedCentsPattern }) => {
+const readCentsOrWhole: AmountReader = (
+  text,
+  { raisedCentsPattern, hasRaisedTenths },
+) => {
+  if (hasRaisedTenths && text.length === 3) {
+    return [...readCents(`${text}0`), ...readWhole(text)];
+  }
   const values = [...readCents(text), ...readWhole(text)];
   return raisedCentsPattern.test(text) ? values : values.reverse();
 };

@@ -6,7 +6,7 @@ import {
   mergeFrames,
 } from '../../geometry/frames';
 import type { TagLine } from '../lines/normalizeLines';
-import { isInSameRow } from '../lines/textLayout';
+import { getTextDistance, isInSameRow } from '../lines/textLayout';
 import type { TagCurrency } from '../tagCurrency';
 import { getDigits, type Token } from './extractTokens';
 
@@ -23,6 +23,9 @@ const MAX_RAISED_HEIGHT = 1.25;
 /** A marked number as tall as the integer is an amount itself: "2", "$10". */
 const MAX_MARKED_RAISED_HEIGHT = 0.85;
 const MAX_GAP = 0.75;
+/** Further apart, a number of nearly equal height is a second price. */
+const MAX_SMALL_CENTS_HEIGHT = 0.7;
+const MAX_TALL_CENTS_GAP = 0.35;
 /** The share of a digit's width that padding around adjacent frames can cover. */
 const MAX_PADDING_OVERLAP = 0.55;
 
@@ -38,9 +41,11 @@ function isRaisedPartOf(integer: Token, raised: Token): boolean {
   if (!integer.frame || !raised.frame) {
     return raised.lineIndex === integer.lineIndex + 1;
   }
+  const maxGap =
+    heightRatio > MAX_SMALL_CENTS_HEIGHT ? MAX_TALL_CENTS_GAP : MAX_GAP;
   return (
     raised.frame.left > getCenter(integer.frame).x &&
-    getGaps(integer.frame, raised.frame).x <= integer.height * MAX_GAP &&
+    getGaps(integer.frame, raised.frame).x <= integer.height * maxGap &&
     isInSameRow(raised, integer)
   );
 }
@@ -120,12 +125,21 @@ export function joinSplitAmounts(
       !NON_PRICE_SUFFIX.test(after),
   );
 
+  // Nearest first: the "38" between "48" and a raised "49" is an integer itself.
+  const pairs = integers
+    .flatMap(integer =>
+      raisedParts
+        .filter(raised => isRaisedPartOf(integer, raised))
+        .map(raised => ({
+          integer,
+          raised,
+          gap: getTextDistance(integer, raised),
+        })),
+    )
+    .sort((first, second) => first.gap - second.gap);
   const replacements = new Map<Token, Token[]>();
-  for (const integer of integers) {
-    const raised = raisedParts.find(
-      part => !replacements.has(part) && isRaisedPartOf(integer, part),
-    );
-    if (raised && !replacements.has(integer)) {
+  for (const { integer, raised } of pairs) {
+    if (!replacements.has(integer) && !replacements.has(raised)) {
       replacements.set(integer, [joinTokens(integer, raised)]).set(raised, []);
     }
   }

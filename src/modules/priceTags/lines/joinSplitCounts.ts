@@ -16,9 +16,19 @@ const MAX_DISTANCE = 0.75;
 /** More than the tags in one photo; keeps the pairwise search linear. */
 const MAX_CONNECTOR_COUNT = 10;
 
+/** An engine can attach the total's raised "$" to the count. */
+function getCountText({ text, printedText }: TagLine): string {
+  return printedText.endsWith('$') ? text.slice(0, -1) : text;
+}
+
 /** Joins the large "2" and the small "FOR" of a multi-buy into one line. */
 export function joinSplitCounts(lines: TagLine[]): TagLine[] {
-  const counts = lines.filter(({ text }) => COUNT_LINE.test(text));
+  // From the left, since the total can look like a count too.
+  const counts = lines
+    .filter(line => COUNT_LINE.test(getCountText(line)))
+    .sort(
+      (first, second) => (first.frame?.left ?? 0) - (second.frame?.left ?? 0),
+    );
   const connectors = lines.filter(
     ({ text }) => counts.length > 0 && getConnectorPattern().test(text),
   );
@@ -30,7 +40,7 @@ export function joinSplitCounts(lines: TagLine[]): TagLine[] {
         getTextDistance(line, connector) <= MAX_DISTANCE,
     );
     if (count) {
-      const text = `${count.text} ${connector.text}`;
+      const text = `${getCountText(count)} ${connector.text}`;
       replacements.set(count, []).set(connector, [{ ...connector, text }]);
     }
   }
