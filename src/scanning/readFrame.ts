@@ -8,6 +8,7 @@ import { createTextKey } from '../modules/liveReading/tagIdentity';
 import type { FrameReading } from '../modules/liveReading/types';
 import type { AmountSyntax } from '../modules/money/types';
 import { parsePriceTag } from '../modules/priceTags/parsePriceTag';
+import { mapCandidateFrames } from '../modules/priceTags/tagPricing';
 import type { RecognizedLine } from '../modules/priceTags/types';
 import type { RecognitionOptions } from '../services/priceReader';
 import type { Services } from '../services/services';
@@ -95,11 +96,7 @@ export async function readFrame(
     syntax,
     mapViewFrameToImage(framingBox, image, viewSize),
   );
-  return {
-    ...reading,
-    candidates: reading.candidates.map(({ frame, ...candidate }) => ({
-      ...candidate,
-      frame: frame && mapImageFrameToView(frame, image, viewSize),
-    })),
-  };
+  return mapCandidateFrames(reading, frame =>
+    mapImageFrameToView(frame, image, viewSize),
+  );
 }

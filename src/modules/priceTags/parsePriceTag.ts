@@ -1,4 +1,5 @@
 import { roundToStep } from '../checkout/amounts';
+import { rotateFrame } from '../geometry/rotation';
 import type { Frame } from '../geometry/types';
 import type { AmountSyntax } from '../money/types';
 import { isExplicitAmount } from './amounts/amount';
@@ -11,6 +12,7 @@ import { checkReductions } from './checks/checkReductions';
 import { checkUnitPrices } from './checks/checkUnitPrices';
 import { joinSplitCounts } from './lines/joinSplitCounts';
 import { normalizeLines, type TagLine } from './lines/normalizeLines';
+import { findTextAngle, rotateLines } from './lines/rotateLines';
 import { extractPromotion } from './offers/extractPromotion';
 import { findDeposit, inferDeposits } from './offers/findDeposit';
 import { inferMealDeals } from './offers/inferMealDeals';
@@ -24,7 +26,7 @@ import { findWeightPrices } from './ranking/findWeightPrices';
 import { rankPrices, selectPrices } from './ranking/rankPrices';
 import { scoreAmounts } from './ranking/scoreAmounts';
 import { createTagCurrency, type TagCurrency } from './tagCurrency';
-import { EMPTY_READING } from './tagPricing';
+import { EMPTY_READING, mapCandidateFrames } from './tagPricing';
 import type { PriceTagReading, RecognizedLine } from './types';
 
 interface ParseOptions {
@@ -46,7 +48,7 @@ function readAmounts(lines: TagLine[], currency: TagCurrency) {
   return { tokens, amounts, captions, sizes };
 }
 
-export function parsePriceTag(
+function parseUprightTag(
   recognizedLines: RecognizedLine[],
   { syntax, framingBox }: ParseOptions,
 ): PriceTagReading {
@@ -116,4 +118,20 @@ export function parsePriceTag(
     nameScore: name?.score ?? 0,
     isConfirmed: price?.checkResult === 'confirmed',
   };
+}
+
+/** Candidate frames are in the coordinates of `lines`, also for a tilted or sideways tag. */
+export function parsePriceTag(
+  lines: RecognizedLine[],
+  { syntax, framingBox }: ParseOptions,
+): PriceTagReading {
+  const angle = findTextAngle(lines);
+  if (angle === 0) {
+    return parseUprightTag(lines, { syntax, framingBox });
+  }
+  const reading = parseUprightTag(rotateLines(lines, -angle), {
+    syntax,
+    framingBox: framingBox && rotateFrame(framingBox, -angle),
+  });
+  return mapCandidateFrames(reading, frame => rotateFrame(frame, angle));
 }

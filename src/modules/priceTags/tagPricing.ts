@@ -1,5 +1,6 @@
 import { DEFAULT_PRICING } from '../checkout/itemPricing';
 import type { ItemPricing } from '../checkout/types';
+import type { Frame } from '../geometry/types';
 import type { PriceCandidate, PriceTagReading } from './types';
 
 export const EMPTY_READING: PriceTagReading = {
@@ -26,5 +27,18 @@ export function createTagPricing(
     offer,
     depositMinor,
     referencePriceMinor,
+  };
+}
+
+export function mapCandidateFrames<Reading extends PriceTagReading>(
+  reading: Reading,
+  mapFrame: (frame: Frame) => Frame,
+): Reading {
+  return {
+    ...reading,
+    candidates: reading.candidates.map(({ frame, ...candidate }) => ({
+      ...candidate,
+      frame: frame && mapFrame(frame),
+    })),
   };
 }

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy, sortBy } from './collections';
+import { groupBy, sortBy } from '../collections';
 import type { Row } from './rows/types';
 import { createTextKey } from './rows/words';
 

@@ -8,7 +8,7 @@ import {
 import type { ReceiptCheck } from '../../hooks/receipts/useReceiptCheck';
 import { useAmountFormatter } from '../../hooks/shared/usePreferences';
 import { useSheet } from '../../hooks/shared/useSheet';
-import { sortBy } from '../../modules/receipts/collections';
+import { sortBy } from '../../modules/collections';
 import type {
   Comparison,
   IndexedLine,

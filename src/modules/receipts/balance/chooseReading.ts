@@ -1,5 +1,5 @@
 import { sumValues } from '../../checkout/amounts';
-import { sortBy } from '../collections';
+import { sortBy } from '../../collections';
 import { getKindForSign } from '../corrections';
 import { describeLine, hasNamesBelow } from '../rows/describeLine';
 import type { Row } from '../rows/types';

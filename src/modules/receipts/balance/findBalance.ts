@@ -1,6 +1,6 @@
 import { sumValues } from '../../checkout/amounts';
 import type { MinorAmount } from '../../money/types';
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy } from '../../collections';
 import { COSTS, MAX_READING_COST, MAX_TRUSTED_COST } from './costs';
 import type { Entry } from './types';
 

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { MinorAmount } from '../../money/types';
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy } from '../../collections';
 import { EVIDENCE, getPrintedAmount, rateLabel } from './evidence';
 import { isSumRow } from './roles';
 import {

@@ -1,5 +1,5 @@
 import type { MinorAmount } from '../../money/types';
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 import { hasName } from '../rows/words';
 import {
   EVIDENCE,

@@ -1,4 +1,4 @@
-import { findMedian, sliceAround, sortBy } from '../collections';
+import { findMedian, sliceAround, sortBy } from '../../collections';
 import { canShareRow, getRowY, getWidth, mergeSpans } from './fragments';
 import { groupRows, sortRows } from './groupRows';
 import type { FragmentRow } from './types';

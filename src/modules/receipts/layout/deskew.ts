@@ -1,29 +1,19 @@
-import { sumValues } from '../../checkout/amounts';
 import { getCenter, getRight } from '../../geometry/frames';
+import {
+  createTextBox,
+  findDominantAngle,
+  hasDirection,
+  rotatePoint,
+  type TextBox,
+} from '../../geometry/rotation';
 import type { Frame, Point } from '../../geometry/types';
 import type { RecognizedLine } from '../../priceTags/types';
-import { findMedian, sortBy } from '../collections';
+import { findMedian, sortBy } from '../../collections';
 import type { Fragment } from './types';
-
-interface TextBox {
-  text: string;
-  center: Point;
-  width: number;
-  height: number;
-  /** The reading direction in radians, clockwise from the x axis. */
-  angle: number;
-}
 
 const QUARTER_TURN = Math.PI / 2;
 const SKEW_STEP = Math.PI / 360;
 const MAX_SKEW_STEPS = 30;
-/** A shorter text has a box too square to show its direction. */
-const MIN_DIRECTED_LENGTH = 5;
-
-function rotatePoint({ x, y }: Point, angle: number): Point {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
-}
 
 /** Grows as `values` gather in clusters narrower than `tolerance`. */
 function scoreClustering(values: number[], tolerance: number): number {
@@ -68,30 +58,8 @@ function createFrameBox(text: string, frame: Frame, angle: number): TextBox {
   return { text, center: getCenter(frame), width: frame.width, height, angle };
 }
 
-function createCornerBox({
-  text,
-  cornerPoints,
-}: RecognizedLine): TextBox | null {
-  const [topLeft, topRight, bottomRight, bottomLeft] = cornerPoints ?? [];
-  if (!topLeft || !topRight || !bottomRight || !bottomLeft) {
-    return null;
-  }
-  const run = topRight.x - topLeft.x + bottomRight.x - bottomLeft.x;
-  const rise = topRight.y - topLeft.y + bottomRight.y - bottomLeft.y;
-  return {
-    text,
-    center: {
-      x: (topLeft.x + topRight.x + bottomRight.x + bottomLeft.x) / 4,
-      y: (topLeft.y + topRight.y + bottomRight.y + bottomLeft.y) / 4,
-    },
-    width: Math.hypot(run, rise) / 2,
-    height: Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y),
-    angle: Math.atan2(rise, run),
-  };
-}
-
 function createBoxes(lines: RecognizedLine[]): TextBox[] {
-  const cornerBoxes = lines.flatMap(line => createCornerBox(line) ?? []);
+  const cornerBoxes = lines.flatMap(line => createTextBox(line) ?? []);
   const frames = lines.flatMap(line => line.frame ?? []);
   if (cornerBoxes.length >= frames.length) {
     return cornerBoxes;
@@ -100,19 +68,6 @@ function createBoxes(lines: RecognizedLine[]): TextBox[] {
   return lines.flatMap(({ text, frame }) =>
     frame ? createFrameBox(text, frame, angle) : [],
   );
-}
-
-/** The median direction, taken around the mean so that it cannot wrap at 180°. */
-function findDominantAngle(boxes: TextBox[]): number {
-  const sumComponent = (project: (angle: number) => number) =>
-    sumValues(boxes.map(box => box.width * project(box.angle)));
-  const meanAngle = Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos));
-  const offsets = boxes.map(box => Math.asin(Math.sin(box.angle - meanAngle)));
-  return meanAngle + findMedian(offsets);
-}
-
-function hasDirection(box: TextBox): boolean {
-  return box.text.length >= MIN_DIRECTED_LENGTH;
 }
 
 /** Engines read the tax flags of several rows as one vertical word, which belongs to no row. */

@@ -1,5 +1,5 @@
 import { sumValues } from '../../checkout/amounts';
-import { sliceAround, sortBy } from '../collections';
+import { sliceAround, sortBy } from '../../collections';
 import { getOverlap, getWidth, mergeSpans } from './fragments';
 import type { Fragment } from './types';
 

@@ -1,4 +1,4 @@
-import { sortBy } from '../collections';
+import { sortBy } from '../../collections';
 import { canShareRow, getRowY } from './fragments';
 import type { Fragment, FragmentRow } from './types';
 

@@ -1,6 +1,6 @@
 import { sumValues } from '../../checkout/amounts';
 import type { MinorAmount } from '../../money/types';
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy } from '../../collections';
 import { compareNames, MIN_NAME_SIMILARITY } from './compareNames';
 import { listOwnDiscounts } from './listBundles';
 import { getDifference, sumAmounts, type PairingState } from './pairingState';

@@ -1,6 +1,6 @@
 import { sumValues } from '../../checkout/amounts';
 import type { MinorAmount } from '../../money/types';
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy } from '../../collections';
 import { sumAmounts, type PairingState } from './pairingState';
 import type { Charge, IndexedLine } from './types';
 

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy } from '../../collections';
 import { compareNames, MIN_NAME_SIMILARITY } from './compareNames';
 import {
   countItemLines,

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy } from '../../collections';
 import {
   hasEnoughUnits,
   listChargeBundles,

@@ -2,7 +2,7 @@ import { findNumbers, readDecimal } from '../../money/numberGrammar';
 import { MAX_QUANTITY } from '../../money/limits';
 import type { MinorAmount } from '../../money/types';
 import { collapseSpaces } from '../../text/foldText';
-import { sortBy } from '../collections';
+import { sortBy } from '../../collections';
 import type { Row } from './types';
 import { hasName } from './words';
 

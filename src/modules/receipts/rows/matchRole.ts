@@ -4,7 +4,7 @@ import { foldText } from '../../text/foldText';
 import { compilePhrases, expandTerms } from '../../vocabulary/phrases';
 import { listReceiptPhrases } from '../../vocabulary/receipts/receiptPhrases';
 import type { RowRole } from '../../vocabulary/receipts/types';
-import { sortBy } from '../collections';
+import { sortBy } from '../../collections';
 import type { RoleMatch } from './types';
 import { listWords } from './words';
 

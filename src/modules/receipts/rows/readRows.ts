@@ -1,5 +1,5 @@
 import type { AmountSyntax } from '../../money/types';
-import { findMedian, sliceAround, sortBy } from '../collections';
+import { findMedian, sliceAround, sortBy } from '../../collections';
 import { getWidth } from '../layout/fragments';
 import type { FragmentRow } from '../layout/types';
 import { readAmounts } from './readAmounts';
