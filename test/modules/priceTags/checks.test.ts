@@ -100,6 +100,7 @@ describe('confidence', () => {
     'Milk | 2.50@60 | with card | Regular price 3.00',
     'Apples | Loose | $1.99/lb@60',
     'Milk | $1.49@60 | Was 51.89',
+    'Milk | $249@60 | Was $319',
     'Lemon soda 0.33@28 | Glass | Cold | 1.49@30',
   ])('is high for "%s"', layout => {
     expect(readConfidence('$', layout)).toBeGreaterThan(0.9);

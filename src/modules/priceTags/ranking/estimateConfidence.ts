@@ -1,5 +1,10 @@
 import type { Frame } from '../../geometry/types';
-import { getUnitCount, isExplicitAmount, type Amount } from '../amounts/amount';
+import {
+  getLikeliestValue,
+  getUnitCount,
+  isExplicitAmount,
+  type Amount,
+} from '../amounts/amount';
 import { getDigits, type Token } from '../amounts/extractTokens';
 import {
   canShareTag,
@@ -160,6 +165,7 @@ export function estimateConfidence(
     former =>
       former.label === 'previous' &&
       isExplicitAmount(former) &&
+      former.amountMinor === getLikeliestValue(former) &&
       // Beside "$1.79", the "51.99" is a misread "$1.99".
       (former.token.marker || !price.token.marker) &&
       price.amountMinor / getUnitCount(price) <
