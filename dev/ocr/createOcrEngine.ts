@@ -4,7 +4,7 @@ import {
   type OrtInferenceSession,
   type OrtModule,
 } from 'paddleocr';
-import type { Size } from '../../src/modules/geometry/types';
+import type { Point, Size } from '../../src/modules/geometry/types';
 import type { RecognizedLine } from '../../src/modules/priceTags/types';
 import type { RecognitionOptions } from '../../src/services/priceReader';
 import { assembleLine, type Quadrilateral } from './assembleLine';
@@ -43,14 +43,26 @@ const MIN_VERTICAL_TEXT_RATIO = 3;
 /** `cropRotated` turns a box on its side from 1.5 times as tall as wide. */
 const ROTATED_WIDTH_RATIO = 1.35;
 
+function getEdgeLength(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** The detector starts at the image's top left. Vertical text is read downwards. */
+function orientCorners(cornerPoints: Quadrilateral): Quadrilateral {
+  const [topLeft, topRight, bottomRight, bottomLeft] = cornerPoints;
+  const aspectRatio =
+    getEdgeLength(topLeft, bottomLeft) / getEdgeLength(topLeft, topRight);
+  return aspectRatio < MIN_VERTICAL_TEXT_RATIO
+    ? cornerPoints
+    : [topRight, bottomRight, bottomLeft, topLeft];
+}
+
 function cropLine(image: Image, cornerPoints: Quadrilateral): Image {
   const crop = image.cropRotated(cornerPoints);
   const [topLeft, topRight] = cornerPoints;
-  const width = Math.hypot(topRight.x - topLeft.x, topRight.y - topLeft.y);
-  const isRotated = crop.width > width * ROTATED_WIDTH_RATIO;
-  return isRotated && crop.width < crop.height * MIN_VERTICAL_TEXT_RATIO
-    ? crop.rotateClockwise()
-    : crop;
+  const isRotated =
+    crop.width > getEdgeLength(topLeft, topRight) * ROTATED_WIDTH_RATIO;
+  return isRotated ? crop.rotateClockwise() : crop;
 }
 
 function isLegible(characters: RecognizedCharacter[]): boolean {
@@ -99,12 +111,13 @@ export async function createOcrEngine({
       for (const { points } of boxes.sort(
         (first, second) => first.y - second.y,
       )) {
-        const cornerPoints = points!.map(({ x, y }) => ({
+        const contentPoints = orientCorners(points!);
+        const cornerPoints = contentPoints.map(({ x, y }) => ({
           x: x + left,
           y: y + top,
         })) as Quadrilateral;
         const characters = await recognizeCharacters(
-          cropLine(content, points!),
+          cropLine(content, contentPoints),
         );
         if (isLegible(characters)) {
           lines.push(assembleLine(cornerPoints, characters));
