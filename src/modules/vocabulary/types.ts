@@ -119,11 +119,19 @@ type RoleTerm =
   | 'maximumPrice'
   | 'current';
 
+/** Text that is not a product name. */
+type NonNameTerm =
+  /** Advertising and small print. Includes `packCaption`. */
+  | 'slogan'
+  /** Introduces the weight, dates or storage on a pack's own price label. */
+  | 'packCaption'
+  /** Ingredients, allergens and nutrition values. A name can contain these words. */
+  | 'foodInformation';
+
 /**
  * The phrases of one language, separated by a comma and white space. A phrase is a
  * regular expression over `foldText` output, without capture groups, in which a
- * space is optional and `{term}` stands for that term in any language. `slogan`
- * holds advertising and small print, which are not product names.
+ * space is optional and `{term}` stands for that term in any language.
  */
 export type Vocabulary = Partial<
   Record<
@@ -133,7 +141,7 @@ export type Vocabulary = Partial<
     | NumberTerm
     | NonMoneyTerm
     | RoleTerm
-    | 'slogan',
+    | NonNameTerm,
     string
   >
 >;

@@ -62,11 +62,71 @@ describe('suggested name', () => {
     ['R$', 'SABONETE@38 | LAVANDA 90G | 2,99@60', 'SABONETE LAVANDA 90G'],
     ['R$', 'Economize mais | ARROZ BRANCO | 2,99@60', 'ARROZ BRANCO'],
     ['₺', 'KAGIT HAVLU | INDIRIMLI FIYAT | 29.90@60', 'KAGIT HAVLU'],
+    ['€', 'Consommé de volaille | 2,99@60', 'Consommé de volaille'],
     ['€', 'Ice Tea Lemon 33C | 1,90@30', 'Ice Tea Lemon 33C'],
     ['$', '2.99@60 | Or with your store account', null],
     ['$', '2.99@60 | Min 24 | 408215', null],
   ])('%s: %s', (symbol, layout, expectedName) => {
     expect(readTag(symbol, layout).suggestedName).toBe(expectedName);
+  });
+
+  test.each([
+    [
+      '£',
+      'PORK SAUSAGES',
+      'Ingredients pork, rusk | Wheat Flour Black Pepper | 280 kcal | Suitable For Home Freezing | Use by 12 May',
+    ],
+    [
+      '€',
+      'TOMME DE SAVOIE',
+      'Ingrdients LAIT cru | Matières grasses | dont acides gras saturés | dont sucres | Poids net',
+    ],
+    [
+      '€',
+      'BAUERNSALAMI',
+      'Zutaten Schweinefleisch | Brennwert | davon gesättigte Fettsäuren | Verpackt am',
+    ],
+    [
+      '€',
+      'QUESO CURADO',
+      'Ingredientes leche | Valor energético | de las cuales saturadas | Peso neto',
+    ],
+    [
+      '€',
+      'QUEIJO FRESCO',
+      'Contém leite | Carboidratos | Gorduras totais | Embalado em',
+    ],
+    [
+      '€',
+      'SALAME NOSTRANO',
+      'Valori nutrizionali | di cui acidi grassi saturi | Confezionato il',
+    ],
+    [
+      '€',
+      'JONGE KAAS',
+      'Voedingswaarde | waarvan verzadigd | Koolhydraten | Verpakt op',
+    ],
+  ])(
+    '%s: %s is above the food information of its pack label',
+    (symbol, name, information) => {
+      const { suggestedName } = readTag(
+        symbol,
+        `${name}@30 | ${information} | 4.29@36`,
+      );
+      expect(suggestedName).toBe(name);
+    },
+  );
+
+  test('is not taken from the packaging above a shelf tag', () => {
+    const lines = [
+      createLine('Crunchy', 30),
+      createLine('Each serving contains', 12, 0, 60),
+      createLine('Saturates', 12, 0, 76),
+      createLine('118 kcal', 12, 70, 76),
+      createLine('Honey Oat Clusters 450g', 20, 0, 160),
+      createLine('2.99', 60, 0, 184),
+    ];
+    expect(readTag('£', lines).suggestedName).toBe('Honey Oat Clusters 450g');
   });
 
   test('is found beside a barcode when the price was not read', () => {

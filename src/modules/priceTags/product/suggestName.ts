@@ -2,15 +2,21 @@ import { sumValues } from '../../checkout/amounts';
 import { getCenter } from '../../geometry/frames';
 import type { Frame } from '../../geometry/types';
 import type { Caption } from '../amounts/applyCaptions';
-import type { TagLine, TextRegion } from '../lines/normalizeLines';
+import {
+  getBodyTextHeight,
+  type TagLine,
+  type TextRegion,
+} from '../lines/normalizeLines';
 import {
   canShareTag,
   getFramingWeight,
   getTextDistance,
   getWholeLine,
+  isBefore,
 } from '../lines/textLayout';
 import { roundScore } from '../roundScore';
 import { CYRILLIC_SYMBOLS } from '../tagCurrency';
+import { findFoodInformation } from './findFoodInformation';
 import type { PrintedSize } from './findSizes';
 import { groupNameLines } from './groupNameLines';
 import {
@@ -47,6 +53,8 @@ const MAX_NAME_LENGTH = 90;
 const TYPICAL_LETTER_COUNT = 14;
 /** As a share of the price's height. Smaller is small print; much larger is packaging. */
 const TYPICAL_HEIGHTS = { min: 0.25, max: 0.9 };
+/** As a multiple of the height of ordinary text. */
+const HEADING_HEIGHT_RATIO = 1.5;
 const WEIGHTS = {
   belowPrice: 0.8,
   withoutSize: 0.8,
@@ -151,10 +159,28 @@ function listNameLines(
     .filter(({ rating }) => rating > 0);
 }
 
+/** On a pack's own label the name is above the food information, far from the price. */
+function limitToHeading(sources: NameSources): NameSources {
+  const { price, lines, framingBox } = sources;
+  const information = findFoodInformation(price, lines, framingBox);
+  if (!information) {
+    return sources;
+  }
+  // Beside a price of this height, all but a heading is small print.
+  const height =
+    (getBodyTextHeight(lines) * HEADING_HEIGHT_RATIO) / TYPICAL_HEIGHTS.min;
+  return {
+    ...sources,
+    lines: lines.filter(line => isBefore(line, information)),
+    price: { ...information, height },
+  };
+}
+
 /** The block of lines near the price that reads most like a product name, if any does. */
 export function suggestName(
-  sources: NameSources,
+  tagSources: NameSources,
 ): { text: string; lines: TagLine[]; score: number } | null {
+  const sources = limitToHeading(tagSources);
   const anchors = listAnchors(sources);
   const [best] = groupNameLines(listNameLines(anchors, sources))
     .filter(lines => lines.length === 1 || !isSplitSlogan(lines))

@@ -63,7 +63,10 @@ export const de: Vocabulary = {
   meal: '^(?:als |mittags|spar)?menu, ^kombi(?:preis|angebot)?, (?:\\+|mit|inkl) getrank',
   promotion: 'angebot, aktion',
   slogan: `rabatt, [a-z]*preis, billiger, gultig, herkunft, [a-z]*pfand, mwst,
-    gmbh\\W*$, ^(?:mehr|ein)weg$, nettogewicht, verpackt am, haltbar bis`,
+    gmbh\\W*$, ^(?:mehr|ein)weg$, postfach`,
+  packCaption: 'nettogewicht, verpackt am, haltbar bis, verbrauchen bis',
+  foodInformation: `zutaten, nahrwert, brennwert, fettsauren, kohlenhydrate,
+    eiweiss, enthalt`,
   withoutTax: 'netto(?: preis)?, (?:zzgl|ohne) (?:\\d+ % )?{tax}',
   withTax: 'brutto(?: preis)?',
 };

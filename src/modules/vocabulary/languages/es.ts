@@ -55,7 +55,9 @@ export const es: Vocabulary = {
   excluded: 'no inclu',
   meal: '(?:\\+|con) (?:bebida|refresco)',
   promotion: 'ofertas?, promo[a-z]*, aprovecha',
-  slogan: `descuento, unidad, combina[a-z]*, como quieras, precio, peso neto,
-    envasado el`,
+  slogan: 'descuento, unidad, combina[a-z]*, como quieras, precio',
+  packCaption:
+    'peso neto, envasado el, caducidad, consumir antes, conservar e[nm]',
+  foodInformation: 'valor energetico, saturadas, hidratos, proteinas, contiene',
   withoutTax: '(?:sin|mas|s/) {tax}',
 };

@@ -52,8 +52,11 @@ export const fr: Vocabulary = {
   excluded: 'non (?:compris|inclus)',
   meal: '^(?:l[ea] |en )?(?:menu|formule), (?:\\+|avec) boisson',
   promotion: 'promo[a-z]*, offre',
-  slogan: `remise, prix, soldes, origine, ^soit, consommer, poids net,
-    emballe le`,
+  slogan: 'remise, prix, soldes, origine, ^soit, ^sarl, ^\\d+ rue',
+  packCaption: `po[il]ds n[a-z]*, emballe le, a consom[a-z]*, consommer,
+    conserver (?:entre|au?)`,
+  foodInformation: `valeurs, energie, matieres grasses, acides gras, glucides,
+    proteines, contient, conservateur`,
   withoutTax: 'h t(?:va)?, hors (?:taxes?|tva)',
   withTax: 't t c, tvac',
 };

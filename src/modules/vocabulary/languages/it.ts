@@ -49,5 +49,7 @@ export const it: Vocabulary = {
   meal: '(?:\\+|con) (?:bibita|bevanda)',
   promotion: 'offerta',
   slogan: 'prezzo, sconto, srl\\W*$',
+  packCaption: 'peso netto, confezionato il, consumare, consumarsi',
+  foodInformation: 'acidi grassi, carboidrati',
   withoutTax: 'senza {tax}, {tax} esclusa',
 };

@@ -44,6 +44,8 @@ export const nl: Vocabulary = {
   excluded: 'niet inbegrepen',
   meal: '(?:combi|maaltijd) deal, (?:\\+|met) drankje',
   promotion: 'aanbieding, actie, bonus',
-  slogan: 'korting, [a-z]*prijs, bv\\W*$',
+  slogan: 'korting, [a-z]*prijs, bv\\W*$, postbus',
+  packCaption: 'verpakt op, houdbaar tot, gebruiken tot, bewaren',
+  foodInformation: 'voedingswaarde, verzadigd, koolhydraten, eiwitten, bevat',
   withoutTax: '(?:exclusief|zonder) {tax}',
 };

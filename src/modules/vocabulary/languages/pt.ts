@@ -47,8 +47,10 @@ export const pt: Vocabulary = {
   cheapest: 'mais barat[ao]',
   excluded: 'nao inclu',
   meal: '^n?o (?:menu|combo), (?:\\+|com) (?:bebida|refrigerante)',
-  slogan: `desconto, unidade, preco, validade, embalagem, gratis, ltda\\W*$,
+  slogan: `desconto, unidade, preco, embalagem, gratis, ltda\\W*$,
     economiz[a-z]+, compr(?:e|ar(?: bem)?), aproveite, ^ou n[oa],
     cart(?:ao|oes), sem juros, a prazo`,
+  packCaption: 'peso liquido, embalado em, validade',
+  foodInformation: 'carboidratos, gorduras, contem',
   withoutTax: 'sem {tax}',
 };
