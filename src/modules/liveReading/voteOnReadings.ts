@@ -107,7 +107,7 @@ export function voteOnReadings(readings: FrameReading[]): VoteResult {
   const { voters, weight } = topTally;
   const minLead = readings.length === 1 ? MIN_SINGLE_WEIGHT : MIN_STABLE_LEAD;
   const isStable = weight - (otherTallies[0]?.weight ?? 0) >= minLead;
-  const reading = mergeReadings(voters);
+  const reading = mergeReadings(voters, readings);
   const alternatives = otherTallies.map(tally => mergeReadings(tally.voters));
   return isStable
     ? { reading, status: 'stable' }

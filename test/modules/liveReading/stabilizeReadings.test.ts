@@ -123,6 +123,15 @@ describe('stabilizeReadings', () => {
     );
   });
 
+  test('suggests a weak name only when a second frame shows it', () => {
+    const [named, unnamed] = ['Basil | $1.29@60', '$1.29@60'];
+    expect(stabilize(named, unnamed)).toMatchObject({
+      status: 'stable',
+      suggestedName: null,
+    });
+    expect(stabilize(named, unnamed, named).suggestedName).toBe('Basil');
+  });
+
   test('keeps the name, offer and deposit that one frame missed', () => {
     expect(
       stabilize(
