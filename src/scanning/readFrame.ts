@@ -76,10 +76,9 @@ export function parseFrame(
   syntax: AmountSyntax,
   framingBox: Frame | undefined,
 ): FrameReading {
-  return {
-    ...parsePriceTag(lines, { syntax, framingBox }),
-    textKey: createTextKey(lines, framingBox),
-  };
+  const reading = parsePriceTag(lines, { syntax, framingBox });
+  const textKey = createTextKey(lines, framingBox, reading.suggestedName);
+  return { ...reading, textKey };
 }
 
 /** Runs one engine pass. Candidate frames are in view coordinates. */

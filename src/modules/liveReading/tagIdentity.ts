@@ -24,18 +24,24 @@ const TOLERANCES = {
 /** A less certain price is more likely misread than another tag's. */
 export const MIN_DISTINCT_CONFIDENCE = 0.7;
 
-/** Ignores case, accents, spaces, punctuation and look-alike characters. */
+/**
+ * The text in `framingBox`, and `name` where that lies outside it. Ignores case,
+ * accents, spaces, punctuation and look-alike characters. Empty for an empty box.
+ */
 export function createTextKey(
   lines: RecognizedLine[],
   framingBox: Frame | undefined,
+  name: string | null,
 ): string {
-  return lines
+  const boxKey = lines
     .filter(
       ({ frame }) =>
         !frame || !framingBox || getOverlapRatio(frame, framingBox) > 0,
     )
     .map(({ text }) => createShapeKey(text))
     .join('');
+  const nameKey = createShapeKey(name ?? '');
+  return boxKey === '' || boxKey.includes(nameKey) ? boxKey : nameKey + boxKey;
 }
 
 export function listSubstrings(text: string, length: number): string[] {

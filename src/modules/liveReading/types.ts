@@ -2,7 +2,7 @@ import type { PriceTagReading } from '../priceTags/types';
 
 /** What one engine pass saw. */
 export interface FrameReading extends PriceTagReading {
-  /** All text in the framing box, from `createTextKey`. It tells tags apart. */
+  /** The tag's text, from `createTextKey`. It tells tags apart. */
   textKey: string;
 }
 

@@ -123,6 +123,18 @@ describe('stabilizeReadings', () => {
     );
   });
 
+  test('a tag whose name is outside the framing box becomes stable', () => {
+    const framingBox = { left: 0, top: 22, width: 300, height: 100 };
+    const frames = [MILK, MILK].map(layout =>
+      parseFrame(stackLines(layout), createSyntax('$'), framingBox),
+    );
+    expect(summarizeVote(stabilizeReadings(frames))).toMatchObject({
+      status: 'stable',
+      amounts: [129],
+      suggestedName: 'Whole milk 1 L',
+    });
+  });
+
   test('suggests a weak name only when a second frame shows it', () => {
     const [named, unnamed] = ['Basil | $1.29@60', '$1.29@60'];
     expect(stabilize(named, unnamed)).toMatchObject({
