@@ -17,7 +17,7 @@ function hasOtherPrice(frame: FrameReading, reading: FrameReading): boolean {
     price !== undefined &&
     price.confidence >= MIN_DISTINCT_CONFIDENCE &&
     price.amountMinor !== getPriceMinor(reading) &&
-    !isPartialPrice(price.amountMinor, reading)
+    (price.label === 'regular' || !isPartialPrice(price.amountMinor, reading))
   );
 }
 

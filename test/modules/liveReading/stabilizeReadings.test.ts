@@ -196,6 +196,14 @@ describe('selectDisplayedVote', () => {
     ]);
   });
 
+  test("clears for a neighbour whose regular price equals the tag's card price", () => {
+    const tag = 'Member price | $6.50@60 | Regular price $7.50';
+    const neighbour = 'Member price | $5.50@60 | Regular price $6.50';
+    expect(
+      listDisplayedPrices(tag, tag, neighbour, neighbour).at(-1),
+    ).toBeNull();
+  });
+
   test('clears at the first frame of another tag', () => {
     expect(listDisplayedPrices(MILK, MILK, COFFEE, COFFEE)).toEqual([
       null,
