@@ -29,12 +29,11 @@ export function findFoodInformation(
   ) {
     return undefined;
   }
-  const matches = lines.filter(
-    line =>
-      getFramingWeight(line, framingBox) > MIN_FRAMING_WEIGHT &&
-      information.test(line.text),
+  const matches = lines.filter(line => information.test(line.text));
+  const framedMatches = matches.filter(
+    line => getFramingWeight(line, framingBox) > MIN_FRAMING_WEIGHT,
   );
-  return matches.length >= MIN_LINE_COUNT
+  return framedMatches.length >= MIN_LINE_COUNT
     ? sortBy(matches, line => line.frame?.top ?? line.lineIndex)[0]
     : undefined;
 }
