@@ -251,3 +251,9 @@ test('a count that took the "$" of its total is no price', () => {
     quantity: 3,
   });
 });
+
+test('a single price leaves one reading of its multi-buy', () => {
+  expect(
+    readTag('$', 'Iced tea | 2/$350@60 | $1.99 each').candidates,
+  ).toMatchObject([{ amountMinor: 199, offer: { count: 2, totalMinor: 350 } }]);
+});

@@ -88,7 +88,7 @@ function createCandidate(
 export function createCandidates(sources: CandidateSources): PriceCandidate[] {
   const prices = sources.prices.slice(0, MAX_CANDIDATE_COUNT);
   const candidates = prices.map(price => createCandidate(price, sources));
-  const [single, ...others] = candidates;
+  const [single] = candidates;
   const offer = single?.offer;
   const multiBuyIndex = candidates.findIndex(
     candidate =>
@@ -102,7 +102,10 @@ export function createCandidates(sources: CandidateSources): PriceCandidate[] {
   if (!single || !multiBuy || !multiBuyPrice || multiBuy === single) {
     return candidates;
   }
-  const remaining = others.filter(candidate => candidate !== multiBuy);
+  // The single price also rules out the multi-buy's other reading: 250 for "2/$250".
+  const remaining = candidates.filter(
+    (_, index) => index > 0 && prices[index]?.token !== multiBuyPrice.token,
+  );
   // "Any 3 for £5 Clubcard Price"
   const requiresCard = hasAdjacentText(
     multiBuyPrice.token,
