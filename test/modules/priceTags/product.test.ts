@@ -63,6 +63,16 @@ describe('suggested name', () => {
     ['R$', 'Economize mais | ARROZ BRANCO | 2,99@60', 'ARROZ BRANCO'],
     ['₺', 'KAGIT HAVLU | INDIRIMLI FIYAT | 29.90@60', 'KAGIT HAVLU'],
     ['€', 'Consommé de volaille | 2,99@60', 'Consommé de volaille'],
+    [
+      '€',
+      'Yaourt au lait entier | sur lit de fraise | 2,99@60',
+      'Yaourt au lait entier sur lit de fraise',
+    ],
+    [
+      '$',
+      '249.99@60 | Interest is charged to your account | if the balance is not paid in full',
+      null,
+    ],
     ['€', 'Ice Tea Lemon 33C | 1,90@30', 'Ice Tea Lemon 33C'],
     ['$', '2.99@60 | Or with your store account', null],
     ['$', '2.99@60 | Min 24 | 408215', null],

@@ -12,6 +12,8 @@ const PRONOUNCEABLE_WORD = /(?=[a-z]*[aeiouy])[a-z]{3}|[α-ωа-я]{3}/;
 const AMOUNT =
   /¤ ?\d|\d ?¤|\d¢\W*[a-z]{0,4}\W*$|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
 const MIN_LETTER_RATIO = 0.4;
+const LOWER_CASE_WORDS = / [a-zà-ÿ]/g;
+const MAX_LOWER_CASE_WORD_COUNT = 9;
 
 /** Signs that a printed line is no name or was misread, each with its weight. */
 const DEFECTS: [pattern: RegExp, weight: number][] = [
@@ -42,6 +44,14 @@ const getSloganPattern = createLazyValue(
 export function isSplitSlogan(lines: TagLine[]): boolean {
   const text = lines.map(line => line.text).join(' ');
   return (getSloganPattern().exec(text)?.[0].length ?? 0) * 2 > text.length;
+}
+
+/** True for running text, such as terms of credit or cooking instructions. */
+export function isParagraph(lines: TagLine[]): boolean {
+  const text = lines.map(line => line.printedText).join(' ');
+  return (
+    (text.match(LOWER_CASE_WORDS)?.length ?? 0) > MAX_LOWER_CASE_WORD_COUNT
+  );
 }
 
 export function countLetters(text: string): number {

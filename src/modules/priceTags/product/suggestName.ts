@@ -22,6 +22,7 @@ import { groupNameLines } from './groupNameLines';
 import {
   cleanNameText,
   countLetters,
+  isParagraph,
   isSplitSlogan,
   rateNameLine,
   type NameLine,
@@ -184,6 +185,7 @@ export function suggestName(
   const anchors = listAnchors(sources);
   const [best] = groupNameLines(listNameLines(anchors, sources))
     .filter(lines => lines.length === 1 || !isSplitSlogan(lines))
+    .filter(lines => !isParagraph(lines))
     .map(lines => ({
       lines,
       score: roundScore(scoreBlock(lines, anchors, sources)),
