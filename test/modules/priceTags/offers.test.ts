@@ -15,6 +15,7 @@ const SYMBOLS = {
   GB: '£',
   BR: 'R$',
   CH: 'CHF',
+  TR: '₺',
   TN: 'DT',
   KW: 'KD',
 };

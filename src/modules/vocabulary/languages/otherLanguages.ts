@@ -57,6 +57,8 @@ export const otherLanguages: Record<string, Vocabulary> = {
   },
   tr: {
     price: 'fiyat',
+    regular: 'raf f[il]yati, kartsiz',
+    loyalty: 'kart (?:f[il]yati|a ozel|ile), money (?:kart|indir[a-z]*)',
     slogan: 'fiyat[a-z]*, indirim[a-z]*, kdv, mense, tarihi, uretim',
   },
   ru: {
