@@ -1,3 +1,4 @@
+import { sortBy } from '../../collections';
 import {
   getCenter,
   getDistance,
@@ -126,17 +127,14 @@ export function joinSplitAmounts(
   );
 
   // Nearest first: the "38" between "48" and a raised "49" is an integer itself.
-  const pairs = integers
-    .flatMap(integer =>
+  const pairs = sortBy(
+    integers.flatMap(integer =>
       raisedParts
         .filter(raised => isRaisedPartOf(integer, raised))
-        .map(raised => ({
-          integer,
-          raised,
-          gap: getTextDistance(integer, raised),
-        })),
-    )
-    .sort((first, second) => first.gap - second.gap);
+        .map(raised => ({ integer, raised })),
+    ),
+    ({ integer, raised }) => getTextDistance(integer, raised),
+  );
   const replacements = new Map<Token, Token[]>();
   for (const { integer, raised } of pairs) {
     if (!replacements.has(integer) && !replacements.has(raised)) {

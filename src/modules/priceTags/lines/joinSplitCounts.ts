@@ -1,3 +1,4 @@
+import { sortBy } from '../../collections';
 import { createLazyValue } from '../../createLazyValue';
 import { expandTerms } from '../../vocabulary/phrases';
 import type { TagLine } from './normalizeLines';
@@ -24,11 +25,10 @@ function getCountText({ text, printedText }: TagLine): string {
 /** Joins the large "2" and the small "FOR" of a multi-buy into one line. */
 export function joinSplitCounts(lines: TagLine[]): TagLine[] {
   // From the left, since the total can look like a count too.
-  const counts = lines
-    .filter(line => COUNT_LINE.test(getCountText(line)))
-    .sort(
-      (first, second) => (first.frame?.left ?? 0) - (second.frame?.left ?? 0),
-    );
+  const counts = sortBy(
+    lines.filter(line => COUNT_LINE.test(getCountText(line))),
+    line => line.frame?.left ?? 0,
+  );
   const connectors = lines.filter(
     ({ text }) => counts.length > 0 && getConnectorPattern().test(text),
   );

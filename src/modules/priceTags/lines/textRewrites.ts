@@ -108,8 +108,8 @@ const createMarkRewrites = () => [
   ),
   // The colon of "29:90" is the Swedish decimal mark.
   createRewrite(/(?<=\d):(?=\d\d)/, '.', ['kr', 'sek']),
-  // Small print loses the mark of "5.74 inc. VAT".
-  createRewrite(expandTerms('^(\\d{1,3})(?=\\d\\d\\D{1,8}{tax})'), '$1.', [
+  // Small print loses the mark of "5.74 (inc. VAT)".
+  createRewrite(expandTerms('^(\\d{1,3})(?=\\d\\d ?\\(\\D{1,6}{tax})'), '$1.', [
     '£',
     '€',
   ]),

@@ -13,7 +13,7 @@ const AMOUNT =
   /¤ ?\d|\d ?¤|\d¢\W*[a-z]{0,4}\W*$|\d[.,]\d\d(?!\d| ?(?:l|kg|oz|fl|%))/;
 const MIN_LETTER_RATIO = 0.4;
 const LOWER_CASE_WORDS = / [a-zà-ÿ]/g;
-const MAX_LOWER_CASE_WORD_COUNT = 9;
+const MAX_LOWER_CASE_WORD_COUNT = 11;
 
 /** Signs that a printed line is no name or was misread, each with its weight. */
 const DEFECTS: [pattern: RegExp, weight: number][] = [
