@@ -108,8 +108,12 @@ export function voteOnReadings(readings: FrameReading[]): VoteResult {
   const minLead = readings.length === 1 ? MIN_SINGLE_WEIGHT : MIN_STABLE_LEAD;
   const isStable = weight - (otherTallies[0]?.weight ?? 0) >= minLead;
   const reading = mergeReadings(voters, readings);
+  if (isStable) {
+    return { reading, status: 'stable' };
+  }
   const alternatives = otherTallies.map(tally => mergeReadings(tally.voters));
-  return isStable
-    ? { reading, status: 'stable' }
-    : { reading: addAlternatives(reading, alternatives), status: 'doubtful' };
+  return {
+    reading: addAlternatives(reading, alternatives),
+    status: 'doubtful',
+  };
 }

@@ -1,3 +1,4 @@
+import { createTextBox } from '../../geometry/rotation';
 import type { Frame } from '../../geometry/types';
 import { collapseSpaces, foldText } from '../../text/foldText';
 import type { RecognizedLine, RecognizedWord } from '../types';
@@ -50,12 +51,8 @@ export function validateFrame(frame: Frame | undefined): Frame | null {
 }
 
 function getTextHeight(line: RecognizedLine, frame: Frame | null): number {
-  const [topLeft, , , bottomLeft] = line.cornerPoints ?? [];
   // Unlike the frame, the corners give the height of tilted text.
-  const cornerHeight =
-    topLeft && bottomLeft
-      ? Math.hypot(topLeft.x - bottomLeft.x, topLeft.y - bottomLeft.y)
-      : 0;
+  const cornerHeight = createTextBox(line)?.height ?? 0;
   const isVertical =
     frame !== null &&
     frame.height / frame.width >
