@@ -11,6 +11,8 @@ async function swipeLeft(page, row) {
       touchPoints: [{ x: x + width - 30 - step * 25, y: y + height / 2 }],
     });
   }
+  // Ends without velocity: Chromium sends no click for a tap that stops a fling.
+  await page.waitForTimeout(150);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
@@ -49,4 +51,33 @@ test('a whole trip works with touch input', async ({ app, page }) => {
   await tapButton('Finish trip');
   await tapButton('Done');
   await expect(app.getRow('Unknown store')).toContainText('€12.99');
+});
+
+test('an appearing notice never covers Close', async ({
+  app,
+  page,
+  preview,
+}) => {
+  await app.startTrip('50');
+  await preview.chooseSample('jsonQr');
+  await app.pressButton('Scan code');
+  await app.getButton('Add').waitFor();
+  const hitResults = await app.getButton('Close').evaluateHandle(button => {
+    const { x, y, width, height } = button.getBoundingClientRect();
+    const results = [];
+    function recordHit() {
+      results.push(
+        button.contains(
+          document.elementFromPoint(x + width / 2, y + height / 2),
+        ),
+      );
+      requestAnimationFrame(recordHit);
+    }
+    recordHit();
+    return results;
+  });
+  await app.getButton('Add').tap();
+  await app.getButton('Undo').waitFor();
+  await page.waitForTimeout(1000);
+  expect(new Set(await hitResults.jsonValue())).toEqual(new Set([true]));
 });

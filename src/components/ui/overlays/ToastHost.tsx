@@ -33,6 +33,9 @@ const TONE_ICONS = {
 /** Clears the tab bar, a screen's footer and the scanners' top bar. */
 const BAR_CLEARANCE = size.tabBar + space.md;
 
+/** A notice that slides in would cross those bars and take their touches. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 function NoticeRow({ notice }: { notice: Notice }) {
   const { text, tone, onUndo } = notice;
   const { t } = useTranslation();
@@ -94,6 +97,7 @@ export function ToastHost() {
       <Toast
         type="notices"
         config={TOAST_CONFIG}
+        animationConfig={NO_ANIMATION}
         topOffset={top + BAR_CLEARANCE + (isStacked ? space.xxl : 0)}
         bottomOffset={bottomMargin + BAR_CLEARANCE - space.sm}
         keyboardOffset={bottomMargin + BAR_CLEARANCE}
